@@ -1,0 +1,75 @@
+import { randomBytes } from 'node:crypto';
+import { sql } from 'kysely';
+import {
+  connectDatabase,
+  type Database,
+  type DatabaseConnection,
+} from '../src/database/connection.ts';
+import { migrateDatabase } from '../src/database/migrations.ts';
+import { createLogger } from '../src/logger.ts';
+
+export const LOCAL_DATABASE_URL =
+  process.env.DATABASE_URL ||
+  'postgres://postgres:postgres@localhost:5432/crewlight';
+
+const silentLogger = createLogger('silent');
+
+export interface TemporaryDatabase extends DatabaseConnection {
+  url: string;
+  drop(): Promise<void>;
+}
+
+function getDatabaseUrl(databaseName: string): string {
+  const url = new URL(LOCAL_DATABASE_URL);
+  url.pathname = databaseName;
+  return url.href;
+}
+
+/** Runs `callback` on the `postgres` database, which exists on every server. */
+async function withMaintenanceDatabase(
+  callback: (database: Database) => Promise<unknown>,
+): Promise<void> {
+  const { database, pool } = await connectDatabase(
+    getDatabaseUrl('postgres'),
+    silentLogger,
+  );
+  try {
+    await callback(database);
+  } finally {
+    await pool.end();
+  }
+}
+
+export async function createDatabaseIfMissing(url: string): Promise<void> {
+  const name = decodeURIComponent(new URL(url).pathname.slice(1));
+  await withMaintenanceDatabase(async database => {
+    const { rows } =
+      await sql`SELECT 1 FROM pg_database WHERE datname = ${name}`.execute(
+        database,
+      );
+    if (rows.length === 0) {
+      await sql`CREATE DATABASE ${sql.id(name)} TEMPLATE template0 ENCODING 'UTF8'`.execute(
+        database,
+      );
+    }
+  });
+}
+
+/** Creates and migrates a database with a random name on the server of LOCAL_DATABASE_URL. */
+export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+  const name = `crewlight_temporary_${randomBytes(6).toString('hex')}`;
+  const url = getDatabaseUrl(name);
+  await createDatabaseIfMissing(url);
+  const connection = await connectDatabase(url, silentLogger);
+  await migrateDatabase(connection.database);
+  return {
+    ...connection,
+    url,
+    async drop() {
+      await connection.pool.end();
+      await withMaintenanceDatabase(database =>
+        sql`DROP DATABASE ${sql.id(name)} WITH (FORCE)`.execute(database),
+      );
+    },
+  };
+}

@@ -1,0 +1,78 @@
+import DataLoader from 'dataloader';
+import type { Pool } from 'pg';
+import { DAY_MS, HOUR_MS, type Clock } from '../clock.ts';
+import { assertServiceActive } from '../companies/service-status.ts';
+import type { Database } from '../database/connection.ts';
+import { ApiError } from '../http/api-error.ts';
+import type { Caller } from './caller.ts';
+import { hashToken, isSameToken } from './secrets.ts';
+import { findSessions, updateSessionLastUse } from './session-repository.ts';
+
+export const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
+/** Limits `lastUsedAt` to one write per interval instead of one per request. */
+const SESSION_RENEWAL_INTERVAL_MS = HOUR_MS;
+
+export interface Authenticator {
+  authenticateUser(token: string | undefined): Promise<Caller>;
+  authenticateGateway(token: string | undefined): void;
+}
+
+interface AuthenticatorOptions {
+  database: Database;
+  pool: Pool;
+  clock: Clock;
+  gatewayToken: string;
+}
+
+function createInvalidTokenError(): ApiError {
+  return new ApiError(
+    401,
+    'invalidToken',
+    'The bearer token is missing, expired or revoked',
+  );
+}
+
+export function createAuthenticator({
+  database,
+  pool,
+  clock,
+  gatewayToken,
+}: AuthenticatorOptions): Authenticator {
+  // Concurrent lookups share one query. Nothing is cached, so revocation is immediate.
+  const sessionLoader = new DataLoader(
+    async (tokenHashes: readonly string[]) => {
+      const sessions = await findSessions(pool, tokenHashes);
+      const sessionsByHash = new Map(
+        sessions.map(session => [session.tokenHash, session]),
+      );
+      return tokenHashes.map(tokenHash => sessionsByHash.get(tokenHash));
+    },
+    { cache: false, batchScheduleFn: callback => setImmediate(callback) },
+  );
+
+  return {
+    async authenticateUser(token) {
+      const session = token && (await sessionLoader.load(hashToken(token)));
+      if (!session) {
+        throw createInvalidTokenError();
+      }
+      const now = clock.now();
+      const idleTimeMs = now.getTime() - session.lastUsedAt.getTime();
+      if (idleTimeMs > SESSION_IDLE_TIMEOUT_MS) {
+        throw createInvalidTokenError();
+      }
+      assertServiceActive(session);
+      const { sessionId, companyId, userId, role, unitId, timeZone } = session;
+      if (idleTimeMs > SESSION_RENEWAL_INTERVAL_MS) {
+        await updateSessionLastUse(database, companyId, sessionId, now);
+      }
+      return { sessionId, companyId, userId, role, unitId, timeZone };
+    },
+
+    authenticateGateway(token) {
+      if (!token || !isSameToken(token, gatewayToken)) {
+        throw createInvalidTokenError();
+      }
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import express, { type RequestHandler, type Router } from 'express';
+import type { AppContext } from '../app-context.ts';
+import { authorizeRequest } from '../auth/authorize-request.ts';
+import { parseInput } from './parse-input.ts';
+import type { Route } from './route.ts';
+
+const MAX_JSON_BODY_SIZE_BYTES = 2 * 1024 * 1024;
+
+function createAuthorizer(context: AppContext, route: Route): RequestHandler {
+  return async (request, response, next) => {
+    response.locals.operationId = route.operationId;
+    response.locals.caller = await authorizeRequest(
+      context,
+      request,
+      route.access,
+    );
+    next();
+  };
+}
+
+function createBodyParser({ maxFileSizeBytes }: Route): RequestHandler {
+  return maxFileSizeBytes === undefined
+    ? express.json({ limit: MAX_JSON_BODY_SIZE_BYTES })
+    : express.raw({ limit: maxFileSizeBytes, type: () => true });
+}
+
+function createHandler(context: AppContext, route: Route): RequestHandler {
+  return async (request, response) => {
+    response.status(route.response.status).set('Cache-Control', 'no-store');
+    const result: unknown = await route.handler({
+      context,
+      caller: response.locals.caller,
+      params: route.params && parseInput(route.params, request.params),
+      query: route.query && parseInput(route.query, request.query),
+      body: route.body && parseInput(route.body, request.body),
+      request,
+      response,
+    });
+    if ('schema' in route.response) {
+      response.json(result);
+    } else if (!('contentTypes' in route.response)) {
+      response.end();
+    }
+  };
+}
+
+export function createApiRouter(context: AppContext, routes: Route[]): Router {
+  const router = express.Router();
+  for (const route of routes) {
+    // Authorization precedes parsing, so an anonymous body is never buffered.
+    router[route.method](
+      route.path,
+      createAuthorizer(context, route),
+      createBodyParser(route),
+      createHandler(context, route),
+    );
+  }
+  return router;
+}

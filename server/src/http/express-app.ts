@@ -1,0 +1,92 @@
+import compression from 'compression';
+import express, { type Express, type RequestHandler } from 'express';
+import helmet from 'helmet';
+import type { Logger } from 'pino';
+import type { AppContext } from '../app-context.ts';
+import { ApiError } from './api-error.ts';
+import { createApiRouter } from './api-router.ts';
+import {
+  createConsoleRouter,
+  DEFAULT_CONSOLE_DIRECTORY,
+} from './console-router.ts';
+import { createErrorHandler } from './error-handler.ts';
+import type { Route } from './route.ts';
+import { createTlsGuard, type TransportPolicy } from './transport-policy.ts';
+
+export interface HttpOptions {
+  transportPolicy: TransportPolicy;
+  consoleDirectory?: string;
+}
+
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: ["'none'"],
+      baseUri: ["'none'"],
+      connectSrc: ["'self'"],
+      fontSrc: ["'self'"],
+      formAction: ["'self'"],
+      frameAncestors: ["'none'"],
+      imgSrc: ["'self'", 'data:', 'blob:'],
+      scriptSrc: ["'self'"],
+      // Mantine writes its theme variables into a <style> element.
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      workerSrc: ["'self'"],
+    },
+  },
+  // With no-referrer, browsers send "Origin: null", which fails the cookie's origin check.
+  referrerPolicy: { policy: 'same-origin' },
+});
+
+/** Logs the operation instead of the URL, because a query string can hold coordinates or an address. */
+function createRequestLogger(logger: Logger): RequestHandler {
+  return (request, response, next) => {
+    const startTimeMs = performance.now();
+    response.on('finish', () => {
+      logger.info(
+        {
+          method: request.method,
+          operationId: response.locals.operationId as string | undefined,
+          status: response.statusCode,
+          durationMs: Math.round(performance.now() - startTimeMs),
+        },
+        'request completed',
+      );
+    });
+    next();
+  };
+}
+
+export function createExpressApp(
+  context: AppContext,
+  routes: Route[],
+  {
+    transportPolicy,
+    consoleDirectory = DEFAULT_CONSOLE_DIRECTORY,
+  }: HttpOptions,
+): Express {
+  const assertTls = createTlsGuard(transportPolicy);
+  const app = express();
+  app.set('trust proxy', transportPolicy.trustProxy ?? false);
+  app.set('etag', false);
+  app.use(createRequestLogger(context.logger));
+  app.use(setSecurityHeaders);
+  app.use((request, _response, next) => {
+    assertTls(request);
+    next();
+  });
+  app.use(compression());
+  app.use(createApiRouter(context, routes));
+  app.use('/console', createConsoleRouter(consoleDirectory));
+  app.get('/', (_request, response) => response.redirect('/console/'));
+  app.use(request => {
+    throw new ApiError(
+      404,
+      'routeNotFound',
+      `No route matches ${request.method} ${request.path}`,
+    );
+  });
+  app.use(createErrorHandler(context.logger));
+  return app;
+}

@@ -1,0 +1,20 @@
+import { pino, type DestinationStream, type Logger } from 'pino';
+
+/**
+ * Omits an error's other properties: the `detail` of a PostgreSQL error and the
+ * `body` of a parser error quote request data.
+ */
+function serializeError(error: unknown) {
+  if (!(error instanceof Error)) {
+    return { message: String(error) };
+  }
+  const code = 'code' in error ? error.code : undefined;
+  return { type: error.name, code, message: error.message, stack: error.stack };
+}
+
+export function createLogger(
+  level: string,
+  destination?: DestinationStream,
+): Logger {
+  return pino({ level, serializers: { err: serializeError } }, destination);
+}

@@ -1,0 +1,83 @@
+import { sql, type Updateable } from 'kysely';
+import type { Database } from '../database/connection.ts';
+import type { Users } from '../database/generated-tables.ts';
+import { createNotFoundError } from '../http/api-error.ts';
+import type { InvitationInput, User } from './user-schemas.ts';
+
+function selectUsers(database: Database, companyId: string) {
+  return database
+    .selectFrom('users')
+    .select([
+      'id',
+      'companyId',
+      'login',
+      'role',
+      'displayName',
+      'unitId',
+      sql<User['state']>`CASE
+        WHEN deactivated_at IS NOT NULL THEN 'deactivated'
+        WHEN password_hash IS NULL THEN 'invited'
+        ELSE 'active'
+      END`.as('state'),
+    ])
+    .where('companyId', '=', companyId);
+}
+
+export function listUsers(
+  database: Database,
+  companyId: string,
+): Promise<User[]> {
+  return selectUsers(database, companyId).orderBy('displayName').execute();
+}
+
+export function getUser(
+  database: Database,
+  companyId: string,
+  userId: string,
+): Promise<User> {
+  return selectUsers(database, companyId)
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('User', userId));
+}
+
+/** Returns the new user's id, or undefined when `login` is taken. */
+export async function insertUser(
+  database: Database,
+  companyId: string,
+  user: InvitationInput & { unitId: string | null },
+): Promise<string | undefined> {
+  const insertedUser = await database
+    .insertInto('users')
+    .values({ companyId, ...user })
+    .onConflict(conflict => conflict.column('login').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return insertedUser?.id;
+}
+
+export async function updateUser(
+  database: Database,
+  companyId: string,
+  userId: string,
+  changes: Updateable<Users>,
+): Promise<void> {
+  await database
+    .updateTable('users')
+    .set(changes)
+    .where('companyId', '=', companyId)
+    .where('id', '=', userId)
+    .execute();
+}
+
+export async function insertEmployeeUnit(
+  database: Database,
+  companyId: string,
+  name: string,
+): Promise<string> {
+  const unit = await database
+    .insertInto('units')
+    .values({ companyId, name, kind: 'employee', source: 'app' })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return unit.id;
+}

@@ -1,0 +1,35 @@
+import { recordAuditEvent, type Actor } from '../audit/audit-recorder.ts';
+import { issueActivationCode } from '../auth/activation-service.ts';
+import { updatePasswordHash } from '../auth/credential-repository.ts';
+import { deleteUserSessions } from '../auth/session-repository.ts';
+import type { CommandContext } from '../cli/command-context.ts';
+import { getManagerRoom, getUserRoom } from '../realtime/rooms.ts';
+import { getUser } from './user-repository.ts';
+import type { Invitation } from './user-schemas.ts';
+
+/** Invalidates the user's password and tokens, and issues an activation code. */
+export async function resetPassword(
+  { database, clock, publisher }: CommandContext,
+  actor: Actor,
+  userId: string,
+): Promise<Invitation> {
+  const { companyId } = actor;
+  const now = clock.now();
+  const invitation = await database.transaction().execute(async transaction => {
+    await updatePasswordHash(transaction, companyId, userId, null);
+    const user = await getUser(transaction, companyId, userId);
+    await deleteUserSessions(transaction, companyId, userId);
+    await recordAuditEvent(transaction, actor, {
+      action: 'passwordReset',
+      occurredAt: now,
+      subjectUserId: userId,
+    });
+    return {
+      user,
+      ...(await issueActivationCode(transaction, companyId, userId, now)),
+    };
+  });
+  await publisher.disconnectRoom(getUserRoom(userId));
+  publisher.invalidateTags([getManagerRoom(companyId)], ['Users', 'Audit']);
+  return invitation;
+}

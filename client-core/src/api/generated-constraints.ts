@@ -1,0 +1,23 @@
+// Generated from server/openapi.json by "npm run generate".
+export const constraints = {
+  ActivationInput: {
+    activationCode: { minLength: 1, maxLength: 40 },
+    password: { minLength: 8, maxLength: 200 },
+  },
+  Credentials: {
+    login: { minLength: 1, maxLength: 100 },
+    password: { minLength: 1, maxLength: 200 },
+  },
+  ConsoleCredentials: {
+    login: { minLength: 1, maxLength: 100 },
+    password: { minLength: 1, maxLength: 200 },
+  },
+  PasswordChangeInput: {
+    currentPassword: { minLength: 1, maxLength: 200 },
+    newPassword: { minLength: 8, maxLength: 200 },
+  },
+  InvitationInput: {
+    login: { minLength: 2, maxLength: 80, pattern: '^\\S+$' },
+    displayName: { minLength: 1, maxLength: 80 },
+  },
+} as const;

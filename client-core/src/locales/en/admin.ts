@@ -1,0 +1,3 @@
+export const admin = {} as const;
+
+export const adminErrors = {} as const;

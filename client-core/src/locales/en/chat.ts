@@ -1,0 +1,3 @@
+export const chat = {} as const;
+
+export const chatErrors = {} as const;

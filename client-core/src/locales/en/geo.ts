@@ -1,0 +1,3 @@
+export const geo = {} as const;
+
+export const geoErrors = {} as const;

@@ -1,0 +1,3 @@
+export const geofences = {} as const;
+
+export const geofencesErrors = {} as const;

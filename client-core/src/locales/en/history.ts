@@ -1,0 +1,3 @@
+export const history = {} as const;
+
+export const historyErrors = {} as const;

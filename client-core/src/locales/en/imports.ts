@@ -1,0 +1,3 @@
+export const imports = {} as const;
+
+export const importsErrors = {} as const;

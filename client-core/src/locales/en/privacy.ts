@@ -1,0 +1,3 @@
+export const privacy = {} as const;
+
+export const privacyErrors = {} as const;

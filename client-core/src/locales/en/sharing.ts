@@ -1,0 +1,3 @@
+export const sharing = {} as const;
+
+export const sharingErrors = {} as const;

@@ -1,0 +1,3 @@
+export const tasks = {} as const;
+
+export const tasksErrors = {} as const;

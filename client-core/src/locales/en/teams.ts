@@ -1,0 +1,3 @@
+export const teams = {} as const;
+
+export const teamsErrors = {} as const;

@@ -1,0 +1,3 @@
+export const units = {} as const;
+
+export const unitsErrors = {} as const;

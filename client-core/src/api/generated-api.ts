@@ -1,12 +1,43 @@
 // Generated from server/openapi.json by "npm run generate".
 import { baseApi as api } from './base-api';
-export const addTagTypes = ['Session', 'Company', 'Users', 'Units'] as const;
+export const addTagTypes = [
+  'Audit',
+  'Session',
+  'Company',
+  'Users',
+  'Units',
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
     endpoints: build => ({
+      listAuditEvents: build.query<
+        ListAuditEventsApiResponse,
+        ListAuditEventsApiArg
+      >({
+        query: queryArg => ({
+          url: `/audit-events`,
+          params: {
+            cursor: queryArg.cursor,
+            category: queryArg.category,
+          },
+        }),
+        providesTags: ['Audit'],
+      }),
+      listAccessEvents: build.query<
+        ListAccessEventsApiResponse,
+        ListAccessEventsApiArg
+      >({
+        query: queryArg => ({
+          url: `/privacy/access-events`,
+          params: {
+            cursor: queryArg,
+          },
+        }),
+        providesTags: ['Audit'],
+      }),
       activateAccount: build.mutation<
         ActivateAccountApiResponse,
         ActivateAccountApiArg
@@ -56,6 +87,42 @@ const injectedRtkApi = api
         }),
         invalidatesTags: [],
       }),
+      getCompanySettings: build.query<
+        GetCompanySettingsApiResponse,
+        GetCompanySettingsApiArg
+      >({
+        query: () => ({ url: `/company/settings` }),
+        providesTags: ['Company'],
+      }),
+      updateCompanySettings: build.mutation<
+        UpdateCompanySettingsApiResponse,
+        UpdateCompanySettingsApiArg
+      >({
+        query: queryArg => ({
+          url: `/company/settings`,
+          method: 'PATCH',
+          body: queryArg,
+        }),
+        invalidatesTags: ['Company'],
+      }),
+      getTrackingNotice: build.query<
+        GetTrackingNoticeApiResponse,
+        GetTrackingNoticeApiArg
+      >({
+        query: () => ({ url: `/company/tracking-notice` }),
+        providesTags: ['Company'],
+      }),
+      acknowledgeTrackingNotice: build.mutation<
+        AcknowledgeTrackingNoticeApiResponse,
+        AcknowledgeTrackingNoticeApiArg
+      >({
+        query: queryArg => ({
+          url: `/company/tracking-notice/acknowledgements`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: ['Company'],
+      }),
       checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: [],
@@ -92,6 +159,15 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type ListAuditEventsApiResponse =
+  /** status 200 Success. */ AuditEventPage;
+export type ListAuditEventsApiArg = {
+  cursor?: string;
+  category?: 'locationView' | 'administration';
+};
+export type ListAccessEventsApiResponse =
+  /** status 200 Success. */ AuditEventPage;
+export type ListAccessEventsApiArg = string | undefined;
 export type ActivateAccountApiResponse = /** status 200 Success. */ Session;
 export type ActivateAccountApiArg = ActivationInput;
 export type SignInApiResponse = /** status 200 Success. */ TokenSession;
@@ -104,6 +180,17 @@ export type GetSessionApiResponse = /** status 200 Success. */ Session;
 export type GetSessionApiArg = void;
 export type ChangePasswordApiResponse = unknown;
 export type ChangePasswordApiArg = PasswordChangeInput;
+export type GetCompanySettingsApiResponse =
+  /** status 200 Success. */ CompanySettings;
+export type GetCompanySettingsApiArg = void;
+export type UpdateCompanySettingsApiResponse =
+  /** status 200 Success. */ CompanySettings;
+export type UpdateCompanySettingsApiArg = CompanySettingsChanges;
+export type GetTrackingNoticeApiResponse =
+  /** status 200 Success. */ TrackingNotice;
+export type GetTrackingNoticeApiArg = void;
+export type AcknowledgeTrackingNoticeApiResponse = unknown;
+export type AcknowledgeTrackingNoticeApiArg = NoticeAcknowledgementInput;
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
 export type GetServerTimeApiResponse = /** status 200 Success. */ {
@@ -116,6 +203,53 @@ export type ListUsersApiResponse = /** status 200 Success. */ User[];
 export type ListUsersApiArg = void;
 export type ResetPasswordApiResponse = /** status 201 Success. */ Invitation;
 export type ResetPasswordApiArg = string;
+export type AuditAction =
+  | 'detailViewed'
+  | 'historyViewed'
+  | 'trackExported'
+  | 'reportViewed'
+  | 'reportExported'
+  | 'presenceSearched'
+  | 'positionRequested'
+  | 'userInvited'
+  | 'userRenamed'
+  | 'roleChanged'
+  | 'userDeactivated'
+  | 'userReactivated'
+  | 'passwordReset'
+  | 'unitAdded'
+  | 'unitRenamed'
+  | 'unitRemoved'
+  | 'driverAssigned'
+  | 'driverUnassigned'
+  | 'deletionRequested'
+  | 'deletionCompleted'
+  | 'deletionRejected'
+  | 'personalDataDownloaded'
+  | 'timeZoneChanged'
+  | 'noticeChanged'
+  | 'retentionChanged';
+export type AuditEvent = {
+  id: string;
+  action: AuditAction;
+  occurredAt: string;
+  /** Null for an operator command. */
+  actorName: string | null;
+  /** The unit or user acted on. Null for a company setting. */
+  subjectName: string | null;
+};
+export type AuditEventPage = {
+  events: AuditEvent[];
+  nextCursor: string | null;
+};
+export type ErrorBody = {
+  code: string;
+  message: string;
+  /** Path of the request field that caused the error. */
+  field?: string;
+  /** Same value as the Retry-After header. */
+  retryAfterS?: number;
+};
 export type Role = 'admin' | 'manager' | 'employee';
 export type UserState = 'invited' | 'active' | 'deactivated';
 export type User = {
@@ -137,14 +271,6 @@ export type Company = {
 export type Session = {
   user: User;
   company: Company;
-};
-export type ErrorBody = {
-  code: string;
-  message: string;
-  /** Path of the request field that caused the error. */
-  field?: string;
-  /** Same value as the Retry-After header. */
-  retryAfterS?: number;
 };
 export type ActivationInput = {
   activationCode: string;
@@ -168,6 +294,28 @@ export type PasswordChangeInput = {
   currentPassword: string;
   newPassword: string;
 };
+export type CompanySettings = {
+  timeZone: string;
+  noticeText: string | null;
+  noticeVersion: number;
+  retentionDays: number | null;
+};
+export type CompanySettingsChanges = {
+  timeZone?: string;
+  /** Null restores the clients' standard text. */
+  noticeText?: string | null;
+  /** Null keeps location history indefinitely. */
+  retentionDays?: number | null;
+};
+export type TrackingNotice = {
+  /** Null selects the clients' standard text. */
+  text: string | null;
+  version: number;
+  isAcknowledged: boolean;
+};
+export type NoticeAcknowledgementInput = {
+  version: number;
+};
 export type Invitation = {
   user: User;
   activationCode: string;
@@ -179,12 +327,18 @@ export type InvitationInput = {
   role: Role;
 };
 export const {
+  useListAuditEventsQuery,
+  useListAccessEventsQuery,
   useActivateAccountMutation,
   useSignInMutation,
   useSignInToConsoleMutation,
   useSignOutMutation,
   useGetSessionQuery,
   useChangePasswordMutation,
+  useGetCompanySettingsQuery,
+  useUpdateCompanySettingsMutation,
+  useGetTrackingNoticeQuery,
+  useAcknowledgeTrackingNoticeMutation,
   useCheckHealthQuery,
   useGetServerTimeQuery,
   useInviteUserMutation,

@@ -16,6 +16,11 @@ export const constraints = {
     currentPassword: { minLength: 1, maxLength: 200 },
     newPassword: { minLength: 8, maxLength: 200 },
   },
+  CompanySettingsChanges: {
+    noticeText: { minLength: 1, maxLength: 5000 },
+    retentionDays: { minimum: 7, maximum: 3650 },
+  },
+  NoticeAcknowledgementInput: { version: { minimum: 1, maximum: 2147483647 } },
   InvitationInput: {
     login: { minLength: 2, maxLength: 80, pattern: '^\\S+$' },
     displayName: { minLength: 1, maxLength: 80 },

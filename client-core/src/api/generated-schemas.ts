@@ -20,6 +20,16 @@ export interface components {
       currentPassword: string;
       newPassword: string;
     };
+    CompanySettingsChanges: {
+      timeZone?: string;
+      /** @description Null restores the clients' standard text. */
+      noticeText?: string | null;
+      /** @description Null keeps location history indefinitely. */
+      retentionDays?: number | null;
+    };
+    NoticeAcknowledgementInput: {
+      version: number;
+    };
     InvitationInput: {
       login: string;
       displayName: string;
@@ -48,6 +58,55 @@ export interface components {
       | 'Units'
       | 'Users'
       | 'Visits';
+    AuditEventPage: {
+      events: components['schemas']['AuditEvent'][];
+      nextCursor: string | null;
+    };
+    AuditEvent: {
+      id: string;
+      action: components['schemas']['AuditAction'];
+      /** Format: date-time */
+      occurredAt: string;
+      /** @description Null for an operator command. */
+      actorName: string | null;
+      /** @description The unit or user acted on. Null for a company setting. */
+      subjectName: string | null;
+    };
+    /** @enum {string} */
+    AuditAction:
+      | 'detailViewed'
+      | 'historyViewed'
+      | 'trackExported'
+      | 'reportViewed'
+      | 'reportExported'
+      | 'presenceSearched'
+      | 'positionRequested'
+      | 'userInvited'
+      | 'userRenamed'
+      | 'roleChanged'
+      | 'userDeactivated'
+      | 'userReactivated'
+      | 'passwordReset'
+      | 'unitAdded'
+      | 'unitRenamed'
+      | 'unitRemoved'
+      | 'driverAssigned'
+      | 'driverUnassigned'
+      | 'deletionRequested'
+      | 'deletionCompleted'
+      | 'deletionRejected'
+      | 'personalDataDownloaded'
+      | 'timeZoneChanged'
+      | 'noticeChanged'
+      | 'retentionChanged';
+    ErrorBody: {
+      code: string;
+      message: string;
+      /** @description Path of the request field that caused the error. */
+      field?: string;
+      /** @description Same value as the Retry-After header. */
+      retryAfterS?: number;
+    };
     Session: {
       user: components['schemas']['User'];
       company: components['schemas']['Company'];
@@ -78,18 +137,22 @@ export interface components {
       /** Format: date-time */
       createdAt: string;
     };
-    ErrorBody: {
-      code: string;
-      message: string;
-      /** @description Path of the request field that caused the error. */
-      field?: string;
-      /** @description Same value as the Retry-After header. */
-      retryAfterS?: number;
-    };
     TokenSession: {
       user: components['schemas']['User'];
       company: components['schemas']['Company'];
       token: string;
+    };
+    CompanySettings: {
+      timeZone: string;
+      noticeText: string | null;
+      noticeVersion: number;
+      retentionDays: number | null;
+    };
+    TrackingNotice: {
+      /** @description Null selects the clients' standard text. */
+      text: string | null;
+      version: number;
+      isAcknowledged: boolean;
     };
     Invitation: {
       user: components['schemas']['User'];

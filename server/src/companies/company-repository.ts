@@ -2,7 +2,7 @@ import type { Updateable } from 'kysely';
 import type { Database } from '../database/connection.ts';
 import type { Companies } from '../database/generated-tables.ts';
 import { createNotFoundError } from '../http/api-error.ts';
-import type { Company } from './company-schemas.ts';
+import type { Company, CompanySettings } from './company-schemas.ts';
 
 const COMPANY_COLUMNS = [
   'id',
@@ -21,6 +21,17 @@ export function getCompany(
     .select(COMPANY_COLUMNS)
     .where('id', '=', companyId)
     .executeTakeFirstOrThrow(() => createNotFoundError('Company', companyId));
+}
+
+export function getCompanySettings(
+  database: Database,
+  companyId: string,
+): Promise<CompanySettings> {
+  return database
+    .selectFrom('companies')
+    .select(['timeZone', 'noticeText', 'noticeVersion', 'retentionDays'])
+    .where('id', '=', companyId)
+    .executeTakeFirstOrThrow();
 }
 
 /** Serializes the transactions that check a company-wide invariant. */

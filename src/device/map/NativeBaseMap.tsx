@@ -1,0 +1,111 @@
+import NetInfo from '@react-native-community/netinfo';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import MapView, {
+  type MapPressEvent,
+  type MapViewProps,
+} from 'react-native-maps';
+import type { BaseMapProps } from '../../components/map/map-services';
+import { googleMapStyles } from './google-map-style';
+import { toCamera, toMapPoint, toRegion } from './region';
+
+/** Google Maps on Android, Apple Maps on iOS. */
+export function NativeBaseMap({
+  ref,
+  initialCamera,
+  insets,
+  visibleSize,
+  colorScheme,
+  isInteractive,
+  onCameraChange,
+  onPress,
+  onLoad,
+  onFailure,
+  children,
+}: BaseMapProps) {
+  const mapRef = useRef<MapView>(null);
+  const requestedCameraRef = useRef(initialCamera);
+  const [initialRegion] = useState(() => toRegion(initialCamera, visibleSize));
+  const [isReady, setIsReady] = useState(false);
+
+  useImperativeHandle(ref, () => ({
+    moveCamera(camera, durationMs) {
+      requestedCameraRef.current = camera;
+      if (isReady) {
+        mapRef.current?.animateToRegion(
+          toRegion(camera, visibleSize),
+          durationMs,
+        );
+      }
+    },
+  }));
+
+  async function handleMapReady() {
+    // Android repeats this event when a tab's view is attached again.
+    if (isReady) {
+      return;
+    }
+    setIsReady(true);
+    // Android applies initialRegion before mapPadding, and drops earlier camera commands.
+    mapRef.current?.animateToRegion(
+      toRegion(requestedCameraRef.current, visibleSize),
+      0,
+    );
+    if (Platform.OS === 'ios') {
+      // Apple Maps reports nothing about its tiles, so connectivity stands for them.
+      const { isConnected } = await NetInfo.fetch();
+      if (isConnected === false) {
+        onFailure();
+      } else {
+        onLoad();
+      }
+    }
+  }
+
+  function handlePress({ nativeEvent }: MapPressEvent) {
+    if (nativeEvent.action !== 'marker-press') {
+      onPress?.(toMapPoint(nativeEvent.coordinate));
+    }
+  }
+
+  const providerProps = Platform.select<MapViewProps>({
+    android: {
+      customMapStyle: googleMapStyles[colorScheme],
+      // Google's own dark scheme is fixed at creation and would tint the custom style.
+      userInterfaceStyle: 'light',
+      moveOnMarkerPress: false,
+      toolbarEnabled: false,
+      poiClickEnabled: false,
+      onMapLoaded: onLoad,
+    },
+    ios: {
+      mapType: 'mutedStandard',
+      userInterfaceStyle: colorScheme,
+      showsPointsOfInterests: false,
+    },
+  });
+
+  return (
+    <MapView
+      {...providerProps}
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      initialRegion={initialRegion}
+      mapPadding={{ ...insets, left: 0, right: 0 }}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      showsCompass={false}
+      showsIndoors={false}
+      showsMyLocationButton={false}
+      onMapReady={handleMapReady}
+      onRegionChangeComplete={region =>
+        onCameraChange(toCamera(region, visibleSize))
+      }
+      onPress={handlePress}
+    >
+      {children}
+    </MapView>
+  );
+}

@@ -11,7 +11,7 @@ export interface DevicePosition {
 }
 
 export interface LocationService {
-  /** Reports about every 5 s, moving or still. After `onError` the watch must be created again. */
+  /** Reports about every 5 s, moving or still. After `onError` the watch may never report again. */
   watchPosition(
     onPosition: (position: DevicePosition) => void,
     onError: () => void,
@@ -54,7 +54,7 @@ export interface AppStateService {
 
 /** The screen that a press on an alert opens. */
 export type AlertTarget =
-  | { type: 'conversation'; conversationId: string }
+  | { type: 'conversation'; userId: string }
   | { type: 'task'; taskId: string }
   | { type: 'myDay' };
 

@@ -1,0 +1,33 @@
+import which from 'which';
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromiumPath() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    CHROMIUM_COMMANDS.map(name => which.sync(name, { nothrow: true })).find(
+      Boolean,
+    );
+  if (!executablePath) {
+    throw new Error(
+      `None of ${CHROMIUM_COMMANDS.join(', ')} is on PATH. Install Chromium or set CHROMIUM_PATH.`,
+    );
+  }
+  return executablePath;
+}
+
+export const BROWSER_OPTIONS = {
+  executablePath: findChromiumPath(),
+  // Software WebGL, for MapLibre on a machine without a GPU.
+  args: ['--enable-unsafe-swiftshader', '--disable-quic', '--disable-sync'],
+};
+
+export const PHONE_PAGE_OPTIONS = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-IE',
+};
+
+export const CONSOLE_PAGE_OPTIONS = {
+  viewport: { width: 1440, height: 900 },
+  locale: 'en-IE',
+};

@@ -1,0 +1,52 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { PREVIEW_CONFIG_PATH, ROOT_DIRECTORY } from './vite-builds';
+
+/** Forks the server and adds its addresses to `process.env`, which the workers inherit. */
+async function startApiServer() {
+  const serverProcess = fork('test/support/e2e-server.ts', {
+    cwd: path.join(ROOT_DIRECTORY, 'server'),
+    execArgv: ['--import', 'tsx'],
+  });
+  const exit = once(serverProcess, 'exit');
+  const [message] = await Promise.race([once(serverProcess, 'message'), exit]);
+  if (!serverProcess.connected) {
+    throw new Error(`The server exited with status ${message}`);
+  }
+  Object.assign(process.env, message);
+  return async () => {
+    serverProcess.disconnect();
+    await exit;
+  };
+}
+
+async function startPreviewServer() {
+  process.env.API_URL = process.env.E2E_API_URL;
+  const { preview } = await import('vite');
+  const server = await preview({
+    configFile: PREVIEW_CONFIG_PATH,
+    logLevel: 'silent',
+    build: { outDir: process.env.E2E_PREVIEW_DIRECTORY },
+    preview: { host: '127.0.0.1', port: 0 },
+  });
+  process.env.E2E_PREVIEW_URL = server.resolvedUrls.local[0];
+  return () => server.close();
+}
+
+export default async function startServers() {
+  const buildDirectory = await mkdtemp(path.join(tmpdir(), 'crewlight-e2e-'));
+  process.env.E2E_CONSOLE_DIRECTORY = path.join(buildDirectory, 'console');
+  process.env.E2E_PREVIEW_DIRECTORY = path.join(buildDirectory, 'preview');
+  await mkdir(process.env.E2E_PREVIEW_DIRECTORY);
+
+  const stopApiServer = await startApiServer();
+  const stopPreviewServer = await startPreviewServer();
+  return async () => {
+    await stopPreviewServer();
+    await stopApiServer();
+    await rm(buildDirectory, { recursive: true });
+  };
+}

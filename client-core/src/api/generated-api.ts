@@ -5,6 +5,9 @@ export const addTagTypes = [
   'Session',
   'Company',
   'Users',
+  'Conversations',
+  'Messages',
+  'Geo',
   'Units',
 ] as const;
 const injectedRtkApi = api
@@ -87,6 +90,38 @@ const injectedRtkApi = api
         }),
         invalidatesTags: [],
       }),
+      listContacts: build.query<ListContactsApiResponse, ListContactsApiArg>({
+        query: () => ({ url: `/contacts` }),
+        providesTags: ['Users'],
+      }),
+      listConversations: build.query<
+        ListConversationsApiResponse,
+        ListConversationsApiArg
+      >({
+        query: () => ({ url: `/conversations` }),
+        providesTags: ['Conversations'],
+      }),
+      listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+        query: queryArg => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.id))}/messages`,
+          params: {
+            beforeSequence: queryArg.beforeSequence,
+            afterSequence: queryArg.afterSequence,
+          },
+        }),
+        providesTags: ['Messages'],
+      }),
+      sendGroupMessage: build.mutation<
+        SendGroupMessageApiResponse,
+        SendGroupMessageApiArg
+      >({
+        query: queryArg => ({
+          url: `/group-messages`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: ['Conversations'],
+      }),
       getCompanySettings: build.query<
         GetCompanySettingsApiResponse,
         GetCompanySettingsApiArg
@@ -122,6 +157,50 @@ const injectedRtkApi = api
           body: queryArg,
         }),
         invalidatesTags: ['Company'],
+      }),
+      getMapStatus: build.query<GetMapStatusApiResponse, GetMapStatusApiArg>({
+        query: () => ({ url: `/geo/map` }),
+        providesTags: ['Geo'],
+      }),
+      getTile: build.query<GetTileApiResponse, GetTileApiArg>({
+        query: queryArg => ({
+          url: `/geo/tiles/${encodeURIComponent(String(queryArg.version))}/${encodeURIComponent(String(queryArg.z))}/${encodeURIComponent(String(queryArg.x))}/${encodeURIComponent(String(queryArg.y))}`,
+        }),
+        providesTags: ['Geo'],
+      }),
+      reverseGeocode: build.query<
+        ReverseGeocodeApiResponse,
+        ReverseGeocodeApiArg
+      >({
+        query: queryArg => ({
+          url: `/geo/reverse-geocode`,
+          params: {
+            lat: queryArg.lat,
+            lon: queryArg.lon,
+          },
+        }),
+        providesTags: ['Geo'],
+      }),
+      geocode: build.query<GeocodeApiResponse, GeocodeApiArg>({
+        query: queryArg => ({
+          url: `/geo/geocode`,
+          params: {
+            query: queryArg,
+          },
+        }),
+        providesTags: ['Geo'],
+      }),
+      getRoadRoute: build.query<GetRoadRouteApiResponse, GetRoadRouteApiArg>({
+        query: queryArg => ({
+          url: `/geo/route`,
+          params: {
+            fromLat: queryArg.fromLat,
+            fromLon: queryArg.fromLon,
+            toLat: queryArg.toLat,
+            toLon: queryArg.toLon,
+          },
+        }),
+        providesTags: ['Geo'],
       }),
       checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
         query: () => ({ url: `/health` }),
@@ -180,6 +259,21 @@ export type GetSessionApiResponse = /** status 200 Success. */ Session;
 export type GetSessionApiArg = void;
 export type ChangePasswordApiResponse = unknown;
 export type ChangePasswordApiArg = PasswordChangeInput;
+export type ListContactsApiResponse = /** status 200 Success. */ Contact[];
+export type ListContactsApiArg = void;
+export type ListConversationsApiResponse =
+  /** status 200 Success. */ ConversationOutput[];
+export type ListConversationsApiArg = void;
+export type ListMessagesApiResponse = /** status 200 Success. */ MessagePage;
+export type ListMessagesApiArg = {
+  id: string;
+  beforeSequence?: number;
+  /** Returns the oldest messages after this sequence. Without it, the newest messages are returned. */
+  afterSequence?: number;
+};
+export type SendGroupMessageApiResponse =
+  /** status 201 Success. */ GroupMessageResult;
+export type SendGroupMessageApiArg = GroupMessageInput;
 export type GetCompanySettingsApiResponse =
   /** status 200 Success. */ CompanySettings;
 export type GetCompanySettingsApiArg = void;
@@ -191,6 +285,30 @@ export type GetTrackingNoticeApiResponse =
 export type GetTrackingNoticeApiArg = void;
 export type AcknowledgeTrackingNoticeApiResponse = unknown;
 export type AcknowledgeTrackingNoticeApiArg = NoticeAcknowledgementInput;
+export type GetMapStatusApiResponse = /** status 200 Success. */ MapStatus;
+export type GetMapStatusApiArg = void;
+export type GetTileApiResponse = /** status 200 Success. */ Blob;
+export type GetTileApiArg = {
+  version: string;
+  z?: number;
+  x?: number;
+  y?: number;
+};
+export type ReverseGeocodeApiResponse =
+  /** status 200 Success. */ ReverseGeocodeResult;
+export type ReverseGeocodeApiArg = {
+  lat?: number;
+  lon?: number;
+};
+export type GeocodeApiResponse = /** status 200 Success. */ GeocodeResult[];
+export type GeocodeApiArg = string;
+export type GetRoadRouteApiResponse = /** status 200 Success. */ RoadRoute;
+export type GetRoadRouteApiArg = {
+  fromLat?: number;
+  fromLon?: number;
+  toLat?: number;
+  toLon?: number;
+};
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
 export type GetServerTimeApiResponse = /** status 200 Success. */ {
@@ -294,6 +412,102 @@ export type PasswordChangeInput = {
   currentPassword: string;
   newPassword: string;
 };
+export type Contact = {
+  userId: string;
+  displayName: string;
+  role: Role;
+  unitId: string | null;
+};
+export type ConversationMemberOutput = {
+  userId: string;
+  displayName: string;
+  role: Role;
+  unitId: string | null;
+  isActive: boolean;
+  readSequence: number;
+  unreadCount: number;
+};
+export type MessageKind = 'text' | 'task' | 'taskCancellation';
+export type MessagePreviewOutput = {
+  /** Counts from 1 in each conversation, in commit order. Deleted messages leave gaps. */
+  sequence: number;
+  senderId: string;
+  kind: MessageKind;
+  text: string;
+  taskId: string | null;
+};
+export type ConversationOutput = {
+  id: string;
+  companyId: string;
+  memberIds: string[];
+  members: ConversationMemberOutput[];
+  lastSequence: number;
+  lastMessage: MessagePreviewOutput | null;
+  lastMessageAt: string | null;
+  /** Of two copies, the higher version is current. */
+  version: number;
+  /** When it grows, messages were deleted: discard cached ones. */
+  purgeCount: number;
+};
+export type TaskState = 'sent' | 'accepted' | 'arrived' | 'done' | 'cancelled';
+export type TaskTransitionOutput = {
+  state: TaskState;
+  userId: string;
+  occurredAt: string;
+};
+export type TaskOutput = {
+  id: string;
+  unitId: string;
+  /** The unit's name, when the task was sent to a vehicle. */
+  vehicleName: string | null;
+  assigneeId: string;
+  assigneeName: string;
+  createdBy: string;
+  creatorName: string;
+  conversationId: string;
+  title: string;
+  note: string | null;
+  targetLat: number | null;
+  targetLon: number | null;
+  targetAddress: string | null;
+  dueAt: string | null;
+  state: TaskState;
+  transitions: TaskTransitionOutput[];
+  /** Of two copies of a task, the higher version is current. */
+  version: number;
+  createdAt: string;
+  updatedAt: string;
+};
+export type MessageOutput = {
+  id: string;
+  conversationId: string;
+  /** Counts from 1 in each conversation, in commit order. Deleted messages leave gaps. */
+  sequence: number;
+  senderId: string;
+  kind: MessageKind;
+  text: string;
+  taskId: string | null;
+  task: TaskOutput | null;
+  sentAt: string;
+  readBy: string[];
+};
+export type MessagePage = {
+  conversation: ConversationOutput;
+  /** Oldest first, up to conversation.lastSequence. */
+  messages: MessageOutput[];
+  hasMore: boolean;
+};
+export type GroupMessageResult = {
+  recipientCount: number;
+  /** Units without an active user or driver. */
+  skippedUnitIds: string[];
+};
+export type GroupMessageInput = {
+  /** Created by the client, so that a resend is stored once. */
+  id: string;
+  unitIds: string[];
+  text: string;
+};
 export type CompanySettings = {
   timeZone: string;
   noticeText: string | null;
@@ -316,6 +530,46 @@ export type TrackingNotice = {
 export type NoticeAcknowledgementInput = {
   version: number;
 };
+export type MapBounds = {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+};
+export type MapInfo = {
+  /** Changes with every import. Part of each tile URL. */
+  version: string;
+  bounds: MapBounds;
+  maxZoom: number;
+  attribution: string;
+  importedAt: string;
+};
+export type MapStatus = {
+  map: MapInfo | null;
+};
+export type ReverseGeocodeResult = {
+  formattedAddress: string;
+  precision: 'house' | 'street' | 'settlement' | 'coordinates';
+  /** The most specific part: street and number, street, settlement or coordinates. */
+  name: string;
+  settlement: string | null;
+  isMapLoaded: boolean;
+};
+export type GeocodeResult = {
+  formattedAddress: string;
+  precision: 'house' | 'street' | 'settlement' | 'coordinates';
+  /** The most specific part: street and number, street, settlement or coordinates. */
+  name: string;
+  settlement: string | null;
+  lat: number;
+  lon: number;
+};
+export type RoadRoute = {
+  distanceM: number;
+  durationS: number;
+  /** Encoded polyline with 5 decimal places. */
+  polyline: string;
+};
 export type Invitation = {
   user: User;
   activationCode: string;
@@ -335,10 +589,19 @@ export const {
   useSignOutMutation,
   useGetSessionQuery,
   useChangePasswordMutation,
+  useListContactsQuery,
+  useListConversationsQuery,
+  useListMessagesQuery,
+  useSendGroupMessageMutation,
   useGetCompanySettingsQuery,
   useUpdateCompanySettingsMutation,
   useGetTrackingNoticeQuery,
   useAcknowledgeTrackingNoticeMutation,
+  useGetMapStatusQuery,
+  useGetTileQuery,
+  useReverseGeocodeQuery,
+  useGeocodeQuery,
+  useGetRoadRouteQuery,
   useCheckHealthQuery,
   useGetServerTimeQuery,
   useInviteUserMutation,

@@ -16,6 +16,7 @@ export const constraints = {
     currentPassword: { minLength: 1, maxLength: 200 },
     newPassword: { minLength: 8, maxLength: 200 },
   },
+  GroupMessageInput: { text: { minLength: 1, maxLength: 2000 } },
   CompanySettingsChanges: {
     noticeText: { minLength: 1, maxLength: 5000 },
     retentionDays: { minimum: 7, maximum: 3650 },
@@ -25,4 +26,6 @@ export const constraints = {
     login: { minLength: 2, maxLength: 80, pattern: '^\\S+$' },
     displayName: { minLength: 1, maxLength: 80 },
   },
+  MessageInput: { text: { minLength: 1, maxLength: 2000 } },
+  ReadMarkInput: { sequence: { minimum: 0, maximum: 2147483647 } },
 } as const;

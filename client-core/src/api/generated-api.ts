@@ -4,11 +4,13 @@ export const addTagTypes = [
   'Audit',
   'Session',
   'Company',
+  'Units',
   'Users',
   'Conversations',
   'Messages',
+  'Tracks',
   'Geo',
-  'Units',
+  'Shifts',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -90,6 +92,26 @@ const injectedRtkApi = api
         }),
         invalidatesTags: [],
       }),
+      requestPosition: build.mutation<
+        RequestPositionApiResponse,
+        RequestPositionApiArg
+      >({
+        query: queryArg => ({
+          url: `/units/${encodeURIComponent(String(queryArg))}/position-requests`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Units'],
+      }),
+      requestConsent: build.mutation<
+        RequestConsentApiResponse,
+        RequestConsentApiArg
+      >({
+        query: queryArg => ({
+          url: `/units/${encodeURIComponent(String(queryArg))}/consent-requests`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Units'],
+      }),
       listContacts: build.query<ListContactsApiResponse, ListContactsApiArg>({
         query: () => ({ url: `/contacts` }),
         providesTags: ['Users'],
@@ -158,6 +180,59 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Company'],
       }),
+      uploadFixes: build.mutation<UploadFixesApiResponse, UploadFixesApiArg>({
+        query: queryArg => ({
+          url: `/fixes`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: [],
+      }),
+      listFixes: build.query<ListFixesApiResponse, ListFixesApiArg>({
+        query: queryArg => ({
+          url: `/units/${encodeURIComponent(String(queryArg.id))}/fixes`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Tracks'],
+      }),
+      uploadTrackerRecords: build.mutation<
+        UploadTrackerRecordsApiResponse,
+        UploadTrackerRecordsApiArg
+      >({
+        query: queryArg => ({
+          url: `/gateway/tracker-records`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: [],
+      }),
+      uploadNetworkPositions: build.mutation<
+        UploadNetworkPositionsApiResponse,
+        UploadNetworkPositionsApiArg
+      >({
+        query: queryArg => ({
+          url: `/gateway/network-positions`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: [],
+      }),
+      reportConsent: build.mutation<
+        ReportConsentApiResponse,
+        ReportConsentApiArg
+      >({
+        query: queryArg => ({
+          url: `/gateway/consents`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: [],
+      }),
       getMapStatus: build.query<GetMapStatusApiResponse, GetMapStatusApiArg>({
         query: () => ({ url: `/geo/map` }),
         providesTags: ['Geo'],
@@ -212,6 +287,67 @@ const injectedRtkApi = api
           providesTags: [],
         },
       ),
+      saveShift: build.mutation<SaveShiftApiResponse, SaveShiftApiArg>({
+        query: queryArg => ({
+          url: `/shifts/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
+          body: queryArg.shiftInput,
+        }),
+        invalidatesTags: ['Shifts'],
+      }),
+      listShifts: build.query<ListShiftsApiResponse, ListShiftsApiArg>({
+        query: queryArg => ({
+          url: `/shifts`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Shifts'],
+      }),
+      getTrack: build.query<GetTrackApiResponse, GetTrackApiArg>({
+        query: queryArg => ({
+          url: `/units/${encodeURIComponent(String(queryArg.id))}/track`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ['Tracks'],
+      }),
+      listUnits: build.query<ListUnitsApiResponse, ListUnitsApiArg>({
+        query: () => ({ url: `/units` }),
+        providesTags: ['Units'],
+      }),
+      addUnit: build.mutation<AddUnitApiResponse, AddUnitApiArg>({
+        query: queryArg => ({
+          url: `/units`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: ['Units'],
+      }),
+      getUnit: build.query<GetUnitApiResponse, GetUnitApiArg>({
+        query: queryArg => ({
+          url: `/units/${encodeURIComponent(String(queryArg))}`,
+        }),
+        providesTags: ['Units'],
+      }),
+      renameUnit: build.mutation<RenameUnitApiResponse, RenameUnitApiArg>({
+        query: queryArg => ({
+          url: `/units/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.unitChanges,
+        }),
+        invalidatesTags: ['Units'],
+      }),
+      removeUnit: build.mutation<RemoveUnitApiResponse, RemoveUnitApiArg>({
+        query: queryArg => ({
+          url: `/units/${encodeURIComponent(String(queryArg))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Units'],
+      }),
       inviteUser: build.mutation<InviteUserApiResponse, InviteUserApiArg>({
         query: queryArg => ({
           url: `/invitations`,
@@ -259,6 +395,10 @@ export type GetSessionApiResponse = /** status 200 Success. */ Session;
 export type GetSessionApiArg = void;
 export type ChangePasswordApiResponse = unknown;
 export type ChangePasswordApiArg = PasswordChangeInput;
+export type RequestPositionApiResponse = /** status 202 Success. */ UnitOutput;
+export type RequestPositionApiArg = string;
+export type RequestConsentApiResponse = /** status 202 Success. */ UnitOutput;
+export type RequestConsentApiArg = string;
 export type ListContactsApiResponse = /** status 200 Success. */ Contact[];
 export type ListContactsApiArg = void;
 export type ListConversationsApiResponse =
@@ -285,6 +425,26 @@ export type GetTrackingNoticeApiResponse =
 export type GetTrackingNoticeApiArg = void;
 export type AcknowledgeTrackingNoticeApiResponse = unknown;
 export type AcknowledgeTrackingNoticeApiArg = NoticeAcknowledgementInput;
+export type UploadFixesApiResponse = /** status 200 Success. */ IngestResult;
+export type UploadFixesApiArg = FixBatch;
+export type ListFixesApiResponse = /** status 200 Success. */ FixPage;
+export type ListFixesApiArg = {
+  id: string;
+  /** Inclusive. */
+  from: string;
+  /** Exclusive. */
+  to: string;
+  cursor?: string;
+  limit?: number;
+};
+export type UploadTrackerRecordsApiResponse =
+  /** status 200 Success. */ IngestResult;
+export type UploadTrackerRecordsApiArg = TrackerRecord[] | TrackerRecord;
+export type UploadNetworkPositionsApiResponse =
+  /** status 200 Success. */ IngestResult;
+export type UploadNetworkPositionsApiArg = NetworkPosition[] | NetworkPosition;
+export type ReportConsentApiResponse = unknown;
+export type ReportConsentApiArg = ConsentReport;
 export type GetMapStatusApiResponse = /** status 200 Success. */ MapStatus;
 export type GetMapStatusApiArg = void;
 export type GetTileApiResponse = /** status 200 Success. */ Blob;
@@ -315,6 +475,37 @@ export type GetServerTimeApiResponse = /** status 200 Success. */ {
   now: string;
 };
 export type GetServerTimeApiArg = void;
+export type SaveShiftApiResponse = /** status 200 Success. */ Shift;
+export type SaveShiftApiArg = {
+  id: string;
+  shiftInput: ShiftInput;
+};
+export type ListShiftsApiResponse = /** status 200 Success. */ ShiftPage;
+export type ListShiftsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type GetTrackApiResponse = /** status 200 Success. */ Track;
+export type GetTrackApiArg = {
+  id: string;
+  /** Inclusive. */
+  from: string;
+  /** Exclusive. */
+  to: string;
+};
+export type ListUnitsApiResponse = /** status 200 Success. */ UnitOutput[];
+export type ListUnitsApiArg = void;
+export type AddUnitApiResponse = /** status 201 Success. */ UnitOutput;
+export type AddUnitApiArg = UnitInput;
+export type GetUnitApiResponse = /** status 200 Success. */ UnitOutput;
+export type GetUnitApiArg = string;
+export type RenameUnitApiResponse = /** status 200 Success. */ UnitOutput;
+export type RenameUnitApiArg = {
+  id: string;
+  unitChanges: UnitChanges;
+};
+export type RemoveUnitApiResponse = unknown;
+export type RemoveUnitApiArg = string;
 export type InviteUserApiResponse = /** status 201 Success. */ Invitation;
 export type InviteUserApiArg = InvitationInput;
 export type ListUsersApiResponse = /** status 200 Success. */ User[];
@@ -411,6 +602,71 @@ export type ConsoleCredentials = {
 export type PasswordChangeInput = {
   currentPassword: string;
   newPassword: string;
+};
+export type UnitKind = 'employee' | 'vehicle';
+export type PositionSource = 'app' | 'tracker' | 'network';
+export type UnitStatus = 'moving' | 'stopped' | 'offline' | 'noFix';
+export type FixOutput = {
+  id: string;
+  unitId: string;
+  lat: number;
+  lon: number;
+  accuracyM: number;
+  speedKmh: number | null;
+  headingDeg: number | null;
+  batteryPct: number | null;
+  recordedAt: string;
+  receivedAt: string;
+  source: PositionSource;
+  /** False for an approximate fix (accuracy over 500 m). In a page of fixes, also false for any other fix that the track omits. */
+  isDrawn: boolean;
+};
+export type UnitPositionOutput = {
+  lat: number;
+  lon: number;
+  accuracyM: number;
+  headingDeg: number | null;
+  recordedAt: string;
+};
+export type SharingState = 'onShift' | 'paused' | 'offShift';
+export type UnitSharingOutput = {
+  state: SharingState;
+  shiftId: string | null;
+  shiftStartedAt: string | null;
+};
+export type ConsentState = 'pending' | 'granted' | 'withdrawn';
+export type UnitUserOutput = {
+  id: string;
+  displayName: string;
+};
+export type UnitOutput = {
+  id: string;
+  companyId: string;
+  name: string;
+  kind: UnitKind;
+  source: PositionSource;
+  deviceId: string | null;
+  phoneNumber: string | null;
+  status: UnitStatus;
+  /** Without a newer fix, the unit is offline after this time. */
+  offlineAt: string | null;
+  lastFixId: string | null;
+  lastFix: FixOutput | null;
+  position: UnitPositionOutput | null;
+  sharing: UnitSharingOutput | null;
+  consentState: ConsentState | null;
+  /** Null until the gateway accepts a consent request. */
+  consentRequestedAt: string | null;
+  /** A position request before this time gets a 429. */
+  nextPositionRequestAt: string | null;
+  /** The employee whose app is this unit, unless deactivated. */
+  user: UnitUserOutput | null;
+  /** A vehicle's assigned driver, unless deactivated. */
+  driver: UnitUserOutput | null;
+  /** When the unit was removed. */
+  archivedAt: string | null;
+  /** Increases with each change. Discard a copy whose version is lower than the cached one. */
+  version: number;
 };
 export type Contact = {
   userId: string;
@@ -530,6 +786,72 @@ export type TrackingNotice = {
 export type NoticeAcknowledgementInput = {
   version: number;
 };
+export type RejectionCode =
+  | 'invalidRecord'
+  | 'invalidCoordinates'
+  | 'invalidAccuracy'
+  | 'invalidTime'
+  | 'timeInFuture'
+  | 'timeTooOld'
+  | 'unknownUnit'
+  | 'unitRemoved'
+  | 'companySuspended'
+  | 'consentMissing'
+  | 'sharingOff'
+  | 'dataDeleted';
+export type IngestResult = {
+  acceptedCount: number;
+  duplicateCount: number;
+  rejected: {
+    index: number;
+    code: RejectionCode;
+  }[];
+};
+export type FixInput = {
+  lat: number;
+  lon: number;
+  accuracyM: number;
+  /** Treated as unknown outside 0 to 1200. */
+  speedKmh?: number | null;
+  /** Treated as unknown outside 0 to 360. */
+  headingDeg?: number | null;
+  /** Treated as unknown outside 0 to 100. */
+  batteryPct?: number | null;
+  recordedAt: string;
+};
+export type FixBatch = {
+  fixes: FixInput[];
+};
+export type FixPage = {
+  fixes: FixOutput[];
+  nextCursor: string | null;
+};
+export type TrackerRecord = {
+  deviceId: string;
+  lat: number;
+  lon: number;
+  /** Treated as unknown outside 0 to 1200. */
+  speedKmh?: number | null;
+  /** Treated as unknown outside 0 to 360. */
+  headingDeg?: number | null;
+  /** Treated as unknown outside 0 to 200. */
+  satellites?: number | null;
+  /** ISO 8601, epoch seconds or epoch milliseconds. */
+  ts: string | number;
+};
+export type NetworkPosition = {
+  phoneNumber: string;
+  lat: number;
+  lon: number;
+  radiusM: number;
+  /** ISO 8601, epoch seconds or epoch milliseconds. */
+  ts: string | number;
+};
+export type ConsentReport = {
+  phoneNumber: string;
+  companyId: string;
+  state: 'granted' | 'withdrawn';
+};
 export type MapBounds = {
   west: number;
   south: number;
@@ -570,6 +892,140 @@ export type RoadRoute = {
   /** Encoded polyline with 5 decimal places. */
   polyline: string;
 };
+export type Pause = {
+  startedAt: string;
+  endedAt: string | null;
+};
+export type Shift = {
+  id: string;
+  unitId: string;
+  startedAt: string;
+  endedAt: string | null;
+  /** The employee did not end it: it reached 16 hours, a later shift started, or the unit or user was removed. */
+  isEndedAutomatically: boolean;
+  pauses: Pause[];
+};
+export type PauseInput = {
+  startedAt: string;
+  endedAt?: string | null;
+};
+export type ShiftInput = {
+  startedAt: string;
+  endedAt?: string | null;
+  pauses?: PauseInput[];
+};
+export type TrackSummary = {
+  distanceM: number;
+  movingTimeS: number;
+  stopCount: number;
+};
+export type SummarizedShift = {
+  id: string;
+  unitId: string;
+  startedAt: string;
+  endedAt: string | null;
+  /** The employee did not end it: it reached 16 hours, a later shift started, or the unit or user was removed. */
+  isEndedAutomatically: boolean;
+  pauses: Pause[];
+  /** The duration so far, less pauses. */
+  sharingTimeS: number;
+  summary: TrackSummary;
+};
+export type ShiftPage = {
+  shifts: SummarizedShift[];
+  nextCursor: string | null;
+};
+export type TrackStop = {
+  startedAt: string;
+  endedAt: string;
+  durationS: number;
+  lat: number;
+  lon: number;
+  address: string | null;
+  /** True when a leg follows. Otherwise endedAt is only when the unit was last seen there. */
+  hasDeparted: boolean;
+};
+export type TimelineLeg = {
+  type: 'leg';
+  startedAt: string;
+  endedAt: string;
+  durationS: number;
+  distanceM: number;
+  /** An encoded polyline of precision 5. Across the antimeridian, its longitudes continue past ±180. */
+  encodedLine: string;
+  /** The peak speed in each of one or more equal intervals from startedAt to endedAt. */
+  speedsKmh: number[];
+};
+export type TimelineStop = {
+  type: 'stop';
+  /** Index into the track's stops. */
+  stopIndex: number;
+};
+export type TimelineGap = {
+  type: 'gap';
+  startedAt: string;
+  endedAt: string;
+  durationS: number;
+  distanceM: number;
+  /** An encoded polyline of precision 5. Across the antimeridian, its longitudes continue past ±180. */
+  encodedLine: string;
+};
+export type TimelineBreak = {
+  type: 'break';
+  startedAt: string;
+  endedAt: string;
+  durationS: number;
+  reason: 'paused' | 'offShift';
+};
+export type TimelineEntry =
+  | ({
+      type: 'leg';
+    } & TimelineLeg)
+  | ({
+      type: 'stop';
+    } & TimelineStop)
+  | ({
+      type: 'gap';
+    } & TimelineGap)
+  | ({
+      type: 'break';
+    } & TimelineBreak);
+export type TrackPosition = {
+  lat: number;
+  lon: number;
+  address: string | null;
+  recordedAt: string;
+};
+export type Track = {
+  summary: TrackSummary;
+  stops: TrackStop[];
+  /** Covers firstPosition to lastPosition: each entry starts when the previous one ends. */
+  timeline: TimelineEntry[];
+  firstPosition: TrackPosition | null;
+  lastPosition: TrackPosition | null;
+};
+export type TrackerInput = {
+  name: string;
+  kind: UnitKind;
+  source: 'tracker';
+  deviceId: string;
+};
+export type BasicPhoneInput = {
+  name: string;
+  kind: UnitKind;
+  source: 'network';
+  phoneNumber: string;
+};
+export type UnitInput =
+  | ({
+      source: 'tracker';
+    } & TrackerInput)
+  | ({
+      source: 'network';
+    } & BasicPhoneInput);
+export type UnitChanges = {
+  name: string;
+};
 export type Invitation = {
   user: User;
   activationCode: string;
@@ -589,6 +1045,8 @@ export const {
   useSignOutMutation,
   useGetSessionQuery,
   useChangePasswordMutation,
+  useRequestPositionMutation,
+  useRequestConsentMutation,
   useListContactsQuery,
   useListConversationsQuery,
   useListMessagesQuery,
@@ -597,6 +1055,11 @@ export const {
   useUpdateCompanySettingsMutation,
   useGetTrackingNoticeQuery,
   useAcknowledgeTrackingNoticeMutation,
+  useUploadFixesMutation,
+  useListFixesQuery,
+  useUploadTrackerRecordsMutation,
+  useUploadNetworkPositionsMutation,
+  useReportConsentMutation,
   useGetMapStatusQuery,
   useGetTileQuery,
   useReverseGeocodeQuery,
@@ -604,6 +1067,14 @@ export const {
   useGetRoadRouteQuery,
   useCheckHealthQuery,
   useGetServerTimeQuery,
+  useSaveShiftMutation,
+  useListShiftsQuery,
+  useGetTrackQuery,
+  useListUnitsQuery,
+  useAddUnitMutation,
+  useGetUnitQuery,
+  useRenameUnitMutation,
+  useRemoveUnitMutation,
   useInviteUserMutation,
   useListUsersQuery,
   useResetPasswordMutation,

@@ -22,6 +22,27 @@ export const constraints = {
     retentionDays: { minimum: 7, maximum: 3650 },
   },
   NoticeAcknowledgementInput: { version: { minimum: 1, maximum: 2147483647 } },
+  FixInput: {
+    lat: { minimum: -90, maximum: 90 },
+    lon: { minimum: -180, maximum: 180 },
+    accuracyM: { minimum: 0, maximum: 1000000 },
+  },
+  ShiftInput: {},
+  PauseInput: {},
+  UnitInput: {},
+  TrackerInput: {
+    name: { minLength: 1, maxLength: 80 },
+    deviceId: { minLength: 1, maxLength: 64, pattern: '^[\\w.:-]+$' },
+  },
+  BasicPhoneInput: {
+    name: { minLength: 1, maxLength: 80 },
+    phoneNumber: {
+      minLength: 1,
+      maxLength: 32,
+      pattern: '^\\(?(\\+|00)[\\d\\s().-]+$',
+    },
+  },
+  UnitChanges: { name: { minLength: 1, maxLength: 80 } },
   InvitationInput: {
     login: { minLength: 2, maxLength: 80, pattern: '^\\S+$' },
     displayName: { minLength: 1, maxLength: 80 },

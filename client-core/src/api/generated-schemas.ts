@@ -39,6 +39,89 @@ export interface components {
     NoticeAcknowledgementInput: {
       version: number;
     };
+    FixBatch: {
+      fixes: components['schemas']['FixInput'][];
+    };
+    FixInput: {
+      lat: number;
+      lon: number;
+      accuracyM: number;
+      /** @description Treated as unknown outside 0 to 1200. */
+      speedKmh?: number | null;
+      /** @description Treated as unknown outside 0 to 360. */
+      headingDeg?: number | null;
+      /** @description Treated as unknown outside 0 to 100. */
+      batteryPct?: number | null;
+      /** Format: date-time */
+      recordedAt: string;
+    };
+    TrackerRecord: {
+      deviceId: string;
+      lat: number;
+      lon: number;
+      /** @description Treated as unknown outside 0 to 1200. */
+      speedKmh?: number | null;
+      /** @description Treated as unknown outside 0 to 360. */
+      headingDeg?: number | null;
+      /** @description Treated as unknown outside 0 to 200. */
+      satellites?: number | null;
+      /** @description ISO 8601, epoch seconds or epoch milliseconds. */
+      ts: string | number;
+    };
+    NetworkPosition: {
+      phoneNumber: string;
+      lat: number;
+      lon: number;
+      radiusM: number;
+      /** @description ISO 8601, epoch seconds or epoch milliseconds. */
+      ts: string | number;
+    };
+    ConsentReport: {
+      phoneNumber: string;
+      /** Format: uuid */
+      companyId: string;
+      /** @enum {string} */
+      state: 'granted' | 'withdrawn';
+    };
+    ShiftInput: {
+      /** Format: date-time */
+      startedAt: string;
+      endedAt?: string | null;
+      pauses?: components['schemas']['PauseInput'][];
+    };
+    PauseInput: {
+      /** Format: date-time */
+      startedAt: string;
+      endedAt?: string | null;
+    };
+    UnitInput:
+      | components['schemas']['TrackerInput']
+      | components['schemas']['BasicPhoneInput'];
+    TrackerInput: {
+      name: string;
+      kind: components['schemas']['UnitKind'];
+      /**
+       * @description discriminator enum property added by openapi-typescript
+       * @enum {string}
+       */
+      source: 'tracker';
+      deviceId: string;
+    };
+    /** @enum {string} */
+    UnitKind: 'employee' | 'vehicle';
+    BasicPhoneInput: {
+      name: string;
+      kind: components['schemas']['UnitKind'];
+      /**
+       * @description discriminator enum property added by openapi-typescript
+       * @enum {string}
+       */
+      source: 'network';
+      phoneNumber: string;
+    };
+    UnitChanges: {
+      name: string;
+    };
     InvitationInput: {
       login: string;
       displayName: string;
@@ -167,6 +250,87 @@ export interface components {
       | 'Units'
       | 'Users'
       | 'Visits';
+    Unit: {
+      /** Format: uuid */
+      id: string;
+      /** Format: uuid */
+      companyId: string;
+      name: string;
+      kind: components['schemas']['UnitKind'];
+      source: components['schemas']['PositionSource'];
+      deviceId: string | null;
+      phoneNumber: string | null;
+      status: components['schemas']['UnitStatus'];
+      /** @description Without a newer fix, the unit is offline after this time. */
+      offlineAt: string | null;
+      lastFixId: string | null;
+      lastFix: components['schemas']['Fix'] | null;
+      position: components['schemas']['UnitPosition'] | null;
+      sharing: components['schemas']['UnitSharing'] | null;
+      consentState: components['schemas']['ConsentState'] | null;
+      /** @description Null until the gateway accepts a consent request. */
+      consentRequestedAt: string | null;
+      /** @description A position request before this time gets a 429. */
+      nextPositionRequestAt: string | null;
+      /** @description The employee whose app is this unit, unless deactivated. */
+      user: components['schemas']['UnitUser'] | null;
+      /** @description A vehicle's assigned driver, unless deactivated. */
+      driver: components['schemas']['UnitUser'] | null;
+      /** @description When the unit was removed. */
+      archivedAt: string | null;
+      /** @description Increases with each change. Discard a copy whose version is lower than the cached one. */
+      version: number;
+    };
+    /** @enum {string} */
+    PositionSource: 'app' | 'tracker' | 'network';
+    /** @enum {string} */
+    UnitStatus: 'moving' | 'stopped' | 'offline' | 'noFix';
+    Fix: {
+      /** Format: uuid */
+      id: string;
+      /** Format: uuid */
+      unitId: string;
+      lat: number;
+      lon: number;
+      accuracyM: number;
+      speedKmh: number | null;
+      headingDeg: number | null;
+      batteryPct: number | null;
+      /** Format: date-time */
+      recordedAt: string;
+      /** Format: date-time */
+      receivedAt: string;
+      source: components['schemas']['PositionSource'];
+      /** @description False for an approximate fix (accuracy over 500 m). In a page of fixes, also false for any other fix that the track omits. */
+      isDrawn: boolean;
+    };
+    /** @description The last drawn fix. */
+    UnitPosition: {
+      lat: number;
+      lon: number;
+      accuracyM: number;
+      headingDeg: number | null;
+      /** Format: date-time */
+      recordedAt: string;
+    };
+    /** @description Only for the source app. */
+    UnitSharing: {
+      state: components['schemas']['SharingState'];
+      shiftId: string | null;
+      shiftStartedAt: string | null;
+    };
+    /** @enum {string} */
+    SharingState: 'onShift' | 'paused' | 'offShift';
+    /**
+     * @description Only for the source network.
+     * @enum {string}
+     */
+    ConsentState: 'pending' | 'granted' | 'withdrawn';
+    UnitUser: {
+      /** Format: uuid */
+      id: string;
+      displayName: string;
+    };
     MessageInput: {
       /**
        * Format: uuid
@@ -296,6 +460,33 @@ export interface components {
       version: number;
       isAcknowledged: boolean;
     };
+    /** @description Each record is accepted, a duplicate or rejected. */
+    IngestResult: {
+      acceptedCount: number;
+      duplicateCount: number;
+      rejected: {
+        index: number;
+        code: components['schemas']['RejectionCode'];
+      }[];
+    };
+    /** @enum {string} */
+    RejectionCode:
+      | 'invalidRecord'
+      | 'invalidCoordinates'
+      | 'invalidAccuracy'
+      | 'invalidTime'
+      | 'timeInFuture'
+      | 'timeTooOld'
+      | 'unknownUnit'
+      | 'unitRemoved'
+      | 'companySuspended'
+      | 'consentMissing'
+      | 'sharingOff'
+      | 'dataDeleted';
+    FixPage: {
+      fixes: components['schemas']['FixOutput'][];
+      nextCursor: string | null;
+    };
     /** @description `map` is null before an import. */
     MapStatus: {
       map: components['schemas']['MapInfo'] | null;
@@ -343,11 +534,211 @@ export interface components {
       /** @description Encoded polyline with 5 decimal places. */
       polyline: string;
     };
+    Shift: {
+      /** Format: uuid */
+      id: string;
+      /** Format: uuid */
+      unitId: string;
+      /** Format: date-time */
+      startedAt: string;
+      endedAt: string | null;
+      /** @description The employee did not end it: it reached 16 hours, a later shift started, or the unit or user was removed. */
+      isEndedAutomatically: boolean;
+      pauses: components['schemas']['Pause'][];
+    };
+    Pause: {
+      /** Format: date-time */
+      startedAt: string;
+      endedAt: string | null;
+    };
+    ShiftPage: {
+      shifts: components['schemas']['SummarizedShift'][];
+      nextCursor: string | null;
+    };
+    SummarizedShift: {
+      /** Format: uuid */
+      id: string;
+      /** Format: uuid */
+      unitId: string;
+      /** Format: date-time */
+      startedAt: string;
+      endedAt: string | null;
+      /** @description The employee did not end it: it reached 16 hours, a later shift started, or the unit or user was removed. */
+      isEndedAutomatically: boolean;
+      pauses: components['schemas']['Pause'][];
+      /** @description The duration so far, less pauses. */
+      sharingTimeS: number;
+      summary: components['schemas']['TrackSummary'];
+    };
+    TrackSummary: {
+      distanceM: number;
+      movingTimeS: number;
+      stopCount: number;
+    };
+    Track: {
+      summary: components['schemas']['TrackSummary'];
+      stops: components['schemas']['TrackStop'][];
+      /** @description Covers firstPosition to lastPosition: each entry starts when the previous one ends. */
+      timeline: components['schemas']['TimelineEntry'][];
+      firstPosition: components['schemas']['TrackPosition'] | null;
+      lastPosition: components['schemas']['TrackPosition'] | null;
+    };
+    TrackStop: {
+      /** Format: date-time */
+      startedAt: string;
+      /** Format: date-time */
+      endedAt: string;
+      durationS: number;
+      lat: number;
+      lon: number;
+      address: string | null;
+      /** @description True when a leg follows. Otherwise endedAt is only when the unit was last seen there. */
+      hasDeparted: boolean;
+    };
+    TimelineEntry:
+      | components['schemas']['TimelineLeg']
+      | components['schemas']['TimelineStop']
+      | components['schemas']['TimelineGap']
+      | components['schemas']['TimelineBreak'];
+    TimelineLeg: {
+      /**
+       * @description discriminator enum property added by openapi-typescript
+       * @enum {string}
+       */
+      type: 'leg';
+      /** Format: date-time */
+      startedAt: string;
+      /** Format: date-time */
+      endedAt: string;
+      durationS: number;
+      distanceM: number;
+      /** @description An encoded polyline of precision 5. Across the antimeridian, its longitudes continue past ±180. */
+      encodedLine: string;
+      /** @description The peak speed in each of one or more equal intervals from startedAt to endedAt. */
+      speedsKmh: number[];
+    };
+    TimelineStop: {
+      /**
+       * @description discriminator enum property added by openapi-typescript
+       * @enum {string}
+       */
+      type: 'stop';
+      /** @description Index into the track's stops. */
+      stopIndex: number;
+    };
+    /** @description Over 10 minutes without a fix. */
+    TimelineGap: {
+      /**
+       * @description discriminator enum property added by openapi-typescript
+       * @enum {string}
+       */
+      type: 'gap';
+      /** Format: date-time */
+      startedAt: string;
+      /** Format: date-time */
+      endedAt: string;
+      durationS: number;
+      distanceM: number;
+      /** @description An encoded polyline of precision 5. Across the antimeridian, its longitudes continue past ±180. */
+      encodedLine: string;
+    };
+    /** @description The time between two fixes in which sharing was turned off. */
+    TimelineBreak: {
+      /**
+       * @description discriminator enum property added by openapi-typescript
+       * @enum {string}
+       */
+      type: 'break';
+      /** Format: date-time */
+      startedAt: string;
+      /** Format: date-time */
+      endedAt: string;
+      durationS: number;
+      /** @enum {string} */
+      reason: 'paused' | 'offShift';
+    };
+    TrackPosition: {
+      lat: number;
+      lon: number;
+      address: string | null;
+      /** Format: date-time */
+      recordedAt: string;
+    };
     Invitation: {
       user: components['schemas']['User'];
       activationCode: string;
       /** Format: date-time */
       expiresAt: string;
+    };
+    UnitOutput: {
+      /** Format: uuid */
+      id: string;
+      /** Format: uuid */
+      companyId: string;
+      name: string;
+      kind: components['schemas']['UnitKind'];
+      source: components['schemas']['PositionSource'];
+      deviceId: string | null;
+      phoneNumber: string | null;
+      status: components['schemas']['UnitStatus'];
+      /** @description Without a newer fix, the unit is offline after this time. */
+      offlineAt: string | null;
+      lastFixId: string | null;
+      lastFix: components['schemas']['FixOutput'] | null;
+      position: components['schemas']['UnitPositionOutput'] | null;
+      sharing: components['schemas']['UnitSharingOutput'] | null;
+      consentState: components['schemas']['ConsentState'] | null;
+      /** @description Null until the gateway accepts a consent request. */
+      consentRequestedAt: string | null;
+      /** @description A position request before this time gets a 429. */
+      nextPositionRequestAt: string | null;
+      /** @description The employee whose app is this unit, unless deactivated. */
+      user: components['schemas']['UnitUserOutput'] | null;
+      /** @description A vehicle's assigned driver, unless deactivated. */
+      driver: components['schemas']['UnitUserOutput'] | null;
+      /** @description When the unit was removed. */
+      archivedAt: string | null;
+      /** @description Increases with each change. Discard a copy whose version is lower than the cached one. */
+      version: number;
+    };
+    FixOutput: {
+      /** Format: uuid */
+      id: string;
+      /** Format: uuid */
+      unitId: string;
+      lat: number;
+      lon: number;
+      accuracyM: number;
+      speedKmh: number | null;
+      headingDeg: number | null;
+      batteryPct: number | null;
+      /** Format: date-time */
+      recordedAt: string;
+      /** Format: date-time */
+      receivedAt: string;
+      source: components['schemas']['PositionSource'];
+      /** @description False for an approximate fix (accuracy over 500 m). In a page of fixes, also false for any other fix that the track omits. */
+      isDrawn: boolean;
+    };
+    /** @description The last drawn fix. */
+    UnitPositionOutput: {
+      lat: number;
+      lon: number;
+      accuracyM: number;
+      headingDeg: number | null;
+      /** Format: date-time */
+      recordedAt: string;
+    };
+    /** @description Only for the source app. */
+    UnitSharingOutput: {
+      state: components['schemas']['SharingState'];
+      shiftId: string | null;
+      shiftStartedAt: string | null;
+    };
+    UnitUserOutput: {
+      /** Format: uuid */
+      id: string;
+      displayName: string;
     };
     ConversationOutput: {
       /** Format: uuid */
@@ -468,6 +859,10 @@ export interface components {
       /** @description Every cached response is stale. With isPurgeRequired, data was deleted: discard the cache before refetching. */
       'cache:resync': {
         isPurgeRequired: boolean;
+      };
+      /** @description Units that were added or changed. One with archivedAt was removed. */
+      'unit:update': {
+        units: components['schemas']['UnitOutput'][];
       };
     };
     /** @description Socket.IO events that a client emits. The acknowledgement is {result} or {status, error}. */

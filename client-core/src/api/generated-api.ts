@@ -11,6 +11,7 @@ export const addTagTypes = [
   'Tracks',
   'Geo',
   'Shifts',
+  'Tasks',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -305,6 +306,42 @@ const injectedRtkApi = api
         }),
         providesTags: ['Shifts'],
       }),
+      listTasks: build.query<ListTasksApiResponse, ListTasksApiArg>({
+        query: queryArg => ({
+          url: `/tasks`,
+          params: {
+            filter: queryArg.filter,
+            unitId: queryArg.unitId,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['Tasks'],
+      }),
+      createTask: build.mutation<CreateTaskApiResponse, CreateTaskApiArg>({
+        query: queryArg => ({
+          url: `/tasks`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: ['Tasks'],
+      }),
+      getTask: build.query<GetTaskApiResponse, GetTaskApiArg>({
+        query: queryArg => ({
+          url: `/tasks/${encodeURIComponent(String(queryArg))}`,
+        }),
+        providesTags: ['Tasks'],
+      }),
+      changeTaskState: build.mutation<
+        ChangeTaskStateApiResponse,
+        ChangeTaskStateApiArg
+      >({
+        query: queryArg => ({
+          url: `/tasks/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.taskChanges,
+        }),
+        invalidatesTags: ['Tasks'],
+      }),
       getTrack: build.query<GetTrackApiResponse, GetTrackApiArg>({
         query: queryArg => ({
           url: `/units/${encodeURIComponent(String(queryArg.id))}/track`,
@@ -485,6 +522,21 @@ export type ListShiftsApiArg = {
   cursor?: string;
   limit?: number;
 };
+export type ListTasksApiResponse = /** status 200 Success. */ TaskPage;
+export type ListTasksApiArg = {
+  filter?: TaskFilter;
+  unitId?: string;
+  cursor?: string;
+};
+export type CreateTaskApiResponse = /** status 201 Success. */ TaskOutput;
+export type CreateTaskApiArg = TaskInput;
+export type GetTaskApiResponse = /** status 200 Success. */ TaskOutput;
+export type GetTaskApiArg = string;
+export type ChangeTaskStateApiResponse = /** status 200 Success. */ TaskOutput;
+export type ChangeTaskStateApiArg = {
+  id: string;
+  taskChanges: TaskChanges;
+};
 export type GetTrackApiResponse = /** status 200 Success. */ Track;
 export type GetTrackApiArg = {
   id: string;
@@ -635,8 +687,8 @@ export type UnitSharingOutput = {
   shiftStartedAt: string | null;
 };
 export type ConsentState = 'pending' | 'granted' | 'withdrawn';
-export type UnitUserOutput = {
-  id: string;
+export type UnitDriverOutput = {
+  userId: string;
   displayName: string;
 };
 export type UnitOutput = {
@@ -660,9 +712,8 @@ export type UnitOutput = {
   /** A position request before this time gets a 429. */
   nextPositionRequestAt: string | null;
   /** The employee whose app is this unit, unless deactivated. */
-  user: UnitUserOutput | null;
-  /** A vehicle's assigned driver, unless deactivated. */
-  driver: UnitUserOutput | null;
+  userId: string | null;
+  driver: UnitDriverOutput | null;
   /** When the unit was removed. */
   archivedAt: string | null;
   /** Increases with each change. Discard a copy whose version is lower than the cached one. */
@@ -935,13 +986,43 @@ export type ShiftPage = {
   shifts: SummarizedShift[];
   nextCursor: string | null;
 };
+export type TaskPage = {
+  tasks: TaskOutput[];
+  nextCursor: string | null;
+  openCount: number;
+  overdueCount: number;
+};
+export type TaskFilter = 'open' | 'overdue' | 'closed';
+export type TaskInput = {
+  /** Created by the client, so that a retry creates one task. */
+  id?: string;
+  unitId: string;
+  title: string;
+  note?: string | null;
+  targetLat?: number | null;
+  targetLon?: number | null;
+  targetAddress?: string | null;
+  dueAt?: string | null;
+};
+export type TaskChanges = {
+  state: TaskState;
+  /** When the button was tapped. Clamped between the previous transition and now. */
+  occurredAt?: string;
+};
+export type Address = {
+  formattedAddress: string;
+  precision: 'house' | 'street' | 'settlement' | 'coordinates';
+  /** The most specific part: street and number, street, settlement or coordinates. */
+  name: string;
+  settlement: string | null;
+};
 export type TrackStop = {
   startedAt: string;
   endedAt: string;
   durationS: number;
   lat: number;
   lon: number;
-  address: string | null;
+  address: Address | null;
   /** True when a leg follows. Otherwise endedAt is only when the unit was last seen there. */
   hasDeparted: boolean;
 };
@@ -993,7 +1074,7 @@ export type TimelineEntry =
 export type TrackPosition = {
   lat: number;
   lon: number;
-  address: string | null;
+  address: Address | null;
   recordedAt: string;
 };
 export type Track = {
@@ -1069,6 +1150,10 @@ export const {
   useGetServerTimeQuery,
   useSaveShiftMutation,
   useListShiftsQuery,
+  useListTasksQuery,
+  useCreateTaskMutation,
+  useGetTaskQuery,
+  useChangeTaskStateMutation,
   useGetTrackQuery,
   useListUnitsQuery,
   useAddUnitMutation,

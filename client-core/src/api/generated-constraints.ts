@@ -29,6 +29,14 @@ export const constraints = {
   },
   ShiftInput: {},
   PauseInput: {},
+  TaskInput: {
+    title: { minLength: 1, maxLength: 120 },
+    note: { minLength: 0, maxLength: 2000 },
+    targetLat: { minimum: -90, maximum: 90 },
+    targetLon: { minimum: -180, maximum: 180 },
+    targetAddress: { minLength: 0, maxLength: 300 },
+  },
+  TaskChanges: {},
   UnitInput: {},
   TrackerInput: {
     name: { minLength: 1, maxLength: 80 },

@@ -94,6 +94,36 @@ export interface components {
       startedAt: string;
       endedAt?: string | null;
     };
+    /**
+     * @description Open and overdue tasks are sorted by due time. Closed (done or cancelled) tasks are sorted newest first.
+     * @enum {string}
+     */
+    TaskFilter: 'open' | 'overdue' | 'closed';
+    TaskInput: {
+      /**
+       * Format: uuid
+       * @description Created by the client, so that a retry creates one task.
+       */
+      id?: string;
+      /** Format: uuid */
+      unitId: string;
+      title: string;
+      note?: string | null;
+      targetLat?: number | null;
+      targetLon?: number | null;
+      targetAddress?: string | null;
+      dueAt?: string | null;
+    };
+    TaskChanges: {
+      state: components['schemas']['TaskState'];
+      /**
+       * Format: date-time
+       * @description When the button was tapped. Clamped between the previous transition and now.
+       */
+      occurredAt?: string;
+    };
+    /** @enum {string} */
+    TaskState: 'sent' | 'accepted' | 'arrived' | 'done' | 'cancelled';
     UnitInput:
       | components['schemas']['TrackerInput']
       | components['schemas']['BasicPhoneInput'];
@@ -185,8 +215,6 @@ export interface components {
       /** Format: date-time */
       updatedAt: string;
     };
-    /** @enum {string} */
-    TaskState: 'sent' | 'accepted' | 'arrived' | 'done' | 'cancelled';
     TaskTransition: {
       state: components['schemas']['TaskState'];
       /** Format: uuid */
@@ -273,9 +301,8 @@ export interface components {
       /** @description A position request before this time gets a 429. */
       nextPositionRequestAt: string | null;
       /** @description The employee whose app is this unit, unless deactivated. */
-      user: components['schemas']['UnitUser'] | null;
-      /** @description A vehicle's assigned driver, unless deactivated. */
-      driver: components['schemas']['UnitUser'] | null;
+      userId: string | null;
+      driver: components['schemas']['UnitDriver'] | null;
       /** @description When the unit was removed. */
       archivedAt: string | null;
       /** @description Increases with each change. Discard a copy whose version is lower than the cached one. */
@@ -326,9 +353,9 @@ export interface components {
      * @enum {string}
      */
     ConsentState: 'pending' | 'granted' | 'withdrawn';
-    UnitUser: {
+    UnitDriver: {
       /** Format: uuid */
-      id: string;
+      userId: string;
       displayName: string;
     };
     MessageInput: {
@@ -575,6 +602,12 @@ export interface components {
       movingTimeS: number;
       stopCount: number;
     };
+    TaskPage: {
+      tasks: components['schemas']['TaskOutput'][];
+      nextCursor: string | null;
+      openCount: number;
+      overdueCount: number;
+    };
     Track: {
       summary: components['schemas']['TrackSummary'];
       stops: components['schemas']['TrackStop'][];
@@ -591,9 +624,17 @@ export interface components {
       durationS: number;
       lat: number;
       lon: number;
-      address: string | null;
+      address: components['schemas']['Address'] | null;
       /** @description True when a leg follows. Otherwise endedAt is only when the unit was last seen there. */
       hasDeparted: boolean;
+    };
+    Address: {
+      formattedAddress: string;
+      /** @enum {string} */
+      precision: 'house' | 'street' | 'settlement' | 'coordinates';
+      /** @description The most specific part: street and number, street, settlement or coordinates. */
+      name: string;
+      settlement: string | null;
     };
     TimelineEntry:
       | components['schemas']['TimelineLeg']
@@ -660,7 +701,7 @@ export interface components {
     TrackPosition: {
       lat: number;
       lon: number;
-      address: string | null;
+      address: components['schemas']['Address'] | null;
       /** Format: date-time */
       recordedAt: string;
     };
@@ -693,9 +734,8 @@ export interface components {
       /** @description A position request before this time gets a 429. */
       nextPositionRequestAt: string | null;
       /** @description The employee whose app is this unit, unless deactivated. */
-      user: components['schemas']['UnitUserOutput'] | null;
-      /** @description A vehicle's assigned driver, unless deactivated. */
-      driver: components['schemas']['UnitUserOutput'] | null;
+      userId: string | null;
+      driver: components['schemas']['UnitDriverOutput'] | null;
       /** @description When the unit was removed. */
       archivedAt: string | null;
       /** @description Increases with each change. Discard a copy whose version is lower than the cached one. */
@@ -735,9 +775,9 @@ export interface components {
       shiftId: string | null;
       shiftStartedAt: string | null;
     };
-    UnitUserOutput: {
+    UnitDriverOutput: {
       /** Format: uuid */
-      id: string;
+      userId: string;
       displayName: string;
     };
     ConversationOutput: {
@@ -860,6 +900,7 @@ export interface components {
       'cache:resync': {
         isPurgeRequired: boolean;
       };
+      'task:update': components['schemas']['TaskOutput'];
       /** @description Units that were added or changed. One with archivedAt was removed. */
       'unit:update': {
         units: components['schemas']['UnitOutput'][];

@@ -1,0 +1,22 @@
+import { HOUR_MS } from '../clock.ts';
+import type { Coordinates } from '../http/common-schemas.ts';
+import { toRadians } from './angles.ts';
+
+const EARTH_RADIUS_M = 6_371_008.8;
+
+/** The length of one degree of latitude, or of longitude at the equator. */
+export const METERS_PER_DEGREE = toRadians(EARTH_RADIUS_M);
+
+/** Returns the haversine distance, which takes the short way across the antimeridian. */
+export function getDistanceM(from: Coordinates, to: Coordinates): number {
+  const haversine =
+    Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(toRadians(from.lat)) *
+      Math.cos(toRadians(to.lat)) *
+      Math.sin(toRadians(to.lon - from.lon) / 2) ** 2;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+export function getSpeedKmh(distanceM: number, durationMs: number): number {
+  return distanceM / 1_000 / (durationMs / HOUR_MS);
+}

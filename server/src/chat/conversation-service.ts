@@ -1,0 +1,97 @@
+import type { AppContext } from '../app-context.ts';
+import type { Caller } from '../auth/caller.ts';
+import type { Database } from '../database/connection.ts';
+import { getUserRoom } from '../realtime/rooms.ts';
+import { deleteAssignedTasks } from '../tasks/task-repository.ts';
+import { messageReadEvent } from './chat-events.ts';
+import type {
+  Conversation,
+  MessagePage,
+  MessageQuery,
+  ReadMarkInput,
+} from './chat-schemas.ts';
+import {
+  getUserConversation,
+  incrementPurgeCounts,
+  updateReadSequence,
+} from './conversation-repository.ts';
+import {
+  deleteSentMessages,
+  listMessagesInRange,
+} from './message-repository.ts';
+
+const PAGE_SIZE = 50;
+
+export async function listMessages(
+  { database }: AppContext,
+  { companyId, userId }: Caller,
+  conversationId: string,
+  { afterSequence, beforeSequence = Infinity }: MessageQuery,
+): Promise<MessagePage> {
+  // Read first: every message up to its lastSequence is then committed.
+  const conversation = await getUserConversation(
+    database,
+    companyId,
+    userId,
+    conversationId,
+  );
+  const messages = await listMessagesInRange(
+    database,
+    companyId,
+    conversationId,
+    {
+      afterSequence: afterSequence ?? 0,
+      beforeSequence: Math.min(beforeSequence, conversation.lastSequence + 1),
+      order: afterSequence === undefined ? 'desc' : 'asc',
+      limit: PAGE_SIZE + 1,
+    },
+  );
+  return {
+    conversation,
+    messages: messages
+      .slice(0, PAGE_SIZE)
+      .sort((first, second) => first.sequence - second.sequence),
+    hasMore: messages.length > PAGE_SIZE,
+  };
+}
+
+export async function markConversationRead(
+  { database, publisher }: AppContext,
+  { companyId, userId }: Caller,
+  { conversationId, sequence }: ReadMarkInput,
+): Promise<Conversation> {
+  const conversation = await database
+    .transaction()
+    .execute(async transaction => {
+      const { lastSequence } = await getUserConversation(
+        transaction,
+        companyId,
+        userId,
+        conversationId,
+      );
+      await updateReadSequence(transaction, companyId, conversationId, {
+        userId,
+        sequence: Math.min(sequence, lastSequence),
+      });
+      return getUserConversation(
+        transaction,
+        companyId,
+        userId,
+        conversationId,
+      );
+    });
+  const rooms = conversation.memberIds.map(getUserRoom);
+  publisher.publish(messageReadEvent, rooms, conversation);
+  return conversation;
+}
+
+/** Deletes the messages that the user sent, and the tasks assigned to them with their cards. */
+export async function deleteMessagesAndTasks(
+  transaction: Database,
+  companyId: string,
+  userId: string,
+): Promise<void> {
+  await deleteAssignedTasks(transaction, companyId, userId);
+  await incrementPurgeCounts(transaction, companyId, userId);
+  await deleteSentMessages(transaction, companyId, userId);
+}

@@ -1,0 +1,149 @@
+import { sql, type Insertable } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Database } from '../database/connection.ts';
+import type { Tasks } from '../database/generated-tables.ts';
+import { createNotFoundError } from '../http/api-error.ts';
+import type { Task, TaskTransition } from './task-schemas.ts';
+
+/** Returns the tasks in the order of `taskIds`. */
+export async function listTasksByIds(
+  database: Database,
+  companyId: string,
+  taskIds: string[],
+): Promise<Task[]> {
+  if (taskIds.length === 0) {
+    return [];
+  }
+  const rows = await database
+    .selectFrom('tasks')
+    .innerJoin('units', 'units.id', 'tasks.unitId')
+    .innerJoin('users as assignee', 'assignee.id', 'tasks.assigneeId')
+    .innerJoin('users as creator', 'creator.id', 'tasks.createdBy')
+    .select(builder => [
+      'tasks.id',
+      'tasks.unitId',
+      builder
+        .case()
+        .when('units.kind', '=', 'vehicle')
+        .then(builder.ref('units.name'))
+        .end()
+        .as('vehicleName'),
+      'tasks.assigneeId',
+      'assignee.displayName as assigneeName',
+      'tasks.createdBy',
+      'creator.displayName as creatorName',
+      'tasks.conversationId',
+      'tasks.title',
+      'tasks.note',
+      'tasks.targetLat',
+      'tasks.targetLon',
+      'tasks.targetAddress',
+      'tasks.dueAt',
+      'tasks.state',
+      'tasks.version',
+      'tasks.createdAt',
+      'tasks.updatedAt',
+      jsonArrayFrom(
+        builder
+          .selectFrom('taskTransitions as transition')
+          .select(['transition.state', 'userId', 'occurredAt'])
+          .where('transition.companyId', '=', companyId)
+          .whereRef('transition.taskId', '=', 'tasks.id')
+          .orderBy('transition.state'),
+      ).as('transitions'),
+    ])
+    .where('tasks.companyId', '=', companyId)
+    .where('units.companyId', '=', companyId)
+    .where('assignee.companyId', '=', companyId)
+    .where('creator.companyId', '=', companyId)
+    .where('tasks.id', '=', sql<string>`ANY(${taskIds})`)
+    .orderBy(sql`array_position(${taskIds}::uuid[], tasks.id)`)
+    .execute();
+  return rows.map(row => ({
+    ...row,
+    transitions: row.transitions.map(transition => ({
+      ...transition,
+      occurredAt: new Date(transition.occurredAt),
+    })),
+  }));
+}
+
+export async function getTask(
+  database: Database,
+  companyId: string,
+  taskId: string,
+): Promise<Task> {
+  const [task] = await listTasksByIds(database, companyId, [taskId]);
+  if (!task) {
+    throw createNotFoundError('Task', taskId);
+  }
+  return task;
+}
+
+export async function lockTask(
+  transaction: Database,
+  companyId: string,
+  taskId: string,
+): Promise<void> {
+  await transaction
+    .selectFrom('tasks')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where('id', '=', taskId)
+    .forUpdate()
+    .execute();
+}
+
+/** Returns false when a task with this id exists. */
+export async function insertTask(
+  database: Database,
+  companyId: string,
+  task: Omit<Insertable<Tasks>, 'companyId'>,
+): Promise<boolean> {
+  const insertedTask = await database
+    .insertInto('tasks')
+    .values({ companyId, ...task })
+    .onConflict(conflict => conflict.columns(['companyId', 'id']).doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return insertedTask !== undefined;
+}
+
+export async function insertTransition(
+  database: Database,
+  companyId: string,
+  taskId: string,
+  transition: TaskTransition,
+): Promise<void> {
+  await database
+    .insertInto('taskTransitions')
+    .values({ companyId, taskId, ...transition })
+    .execute();
+}
+
+export async function updateTaskState(
+  database: Database,
+  companyId: string,
+  taskId: string,
+  changes: Pick<Task, 'state' | 'updatedAt'>,
+): Promise<void> {
+  await database
+    .updateTable('tasks')
+    .set({ ...changes, version: sql`version + 1` })
+    .where('companyId', '=', companyId)
+    .where('id', '=', taskId)
+    .execute();
+}
+
+/** Also deletes the tasks' transitions and cards. */
+export async function deleteAssignedTasks(
+  database: Database,
+  companyId: string,
+  assigneeId: string,
+): Promise<void> {
+  await database
+    .deleteFrom('tasks')
+    .where('companyId', '=', companyId)
+    .where('assigneeId', '=', assigneeId)
+    .execute();
+}

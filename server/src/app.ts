@@ -10,6 +10,7 @@ import { serverModules } from './modules.ts';
 import { createEventPublisher } from './realtime/event-publisher.ts';
 import { acceptSocketConnections } from './realtime/socket-connections.ts';
 import { createSocketServer } from './realtime/socket-server.ts';
+import { createSocketSupervisorJobs } from './realtime/socket-supervisor.ts';
 
 export interface AppOptions
   extends
@@ -43,7 +44,10 @@ export function createApp(options: AppOptions): App {
 
   const routes = serverModules.flatMap(module => module.routes ?? []);
   const events = serverModules.flatMap(module => module.clientEvents ?? []);
-  const jobs = serverModules.flatMap(module => module.jobs ?? []);
+  const jobs = [
+    ...serverModules.flatMap(module => module.jobs ?? []),
+    ...createSocketSupervisorJobs(socketServer),
+  ];
 
   const expressApp = createExpressApp(context, routes, options);
   const httpServer = tls

@@ -2,7 +2,7 @@ import type { Server, Socket } from 'socket.io';
 import type { AppContext } from '../app-context.ts';
 import type { Caller } from '../auth/caller.ts';
 import { readSessionCookie } from '../auth/session-cookie.ts';
-import type { ErrorBody } from '../http/api-error.ts';
+import { ApiError, type ErrorBody } from '../http/api-error.ts';
 import { toApiError } from '../http/error-handler.ts';
 import { parseInput } from '../http/parse-input.ts';
 import {
@@ -68,6 +68,36 @@ function registerClientEvents(
       });
     });
   }
+}
+
+async function isSocketAuthorized(
+  context: AppContext,
+  socket: Socket,
+): Promise<boolean> {
+  try {
+    const caller = await authenticateSocket(context, socket);
+    const allowedRooms = [socket.id, ...getCallerRooms(caller)];
+    return [...socket.rooms].every(room => allowedRooms.includes(room));
+  } catch (error) {
+    if (error instanceof ApiError) {
+      return false;
+    }
+    throw error;
+  }
+}
+
+/** Closes this process's sockets whose token or role no longer allows the rooms they joined. */
+export async function disconnectUnauthorizedSockets(
+  context: AppContext,
+  io: Server,
+): Promise<void> {
+  await Promise.all(
+    [...io.sockets.sockets.values()].map(async socket => {
+      if (!(await isSocketAuthorized(context, socket))) {
+        socket.disconnect(true);
+      }
+    }),
+  );
 }
 
 export function acceptSocketConnections(

@@ -487,24 +487,24 @@ export type GetMapStatusApiArg = void;
 export type GetTileApiResponse = /** status 200 Success. */ Blob;
 export type GetTileApiArg = {
   version: string;
-  z?: number;
-  x?: number;
-  y?: number;
+  z: number;
+  x: number;
+  y: number;
 };
 export type ReverseGeocodeApiResponse =
   /** status 200 Success. */ ReverseGeocodeResult;
 export type ReverseGeocodeApiArg = {
-  lat?: number;
-  lon?: number;
+  lat: number;
+  lon: number;
 };
 export type GeocodeApiResponse = /** status 200 Success. */ GeocodeResult[];
 export type GeocodeApiArg = string;
 export type GetRoadRouteApiResponse = /** status 200 Success. */ RoadRoute;
 export type GetRoadRouteApiArg = {
-  fromLat?: number;
-  fromLon?: number;
-  toLat?: number;
-  toLon?: number;
+  fromLat: number;
+  fromLon: number;
+  toLat: number;
+  toLon: number;
 };
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;

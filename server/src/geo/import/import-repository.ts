@@ -1,0 +1,92 @@
+import type { Pool, PoolClient } from 'pg';
+
+const MAP_EXTENSIONS = ['postgis', 'pgrouting', 'pg_trgm'];
+
+export interface ImportSummary {
+  roadSegmentCount: number;
+  addressCount: number;
+  buildingCount: number;
+}
+
+/** Returns the extensions that the database lacks and its user cannot create. */
+export async function findMissingExtensions(pool: Pool): Promise<string[]> {
+  const { rows } = await pool.query<{ name: string }>(`
+    SELECT name FROM pg_available_extensions
+    WHERE installed_version IS NOT NULL
+      OR current_setting('is_superuser')::boolean
+      -- A trusted extension needs no superuser.
+      OR name = 'pg_trgm'
+  `);
+  return MAP_EXTENSIONS.filter(name => !rows.some(row => row.name === name));
+}
+
+/** The lock lasts until the transaction ends. */
+export async function tryLockImport(client: PoolClient): Promise<boolean> {
+  const { rows } = await client.query(
+    "SELECT 1 WHERE pg_try_advisory_xact_lock(hashtext('map_import'))",
+  );
+  return rows.length > 0;
+}
+
+/** Makes `map_import` the schema of every table that the transaction creates without TEMPORARY. */
+export async function createImportSchema(client: PoolClient): Promise<void> {
+  for (const extension of MAP_EXTENSIONS) {
+    await client.query(`CREATE EXTENSION IF NOT EXISTS ${extension}`);
+  }
+  await client.query(`
+    CREATE SCHEMA map_import;
+    SELECT set_config('search_path', 'map_import, ' || current_setting('search_path'), true);
+    SET LOCAL jit = off;
+    SET LOCAL statement_timeout = 0;
+    SET LOCAL work_mem = '64MB';
+  `);
+}
+
+export async function hasDrivableRoad(client: PoolClient): Promise<boolean> {
+  const { rows } = await client.query(`
+    SELECT 1
+    FROM osm_ways CROSS JOIN unnest(node_ids) AS node_id
+    JOIN osm_nodes ON osm_nodes.id = node_id
+    WHERE osm_ways.attributes ? 'driving'
+    HAVING count(*) > 1
+  `);
+  return rows.length > 0;
+}
+
+export async function countImportedRows(
+  client: PoolClient,
+): Promise<ImportSummary> {
+  const countRows = async (source: string) => {
+    const { rows } = await client.query<{ count: number }>(
+      `SELECT count(*)::int FROM ${source}`,
+    );
+    return rows[0]?.count ?? 0;
+  };
+  return {
+    roadSegmentCount: await countRows('edges'),
+    addressCount: await countRows('houses'),
+    buildingCount: await countRows("features WHERE layer = 'buildings'"),
+  };
+}
+
+export async function replaceMapSchema(
+  client: PoolClient,
+  attribution: string,
+  importedAt: Date,
+): Promise<void> {
+  await client.query(
+    `CREATE TABLE metadata AS
+     SELECT gen_random_uuid() AS version, $1::text AS attribution, $2::timestamptz AS imported_at,
+       json_build_object(
+         'west', ST_XMin(box), 'south', ST_YMin(box), 'east', ST_XMax(box), 'north', ST_YMax(box)
+       ) AS bounds
+     FROM map_extent`,
+    [attribution, importedAt],
+  );
+  // Every reader locks map.metadata first (see withMap), so dropping it first cannot deadlock.
+  await client.query(`
+    DROP TABLE IF EXISTS map.metadata;
+    DROP SCHEMA IF EXISTS map CASCADE;
+    ALTER SCHEMA map_import RENAME TO map;
+  `);
+}

@@ -1,0 +1,70 @@
+import { sql } from 'kysely';
+import type { Database } from '../database/connection.ts';
+import type { Coordinates } from '../http/common-schemas.ts';
+import { MAX_TILE_ZOOM, type MapInfo } from './geo-schemas.ts';
+
+async function hasMapSchema(database: Database): Promise<boolean> {
+  const { rows } = await sql`
+    SELECT 1 WHERE to_regclass('map.metadata') IS NOT NULL
+  `.execute(database);
+  return rows.length > 0;
+}
+
+/** Returns null before an import, and so on a server without PostGIS. */
+export async function findMapInfo(database: Database): Promise<MapInfo | null> {
+  if (!(await hasMapSchema(database))) {
+    return null;
+  }
+  const { rows } = await sql<Omit<MapInfo, 'maxZoom'>>`
+    SELECT version, bounds, attribution, imported_at FROM map.metadata
+  `.execute(database);
+  return rows[0] ? { ...rows[0], maxZoom: MAX_TILE_ZOOM } : null;
+}
+
+/**
+ * Runs `callback` on one version of the map, or returns null when none is
+ * loaded. Reading map.metadata locks it until the transaction ends, and an
+ * import waits for that lock before it replaces the schema.
+ */
+export function withMap<Result>(
+  database: Database,
+  callback: (transaction: Database, map: MapInfo) => Promise<Result>,
+): Promise<Result | null> {
+  return database.transaction().execute(async transaction => {
+    const map = await findMapInfo(transaction);
+    if (!map) {
+      return null;
+    }
+    // The high cost estimates of PostGIS functions enable both features, whose startup outlasts these queries.
+    await sql`
+      SET LOCAL jit = off; SET LOCAL max_parallel_workers_per_gather = 0
+    `.execute(transaction);
+    return callback(transaction, map);
+  });
+}
+
+/**
+ * A subquery with a row per point: its `index` in `points`, its `geom` in Web
+ * Mercator like every map table, and that projection's local `units_per_meter`.
+ */
+export function selectPoints(points: readonly Coordinates[]) {
+  return sql`(
+    SELECT
+      ordinality::int - 1 AS index,
+      map.project_point(lon, lat) AS geom,
+      map.get_units_per_meter(lat) AS units_per_meter
+    FROM unnest(
+      ${points.map(point => point.lon)}::float8[],
+      ${points.map(point => point.lat)}::float8[]
+    ) WITH ORDINALITY AS input (lon, lat)
+  )`;
+}
+
+/** All companies share the map. */
+export async function listCompanyIds(database: Database): Promise<string[]> {
+  const companies = await database
+    .selectFrom('companies')
+    .select('id')
+    .execute();
+  return companies.map(company => company.id);
+}

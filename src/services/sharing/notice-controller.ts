@@ -1,0 +1,63 @@
+import { serializeTask } from '../sync/serialize-task';
+import type { SharingDependencies } from './sharing-dependencies';
+
+export type NoticeVariant = 'sharing' | 'blocked';
+
+/** Keeps the persistent system notice equal to the last requested variant. */
+export function createNoticeController(
+  {
+    services: { notifications, appState, crashReporter },
+    t,
+  }: SharingDependencies,
+  onChange: () => void,
+) {
+  let requestedVariant: NoticeVariant | null = null;
+  let shownVariant: NoticeVariant | null = null;
+  let hasFailed = false;
+
+  async function showNotice(variant: NoticeVariant): Promise<void> {
+    try {
+      await notifications.showSharingNotice({
+        title: t(`sharing.systemNotice.${variant}.title`),
+        body: t(`sharing.systemNotice.${variant}.body`),
+        stopLabel: t('sharing.stopShift'),
+        channelName: t('sharing.systemNotice.channelName'),
+      });
+      shownVariant = variant;
+    } catch (error) {
+      hasFailed = true;
+      crashReporter.recordError(error);
+    }
+  }
+
+  const applyRequestedVariant = serializeTask(async () => {
+    if (requestedVariant === shownVariant) {
+      return;
+    }
+    // Android starts a foreground service only while the app is visible.
+    const canShow = shownVariant !== null || appState.isForeground();
+    if (requestedVariant === null) {
+      shownVariant = null;
+      await notifications.hideSharingNotice();
+      onChange();
+    } else if (canShow && !hasFailed) {
+      await showNotice(requestedVariant);
+      onChange();
+    }
+  });
+
+  function requestVariant(variant: NoticeVariant | null): void {
+    requestedVariant = variant;
+    // The next shift, resume or return to the app tries again.
+    if (variant === null || !appState.isForeground()) {
+      hasFailed = false;
+    }
+    applyRequestedVariant().catch(crashReporter.recordError);
+  }
+
+  return {
+    requestVariant,
+    isShown: () => shownVariant !== null && requestedVariant !== null,
+    hasFailed: () => hasFailed,
+  };
+}

@@ -1,1 +1,19 @@
-export const navigation = {} as const;
+export const navigation = {
+  tab: {
+    Map: 'Map',
+    Units: 'Units',
+    Tasks: 'Tasks',
+    Chats: 'Chats',
+    MyDay: 'My Day',
+    MyHistory: 'My History',
+    SettingsTab: 'Settings',
+  },
+  tabWithUnread_one: '{{label}}, {{count}} unread',
+  tabWithUnread_other: '{{label}}, {{count}} unread',
+  newTask: 'New task',
+  crash: {
+    title: 'Something went wrong',
+    description: 'This screen stopped working. Restart Crewlight to carry on.',
+    restart: 'Restart',
+  },
+} as const;

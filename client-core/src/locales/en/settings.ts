@@ -1,1 +1,33 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  account: 'Account',
+  appearance: 'Appearance',
+  rememberMeHint: 'Stay signed in on this phone',
+  theme: {
+    title: 'Theme',
+    dark: 'Dark',
+    light: 'Light',
+    system: 'System',
+  },
+  language: {
+    title: 'Language',
+  },
+  distanceUnit: {
+    title: 'Distances',
+    kilometers: 'Kilometres',
+    miles: 'Miles',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    description: 'Company data saved on this phone will be removed.',
+    descriptionOnShift:
+      'Your shift will end and location sharing will stop. Company data saved on this phone will be removed.',
+    credentialsKept:
+      'Your login and password stay saved. On a shared phone, turn off Remember me first.',
+    queuedFixes_one: '{{count}} position is not uploaded yet',
+    queuedFixes_other: '{{count}} positions are not uploaded yet',
+    queuedFixesHint:
+      'Whatever cannot be uploaded now waits on this phone until you sign in again.',
+  },
+} as const;

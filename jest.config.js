@@ -1,0 +1,45 @@
+/** Dependencies that are published as ES modules or as untranspiled source. */
+const TRANSFORMED_PACKAGES = [
+  '@gorhom',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify',
+  'immer',
+  'kdbush',
+  'lucide-react-native',
+  'react-native[^/]*',
+  'react-redux',
+  'standard-navigation',
+  'supercluster',
+  'uuid',
+];
+
+const sharedOptions = {
+  transform: { '\\.(js|mjs|ts|tsx)$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
+  ],
+};
+
+module.exports = {
+  // The first test of a file also pays for transforming lazily loaded modules.
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'client-core',
+      roots: ['<rootDir>/client-core'],
+      testEnvironment: 'node',
+    },
+    {
+      ...sharedOptions,
+      displayName: 'phone',
+      roots: ['<rootDir>/test'],
+      preset: '@react-native/jest-preset',
+      resolver: '<rootDir>/test/support/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+    },
+  ],
+};

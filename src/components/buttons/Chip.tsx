@@ -1,0 +1,81 @@
+import {
+  MIN_TOUCH_TARGET_SIZE,
+  radii,
+  spacing,
+} from '@crewlight/client-core/theme/tokens';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { getFloatingStyle } from '../../themes/surfaces';
+import { createThemedStyles } from '../../themes/theme';
+import { Icon } from '../display/Icon';
+import { Text } from '../display/Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  icon?: LucideIcon;
+  /** Takes the icon's position. */
+  leading?: ReactNode;
+  /** Makes the chip a toggle. Omit it for a chip that performs an action. */
+  isSelected?: boolean;
+  /** For a chip over the map. */
+  isFloating?: boolean;
+}
+
+export function Chip({
+  label,
+  onPress,
+  icon,
+  leading,
+  isSelected,
+  isFloating = false,
+}: ChipProps) {
+  const styles = useStyles();
+  const color = isSelected ? 'accentText' : 'textPrimary';
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      hasRipple={false}
+      style={styles.touchTarget}
+    >
+      <View
+        style={[
+          styles.chip,
+          isFloating && styles.floating,
+          isSelected && styles.selected,
+        ]}
+      >
+        {leading ? <View style={styles.leading}>{leading}</View> : null}
+        {icon && <Icon icon={icon} size={16} color={color} />}
+        <Text variant="caption" color={color} isStrong numberOfLines={1}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors, colorScheme) => ({
+  touchTarget: { minHeight: MIN_TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  chip: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 10,
+    borderRadius: radii.full,
+    borderWidth: 1,
+    borderColor: colors.surfaceRaised,
+    backgroundColor: colors.surfaceRaised,
+  },
+  leading: { marginLeft: -2 },
+  floating: getFloatingStyle(colors, colorScheme),
+  selected: {
+    borderColor: colors.accentText,
+    backgroundColor: colors.accentSubtle,
+  },
+}));

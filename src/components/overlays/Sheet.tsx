@@ -1,0 +1,170 @@
+import { radii, spacing } from '@crewlight/client-core/theme/tokens';
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBack } from '../../hooks/use-android-back';
+import { createThemedStyles } from '../../themes/theme';
+import { IconButton } from '../buttons/IconButton';
+import { Text } from '../display/Text';
+
+const MAX_HEIGHT_FRACTION = 0.85;
+
+export interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** Drops the side margins, for rows that have their own. */
+  isFullWidth?: boolean;
+  children?: ReactNode;
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps) {
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel=""
+      style={[props.style, styles.backdrop]}
+    />
+  );
+}
+
+function SheetContent({
+  onClose,
+  title,
+  subtitle,
+  isFullWidth,
+  children,
+}: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="label" color="textSecondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <IconButton
+          icon={X}
+          label={t('common.close')}
+          color="textSecondary"
+          onPress={onClose}
+        />
+      </View>
+      <View style={!isFullWidth && styles.paddedBody}>{children}</View>
+    </>
+  );
+}
+
+/** Keeps the last open content on screen during the closing animation. */
+const RetainedSheetContent = memo(
+  SheetContent,
+  (_previous, next) => !next.isOpen,
+);
+
+function PresentedSheet(props: SheetProps) {
+  const { isOpen, onClose, title } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useAndroidBack(isOpen, onClose);
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+      modalRef.current?.present();
+    } else {
+      modalRef.current?.dismiss();
+    }
+  }, [isOpen]);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={isOpen ? onClose : undefined}
+      stackBehavior="push"
+      maxDynamicContentSize={windowHeight * MAX_HEIGHT_FRACTION}
+      accessible={false}
+      backdropComponent={SheetBackdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handleIndicator}
+      handleStyle={styles.handle}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-label={title}
+          aria-modal={isOpen}
+          aria-hidden={!isOpen}
+          onAccessibilityEscape={onClose}
+          style={{
+            paddingBottom: insets.bottom + spacing.lg,
+            pointerEvents: isOpen ? 'auto' : 'none',
+          }}
+        >
+          <RetainedSheetContent {...props} />
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+/** A modal bottom sheet as tall as its content, which scrolls when it does not fit. */
+export function Sheet(props: SheetProps) {
+  // Each opening mounts a new modal, so that it cannot race the previous one's closing animation.
+  const [openCount, setOpenCount] = useState(0);
+  const [wasOpen, setWasOpen] = useState(false);
+  if (props.isOpen !== wasOpen) {
+    setWasOpen(props.isOpen);
+    setOpenCount(props.isOpen ? openCount + 1 : openCount);
+  }
+  return openCount > 0 ? <PresentedSheet key={openCount} {...props} /> : null;
+}
+
+const useStyles = createThemedStyles((colors, colorScheme) => ({
+  backdrop: { backgroundColor: colors.backdrop },
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor:
+      colorScheme === 'dark' ? colors.surface : colors.background,
+  },
+  handle: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  handleIndicator: {
+    width: 36,
+    opacity: 0.5,
+    backgroundColor: colors.statusOffline,
+  },
+  header: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingBottom: spacing.xs,
+  },
+  titles: { flex: 1, paddingVertical: spacing.sm },
+  paddedBody: { gap: spacing.md, paddingHorizontal: spacing.lg },
+}));

@@ -1,0 +1,29 @@
+import { api } from '@crewlight/client-core/api/generated-api';
+import type { ServerConnection } from '@crewlight/client-core/store/server-connection';
+import { configureStore } from '@reduxjs/toolkit';
+import { useDispatch, useSelector } from 'react-redux';
+import { persistReducer } from 'redux-persist';
+import type { AppServices } from '../services/app-services';
+import { createPersistConfig } from './persistence';
+import { rootReducer, type RootState } from './root-reducer';
+
+export function createAppStore(
+  services: AppServices,
+  connection: ServerConnection,
+) {
+  return configureStore({
+    reducer: persistReducer(createPersistConfig(services), rootReducer),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: connection },
+        // Both checks traverse every cached unit on each live update.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware),
+  });
+}
+
+export type AppStore = ReturnType<typeof createAppStore>;
+
+export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
+export const useAppSelector = useSelector.withTypes<RootState>();

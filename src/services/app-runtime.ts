@@ -1,0 +1,10 @@
+import type { AppServices } from './app-services';
+import { createCoreRuntime } from './core-runtime';
+
+/** Creates everything that runs without React. The entry point calls it once per process. */
+export function createAppRuntime(services: AppServices) {
+  const core = createCoreRuntime(services);
+  return { ...core };
+}
+
+export type AppRuntime = ReturnType<typeof createAppRuntime>;

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { ErrorState } from './ErrorState';
+import { ListSkeleton } from './ListSkeleton';
+
+interface QueryViewProps<Data> {
+  /** The result of a generated query hook. */
+  query: {
+    currentData?: Data;
+    error?: unknown;
+    isFetching: boolean;
+    refetch: () => unknown;
+  };
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders a query's loading and error states. Cached data stays on screen when a refetch fails. */
+export function QueryView<Data>({
+  query,
+  skeleton = <ListSkeleton />,
+  children,
+}: QueryViewProps<Data>) {
+  if (query.currentData !== undefined) {
+    return children(query.currentData);
+  }
+  if (query.error && !query.isFetching) {
+    return <ErrorState error={query.error} onRetry={query.refetch} />;
+  }
+  return skeleton;
+}

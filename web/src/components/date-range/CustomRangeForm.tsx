@@ -1,0 +1,68 @@
+import type { HistoryRange } from '@crewlight/client-core/history/history-range';
+import type { RangeControls } from '@crewlight/client-core/history/use-range-controls';
+import { useSession } from '@crewlight/client-core/session/session-context';
+import { Button, Group, Stack } from '@mantine/core';
+import { DatePicker, TimePicker } from '@mantine/dates';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormError } from '../form/FormError';
+import { fromRangeFields, toDateField, toRangeFields } from './range-fields';
+
+const TIME_FIELD_NAMES = ['startTime', 'endTime'] as const;
+
+interface CustomRangeFormProps {
+  controls: RangeControls;
+  onApply: (range: HistoryRange) => void;
+}
+
+export function CustomRangeForm({ controls, onApply }: CustomRangeFormProps) {
+  const { t, i18n } = useTranslation();
+  const { timeZone } = useSession().company;
+  const [fields, setFields] = useState(() =>
+    toRangeFields(controls.range, timeZone),
+  );
+  const range = fromRangeFields(fields, timeZone);
+  const problemMessage = controls.getProblemMessage(range);
+
+  return (
+    <Stack w="min-content">
+      <DatePicker
+        type="range"
+        allowSingleDateInRange
+        maxLevel="month"
+        locale={i18n.language}
+        weekendDays={[]}
+        defaultDate={fields.firstDate}
+        maxDate={toDateField(controls.getPresetRange('today').from, timeZone)}
+        value={[fields.firstDate, fields.lastDate]}
+        onChange={([firstDate, lastDate]) =>
+          setFields({
+            ...fields,
+            firstDate: firstDate ?? fields.firstDate,
+            lastDate,
+          })
+        }
+        ariaLabels={{
+          previousMonth: t('webConsole.range.previousMonth'),
+          nextMonth: t('webConsole.range.nextMonth'),
+        }}
+      />
+      <Group grow gap="sm">
+        {TIME_FIELD_NAMES.map(name => (
+          <TimePicker
+            key={name}
+            label={t(`webConsole.range.${name}.label`)}
+            hoursInputLabel={t(`webConsole.range.${name}.hour`)}
+            minutesInputLabel={t(`webConsole.range.${name}.minute`)}
+            value={fields[name]}
+            onChange={time => setFields({ ...fields, [name]: time })}
+          />
+        ))}
+      </Group>
+      <FormError message={problemMessage} />
+      <Button disabled={problemMessage !== null} onClick={() => onApply(range)}>
+        {t('webConsole.range.apply')}
+      </Button>
+    </Stack>
+  );
+}

@@ -1,0 +1,71 @@
+import { Button, Group, Stack } from '@mantine/core';
+import { useState, type ComponentProps, type PropsWithChildren } from 'react';
+import { useFormState, type Control, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '../ConfirmDialog';
+import { Dialog } from '../Dialog';
+import { FormError } from './FormError';
+
+interface FormDialogProps<
+  Values extends FieldValues,
+> extends PropsWithChildren {
+  title: string;
+  width?: number;
+  control: Control<Values>;
+  submitLabel: string;
+  onSubmit: ComponentProps<'form'>['onSubmit'];
+  onClose: () => void;
+}
+
+/** A form in a dialog. It shows `errors.root`, and asks before it discards edited fields. */
+export function FormDialog<Values extends FieldValues>({
+  title,
+  width,
+  control,
+  submitLabel,
+  onSubmit,
+  onClose,
+  children,
+}: FormDialogProps<Values>) {
+  const { t } = useTranslation();
+  const { errors, isDirty, isSubmitting } = useFormState({ control });
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const requestClose = isDirty ? () => setIsConfirmingDiscard(true) : onClose;
+
+  return (
+    <>
+      <Dialog
+        title={title}
+        width={width}
+        isDismissible={!isSubmitting && !isConfirmingDiscard}
+        onClose={requestClose}
+      >
+        <form onSubmit={onSubmit} noValidate>
+          <Stack gap="lg">
+            {children}
+            <FormError message={errors.root?.message} />
+            <Group justify="flex-end" gap="sm" mt="sm">
+              <Button variant="default" onClick={requestClose}>
+                {t('common.cancel')}
+              </Button>
+              <Button type="submit" loading={isSubmitting}>
+                {submitLabel}
+              </Button>
+            </Group>
+          </Stack>
+        </form>
+      </Dialog>
+      {isConfirmingDiscard && (
+        <ConfirmDialog
+          title={t('common.discard.title')}
+          description={t('common.discard.description')}
+          confirmLabel={t('common.discard.confirm')}
+          cancelLabel={t('common.discard.cancel')}
+          isDestructive
+          onConfirm={onClose}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </>
+  );
+}

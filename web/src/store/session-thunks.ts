@@ -1,0 +1,57 @@
+import type { ApiFailure } from '@crewlight/client-core/api/api-failure';
+import {
+  api,
+  type ConsoleCredentials,
+} from '@crewlight/client-core/api/generated-api';
+import {
+  sessionEnded,
+  sessionStarted,
+  type SessionState,
+} from './session-slice';
+import type { ConsoleThunk } from './store';
+
+function endSession(sessionState: SessionState): ConsoleThunk<void> {
+  return dispatch => {
+    dispatch(sessionEnded(sessionState));
+    dispatch(api.util.resetApiState());
+  };
+}
+
+export function handleSessionFailure(failure: ApiFailure): ConsoleThunk<void> {
+  return (dispatch, getState) => {
+    if (getState().session.status !== 'open') {
+      return;
+    }
+    // A first visit also gets a 401, which needs no explanation.
+    const { data: session } = api.endpoints.getSession.select()(getState());
+    const isFirstVisit = !session && failure.status === 401;
+    dispatch(
+      endSession({ status: 'refused', failure: isFirstVisit ? null : failure }),
+    );
+  };
+}
+
+/** Rejects with an ApiFailure. */
+export function signIn(
+  credentials: ConsoleCredentials,
+): ConsoleThunk<Promise<void>> {
+  return async dispatch => {
+    const session = await dispatch(
+      api.endpoints.signInToConsole.initiate(credentials),
+    ).unwrap();
+    dispatch(
+      api.util.upsertQueryEntries([
+        { endpointName: 'getSession', arg: undefined, value: session },
+      ]),
+    );
+    dispatch(sessionStarted());
+  };
+}
+
+/** Rejects with an ApiFailure and keeps the session, because only the server can clear the cookie. */
+export function signOut(): ConsoleThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(api.endpoints.signOut.initiate()).unwrap();
+    dispatch(endSession({ status: 'signedOut', failure: null }));
+  };
+}

@@ -1,0 +1,71 @@
+.badge {
+  --badge-height-md: 1.5rem;
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 500;
+  letter-spacing: 0;
+  text-transform: none;
+}
+
+.button {
+  --button-height-sm: 2.375rem;
+  --button-height-md: 3rem;
+}
+
+.input {
+  --input-height-sm: 2.5rem;
+  --input-height-md: 3rem;
+  --input-bd-focus: var(--color-accent-text);
+}
+
+.inputLabel {
+  margin-bottom: var(--mantine-spacing-xs);
+  font-size: var(--mantine-font-size-sm);
+  font-weight: 500;
+}
+
+.menu {
+  padding: 6px;
+}
+
+.menuItem {
+  padding: var(--mantine-spacing-sm) var(--mantine-spacing-md);
+  border-radius: var(--mantine-radius-md);
+}
+
+.backdrop {
+  background: var(--color-backdrop);
+}
+
+.dialog {
+  border: 1px solid var(--color-border);
+  background: var(--color-overlay);
+}
+
+.dialogHeader {
+  padding-bottom: var(--mantine-spacing-md);
+  background: var(--color-overlay);
+}
+
+.dialogTitle {
+  font-size: var(--mantine-font-size-lg);
+  font-weight: 600;
+  line-height: 1.35;
+  overflow-wrap: anywhere;
+}
+
+.segmentIndicator {
+  background: var(--color-selected-segment);
+}
+
+.segmentLabel {
+  padding: 4px var(--mantine-spacing-md);
+  font-weight: 500;
+}
+
+.segmentLabel[data-active] {
+  font-weight: 600;
+}
+
+input:not(:checked) + .switchTrack {
+  background: var(--color-status-offline);
+}

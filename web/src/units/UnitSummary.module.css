@@ -1,0 +1,7 @@
+.summary {
+  display: flex;
+  flex: 1;
+  gap: var(--mantine-spacing-lg);
+  align-items: center;
+  min-width: 0;
+}

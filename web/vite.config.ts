@@ -1,0 +1,33 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+
+export default defineConfig({
+  base: '/console/',
+  plugins: [react()],
+  build: {
+    // The content security policy refuses fonts in data: URLs.
+    assetsInlineLimit: 0,
+    // In kB. MapLibre is one module of about 1 MB, loaded only by pages with a map.
+    chunkSizeWarningLimit: 1_200,
+    rolldownOptions: {
+      output: {
+        // The time zone data is large and rarely changes, so browsers keep it across releases.
+        codeSplitting: {
+          groups: [{ name: 'time-zones', test: /node_modules\/moment/ }],
+        },
+      },
+    },
+  },
+  worker: { format: 'es' },
+  server: {
+    host: '127.0.0.1',
+    port: 5174,
+    proxy: {
+      // The Host header is kept, because the server compares it with Origin.
+      '^/(?!console(/|$)).+': {
+        target: process.env.API_URL ?? 'http://127.0.0.1:3000',
+        ws: true,
+      },
+    },
+  },
+});

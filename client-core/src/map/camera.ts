@@ -1,18 +1,14 @@
+import type { Point } from '../geo/points';
+
 /** Width of the world in pixels at zoom 0, as in MapLibre. */
 export const WORLD_SIZE_PX = 512;
 /** Shows a few streets around a point. */
 export const STREET_ZOOM = 15.5;
 
 const MAX_MERCATOR_LAT = 85.05;
-const METERS_PER_LAT_DEGREE = 111_320;
-
-export interface MapPoint {
-  lat: number;
-  lon: number;
-}
 
 export interface MapCamera {
-  center: MapPoint;
+  center: Point;
   zoom: number;
 }
 
@@ -57,7 +53,7 @@ export function unwrapLon(lon: number, referenceLon: number): number {
 }
 
 /** Returns the bounds of `points`, the short way across the antimeridian, or null without points. */
-export function getBounds(points: readonly MapPoint[]): MapBounds | null {
+export function getBounds(points: readonly Point[]): MapBounds | null {
   const [firstPoint] = points;
   if (!firstPoint) {
     return null;
@@ -78,19 +74,6 @@ export function getBounds(points: readonly MapPoint[]): MapBounds | null {
   return bounds;
 }
 
-/** Returns the south-west and north-east corners of the square around a circle. */
-export function getCircleCorners(
-  center: MapPoint,
-  radiusM: number,
-): MapPoint[] {
-  const latDelta = radiusM / METERS_PER_LAT_DEGREE;
-  const lonDelta = latDelta / Math.cos((center.lat * Math.PI) / 180);
-  return [
-    { lat: center.lat - latDelta, lon: center.lon - lonDelta },
-    { lat: center.lat + latDelta, lon: center.lon + lonDelta },
-  ];
-}
-
 /** Moves each edge outwards by `ratio` of the size, or inwards when `ratio` is negative. */
 export function expandBounds(bounds: MapBounds, ratio: number): MapBounds {
   const lonMargin = (bounds.east - bounds.west) * ratio;
@@ -103,7 +86,7 @@ export function expandBounds(bounds: MapBounds, ratio: number): MapBounds {
   };
 }
 
-export function isInsideBounds(point: MapPoint, bounds: MapBounds): boolean {
+export function isInsideBounds(point: Point, bounds: MapBounds): boolean {
   const lon = unwrapLon(point.lon, (bounds.west + bounds.east) / 2);
   return (
     point.lat >= bounds.south &&
@@ -155,11 +138,21 @@ export function getCameraBounds(
 }
 
 export function getPixelDistance(
-  first: MapPoint,
-  second: MapPoint,
+  first: Point,
+  second: Point,
   zoom: number,
 ): number {
   const xDelta = (unwrapLon(second.lon, first.lon) - first.lon) / 360;
   const yDelta = projectLat(second.lat) - projectLat(first.lat);
   return Math.hypot(xDelta, yDelta) * WORLD_SIZE_PX * 2 ** zoom;
+}
+
+/** Returns the point that is drawn `offsetPx` below `point`. */
+export function shiftPointDown(
+  point: Point,
+  offsetPx: number,
+  zoom: number,
+): Point {
+  const y = projectLat(point.lat) + offsetPx / (WORLD_SIZE_PX * 2 ** zoom);
+  return { lat: unprojectLat(y), lon: point.lon };
 }

@@ -1,8 +1,5 @@
-import type {
-  MapCamera,
-  MapPoint,
-  PixelSize,
-} from '@crewlight/client-core/map/camera';
+import type { Point } from '@crewlight/client-core/geo/points';
+import type { MapCamera, PixelSize } from '@crewlight/client-core/map/camera';
 import type { ColorScheme } from '@crewlight/client-core/theme/tokens';
 import type { ComponentType, ReactNode, Ref } from 'react';
 
@@ -27,7 +24,7 @@ export interface BaseMapProps {
   /** Called when a camera movement ends. */
   onCameraChange: (camera: MapCamera) => void;
   /** Called for a press outside the pressable markers. */
-  onPress?: (point: MapPoint) => void;
+  onPress?: (point: Point) => void;
   onLoad: () => void;
   onFailure: () => void;
   children?: ReactNode;
@@ -35,7 +32,7 @@ export interface BaseMapProps {
 
 export interface MapMarkerProps {
   /** The center of `children` is drawn at this point. */
-  point: MapPoint;
+  point: Point;
   /** Must change whenever `children` look different: Android draws a bitmap of them once per value. */
   appearanceKey: string;
   accessibilityLabel: string;
@@ -45,7 +42,7 @@ export interface MapMarkerProps {
 }
 
 export interface MapLineProps {
-  points: readonly MapPoint[];
+  points: readonly Point[];
   color: string;
   width: number;
   isDashed?: boolean;
@@ -57,12 +54,12 @@ interface MapAreaProps {
 }
 
 export interface MapCircleProps extends MapAreaProps {
-  center: MapPoint;
+  center: Point;
   radiusM: number;
 }
 
 export interface MapPolygonProps extends MapAreaProps {
-  points: readonly MapPoint[];
+  points: readonly Point[];
 }
 
 /** The map provider. Screens use it through MapCanvas and the components in MapShapes. */

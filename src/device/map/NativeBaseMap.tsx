@@ -7,7 +7,7 @@ import MapView, {
 } from 'react-native-maps';
 import type { BaseMapProps } from '../../components/map/map-services';
 import { googleMapStyles } from './google-map-style';
-import { toCamera, toMapPoint, toRegion } from './region';
+import { toCamera, toPoint, toRegion } from './region';
 
 /** Google Maps on Android, Apple Maps on iOS. */
 export function NativeBaseMap({
@@ -64,7 +64,7 @@ export function NativeBaseMap({
 
   function handlePress({ nativeEvent }: MapPressEvent) {
     if (nativeEvent.action !== 'marker-press') {
-      onPress?.(toMapPoint(nativeEvent.coordinate));
+      onPress?.(toPoint(nativeEvent.coordinate));
     }
   }
 

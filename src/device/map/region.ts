@@ -1,8 +1,8 @@
+import type { Point } from '@crewlight/client-core/geo/points';
 import {
   getCameraBounds,
   WORLD_SIZE_PX,
   type MapCamera,
-  type MapPoint,
   type PixelSize,
 } from '@crewlight/client-core/map/camera';
 import type { LatLng, Region } from 'react-native-maps';
@@ -10,11 +10,11 @@ import type { LatLng, Region } from 'react-native-maps';
 /** MapKit throws above 360°, and Google Maps reads exactly 360° as an empty span. */
 const MAX_LONGITUDE_DELTA = 359;
 
-export function toLatLng({ lat, lon }: MapPoint): LatLng {
+export function toLatLng({ lat, lon }: Point): LatLng {
   return { latitude: lat, longitude: lon };
 }
 
-export function toMapPoint({ latitude, longitude }: LatLng): MapPoint {
+export function toPoint({ latitude, longitude }: LatLng): Point {
   return { lat: latitude, lon: longitude };
 }
 
@@ -35,7 +35,7 @@ export function toCamera(region: Region, size: PixelSize): MapCamera {
       ? region.longitudeDelta
       : region.longitudeDelta + 360;
   return {
-    center: toMapPoint(region),
+    center: toPoint(region),
     zoom: Math.log2((size.width * 360) / longitudeDelta / WORLD_SIZE_PX),
   };
 }

@@ -1,1 +1,28 @@
-export const map = {} as const;
+export const map = {
+  fitAll: 'Show all units',
+  showList: 'Show as a list',
+  centerOnUnit: 'Centre on {{name}}',
+  zoomToUnits: 'Zoom to these units',
+  unitMarker: '{{name}}, {{status}}',
+  unitsHere_one: '{{count}} unit here',
+  unitsHere_other: '{{count}} units here',
+  nearAddress: 'Near {{address}}',
+  loadingUnits: 'Loading units',
+  notOnMap: {
+    chip: 'Not on map ({{total}})',
+    title: 'Not on map',
+    description: 'No position yet, or only an approximate one',
+  },
+  unavailable: {
+    title: 'Map unavailable',
+    listHint: 'Showing your units as a list.',
+  },
+  picker: {
+    searchPlaceholder: 'Search for an address',
+    hint: 'Search for an address or tap the map.',
+    pin: 'Chosen point',
+    placeholder: 'Address or point on the map',
+    clear: 'Remove the point',
+    confirm: 'Use this point',
+  },
+} as const;

@@ -1,3 +1,86 @@
-export const units = {} as const;
+export const units = {
+  title: 'Units',
+  count_one: '{{count}} unit',
+  count_other: '{{count}} units',
+  searchPlaceholder: 'Search people and vehicles',
+  kind: { employee: 'Employee', vehicle: 'Vehicle' },
+  source: { app: 'Phone app', tracker: 'Tracker', network: 'Network' },
+  status: {
+    moving: 'Moving',
+    stopped: 'Stopped',
+    offline: 'Offline',
+    noFix: 'No fix',
+  },
+  statusCount: '{{status}} {{total}}',
+  sharing: {
+    onShift: 'On shift since {{time}}',
+    paused: 'Paused',
+    offShift: 'Off shift',
+  },
+  consent: { pending: 'Waiting for consent', withdrawn: 'Consent withdrawn' },
+  removed: 'Removed',
+  neverReported: 'Never reported',
+  lastSeen: 'Last seen {{age}}',
+  lastSeenJustNow: 'Last seen just now',
+  approximate: 'Approximate, within {{distance}} of {{address}}',
+  batteryLevel: '{{percent}}%',
+  accuracyRadius: '±{{distance}}',
+  reading: {
+    speed: 'Speed',
+    battery: 'Battery',
+    accuracy: 'Accuracy',
+    source: 'Source',
+    unknown: '–',
+  },
+  action: {
+    history: 'History',
+    historyOf: 'History of {{name}}',
+    message: 'Message',
+    messageTo: 'Message {{name}}',
+    call: 'Call',
+    callTo: 'Call {{name}}',
+    assignTask: 'Assign task',
+    route: 'Route',
+  },
+  empty: {
+    title: 'No units yet',
+    adminHint: 'Invite an employee, or add a tracker or a basic phone.',
+    managerHint: 'People and vehicles appear here once your admin adds them.',
+  },
+  noMatches: {
+    title: 'No matches',
+    description: 'Check the spelling, or clear the filters.',
+    clear: 'Clear filters',
+  },
+  noPosition: {
+    title: 'No position yet',
+    app: 'It appears when they start a shift.',
+    tracker: 'It appears when the tracker first reports.',
+    network: 'It appears when the phone is first located.',
+  },
+  locate: {
+    action: 'Locate now',
+    countdown: 'Locate again in {{time}}',
+    limitHint: 'A basic phone can be located once every 5 minutes.',
+    awaitingHint: 'Request sent. Waiting for the network to answer.',
+    consentHint: {
+      pending:
+        'You can locate this phone once its owner agrees by text message.',
+      withdrawn: 'The owner of this phone no longer agrees to be located.',
+    },
+  },
+  route: {
+    title: 'Route from {{name}}',
+    hint: 'Search for an address or tap the map to see the distance and time by road.',
+    distance: 'By road',
+    duration: 'Driving time',
+    arrival: 'Arrival',
+  },
+} as const;
 
-export const unitsErrors = {} as const;
+export const unitsErrors = {
+  positionRequestTooSoon: 'This phone was located less than 5 minutes ago.',
+  consentMissing: 'The owner of this phone has not agreed to be located.',
+  gatewayUnavailable: 'The mobile network did not answer. Try again.',
+  unitRemoved: 'This unit has been removed.',
+} as const;

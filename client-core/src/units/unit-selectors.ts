@@ -1,0 +1,79 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { api, type Unit, type UnitStatus } from '../api/generated-api';
+import type { SharedState } from '../store/shared-store';
+import type { UnitFilter } from './unit-filter';
+import { buildUnitIndex, haveSameIndex, searchUnitIndex } from './unit-index';
+
+const NO_UNITS: Unit[] = [];
+
+export const selectUnitListQuery = api.endpoints.listUnits.select();
+
+function selectUnits(state: SharedState): Unit[] {
+  return selectUnitListQuery(state).data ?? NO_UNITS;
+}
+
+const selectUnitIndex = createSelector([selectUnits], buildUnitIndex, {
+  memoize: lruMemoize,
+  memoizeOptions: { equalityCheck: haveSameIndex },
+});
+
+export function selectUnit(
+  state: SharedState,
+  unitId: string,
+): Unit | undefined {
+  const unitIndex = selectUnitIndex(state).unitIndexesById.get(unitId);
+  return unitIndex === undefined ? undefined : selectUnits(state)[unitIndex];
+}
+
+const selectMatchingIndexes = createSelector(
+  [selectUnitIndex, (_state: SharedState, filter: UnitFilter) => filter.query],
+  searchUnitIndex,
+  // The default cache would keep the result of every query ever typed.
+  { memoize: lruMemoize, memoizeOptions: { maxSize: 8 } },
+);
+
+/** Applies every part of the filter except the statuses. */
+const selectMatchingUnits = createSelector(
+  [selectUnits, selectMatchingIndexes],
+  (units, unitIndexes) =>
+    unitIndexes.map(index => units[index]).filter(unit => unit !== undefined),
+);
+
+/** Returns the units that match the filter, in name order. */
+export const selectFilteredUnits = createSelector(
+  [
+    selectMatchingUnits,
+    (_state: SharedState, filter: UnitFilter) => filter.statuses,
+  ],
+  (units, statuses) =>
+    units.filter(
+      ({ status }) => statuses.length === 0 || statuses.includes(status),
+    ),
+);
+
+export const selectFilteredUnitIds = createSelector(
+  [selectFilteredUnits],
+  units => units.map(({ id }) => id),
+);
+
+export const selectUnmappedUnitIds = createSelector(
+  [selectFilteredUnits],
+  units =>
+    units.filter(({ position }) => position === null).map(({ id }) => id),
+);
+
+export const selectStatusCounts = createSelector(
+  [selectMatchingUnits],
+  units => {
+    const counts: Record<UnitStatus, number> = {
+      moving: 0,
+      stopped: 0,
+      offline: 0,
+      noFix: 0,
+    };
+    for (const { status } of units) {
+      counts[status] += 1;
+    }
+    return counts;
+  },
+);

@@ -1,0 +1,78 @@
+import type { Point } from '@crewlight/client-core/geo/points';
+import {
+  fitCamera,
+  getBounds,
+  getCameraBounds,
+  isInsideBounds,
+  shiftPointDown,
+  STREET_ZOOM,
+  WORLD_CAMERA,
+  type MapCamera,
+  type PixelSize,
+} from '@crewlight/client-core/map/camera';
+import { useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { BaseMapHandle } from './map-services';
+
+/** Keeps a marker at the edge of the fitted points fully visible. */
+const FIT_PADDING = 40;
+const MOVE_DURATION_MS = 400;
+
+function getFittingCamera(
+  points: readonly Point[],
+  size: PixelSize,
+): MapCamera | null {
+  const bounds = getBounds(points);
+  const paddedSize = {
+    width: Math.max(size.width - 2 * FIT_PADDING, FIT_PADDING),
+    height: Math.max(size.height - 2 * FIT_PADDING, FIT_PADDING),
+  };
+  return bounds && fitCamera(bounds, paddedSize, STREET_ZOOM);
+}
+
+/** Holds the camera of a BaseMap. Pass `baseMapRef` as its ref and `setCamera` as its onCameraChange. */
+export function useMapCamera(
+  initialPoints: readonly Point[],
+  visibleSize: PixelSize,
+) {
+  const baseMapRef = useRef<BaseMapHandle>(null);
+  const isMotionReduced = useReducedMotion();
+  const [camera, setCamera] = useState(
+    () => getFittingCamera(initialPoints, visibleSize) ?? WORLD_CAMERA,
+  );
+
+  function moveCamera(nextCamera: MapCamera, isAnimated: boolean) {
+    // Apple Maps does not always report the end of an animated move.
+    setCamera(nextCamera);
+    baseMapRef.current?.moveCamera(
+      nextCamera,
+      isAnimated && !isMotionReduced ? MOVE_DURATION_MS : 0,
+    );
+  }
+
+  function fitPoints(points: readonly Point[], isAnimated = true) {
+    const nextCamera = getFittingCamera(points, visibleSize);
+    if (nextCamera) {
+      moveCamera(nextCamera, isAnimated);
+    }
+  }
+
+  function revealPoint(point: Point, coveredHeight = 0) {
+    const { center, zoom } = camera;
+    const uncoveredBounds = getCameraBounds(
+      { center: shiftPointDown(center, -coveredHeight / 2, zoom), zoom },
+      {
+        width: visibleSize.width - FIT_PADDING,
+        height: visibleSize.height - coveredHeight - FIT_PADDING,
+      },
+    );
+    if (!isInsideBounds(point, uncoveredBounds)) {
+      moveCamera(
+        { center: shiftPointDown(point, coveredHeight / 2, zoom), zoom },
+        true,
+      );
+    }
+  }
+
+  return { baseMapRef, camera, setCamera, fitPoints, revealPoint };
+}

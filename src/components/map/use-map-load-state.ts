@@ -1,0 +1,31 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+
+/** No provider reports failed tiles, so a map that has not loaded by then counts as failed. */
+export const MAP_LOAD_TIMEOUT_MS = 20_000;
+
+export function useMapLoadState() {
+  const [loadState, setLoadState] = useState<'loading' | 'loaded' | 'failed'>(
+    'loading',
+  );
+  // A map behind another screen draws nothing, so its timeout must not run.
+  const isFocused = useIsFocused();
+  const handleLoad = useCallback(() => setLoadState('loaded'), []);
+  const handleFailure = useCallback(() => setLoadState('failed'), []);
+  const retryLoad = useCallback(() => setLoadState('loading'), []);
+
+  useEffect(() => {
+    if (loadState !== 'loading' || !isFocused) {
+      return undefined;
+    }
+    const timer = setTimeout(handleFailure, MAP_LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [loadState, isFocused, handleFailure]);
+
+  return {
+    hasFailed: loadState === 'failed',
+    handleLoad,
+    handleFailure,
+    retryLoad,
+  };
+}

@@ -1,0 +1,60 @@
+import { useFormatters } from '@crewlight/client-core/format/formatters';
+import { spacing } from '@crewlight/client-core/theme/tokens';
+import {
+  toggleStatus,
+  type UnitFilter,
+} from '@crewlight/client-core/units/unit-filter';
+import { UNIT_STATUSES } from '@crewlight/client-core/units/unit-status';
+import { useStatusCounts } from '@crewlight/client-core/units/use-units';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip } from '../buttons/Chip';
+import { StatusBadge } from './StatusBadge';
+
+interface StatusFilterChipsProps {
+  filter: UnitFilter;
+  onFilterChange: (filter: UnitFilter) => void;
+  isFloating?: boolean;
+}
+
+export function StatusFilterChips({
+  filter,
+  onFilterChange,
+  isFloating,
+}: StatusFilterChipsProps) {
+  const { t } = useTranslation();
+  const { formatInteger } = useFormatters();
+  const counts = useStatusCounts(filter);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}
+    >
+      {UNIT_STATUSES.map(status => (
+        <Chip
+          key={status}
+          label={t('units.statusCount', {
+            status: t(`units.status.${status}`),
+            total: formatInteger(counts[status]),
+          })}
+          leading={<StatusBadge status={status} />}
+          isSelected={filter.statuses.includes(status)}
+          isFloating={isFloating}
+          onPress={() => onFilterChange(toggleStatus(filter, status))}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  chips: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+});

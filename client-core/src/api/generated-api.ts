@@ -8,6 +8,7 @@ export const addTagTypes = [
   'Users',
   'Conversations',
   'Messages',
+  'Drivers',
   'Tracks',
   'Geo',
   'Shifts',
@@ -181,6 +182,41 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Company'],
       }),
+      assignDriver: build.mutation<AssignDriverApiResponse, AssignDriverApiArg>(
+        {
+          query: queryArg => ({
+            url: `/units/${encodeURIComponent(String(queryArg.id))}/driver`,
+            method: 'PUT',
+            body: queryArg.driverInput,
+          }),
+          invalidatesTags: ['Drivers'],
+        },
+      ),
+      unassignDriver: build.mutation<
+        UnassignDriverApiResponse,
+        UnassignDriverApiArg
+      >({
+        query: queryArg => ({
+          url: `/units/${encodeURIComponent(String(queryArg))}/driver`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Drivers'],
+      }),
+      listDriverAssignments: build.query<
+        ListDriverAssignmentsApiResponse,
+        ListDriverAssignmentsApiArg
+      >({
+        query: queryArg => ({
+          url: `/units/${encodeURIComponent(String(queryArg))}/driver-assignments`,
+        }),
+        providesTags: ['Drivers'],
+      }),
+      getOwnVehicle: build.query<GetOwnVehicleApiResponse, GetOwnVehicleApiArg>(
+        {
+          query: () => ({ url: `/me/vehicle` }),
+          providesTags: ['Drivers'],
+        },
+      ),
       uploadFixes: build.mutation<UploadFixesApiResponse, UploadFixesApiArg>({
         query: queryArg => ({
           url: `/fixes`,
@@ -342,6 +378,28 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Tasks'],
       }),
+      estimateArrival: build.query<
+        EstimateArrivalApiResponse,
+        EstimateArrivalApiArg
+      >({
+        query: queryArg => ({
+          url: `/tasks/${encodeURIComponent(String(queryArg))}/arrival-estimate`,
+        }),
+        providesTags: ['Geo'],
+      }),
+      suggestAssignees: build.query<
+        SuggestAssigneesApiResponse,
+        SuggestAssigneesApiArg
+      >({
+        query: queryArg => ({
+          url: `/assignee-suggestions`,
+          params: {
+            lat: queryArg.lat,
+            lon: queryArg.lon,
+          },
+        }),
+        providesTags: ['Tasks'],
+      }),
       getTrack: build.query<GetTrackApiResponse, GetTrackApiArg>({
         query: queryArg => ({
           url: `/units/${encodeURIComponent(String(queryArg.id))}/track`,
@@ -462,6 +520,20 @@ export type GetTrackingNoticeApiResponse =
 export type GetTrackingNoticeApiArg = void;
 export type AcknowledgeTrackingNoticeApiResponse = unknown;
 export type AcknowledgeTrackingNoticeApiArg = NoticeAcknowledgementInput;
+export type AssignDriverApiResponse = unknown;
+export type AssignDriverApiArg = {
+  id: string;
+  driverInput: DriverInput;
+};
+export type UnassignDriverApiResponse = unknown;
+export type UnassignDriverApiArg = string;
+export type ListDriverAssignmentsApiResponse =
+  /** status 200 Success. */ DriverAssignment[];
+export type ListDriverAssignmentsApiArg = string;
+export type GetOwnVehicleApiResponse = /** status 200 Success. */ {
+  assignment: DriverAssignment | null;
+};
+export type GetOwnVehicleApiArg = void;
 export type UploadFixesApiResponse = /** status 200 Success. */ IngestResult;
 export type UploadFixesApiArg = FixBatch;
 export type ListFixesApiResponse = /** status 200 Success. */ FixPage;
@@ -536,6 +608,16 @@ export type ChangeTaskStateApiResponse = /** status 200 Success. */ TaskOutput;
 export type ChangeTaskStateApiArg = {
   id: string;
   taskChanges: TaskChanges;
+};
+export type EstimateArrivalApiResponse = /** status 200 Success. */ {
+  estimate: ArrivalEstimate | null;
+};
+export type EstimateArrivalApiArg = string;
+export type SuggestAssigneesApiResponse =
+  /** status 200 Success. */ AssigneeSuggestion[];
+export type SuggestAssigneesApiArg = {
+  lat: number;
+  lon: number;
 };
 export type GetTrackApiResponse = /** status 200 Success. */ Track;
 export type GetTrackApiArg = {
@@ -837,6 +919,18 @@ export type TrackingNotice = {
 export type NoticeAcknowledgementInput = {
   version: number;
 };
+export type DriverInput = {
+  userId: string;
+};
+export type DriverAssignment = {
+  id: string;
+  unitId: string;
+  vehicleName: string;
+  userId: string;
+  driverName: string;
+  startedAt: string;
+  endedAt: string | null;
+};
 export type RejectionCode =
   | 'invalidRecord'
   | 'invalidCoordinates'
@@ -1009,6 +1103,19 @@ export type TaskChanges = {
   /** When the button was tapped. Clamped between the previous transition and now. */
   occurredAt?: string;
 };
+export type ArrivalEstimate = {
+  arrivalAt: string;
+  distanceM: number;
+  /** arrivalAt is after dueAt. */
+  isLate: boolean;
+};
+export type AssigneeSuggestion = {
+  unitId: string;
+  /** By road, or in a straight line when durationS is null. */
+  distanceM: number;
+  durationS: number | null;
+  openTaskCount: number;
+};
 export type Address = {
   formattedAddress: string;
   precision: 'house' | 'street' | 'settlement' | 'coordinates';
@@ -1136,6 +1243,10 @@ export const {
   useUpdateCompanySettingsMutation,
   useGetTrackingNoticeQuery,
   useAcknowledgeTrackingNoticeMutation,
+  useAssignDriverMutation,
+  useUnassignDriverMutation,
+  useListDriverAssignmentsQuery,
+  useGetOwnVehicleQuery,
   useUploadFixesMutation,
   useListFixesQuery,
   useUploadTrackerRecordsMutation,
@@ -1154,6 +1265,8 @@ export const {
   useCreateTaskMutation,
   useGetTaskQuery,
   useChangeTaskStateMutation,
+  useEstimateArrivalQuery,
+  useSuggestAssigneesQuery,
   useGetTrackQuery,
   useListUnitsQuery,
   useAddUnitMutation,

@@ -22,6 +22,7 @@ export const constraints = {
     retentionDays: { minimum: 7, maximum: 3650 },
   },
   NoticeAcknowledgementInput: { version: { minimum: 1, maximum: 2147483647 } },
+  DriverInput: {},
   FixInput: {
     lat: { minimum: -90, maximum: 90 },
     lon: { minimum: -180, maximum: 180 },

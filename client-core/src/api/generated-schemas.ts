@@ -39,6 +39,10 @@ export interface components {
     NoticeAcknowledgementInput: {
       version: number;
     };
+    DriverInput: {
+      /** Format: uuid */
+      userId: string;
+    };
     FixBatch: {
       fixes: components['schemas']['FixInput'][];
     };
@@ -487,6 +491,19 @@ export interface components {
       version: number;
       isAcknowledged: boolean;
     };
+    DriverAssignment: {
+      /** Format: uuid */
+      id: string;
+      /** Format: uuid */
+      unitId: string;
+      vehicleName: string;
+      /** Format: uuid */
+      userId: string;
+      driverName: string;
+      /** Format: date-time */
+      startedAt: string;
+      endedAt: string | null;
+    };
     /** @description Each record is accepted, a duplicate or rejected. */
     IngestResult: {
       acceptedCount: number;
@@ -607,6 +624,21 @@ export interface components {
       nextCursor: string | null;
       openCount: number;
       overdueCount: number;
+    };
+    ArrivalEstimate: {
+      /** Format: date-time */
+      arrivalAt: string;
+      distanceM: number;
+      /** @description arrivalAt is after dueAt. */
+      isLate: boolean;
+    };
+    AssigneeSuggestion: {
+      /** Format: uuid */
+      unitId: string;
+      /** @description By road, or in a straight line when durationS is null. */
+      distanceM: number;
+      durationS: number | null;
+      openTaskCount: number;
     };
     Track: {
       summary: components['schemas']['TrackSummary'];

@@ -11,6 +11,7 @@ export const addTagTypes = [
   'Drivers',
   'Tracks',
   'Geo',
+  'DeletionRequests',
   'Shifts',
   'Tasks',
 ] as const;
@@ -324,6 +325,63 @@ const injectedRtkApi = api
           providesTags: [],
         },
       ),
+      requestDeletion: build.mutation<
+        RequestDeletionApiResponse,
+        RequestDeletionApiArg
+      >({
+        query: queryArg => ({
+          url: `/deletion-requests`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: ['DeletionRequests'],
+      }),
+      listDeletionRequests: build.query<
+        ListDeletionRequestsApiResponse,
+        ListDeletionRequestsApiArg
+      >({
+        query: () => ({ url: `/deletion-requests` }),
+        providesTags: ['DeletionRequests'],
+      }),
+      resolveDeletionRequest: build.mutation<
+        ResolveDeletionRequestApiResponse,
+        ResolveDeletionRequestApiArg
+      >({
+        query: queryArg => ({
+          url: `/deletion-requests/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.deletionDecisionInput,
+        }),
+        invalidatesTags: ['DeletionRequests'],
+      }),
+      createExportLink: build.mutation<
+        CreateExportLinkApiResponse,
+        CreateExportLinkApiArg
+      >({
+        query: () => ({ url: `/privacy/export-links`, method: 'POST' }),
+        invalidatesTags: [],
+      }),
+      downloadPersonalData: build.query<
+        DownloadPersonalDataApiResponse,
+        DownloadPersonalDataApiArg
+      >({
+        query: queryArg => ({
+          url: `/privacy/exports/${encodeURIComponent(String(queryArg))}`,
+        }),
+        providesTags: [],
+      }),
+      previewRetention: build.query<
+        PreviewRetentionApiResponse,
+        PreviewRetentionApiArg
+      >({
+        query: queryArg => ({
+          url: `/company/retention-preview`,
+          params: {
+            retentionDays: queryArg,
+          },
+        }),
+        providesTags: [],
+      }),
       saveShift: build.mutation<SaveShiftApiResponse, SaveShiftApiArg>({
         query: queryArg => ({
           url: `/shifts/${encodeURIComponent(String(queryArg.id))}`,
@@ -455,6 +513,14 @@ const injectedRtkApi = api
         query: () => ({ url: `/users` }),
         providesTags: ['Users'],
       }),
+      updateUser: build.mutation<UpdateUserApiResponse, UpdateUserApiArg>({
+        query: queryArg => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.userChanges,
+        }),
+        invalidatesTags: ['Users'],
+      }),
       resetPassword: build.mutation<
         ResetPasswordApiResponse,
         ResetPasswordApiArg
@@ -490,14 +556,14 @@ export type GetSessionApiResponse = /** status 200 Success. */ Session;
 export type GetSessionApiArg = void;
 export type ChangePasswordApiResponse = unknown;
 export type ChangePasswordApiArg = PasswordChangeInput;
-export type RequestPositionApiResponse = /** status 202 Success. */ UnitOutput;
+export type RequestPositionApiResponse = /** status 202 Success. */ Unit;
 export type RequestPositionApiArg = string;
-export type RequestConsentApiResponse = /** status 202 Success. */ UnitOutput;
+export type RequestConsentApiResponse = /** status 202 Success. */ Unit;
 export type RequestConsentApiArg = string;
 export type ListContactsApiResponse = /** status 200 Success. */ Contact[];
 export type ListContactsApiArg = void;
 export type ListConversationsApiResponse =
-  /** status 200 Success. */ ConversationOutput[];
+  /** status 200 Success. */ Conversation[];
 export type ListConversationsApiArg = void;
 export type ListMessagesApiResponse = /** status 200 Success. */ MessagePage;
 export type ListMessagesApiArg = {
@@ -584,6 +650,25 @@ export type GetServerTimeApiResponse = /** status 200 Success. */ {
   now: string;
 };
 export type GetServerTimeApiArg = void;
+export type RequestDeletionApiResponse =
+  /** status 201 Success. */ DeletionRequest;
+export type RequestDeletionApiArg = DeletionRequestInput;
+export type ListDeletionRequestsApiResponse =
+  /** status 200 Success. */ DeletionRequest[];
+export type ListDeletionRequestsApiArg = void;
+export type ResolveDeletionRequestApiResponse =
+  /** status 200 Success. */ DeletionRequest;
+export type ResolveDeletionRequestApiArg = {
+  id: string;
+  deletionDecisionInput: DeletionDecisionInput;
+};
+export type CreateExportLinkApiResponse = /** status 201 Success. */ ExportLink;
+export type CreateExportLinkApiArg = void;
+export type DownloadPersonalDataApiResponse = /** status 200 Success. */ Blob;
+export type DownloadPersonalDataApiArg = string;
+export type PreviewRetentionApiResponse =
+  /** status 200 Success. */ RetentionPreview;
+export type PreviewRetentionApiArg = number | undefined;
 export type SaveShiftApiResponse = /** status 200 Success. */ Shift;
 export type SaveShiftApiArg = {
   id: string;
@@ -600,11 +685,11 @@ export type ListTasksApiArg = {
   unitId?: string;
   cursor?: string;
 };
-export type CreateTaskApiResponse = /** status 201 Success. */ TaskOutput;
+export type CreateTaskApiResponse = /** status 201 Success. */ Task;
 export type CreateTaskApiArg = TaskInput;
-export type GetTaskApiResponse = /** status 200 Success. */ TaskOutput;
+export type GetTaskApiResponse = /** status 200 Success. */ Task;
 export type GetTaskApiArg = string;
-export type ChangeTaskStateApiResponse = /** status 200 Success. */ TaskOutput;
+export type ChangeTaskStateApiResponse = /** status 200 Success. */ Task;
 export type ChangeTaskStateApiArg = {
   id: string;
   taskChanges: TaskChanges;
@@ -627,13 +712,13 @@ export type GetTrackApiArg = {
   /** Exclusive. */
   to: string;
 };
-export type ListUnitsApiResponse = /** status 200 Success. */ UnitOutput[];
+export type ListUnitsApiResponse = /** status 200 Success. */ Unit[];
 export type ListUnitsApiArg = void;
-export type AddUnitApiResponse = /** status 201 Success. */ UnitOutput;
+export type AddUnitApiResponse = /** status 201 Success. */ Unit;
 export type AddUnitApiArg = UnitInput;
-export type GetUnitApiResponse = /** status 200 Success. */ UnitOutput;
+export type GetUnitApiResponse = /** status 200 Success. */ Unit;
 export type GetUnitApiArg = string;
-export type RenameUnitApiResponse = /** status 200 Success. */ UnitOutput;
+export type RenameUnitApiResponse = /** status 200 Success. */ Unit;
 export type RenameUnitApiArg = {
   id: string;
   unitChanges: UnitChanges;
@@ -644,6 +729,11 @@ export type InviteUserApiResponse = /** status 201 Success. */ Invitation;
 export type InviteUserApiArg = InvitationInput;
 export type ListUsersApiResponse = /** status 200 Success. */ User[];
 export type ListUsersApiArg = void;
+export type UpdateUserApiResponse = /** status 200 Success. */ User;
+export type UpdateUserApiArg = {
+  id: string;
+  userChanges: UserChanges;
+};
 export type ResetPasswordApiResponse = /** status 201 Success. */ Invitation;
 export type ResetPasswordApiArg = string;
 export type AuditAction =
@@ -740,7 +830,7 @@ export type PasswordChangeInput = {
 export type UnitKind = 'employee' | 'vehicle';
 export type PositionSource = 'app' | 'tracker' | 'network';
 export type UnitStatus = 'moving' | 'stopped' | 'offline' | 'noFix';
-export type FixOutput = {
+export type Fix = {
   id: string;
   unitId: string;
   lat: number;
@@ -755,7 +845,7 @@ export type FixOutput = {
   /** False for an approximate fix (accuracy over 500 m). In a page of fixes, also false for any other fix that the track omits. */
   isDrawn: boolean;
 };
-export type UnitPositionOutput = {
+export type UnitPosition = {
   lat: number;
   lon: number;
   accuracyM: number;
@@ -763,17 +853,17 @@ export type UnitPositionOutput = {
   recordedAt: string;
 };
 export type SharingState = 'onShift' | 'paused' | 'offShift';
-export type UnitSharingOutput = {
+export type UnitSharing = {
   state: SharingState;
   shiftId: string | null;
   shiftStartedAt: string | null;
 };
 export type ConsentState = 'pending' | 'granted' | 'withdrawn';
-export type UnitDriverOutput = {
+export type UnitDriver = {
   userId: string;
   displayName: string;
 };
-export type UnitOutput = {
+export type Unit = {
   id: string;
   companyId: string;
   name: string;
@@ -785,9 +875,9 @@ export type UnitOutput = {
   /** Without a newer fix, the unit is offline after this time. */
   offlineAt: string | null;
   lastFixId: string | null;
-  lastFix: FixOutput | null;
-  position: UnitPositionOutput | null;
-  sharing: UnitSharingOutput | null;
+  lastFix: Fix | null;
+  position: UnitPosition | null;
+  sharing: UnitSharing | null;
   consentState: ConsentState | null;
   /** Null until the gateway accepts a consent request. */
   consentRequestedAt: string | null;
@@ -795,7 +885,7 @@ export type UnitOutput = {
   nextPositionRequestAt: string | null;
   /** The employee whose app is this unit, unless deactivated. */
   userId: string | null;
-  driver: UnitDriverOutput | null;
+  driver: UnitDriver | null;
   /** When the unit was removed. */
   archivedAt: string | null;
   /** Increases with each change. Discard a copy whose version is lower than the cached one. */
@@ -807,7 +897,7 @@ export type Contact = {
   role: Role;
   unitId: string | null;
 };
-export type ConversationMemberOutput = {
+export type ConversationMember = {
   userId: string;
   displayName: string;
   role: Role;
@@ -817,7 +907,7 @@ export type ConversationMemberOutput = {
   unreadCount: number;
 };
 export type MessageKind = 'text' | 'task' | 'taskCancellation';
-export type MessagePreviewOutput = {
+export type MessagePreview = {
   /** Counts from 1 in each conversation, in commit order. Deleted messages leave gaps. */
   sequence: number;
   senderId: string;
@@ -825,13 +915,13 @@ export type MessagePreviewOutput = {
   text: string;
   taskId: string | null;
 };
-export type ConversationOutput = {
+export type Conversation = {
   id: string;
   companyId: string;
   memberIds: string[];
-  members: ConversationMemberOutput[];
+  members: ConversationMember[];
   lastSequence: number;
-  lastMessage: MessagePreviewOutput | null;
+  lastMessage: MessagePreview | null;
   lastMessageAt: string | null;
   /** Of two copies, the higher version is current. */
   version: number;
@@ -839,12 +929,12 @@ export type ConversationOutput = {
   purgeCount: number;
 };
 export type TaskState = 'sent' | 'accepted' | 'arrived' | 'done' | 'cancelled';
-export type TaskTransitionOutput = {
+export type TaskTransition = {
   state: TaskState;
   userId: string;
   occurredAt: string;
 };
-export type TaskOutput = {
+export type Task = {
   id: string;
   unitId: string;
   /** The unit's name, when the task was sent to a vehicle. */
@@ -861,13 +951,13 @@ export type TaskOutput = {
   targetAddress: string | null;
   dueAt: string | null;
   state: TaskState;
-  transitions: TaskTransitionOutput[];
+  transitions: TaskTransition[];
   /** Of two copies of a task, the higher version is current. */
   version: number;
   createdAt: string;
   updatedAt: string;
 };
-export type MessageOutput = {
+export type Message = {
   id: string;
   conversationId: string;
   /** Counts from 1 in each conversation, in commit order. Deleted messages leave gaps. */
@@ -876,14 +966,14 @@ export type MessageOutput = {
   kind: MessageKind;
   text: string;
   taskId: string | null;
-  task: TaskOutput | null;
+  task: Task | null;
   sentAt: string;
   readBy: string[];
 };
 export type MessagePage = {
-  conversation: ConversationOutput;
+  conversation: Conversation;
   /** Oldest first, up to conversation.lastSequence. */
-  messages: MessageOutput[];
+  messages: Message[];
   hasMore: boolean;
 };
 export type GroupMessageResult = {
@@ -968,7 +1058,7 @@ export type FixBatch = {
   fixes: FixInput[];
 };
 export type FixPage = {
-  fixes: FixOutput[];
+  fixes: Fix[];
   nextCursor: string | null;
 };
 export type TrackerRecord = {
@@ -1037,6 +1127,36 @@ export type RoadRoute = {
   /** Encoded polyline with 5 decimal places. */
   polyline: string;
 };
+export type DeletionRequestState = 'pending' | 'done' | 'rejected';
+export type DeletionRequest = {
+  id: string;
+  userId: string | null;
+  /** Set instead of userId for a unit that has no user. */
+  unitId: string | null;
+  subjectName: string;
+  requestedAt: string;
+  dueAt: string;
+  state: DeletionRequestState;
+  note: string | null;
+  resolvedAt: string | null;
+};
+export type DeletionRequestInput = {
+  userId?: string;
+  unitId?: string;
+};
+export type DeletionDecisionInput = {
+  state: 'done' | 'rejected';
+  note?: string;
+};
+export type ExportLink = {
+  path: string;
+  expiresAt: string;
+};
+export type RetentionPreview = {
+  cutoffAt: string;
+  fixCount: number;
+  shiftCount: number;
+};
 export type Pause = {
   startedAt: string;
   endedAt: string | null;
@@ -1081,7 +1201,7 @@ export type ShiftPage = {
   nextCursor: string | null;
 };
 export type TaskPage = {
-  tasks: TaskOutput[];
+  tasks: Task[];
   nextCursor: string | null;
   openCount: number;
   overdueCount: number;
@@ -1224,6 +1344,11 @@ export type InvitationInput = {
   displayName: string;
   role: Role;
 };
+export type UserChanges = {
+  displayName?: string;
+  role?: Role;
+  isActive?: boolean;
+};
 export const {
   useListAuditEventsQuery,
   useListAccessEventsQuery,
@@ -1259,6 +1384,12 @@ export const {
   useGetRoadRouteQuery,
   useCheckHealthQuery,
   useGetServerTimeQuery,
+  useRequestDeletionMutation,
+  useListDeletionRequestsQuery,
+  useResolveDeletionRequestMutation,
+  useCreateExportLinkMutation,
+  useDownloadPersonalDataQuery,
+  usePreviewRetentionQuery,
   useSaveShiftMutation,
   useListShiftsQuery,
   useListTasksQuery,
@@ -1275,5 +1406,6 @@ export const {
   useRemoveUnitMutation,
   useInviteUserMutation,
   useListUsersQuery,
+  useUpdateUserMutation,
   useResetPasswordMutation,
 } = injectedRtkApi;

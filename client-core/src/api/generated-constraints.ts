@@ -28,6 +28,8 @@ export const constraints = {
     lon: { minimum: -180, maximum: 180 },
     accuracyM: { minimum: 0, maximum: 1000000 },
   },
+  DeletionRequestInput: {},
+  DeletionDecisionInput: { note: { minLength: 0, maxLength: 1000 } },
   ShiftInput: {},
   PauseInput: {},
   TaskInput: {
@@ -56,6 +58,7 @@ export const constraints = {
     login: { minLength: 2, maxLength: 80, pattern: '^\\S+$' },
     displayName: { minLength: 1, maxLength: 80 },
   },
+  UserChanges: { displayName: { minLength: 1, maxLength: 80 } },
   MessageInput: { text: { minLength: 1, maxLength: 2000 } },
   ReadMarkInput: { sequence: { minimum: 0, maximum: 2147483647 } },
 } as const;

@@ -87,6 +87,18 @@ export interface components {
       /** @enum {string} */
       state: 'granted' | 'withdrawn';
     };
+    /** @description Empty for the caller's own data. An admin can name a user or a unit. */
+    DeletionRequestInput: {
+      /** Format: uuid */
+      userId?: string;
+      /** Format: uuid */
+      unitId?: string;
+    };
+    DeletionDecisionInput: {
+      /** @enum {string} */
+      state: 'done' | 'rejected';
+      note?: string;
+    };
     ShiftInput: {
       /** Format: date-time */
       startedAt: string;
@@ -163,6 +175,11 @@ export interface components {
     };
     /** @enum {string} */
     Role: 'admin' | 'manager' | 'employee';
+    UserChanges: {
+      displayName?: string;
+      role?: components['schemas']['Role'];
+      isActive?: boolean;
+    };
     MessageDelivery: {
       message: components['schemas']['Message'];
       conversation: components['schemas']['Conversation'];
@@ -469,9 +486,9 @@ export interface components {
       unitId: string | null;
     };
     MessagePage: {
-      conversation: components['schemas']['ConversationOutput'];
+      conversation: components['schemas']['Conversation'];
       /** @description Oldest first, up to conversation.lastSequence. */
-      messages: components['schemas']['MessageOutput'][];
+      messages: components['schemas']['Message'][];
       hasMore: boolean;
     };
     GroupMessageResult: {
@@ -528,7 +545,7 @@ export interface components {
       | 'sharingOff'
       | 'dataDeleted';
     FixPage: {
-      fixes: components['schemas']['FixOutput'][];
+      fixes: components['schemas']['Fix'][];
       nextCursor: string | null;
     };
     /** @description `map` is null before an import. */
@@ -578,6 +595,34 @@ export interface components {
       /** @description Encoded polyline with 5 decimal places. */
       polyline: string;
     };
+    DeletionRequest: {
+      /** Format: uuid */
+      id: string;
+      userId: string | null;
+      /** @description Set instead of userId for a unit that has no user. */
+      unitId: string | null;
+      subjectName: string;
+      /** Format: date-time */
+      requestedAt: string;
+      /** Format: date-time */
+      dueAt: string;
+      state: components['schemas']['DeletionRequestState'];
+      note: string | null;
+      resolvedAt: string | null;
+    };
+    /** @enum {string} */
+    DeletionRequestState: 'pending' | 'done' | 'rejected';
+    ExportLink: {
+      path: string;
+      /** Format: date-time */
+      expiresAt: string;
+    };
+    RetentionPreview: {
+      /** Format: date-time */
+      cutoffAt: string;
+      fixCount: number;
+      shiftCount: number;
+    };
     Shift: {
       /** Format: uuid */
       id: string;
@@ -620,7 +665,7 @@ export interface components {
       stopCount: number;
     };
     TaskPage: {
-      tasks: components['schemas']['TaskOutput'][];
+      tasks: components['schemas']['Task'][];
       nextCursor: string | null;
       openCount: number;
       overdueCount: number;
@@ -743,187 +788,10 @@ export interface components {
       /** Format: date-time */
       expiresAt: string;
     };
-    UnitOutput: {
-      /** Format: uuid */
-      id: string;
-      /** Format: uuid */
-      companyId: string;
-      name: string;
-      kind: components['schemas']['UnitKind'];
-      source: components['schemas']['PositionSource'];
-      deviceId: string | null;
-      phoneNumber: string | null;
-      status: components['schemas']['UnitStatus'];
-      /** @description Without a newer fix, the unit is offline after this time. */
-      offlineAt: string | null;
-      lastFixId: string | null;
-      lastFix: components['schemas']['FixOutput'] | null;
-      position: components['schemas']['UnitPositionOutput'] | null;
-      sharing: components['schemas']['UnitSharingOutput'] | null;
-      consentState: components['schemas']['ConsentState'] | null;
-      /** @description Null until the gateway accepts a consent request. */
-      consentRequestedAt: string | null;
-      /** @description A position request before this time gets a 429. */
-      nextPositionRequestAt: string | null;
-      /** @description The employee whose app is this unit, unless deactivated. */
-      userId: string | null;
-      driver: components['schemas']['UnitDriverOutput'] | null;
-      /** @description When the unit was removed. */
-      archivedAt: string | null;
-      /** @description Increases with each change. Discard a copy whose version is lower than the cached one. */
-      version: number;
-    };
-    FixOutput: {
-      /** Format: uuid */
-      id: string;
-      /** Format: uuid */
-      unitId: string;
-      lat: number;
-      lon: number;
-      accuracyM: number;
-      speedKmh: number | null;
-      headingDeg: number | null;
-      batteryPct: number | null;
-      /** Format: date-time */
-      recordedAt: string;
-      /** Format: date-time */
-      receivedAt: string;
-      source: components['schemas']['PositionSource'];
-      /** @description False for an approximate fix (accuracy over 500 m). In a page of fixes, also false for any other fix that the track omits. */
-      isDrawn: boolean;
-    };
-    /** @description The last drawn fix. */
-    UnitPositionOutput: {
-      lat: number;
-      lon: number;
-      accuracyM: number;
-      headingDeg: number | null;
-      /** Format: date-time */
-      recordedAt: string;
-    };
-    /** @description Only for the source app. */
-    UnitSharingOutput: {
-      state: components['schemas']['SharingState'];
-      shiftId: string | null;
-      shiftStartedAt: string | null;
-    };
-    UnitDriverOutput: {
-      /** Format: uuid */
-      userId: string;
-      displayName: string;
-    };
-    ConversationOutput: {
-      /** Format: uuid */
-      id: string;
-      /** Format: uuid */
-      companyId: string;
-      memberIds: string[];
-      members: components['schemas']['ConversationMemberOutput'][];
-      lastSequence: number;
-      lastMessage: components['schemas']['MessagePreviewOutput'] | null;
-      lastMessageAt: string | null;
-      /** @description Of two copies, the higher version is current. */
-      version: number;
-      /** @description When it grows, messages were deleted: discard cached ones. */
-      purgeCount: number;
-    };
-    ConversationMemberOutput: {
-      /** Format: uuid */
-      userId: string;
-      displayName: string;
-      role: components['schemas']['Role'];
-      unitId: string | null;
-      isActive: boolean;
-      readSequence: number;
-      unreadCount: number;
-    };
-    /** @description The text is truncated. */
-    MessagePreviewOutput: {
-      /** @description Counts from 1 in each conversation, in commit order. Deleted messages leave gaps. */
-      sequence: number;
-      /** Format: uuid */
-      senderId: string;
-      kind: components['schemas']['MessageKind'];
-      text: string;
-      taskId: string | null;
-    };
-    MessageOutput: {
-      /** Format: uuid */
-      id: string;
-      /** Format: uuid */
-      conversationId: string;
-      /** @description Counts from 1 in each conversation, in commit order. Deleted messages leave gaps. */
-      sequence: number;
-      /** Format: uuid */
-      senderId: string;
-      kind: components['schemas']['MessageKind'];
-      text: string;
-      taskId: string | null;
-      task: components['schemas']['TaskOutput'] | null;
-      /** Format: date-time */
-      sentAt: string;
-      readBy: string[];
-    };
-    TaskOutput: {
-      /** Format: uuid */
-      id: string;
-      /** Format: uuid */
-      unitId: string;
-      /** @description The unit's name, when the task was sent to a vehicle. */
-      vehicleName: string | null;
-      /** Format: uuid */
-      assigneeId: string;
-      assigneeName: string;
-      /** Format: uuid */
-      createdBy: string;
-      creatorName: string;
-      /** Format: uuid */
-      conversationId: string;
-      title: string;
-      note: string | null;
-      targetLat: number | null;
-      targetLon: number | null;
-      targetAddress: string | null;
-      dueAt: string | null;
-      state: components['schemas']['TaskState'];
-      transitions: components['schemas']['TaskTransitionOutput'][];
-      /** @description Of two copies of a task, the higher version is current. */
-      version: number;
-      /** Format: date-time */
-      createdAt: string;
-      /** Format: date-time */
-      updatedAt: string;
-    };
-    TaskTransitionOutput: {
-      state: components['schemas']['TaskState'];
-      /** Format: uuid */
-      userId: string;
-      /** Format: date-time */
-      occurredAt: string;
-    };
-    MessageDeliveryOutput: {
-      message: components['schemas']['MessageOutput'];
-      conversation: components['schemas']['ConversationOutput'];
-    };
-    MessageInputOutput: {
-      /**
-       * Format: uuid
-       * @description Created by the client, so that a resend is stored once.
-       */
-      id: string;
-      /** Format: uuid */
-      recipientId: string;
-      text: string;
-    };
-    ReadMarkInputOutput: {
-      /** Format: uuid */
-      conversationId: string;
-      sequence: number;
-    };
     /** @description Socket.IO events that the server emits. */
     ServerEvents: {
-      'message:new': components['schemas']['MessageDeliveryOutput'];
-      'message:read': components['schemas']['ConversationOutput'];
+      'message:new': components['schemas']['MessageDelivery'];
+      'message:read': components['schemas']['Conversation'];
       /** @description Responses of the routes with these tags are stale. */
       'resource:change': {
         tags: components['schemas']['ResourceTag'][];
@@ -932,21 +800,21 @@ export interface components {
       'cache:resync': {
         isPurgeRequired: boolean;
       };
-      'task:update': components['schemas']['TaskOutput'];
+      'task:update': components['schemas']['Task'];
       /** @description Units that were added or changed. One with archivedAt was removed. */
       'unit:update': {
-        units: components['schemas']['UnitOutput'][];
+        units: components['schemas']['Unit'][];
       };
     };
     /** @description Socket.IO events that a client emits. The acknowledgement is {result} or {status, error}. */
     ClientEvents: {
       'message:send': {
-        payload: components['schemas']['MessageInputOutput'];
-        result: components['schemas']['MessageDeliveryOutput'];
+        payload: components['schemas']['MessageInput'];
+        result: components['schemas']['MessageDelivery'];
       };
       'message:read': {
-        payload: components['schemas']['ReadMarkInputOutput'];
-        result: components['schemas']['ConversationOutput'];
+        payload: components['schemas']['ReadMarkInput'];
+        result: components['schemas']['Conversation'];
       };
     };
   };

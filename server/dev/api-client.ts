@@ -22,13 +22,13 @@ export class ApiResponseError extends Error {
   }
 }
 
-export function createApiClient(serverUrl: string, token: string): ApiClient {
+export function createApiClient(serverUrl: string, token?: string): ApiClient {
   return {
     async request<Body>(method: HttpMethod, path: string, body?: unknown) {
       const response = await fetch(new URL(path, serverUrl), {
         method,
         headers: {
-          Authorization: `Bearer ${token}`,
+          ...(token && { Authorization: `Bearer ${token}` }),
           'Content-Type': 'application/json',
         },
         body: JSON.stringify(body),

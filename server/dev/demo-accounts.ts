@@ -2,8 +2,8 @@ import type { Role } from '../src/auth/caller.ts';
 import type { Company } from '../src/companies/company-schemas.ts';
 
 export const DEMO_PASSWORD = 'crewlight-demo';
-export const ADMIN_LOGIN = 'ines.vogel';
-export const MANAGER_LOGIN = 'marta.roth';
+export const ADMIN_NAME = 'Ines Vogel';
+export const MANAGER_NAME = 'Marta Roth';
 
 export interface DemoCompany extends Pick<Company, 'name' | 'serviceStatus'> {
   displayNames: Partial<Record<Role, string[]>>;
@@ -14,8 +14,8 @@ export const DEMO_COMPANIES: DemoCompany[] = [
     name: 'Veldmark Heating',
     serviceStatus: 'active',
     displayNames: {
-      admin: ['Ines Vogel'],
-      manager: ['Marta Roth', 'Henrik Dahl'],
+      admin: [ADMIN_NAME],
+      manager: [MANAGER_NAME, 'Henrik Dahl'],
       employee: [
         'Amira Haddad',
         'Clara Jansen',
@@ -46,8 +46,8 @@ export const DEMO_COMPANIES: DemoCompany[] = [
 ];
 
 const LOGIN_DESCRIPTIONS = {
-  [ADMIN_LOGIN]: 'admin',
-  [MANAGER_LOGIN]: 'manager',
+  'ines.vogel': 'admin',
+  'marta.roth': 'manager',
   'jonas.weber': 'employee',
   'emma.lind': 'admin of an empty company',
   'sven.maas': 'admin of a suspended company',

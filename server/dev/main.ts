@@ -1,51 +1,55 @@
-import { once } from 'node:events';
-import { createApp } from '../src/app.ts';
 import { runProgram } from '../src/cli/run-program.ts';
-import { SECOND_MS, systemClock } from '../src/clock.ts';
+import { systemClock } from '../src/clock.ts';
 import { connectDatabase } from '../src/database/connection.ts';
 import { migrateDatabase } from '../src/database/migrations.ts';
 import { createLogger } from '../src/logger.ts';
 import { formatDemoLogins } from './demo-accounts.ts';
-import { FakeGateway } from './fake-gateway.ts';
+import {
+  createTownMap,
+  importMapIfChanged,
+  readExtractMap,
+} from './demo-map.ts';
+import { startDemoServer } from './demo-server.ts';
+import { createServiceArea } from './fleet/service-area.ts';
 import {
   createDatabaseIfMissing,
   LOCAL_DATABASE_URL,
 } from './local-database.ts';
-import { seedAccounts } from './seed/seed-accounts.ts';
+
+const { GATEWAY_TOKEN, HOST, LOG_LEVEL, MAP_EXTRACT_PATH, PORT } = process.env;
+
+/** The listeners stay, because Ctrl-C arrives twice: from the terminal and from the parent process. */
+function waitForStopSignal(): Promise<unknown> {
+  return new Promise(resolve => {
+    process.on('SIGINT', resolve).on('SIGTERM', resolve);
+  });
+}
 
 await runProgram(async () => {
-  const logger = createLogger(process.env.LOG_LEVEL || 'warn');
-  const gatewayToken = process.env.GATEWAY_TOKEN || 'crewlight-demo-gateway';
+  const logger = createLogger(LOG_LEVEL || 'warn');
   await createDatabaseIfMissing(LOCAL_DATABASE_URL);
   const connection = await connectDatabase(LOCAL_DATABASE_URL, logger);
   await migrateDatabase(connection.database);
+  const context = { ...connection, logger, clock: systemClock };
 
-  const clock = systemClock;
-  const gateway = new FakeGateway({
-    gatewayToken,
-    clock,
-    logger,
-    responseDelayMs: 3 * SECOND_MS,
-  });
-  const app = createApp({
-    ...connection,
-    logger,
-    clock,
-    gateway,
-    gatewayToken,
-    transportPolicy: { isTlsRequired: false },
-  });
-  await seedAccounts(app.context);
-  const serverUrl = await app.listen(
-    Number(process.env.PORT || 3000),
-    '127.0.0.1',
-  );
-  gateway.connect(serverUrl);
-  await app.startJobs();
-  console.log(`API: ${serverUrl}\n${formatDemoLogins()}`);
+  const map = MAP_EXTRACT_PATH
+    ? await readExtractMap(MAP_EXTRACT_PATH)
+    : createTownMap();
+  const serviceArea = createServiceArea(map.entities);
+  await importMapIfChanged(context, map);
 
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  gateway.close();
-  await app.close();
+  console.log('Preparing the demo data…');
+  const server = await startDemoServer({
+    ...context,
+    host: HOST || '127.0.0.1',
+    port: Number(PORT || 3000),
+    gatewayToken: GATEWAY_TOKEN || 'crewlight-demo-gateway',
+    serviceArea,
+    historyDayCount: 7,
+  });
+  console.log(`API: ${server.url}\n${formatDemoLogins()}`);
+
+  await waitForStopSignal();
+  await server.close();
   await connection.pool.end();
 });

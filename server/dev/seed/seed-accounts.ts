@@ -2,7 +2,6 @@ import type { AppContext } from '../../src/app-context.ts';
 import { ALL_ROLES } from '../../src/auth/caller.ts';
 import {
   consumeActivationCode,
-  findActiveLogin,
   updatePasswordHash,
 } from '../../src/auth/credential-repository.ts';
 import { hashPassword } from '../../src/auth/passwords.ts';
@@ -15,7 +14,7 @@ import {
 import type { Database } from '../../src/database/connection.ts';
 import { insertInvitedUser } from '../../src/users/invitation-service.ts';
 import {
-  ADMIN_LOGIN,
+  ADMIN_NAME,
   DEMO_COMPANIES,
   DEMO_PASSWORD,
   getDemoLogin,
@@ -23,7 +22,7 @@ import {
 } from '../demo-accounts.ts';
 
 /** Longer than the seeded history, so that no fix predates its user. */
-const ACCOUNT_AGE_MS = 30 * DAY_MS;
+export const ACCOUNT_AGE_MS = 30 * DAY_MS;
 
 async function insertDemoCompany(
   transaction: Database,
@@ -60,7 +59,12 @@ export async function seedAccounts({
   database,
   clock,
 }: AppContext): Promise<void> {
-  if (await findActiveLogin(database, ADMIN_LOGIN)) {
+  const existingAdmin = await database
+    .selectFrom('users')
+    .select('id')
+    .where('login', '=', getDemoLogin(ADMIN_NAME))
+    .executeTakeFirst();
+  if (existingAdmin) {
     return;
   }
   const passwordHash = await hashPassword(DEMO_PASSWORD);

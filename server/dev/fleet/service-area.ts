@@ -1,0 +1,113 @@
+import type { OsmEntity, OsmNode } from '../../src/geo/import/osm-entities.ts';
+import { getDistanceM } from '../../src/geometry/distance.ts';
+import type { Coordinates } from '../../src/http/common-schemas.ts';
+import { createSeededRandom } from '../seeded-random.ts';
+import {
+  buildRoadGraph,
+  buildRouteTree,
+  createNodeResolver,
+  type RouteTree,
+} from './road-graph.ts';
+
+const SITE_COUNT = 60;
+/** Keeps drives short in a large extract. */
+const SERVICE_RADIUS_M = 2_600;
+
+interface Address extends Coordinates {
+  formattedAddress: string;
+}
+
+/** An address that the fleet visits. */
+export interface Site extends Address {
+  roadNode: OsmNode;
+  routeTree: RouteTree;
+}
+
+export interface ServiceArea {
+  depot: Site;
+  customerSites: Site[];
+}
+
+function getMeanCoordinates(points: Coordinates[]): Coordinates {
+  return {
+    lat: points.reduce((sum, point) => sum + point.lat, 0) / points.length,
+    lon: points.reduce((sum, point) => sum + point.lon, 0) / points.length,
+  };
+}
+
+function findNearest<Point extends Coordinates>(
+  points: Iterable<Point>,
+  target: Coordinates,
+): Point {
+  let nearestPoint: Point | undefined;
+  let minDistanceM = Infinity;
+  for (const point of points) {
+    const distanceM = getDistanceM(point, target);
+    if (distanceM < minDistanceM) {
+      nearestPoint = point;
+      minDistanceM = distanceM;
+    }
+  }
+  if (!nearestPoint) {
+    throw new Error(
+      'The demo needs a map with roads and with addr:street and addr:housenumber tags',
+    );
+  }
+  return nearestPoint;
+}
+
+function listAddresses(entities: OsmEntity[]): Address[] {
+  const resolveNodes = createNodeResolver(entities);
+  return entities.flatMap(entity => {
+    const {
+      'addr:street': street,
+      'addr:housenumber': houseNumber,
+      'addr:city': city,
+    } = entity.tags ?? {};
+    if (!street || !houseNumber || entity.type === 'relation') {
+      return [];
+    }
+    const nodes =
+      entity.type === 'way' ? resolveNodes(entity).slice(1) : [entity];
+    const formattedAddress = [`${street} ${houseNumber}`, city]
+      .filter(Boolean)
+      .join(', ');
+    return nodes.length > 0
+      ? { ...getMeanCoordinates(nodes), formattedAddress }
+      : [];
+  });
+}
+
+/** Picks a depot and customers around the map's centre, all reachable from each other. */
+export function createServiceArea(entities: OsmEntity[]): ServiceArea {
+  const random = createSeededRandom('service area');
+  const allAddresses = listAddresses(entities);
+  const center = findNearest(allAddresses, getMeanCoordinates(allAddresses));
+  const addresses = allAddresses.filter(
+    address => getDistanceM(address, center) < SERVICE_RADIUS_M,
+  );
+  const graph = new Map(
+    [...buildRoadGraph(entities)].filter(
+      ([node]) => getDistanceM(node, center) < 1.2 * SERVICE_RADIUS_M,
+    ),
+  );
+  const sites = Array.from({ length: SITE_COUNT }, () => {
+    const address = random.pickItem(addresses);
+    const roadNode = findNearest(graph.keys(), address);
+    return { ...address, roadNode, routeTree: buildRouteTree(graph, roadNode) };
+  });
+  return sites
+    .map(depot => ({
+      depot,
+      customerSites: sites.filter(
+        site =>
+          depot.routeTree.has(site.roadNode) &&
+          site.routeTree.has(depot.roadNode),
+      ),
+    }))
+    .reduce((largestArea, area) =>
+      area.customerSites.length > largestArea.customerSites.length
+        ? area
+        : largestArea,
+    );
+}

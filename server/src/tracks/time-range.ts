@@ -1,8 +1,9 @@
 import moment from 'moment-timezone';
 import { z } from 'zod';
-import { DAY_MS } from '../clock.ts';
+import { DAY_MS, SECOND_MS } from '../clock.ts';
 import { ApiError } from '../http/api-error.ts';
 import { timestampInputSchema } from '../http/common-schemas.ts';
+import type { UnitKey } from '../units/unit-schemas.ts';
 
 const MAX_RANGE_DAYS = 31;
 
@@ -12,6 +13,8 @@ export const timeRangeSchema = z.object({
 });
 
 export type TimeRange = z.output<typeof timeRangeSchema>;
+
+export type UnitRange = UnitKey & TimeRange;
 
 export const TIME_RANGE_ERRORS = {
   400: 'The range is reversed (rangeReversed) or over 31 days (rangeTooLong).',
@@ -43,4 +46,12 @@ export function assertValidRange(
       { field: 'to' },
     );
   }
+}
+
+export function toPeriod(startMs: number, endMs: number) {
+  return {
+    startedAt: new Date(startMs),
+    endedAt: new Date(endMs),
+    durationS: Math.round((endMs - startMs) / SECOND_MS),
+  };
 }

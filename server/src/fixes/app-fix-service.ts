@@ -1,0 +1,57 @@
+import type { AppContext } from '../app-context.ts';
+import type { Caller } from '../auth/caller.ts';
+import {
+  findSharingPeriod,
+  getSharingPeriods,
+  type SharingPeriod,
+} from '../shifts/sharing-periods.ts';
+import { listShiftsInRanges } from '../shifts/shift-repository.ts';
+import { getOwnUnitId } from '../units/unit-service.ts';
+import type { FixBatch } from './fix-schemas.ts';
+import type { IngestResult } from './ingest-schemas.ts';
+import { defineIngest, findRejectionCode } from './ingest-service.ts';
+import {
+  groupFixesByUnit,
+  isRejected,
+  omitRejected,
+  type IngestItem,
+} from './new-fix.ts';
+
+async function rejectUnsharedFixes(
+  { database, clock }: AppContext,
+  items: IngestItem[],
+): Promise<IngestItem[]> {
+  const ranges = groupFixesByUnit(omitRejected(items));
+  const periodsByUnitId = new Map<string, SharingPeriod[]>(
+    ranges.map(({ unitId }) => [unitId, []]),
+  );
+  for (const shift of await listShiftsInRanges(database, ranges)) {
+    periodsByUnitId.get(shift.unitId)?.push(...getSharingPeriods(shift));
+  }
+  return items.map(item => {
+    if (isRejected(item)) {
+      return item;
+    }
+    const periods = periodsByUnitId.get(item.unitId) ?? [];
+    if (findSharingPeriod(periods, item.recordedAt.getTime())) {
+      return item;
+    }
+    // A wrong time is outside every shift too, and is the more useful reason.
+    return findRejectionCode(item, clock.now()) ?? 'sharingOff';
+  });
+}
+
+const ingestSharedFixes = defineIngest(rejectUnsharedFixes);
+
+export function ingestAppFixes(
+  context: AppContext,
+  caller: Caller,
+  { fixes }: FixBatch,
+): Promise<IngestResult> {
+  const { companyId } = caller;
+  const unitId = getOwnUnitId(caller);
+  return ingestSharedFixes(
+    context,
+    fixes.map(fix => (isRejected(fix) ? fix : { companyId, unitId, ...fix })),
+  );
+}

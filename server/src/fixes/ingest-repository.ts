@@ -1,0 +1,110 @@
+import type { Pool } from 'pg';
+import type { UnitRange } from '../tracks/time-range.ts';
+import { MAX_DRAWN_ACCURACY_M } from './fix-rules.ts';
+import type { IngestOutcome, NewFix } from './new-fix.ts';
+
+// Prepared statements, because they run for every upload. Each spans the companies of a joined batch.
+
+export type PrecedingFix = Pick<
+  NewFix,
+  'unitId' | 'lat' | 'lon' | 'accuracyM' | 'recordedAt'
+>;
+
+/** Returns, by unit id, the newest stored fix before each range. */
+export async function findPrecedingFixes(
+  pool: Pool,
+  ranges: UnitRange[],
+): Promise<Map<string, PrecedingFix>> {
+  const { rows } = await pool.query<PrecedingFix>({
+    name: 'find-preceding-fixes',
+    text: `
+      SELECT fix.*
+      FROM unnest($1::uuid[], $2::uuid[], $3::timestamptz[]) AS ranges (company_id, unit_id, start_time),
+      LATERAL (
+        SELECT unit_id AS "unitId", lat, lon, accuracy_m AS "accuracyM", recorded_at AS "recordedAt"
+        FROM fixes
+        WHERE company_id = ranges.company_id AND unit_id = ranges.unit_id AND recorded_at < start_time
+        ORDER BY recorded_at DESC
+        LIMIT 1
+      ) AS fix`,
+    values: [
+      ranges.map(range => range.companyId),
+      ranges.map(range => range.unitId),
+      ranges.map(range => range.from),
+    ],
+  });
+  return new Map(rows.map(fix => [fix.unitId, fix]));
+}
+
+/**
+ * FOR KEY SHARE waits for a transaction that holds `lockUnit` and then reads the
+ * updated row, so no fix slips past a concurrent deletion, removal or withdrawal.
+ * Both inserts are in key order, or concurrent batches would deadlock.
+ */
+const INSERT_FIXES_SQL = `
+  WITH checked AS (
+    SELECT input.*, gen_random_uuid() AS id, units.source,
+      CASE
+        WHEN units.archived_at IS NOT NULL THEN 'unitRemoved'
+        WHEN units.consent_state <> 'granted' THEN 'consentMissing'
+        WHEN input.recorded_at < units.deleted_before THEN 'dataDeleted'
+      END AS rejection_code
+    FROM unnest(
+      $1::uuid[], $2::uuid[], $3::timestamptz[], $4::float8[], $5::float8[],
+      $6::float8[], $7::float8[], $8::float8[], $9::float8[]
+    ) WITH ORDINALITY AS input (
+      company_id, unit_id, recorded_at, lat, lon,
+      accuracy_m, speed_kmh, heading_deg, battery_pct, ordinal
+    )
+    JOIN units ON units.company_id = input.company_id AND units.id = input.unit_id
+    FOR KEY SHARE OF units
+  ), inserted AS (
+    INSERT INTO fixes (company_id, unit_id, recorded_at, id, received_at, lat, lon,
+      accuracy_m, speed_kmh, heading_deg, battery_pct, source)
+    SELECT company_id, unit_id, recorded_at, id, $10, lat, lon,
+      accuracy_m, speed_kmh, heading_deg, battery_pct, source
+    FROM checked
+    WHERE rejection_code IS NULL
+    ORDER BY unit_id, recorded_at, ordinal
+    ON CONFLICT DO NOTHING
+    RETURNING company_id, unit_id, recorded_at, id, accuracy_m
+  ), advanced AS (
+    INSERT INTO latest_positions AS latest (company_id, unit_id, last_fix_at, last_drawn_fix_at)
+    SELECT company_id, unit_id, max(recorded_at),
+      max(recorded_at) FILTER (WHERE accuracy_m <= ${MAX_DRAWN_ACCURACY_M})
+    FROM inserted
+    GROUP BY unit_id, company_id
+    ORDER BY unit_id
+    ON CONFLICT (company_id, unit_id) DO UPDATE SET
+      last_fix_at = greatest(latest.last_fix_at, excluded.last_fix_at),
+      last_drawn_fix_at = greatest(latest.last_drawn_fix_at, excluded.last_drawn_fix_at),
+      version = latest.version + 1
+  )
+  SELECT ordinal::integer - 1 AS index, coalesce(rejection_code, 'duplicate') AS outcome
+  FROM checked
+  WHERE id NOT IN (SELECT id FROM inserted)`;
+
+/** Stores `fixes` and advances the latest positions. Returns the fixes that were skipped, with the reason. */
+export async function insertFixes(
+  pool: Pool,
+  fixes: NewFix[],
+  receivedAt: Date,
+): Promise<Map<NewFix | undefined, IngestOutcome>> {
+  const { rows } = await pool.query<{ index: number; outcome: IngestOutcome }>({
+    name: 'insert-fixes',
+    text: INSERT_FIXES_SQL,
+    values: [
+      fixes.map(fix => fix.companyId),
+      fixes.map(fix => fix.unitId),
+      fixes.map(fix => fix.recordedAt),
+      fixes.map(fix => fix.lat),
+      fixes.map(fix => fix.lon),
+      fixes.map(fix => fix.accuracyM),
+      fixes.map(fix => fix.speedKmh),
+      fixes.map(fix => fix.headingDeg),
+      fixes.map(fix => fix.batteryPct),
+      receivedAt,
+    ],
+  });
+  return new Map(rows.map(({ index, outcome }) => [fixes[index], outcome]));
+}

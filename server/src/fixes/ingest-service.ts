@@ -1,0 +1,89 @@
+import { defineSingleton, type AppContext } from '../app-context.ts';
+import { scheduleUnitUpdate } from '../units/unit-updates.ts';
+import { createBatchLoader } from './batch-loader.ts';
+import { isInFuture, isTooOld } from './fix-rules.ts';
+import { insertFixes } from './ingest-repository.ts';
+import type { IngestResult, RejectionCode } from './ingest-schemas.ts';
+import {
+  isRejected,
+  omitRejected,
+  type IngestItem,
+  type IngestOutcome,
+  type NewFix,
+} from './new-fix.ts';
+import { fillMissingSpeeds } from './speed-derivation.ts';
+
+/** Converts a source's records to fixes or rejections, one for each record, in order. */
+type RecordConverter<SourceRecord> = (
+  context: AppContext,
+  records: (SourceRecord | RejectionCode)[],
+) => Promise<IngestItem[]>;
+
+/** Applies the rules that need no stored data. */
+export function findRejectionCode(
+  fix: NewFix,
+  now: Date,
+): RejectionCode | undefined {
+  // A receiver without a position reports 0,0.
+  if (fix.lat === 0 && fix.lon === 0) {
+    return 'invalidCoordinates';
+  }
+  if (isInFuture(fix.recordedAt, now)) {
+    return 'timeInFuture';
+  }
+  return isTooOld(fix.recordedAt, now) ? 'timeTooOld' : undefined;
+}
+
+async function storeItems(
+  context: AppContext,
+  items: IngestItem[],
+): Promise<IngestOutcome[]> {
+  const now = context.clock.now();
+  const checkedItems = items.map(item =>
+    isRejected(item) ? item : (findRejectionCode(item, now) ?? item),
+  );
+  const fixes = omitRejected(checkedItems);
+  await fillMissingSpeeds(context.pool, fixes);
+  const skippedFixes = await insertFixes(context.pool, fixes, now);
+  for (const fix of fixes.filter(fix => !skippedFixes.has(fix))) {
+    scheduleUnitUpdate(context, fix.companyId, fix.unitId);
+  }
+  return checkedItems.map(item =>
+    isRejected(item) ? item : (skippedFixes.get(item) ?? 'accepted'),
+  );
+}
+
+function summarizeOutcomes(outcomes: IngestOutcome[]): IngestResult {
+  const result: IngestResult = {
+    acceptedCount: 0,
+    duplicateCount: 0,
+    rejected: [],
+  };
+  outcomes.forEach((outcome, index) => {
+    if (outcome === 'accepted') {
+      result.acceptedCount += 1;
+    } else if (outcome === 'duplicate') {
+      result.duplicateCount += 1;
+    } else {
+      result.rejected.push({ index, code: outcome });
+    }
+  });
+  return result;
+}
+
+/**
+ * Returns the ingest function of one source. It resolves after commit.
+ * Concurrent requests share their SQL statements, and each gets its own result.
+ */
+export function defineIngest<SourceRecord>(
+  convertRecords: RecordConverter<SourceRecord>,
+) {
+  type Records = (SourceRecord | RejectionCode)[];
+  const getLoader = defineSingleton(context =>
+    createBatchLoader(async (records: Records) =>
+      storeItems(context, await convertRecords(context, records)),
+    ),
+  );
+  return async (context: AppContext, records: Records): Promise<IngestResult> =>
+    summarizeOutcomes(await getLoader(context)(records));
+}

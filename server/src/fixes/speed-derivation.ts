@@ -1,0 +1,42 @@
+import type { Pool } from 'pg';
+import { getDistanceM, getSpeedKmh } from '../geometry/distance.ts';
+import { MAX_PLAUSIBLE_SPEED_KMH } from './fix-rules.ts';
+import { findPrecedingFixes, type PrecedingFix } from './ingest-repository.ts';
+import { groupFixesByUnit, type NewFix } from './new-fix.ts';
+
+function deriveSpeedKmh(previousFix: PrecedingFix, fix: NewFix): number | null {
+  const distanceM = getDistanceM(previousFix, fix);
+  if (distanceM <= Math.max(previousFix.accuracyM, fix.accuracyM)) {
+    return 0;
+  }
+  const durationMs =
+    fix.recordedAt.getTime() - previousFix.recordedAt.getTime();
+  const speedKmh = getSpeedKmh(distanceM, durationMs);
+  return speedKmh > MAX_PLAUSIBLE_SPEED_KMH
+    ? null
+    : Math.round(speedKmh * 10) / 10;
+}
+
+/** Sets each unknown `speedKmh` from the unit's previous fix, in `fixes` or already stored. */
+export async function fillMissingSpeeds(
+  pool: Pool,
+  fixes: NewFix[],
+): Promise<void> {
+  const unitIds = new Set(
+    fixes.filter(fix => fix.speedKmh === null).map(fix => fix.unitId),
+  );
+  if (unitIds.size === 0) {
+    return;
+  }
+  const groups = groupFixesByUnit(fixes.filter(fix => unitIds.has(fix.unitId)));
+  const precedingFixes = await findPrecedingFixes(pool, groups);
+  for (const group of groups) {
+    let previousFix = precedingFixes.get(group.unitId);
+    for (const fix of group.fixes) {
+      if (previousFix) {
+        fix.speedKmh ??= deriveSpeedKmh(previousFix, fix);
+      }
+      previousFix = fix;
+    }
+  }
+}

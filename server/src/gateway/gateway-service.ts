@@ -1,0 +1,50 @@
+import { defineIngest } from '../fixes/ingest-service.ts';
+import { isRejected, omitRejected, type NewFix } from '../fixes/new-fix.ts';
+import type { UnitKey } from '../units/unit-schemas.ts';
+import { findGatewayUnits } from './gateway-repository.ts';
+import {
+  convertNetworkPosition,
+  convertTrackerRecord,
+} from './record-conversion.ts';
+
+interface GatewaySource<GatewayRecord> {
+  convertRecord: (record: GatewayRecord, unit: UnitKey, now: Date) => NewFix;
+  getIdentifier: (record: GatewayRecord) => string;
+  identifierColumn: 'device_id' | 'phone_number';
+}
+
+function defineGatewayIngest<GatewayRecord>({
+  convertRecord,
+  getIdentifier,
+  identifierColumn,
+}: GatewaySource<GatewayRecord>) {
+  return defineIngest<GatewayRecord>(async ({ pool, clock }, records) => {
+    const identifiers = omitRejected(records).map(getIdentifier);
+    const units = await findGatewayUnits(pool, identifierColumn, identifiers);
+    const now = clock.now();
+    return records.map(record => {
+      if (isRejected(record)) {
+        return record;
+      }
+      const unit = units.get(getIdentifier(record));
+      if (!unit) {
+        return 'unknownUnit';
+      }
+      return unit.serviceStatus === 'active'
+        ? convertRecord(record, unit, now)
+        : 'companySuspended';
+    });
+  });
+}
+
+export const ingestTrackerRecords = defineGatewayIngest({
+  convertRecord: convertTrackerRecord,
+  getIdentifier: record => record.deviceId,
+  identifierColumn: 'device_id',
+});
+
+export const ingestNetworkPositions = defineGatewayIngest({
+  convertRecord: convertNetworkPosition,
+  getIdentifier: position => position.phoneNumber,
+  identifierColumn: 'phone_number',
+});

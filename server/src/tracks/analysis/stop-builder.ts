@@ -1,0 +1,54 @@
+import { normalizeLongitude, unwrapLongitude } from '../../geometry/angles.ts';
+import { getMedian } from '../../geometry/median.ts';
+import type { Coordinates } from '../../http/common-schemas.ts';
+import type { TrackFix, Waypoint } from './track-types.ts';
+
+/** Recomputing the median after every merge would be quadratic for a parked unit with frequent stray fixes. */
+const POSITION_REFRESH_GROWTH_FACTOR = 1.05;
+
+/** Collects the fixes of one stop. */
+export class StopBuilder {
+  private readonly latitudes: number[] = [];
+  private readonly longitudes: number[] = [];
+  private startMs = Infinity;
+  private endMs = -Infinity;
+  private estimate: { position: Coordinates; fixCount: number } | undefined;
+
+  constructor(fixes: TrackFix[]) {
+    this.addFixes(fixes);
+  }
+
+  addFixes(fixes: TrackFix[]): void {
+    for (const { lat, lon, timeMs } of fixes) {
+      this.latitudes.push(lat);
+      this.longitudes.push(unwrapLongitude(lon, this.longitudes[0] ?? lon));
+      this.startMs = Math.min(this.startMs, timeMs);
+      this.endMs = timeMs;
+    }
+  }
+
+  /** Returns the median position of at least 95% of the fixes. */
+  estimatePosition(): Coordinates {
+    const fixCount = this.latitudes.length;
+    if (
+      !this.estimate ||
+      fixCount > this.estimate.fixCount * POSITION_REFRESH_GROWTH_FACTOR
+    ) {
+      this.estimate = { position: this.getMedianPosition(), fixCount };
+    }
+    return this.estimate.position;
+  }
+
+  buildWaypoint(): Waypoint {
+    const { lat, lon } = this.getMedianPosition();
+    const { startMs, endMs } = this;
+    return { isStop: true, lat, lon, startMs, endMs, speedKmh: 0 };
+  }
+
+  private getMedianPosition(): Coordinates {
+    return {
+      lat: getMedian(this.latitudes),
+      lon: normalizeLongitude(getMedian(this.longitudes)),
+    };
+  }
+}

@@ -1,0 +1,160 @@
+import type { AppContext } from '../app-context.ts';
+import { recordAuditEvent, type Actor } from '../audit/audit-recorder.ts';
+import { requestInitialConsent } from '../basic-phones/basic-phone-service.ts';
+import type { Database } from '../database/connection.ts';
+import { endVehicleAssignment } from '../drivers/driver-repository.ts';
+import { ApiError, createNotFoundError } from '../http/api-error.ts';
+import {
+  getCompanyRoom,
+  getManagerRoom,
+  getUnitRoom,
+} from '../realtime/rooms.ts';
+import { endOpenShift } from '../shifts/shift-service.ts';
+import {
+  findArchivedTracker,
+  insertUnit,
+  lockUnit,
+  updateUnit,
+} from './unit-repository.ts';
+import type { Unit, UnitChanges, UnitInput, UnitKey } from './unit-schemas.ts';
+import { scheduleUnitUpdate } from './unit-updates.ts';
+import { getUnit } from './unit-view-repository.ts';
+
+function createIdentifierTakenError(input: UnitInput): ApiError {
+  return input.source === 'tracker'
+    ? new ApiError(
+        409,
+        'deviceIdTaken',
+        `deviceId ${input.deviceId} is in use or reserved`,
+        { field: 'deviceId' },
+      )
+    : new ApiError(
+        409,
+        'phoneNumberTaken',
+        `phoneNumber ${input.phoneNumber} is in use`,
+        { field: 'phoneNumber' },
+      );
+}
+
+function publishAdminChange(
+  context: AppContext,
+  companyId: string,
+  unitId: string,
+): void {
+  scheduleUnitUpdate(context, companyId, unitId);
+  context.publisher.invalidateTags([getManagerRoom(companyId)], ['Audit']);
+}
+
+/** Inserts a tracker or basic phone in the caller's transaction. A company can reuse a device id that it has reserved. */
+export async function registerUnit(
+  transaction: Database,
+  actor: Actor,
+  input: UnitInput,
+  now: Date,
+): Promise<string> {
+  const { companyId } = actor;
+  if (input.source === 'tracker') {
+    const archivedTracker = await findArchivedTracker(
+      transaction,
+      input.deviceId,
+    );
+    if (archivedTracker?.companyId === companyId) {
+      await updateUnit(transaction, companyId, archivedTracker.unitId, {
+        deviceId: null,
+      });
+    }
+  }
+  const unitId = await insertUnit(transaction, companyId, input);
+  if (!unitId) {
+    throw createIdentifierTakenError(input);
+  }
+  await recordAuditEvent(transaction, actor, {
+    action: 'unitAdded',
+    occurredAt: now,
+    subjectUnitId: unitId,
+  });
+  return unitId;
+}
+
+export async function addUnit(
+  context: AppContext,
+  actor: Actor,
+  input: UnitInput,
+): Promise<Unit> {
+  const { database, clock } = context;
+  const unitId = await database
+    .transaction()
+    .execute(transaction =>
+      registerUnit(transaction, actor, input, clock.now()),
+    );
+  publishAdminChange(context, actor.companyId, unitId);
+  if (input.source === 'network') {
+    await requestInitialConsent(context, actor, unitId);
+  }
+  return getUnit(database, actor.companyId, unitId, clock.now());
+}
+
+export async function renameUnit(
+  context: AppContext,
+  actor: Actor,
+  unitId: string,
+  { name }: UnitChanges,
+): Promise<Unit> {
+  const { companyId } = actor;
+  const now = context.clock.now();
+  await context.database.transaction().execute(async transaction => {
+    const unit = await lockUnit(transaction, companyId, unitId);
+    if (unit.name === name) {
+      return;
+    }
+    await updateUnit(transaction, companyId, unitId, { name });
+    await recordAuditEvent(transaction, actor, {
+      action: 'unitRenamed',
+      occurredAt: now,
+      subjectUnitId: unitId,
+    });
+  });
+  publishAdminChange(context, companyId, unitId);
+  return getUnit(context.database, companyId, unitId, now);
+}
+
+export async function removeUnit(
+  context: AppContext,
+  actor: Actor,
+  unitId: string,
+): Promise<void> {
+  const { companyId } = actor;
+  const now = context.clock.now();
+  await context.database.transaction().execute(async transaction => {
+    const unit = await lockUnit(transaction, companyId, unitId);
+    if (unit.archivedAt) {
+      return;
+    }
+    await updateUnit(transaction, companyId, unitId, { archivedAt: now });
+    await endOpenShift(transaction, companyId, unitId, now);
+    await endVehicleAssignment(transaction, companyId, unitId, now);
+    await recordAuditEvent(transaction, actor, {
+      action: 'unitRemoved',
+      occurredAt: now,
+      subjectUnitId: unitId,
+    });
+  });
+  publishAdminChange(context, companyId, unitId);
+  context.publisher.invalidateTags([getCompanyRoom(companyId)], ['Drivers']);
+  context.publisher.invalidateTags([getUnitRoom(unitId)], ['Shifts']);
+}
+
+/** Ends the reservation of a removed tracker's id, so that any company can add it. */
+export async function releaseDeviceId(
+  { database }: Pick<AppContext, 'database'>,
+  deviceId: string,
+): Promise<UnitKey> {
+  const tracker = await findArchivedTracker(database, deviceId);
+  if (!tracker) {
+    throw createNotFoundError('A removed tracker with deviceId', deviceId);
+  }
+  await updateUnit(database, tracker.companyId, tracker.unitId, {
+    deviceId: null,
+  });
+  return tracker;
+}

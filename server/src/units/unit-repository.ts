@@ -1,0 +1,112 @@
+import type { Selectable, Updateable } from 'kysely';
+import type { Database } from '../database/connection.ts';
+import type { Units } from '../database/generated-tables.ts';
+import { createNotFoundError } from '../http/api-error.ts';
+import type { UnitInput, UnitKey } from './unit-schemas.ts';
+
+export type StoredUnit = Selectable<Units>;
+
+/** Waits for the unit's running ingest, and blocks further ingest until `transaction` ends. */
+export function lockUnit(
+  transaction: Database,
+  companyId: string,
+  unitId: string,
+): Promise<StoredUnit> {
+  return transaction
+    .selectFrom('units')
+    .selectAll()
+    .where('companyId', '=', companyId)
+    .where('id', '=', unitId)
+    .forUpdate()
+    .executeTakeFirstOrThrow(() => createNotFoundError('Unit', unitId));
+}
+
+/** Returns the new unit's id, or undefined when its device id or phone number is taken. */
+export async function insertUnit(
+  database: Database,
+  companyId: string,
+  input: UnitInput,
+): Promise<string | undefined> {
+  const consentState = input.source === 'network' ? 'pending' : null;
+  const unit = await database
+    .insertInto('units')
+    .values({ companyId, consentState, ...input })
+    .onConflict(conflict => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return unit?.id;
+}
+
+/** Also increments the version. */
+export async function updateUnit(
+  database: Database,
+  companyId: string,
+  unitId: string,
+  changes: Updateable<Units>,
+): Promise<void> {
+  await database
+    .updateTable('units')
+    .set(builder => ({ ...changes, version: builder('version', '+', 1) }))
+    .where('companyId', '=', companyId)
+    .where('id', '=', unitId)
+    .execute();
+}
+
+/** For a change in another table that the API's Unit shows, such as its shift or driver. */
+export async function incrementUnitVersion(
+  database: Database,
+  companyId: string,
+  unitId: string,
+  increment = 1,
+): Promise<void> {
+  await database
+    .updateTable('units')
+    .set('version', builder => builder('version', '+', increment))
+    .where('companyId', '=', companyId)
+    .where('id', '=', unitId)
+    .execute();
+}
+
+/** Moves the row's version to the unit, so that the sum of the two still increases. */
+export async function deleteLatestPosition(
+  transaction: Database,
+  companyId: string,
+  unitId: string,
+): Promise<void> {
+  const position = await transaction
+    .deleteFrom('latestPositions')
+    .where('companyId', '=', companyId)
+    .where('unitId', '=', unitId)
+    .returning('version')
+    .executeTakeFirst();
+  const increment = (position?.version ?? 0) + 1;
+  await incrementUnitVersion(transaction, companyId, unitId, increment);
+}
+
+/** Searches every company, because device ids are unique across them. */
+export function findArchivedTracker(
+  database: Database,
+  deviceId: string,
+): Promise<UnitKey | undefined> {
+  return database
+    .selectFrom('units')
+    .select(['companyId', 'id as unitId'])
+    .where('deviceId', '=', deviceId)
+    .where('archivedAt', 'is not', null)
+    .executeTakeFirst();
+}
+
+export async function findBasicPhoneId(
+  database: Database,
+  companyId: string,
+  phoneNumber: string,
+): Promise<string | undefined> {
+  const unit = await database
+    .selectFrom('units')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where('phoneNumber', '=', phoneNumber)
+    .where('archivedAt', 'is', null)
+    .executeTakeFirst();
+  return unit?.id;
+}

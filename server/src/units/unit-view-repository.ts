@@ -1,0 +1,248 @@
+import type { InferResult } from 'kysely';
+import {
+  getNextRequestTime,
+  POSITION_REQUEST_LIMIT,
+} from '../basic-phones/request-limits.ts';
+import type { Database } from '../database/connection.ts';
+import { isApproximate } from '../fixes/fix-rules.ts';
+import type { Fix } from '../fixes/fix-schemas.ts';
+import { createNotFoundError } from '../http/api-error.ts';
+import { getExpiryCutoff } from '../shifts/shift-rules.ts';
+import type { Unit, UnitSharing } from './unit-schemas.ts';
+import { getOfflineTime, getUnitStatus } from './unit-status.ts';
+
+/** Joins a unit to everything that the API's Unit shows. */
+function selectUnitRows(database: Database, companyId: string, now: Date) {
+  return (
+    database
+      .selectFrom('units')
+      .leftJoin('latestPositions as latest', join =>
+        join
+          .onRef('latest.companyId', '=', 'units.companyId')
+          .onRef('latest.unitId', '=', 'units.id'),
+      )
+      // With LIMIT the planner looks up each fix by key, and never scans the company's fixes.
+      .leftJoinLateral(
+        builder =>
+          builder
+            .selectFrom('fixes')
+            .selectAll('fixes')
+            .whereRef('fixes.companyId', '=', 'latest.companyId')
+            .whereRef('fixes.unitId', '=', 'latest.unitId')
+            .whereRef('fixes.recordedAt', '=', 'latest.lastFixAt')
+            .limit(1)
+            .as('lastFix'),
+        join => join.onTrue(),
+      )
+      .leftJoinLateral(
+        builder =>
+          builder
+            .selectFrom('fixes')
+            .selectAll('fixes')
+            .whereRef('fixes.companyId', '=', 'latest.companyId')
+            .whereRef('fixes.unitId', '=', 'latest.unitId')
+            .whereRef('fixes.recordedAt', '=', 'latest.lastDrawnFixAt')
+            .limit(1)
+            .as('drawnFix'),
+        join => join.onTrue(),
+      )
+      .leftJoin('shifts', join =>
+        join
+          .onRef('shifts.companyId', '=', 'units.companyId')
+          .onRef('shifts.unitId', '=', 'units.id')
+          .on('shifts.endedAt', 'is', null)
+          .on('shifts.startedAt', '>', getExpiryCutoff(now)),
+      )
+      .leftJoin('users', join =>
+        join
+          .onRef('users.companyId', '=', 'units.companyId')
+          .onRef('users.unitId', '=', 'units.id')
+          .on('users.deactivatedAt', 'is', null),
+      )
+      .leftJoin('driverAssignments as assignments', join =>
+        join
+          .onRef('assignments.companyId', '=', 'units.companyId')
+          .onRef('assignments.unitId', '=', 'units.id')
+          .on('assignments.endedAt', 'is', null),
+      )
+      .leftJoin('users as drivers', join =>
+        join
+          .onRef('drivers.companyId', '=', 'assignments.companyId')
+          .onRef('drivers.id', '=', 'assignments.userId'),
+      )
+      .select(builder => [
+        'units.id',
+        'units.companyId',
+        'units.name',
+        'units.kind',
+        'units.source',
+        'units.deviceId',
+        'units.phoneNumber',
+        'units.consentState',
+        'units.consentRequestedAt',
+        'units.positionRequestedAt',
+        'units.archivedAt',
+        'units.version',
+        'latest.version as positionVersion',
+        'lastFix.id as lastFixId',
+        'lastFix.lat',
+        'lastFix.lon',
+        'lastFix.accuracyM',
+        'lastFix.speedKmh',
+        'lastFix.headingDeg',
+        'lastFix.batteryPct',
+        'lastFix.recordedAt',
+        'lastFix.receivedAt',
+        'drawnFix.lat as drawnLat',
+        'drawnFix.lon as drawnLon',
+        'drawnFix.accuracyM as drawnAccuracyM',
+        'drawnFix.headingDeg as drawnHeadingDeg',
+        'drawnFix.recordedAt as drawnAt',
+        'shifts.id as shiftId',
+        'shifts.startedAt as shiftStartedAt',
+        builder
+          .exists(
+            builder
+              .selectFrom('shiftPauses')
+              .select('shiftPauses.shiftId')
+              .whereRef('shiftPauses.companyId', '=', 'shifts.companyId')
+              .whereRef('shiftPauses.shiftId', '=', 'shifts.id')
+              .where('shiftPauses.endedAt', 'is', null),
+          )
+          .as('isPaused'),
+        'users.id as userId',
+        'drivers.id as driverId',
+        'drivers.displayName as driverName',
+      ])
+      .where('units.companyId', '=', companyId)
+  );
+}
+
+type UnitRow = InferResult<ReturnType<typeof selectUnitRows>>[number];
+
+/** A left join makes every column nullable. These are null only when the joined row is missing. */
+function hasColumns<Column extends keyof UnitRow>(
+  row: UnitRow,
+  columns: Column[],
+): row is UnitRow & { [Key in Column]: NonNullable<UnitRow[Key]> } {
+  return columns.every(column => row[column] !== null);
+}
+
+function toLastFix(row: UnitRow): Fix | null {
+  if (
+    !hasColumns(row, [
+      'lastFixId',
+      'lat',
+      'lon',
+      'accuracyM',
+      'recordedAt',
+      'receivedAt',
+    ])
+  ) {
+    return null;
+  }
+  return {
+    id: row.lastFixId,
+    unitId: row.id,
+    lat: row.lat,
+    lon: row.lon,
+    accuracyM: row.accuracyM,
+    speedKmh: row.speedKmh,
+    headingDeg: row.headingDeg,
+    batteryPct: row.batteryPct,
+    recordedAt: row.recordedAt,
+    receivedAt: row.receivedAt,
+    source: row.source,
+    isDrawn: !isApproximate(row),
+  };
+}
+
+function toPosition(row: UnitRow): Unit['position'] {
+  if (!hasColumns(row, ['drawnLat', 'drawnLon', 'drawnAccuracyM', 'drawnAt'])) {
+    return null;
+  }
+  return {
+    lat: row.drawnLat,
+    lon: row.drawnLon,
+    accuracyM: row.drawnAccuracyM,
+    headingDeg: row.drawnHeadingDeg,
+    recordedAt: row.drawnAt,
+  };
+}
+
+function toSharing({
+  shiftId,
+  shiftStartedAt,
+  isPaused,
+}: UnitRow): UnitSharing {
+  const shiftState = isPaused ? 'paused' : 'onShift';
+  return { state: shiftId ? shiftState : 'offShift', shiftId, shiftStartedAt };
+}
+
+function toUnit(row: UnitRow, now: Date): Unit {
+  const lastFix = toLastFix(row);
+  return {
+    id: row.id,
+    companyId: row.companyId,
+    name: row.name,
+    kind: row.kind,
+    source: row.source,
+    deviceId: row.deviceId,
+    phoneNumber: row.phoneNumber,
+    status: getUnitStatus(lastFix, now),
+    offlineAt: lastFix && getOfflineTime(lastFix),
+    lastFixId: row.lastFixId,
+    lastFix,
+    position: toPosition(row),
+    sharing: row.source === 'app' ? toSharing(row) : null,
+    consentState: row.consentState,
+    consentRequestedAt: row.consentRequestedAt,
+    nextPositionRequestAt: getNextRequestTime(POSITION_REQUEST_LIMIT, row),
+    userId: row.userId,
+    driver: hasColumns(row, ['driverId', 'driverName'])
+      ? { userId: row.driverId, displayName: row.driverName }
+      : null,
+    archivedAt: row.archivedAt,
+    version: row.version + (row.positionVersion ?? 0),
+  };
+}
+
+/** Returns the units that are not archived, by name. */
+export async function listUnits(
+  database: Database,
+  companyId: string,
+  now: Date,
+): Promise<Unit[]> {
+  const rows = await selectUnitRows(database, companyId, now)
+    .where('units.archivedAt', 'is', null)
+    .orderBy('units.name')
+    .orderBy('units.id')
+    .execute();
+  return rows.map(row => toUnit(row, now));
+}
+
+/** Includes archived units. */
+export async function findUnits(
+  database: Database,
+  companyId: string,
+  unitIds: string[],
+  now: Date,
+): Promise<Unit[]> {
+  const rows = await selectUnitRows(database, companyId, now)
+    .where('units.id', '=', builder => builder.fn.any(builder.val(unitIds)))
+    .execute();
+  return rows.map(row => toUnit(row, now));
+}
+
+export async function getUnit(
+  database: Database,
+  companyId: string,
+  unitId: string,
+  now: Date,
+): Promise<Unit> {
+  const [unit] = await findUnits(database, companyId, [unitId], now);
+  if (!unit) {
+    throw createNotFoundError('Unit', unitId);
+  }
+  return unit;
+}

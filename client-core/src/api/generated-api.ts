@@ -668,7 +668,7 @@ export type DownloadPersonalDataApiResponse = /** status 200 Success. */ Blob;
 export type DownloadPersonalDataApiArg = string;
 export type PreviewRetentionApiResponse =
   /** status 200 Success. */ RetentionPreview;
-export type PreviewRetentionApiArg = number | undefined;
+export type PreviewRetentionApiArg = number;
 export type SaveShiftApiResponse = /** status 200 Success. */ Shift;
 export type SaveShiftApiArg = {
   id: string;

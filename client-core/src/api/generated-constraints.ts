@@ -16,7 +16,10 @@ export const constraints = {
     currentPassword: { minLength: 1, maxLength: 200 },
     newPassword: { minLength: 8, maxLength: 200 },
   },
-  GroupMessageInput: { text: { minLength: 1, maxLength: 2000 } },
+  GroupMessageInput: {
+    unitIds: { maxItems: 1000 },
+    text: { minLength: 1, maxLength: 2000 },
+  },
   CompanySettingsChanges: {
     noticeText: { minLength: 1, maxLength: 5000 },
     retentionDays: { minimum: 7, maximum: 3650 },
@@ -30,7 +33,7 @@ export const constraints = {
   },
   DeletionRequestInput: {},
   DeletionDecisionInput: { note: { minLength: 0, maxLength: 1000 } },
-  ShiftInput: {},
+  ShiftInput: { pauses: { maxItems: 1000 } },
   PauseInput: {},
   TaskInput: {
     title: { minLength: 1, maxLength: 120 },

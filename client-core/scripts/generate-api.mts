@@ -11,6 +11,7 @@ const CONSTRAINT_KEYWORDS = [
   'pattern',
   'minimum',
   'maximum',
+  'maxItems',
 ];
 
 type PropertySchema = Record<string, unknown> & { anyOf?: PropertySchema[] };

@@ -34,3 +34,13 @@ CREATE TABLE deletion_requests (
 CREATE UNIQUE INDEX deletion_requests_pending_subject_key
   ON deletion_requests (company_id, coalesce(user_id, unit_id))
   WHERE state = 'pending';
+
+-- Lets a browser download a user's data without the app's bearer token.
+CREATE TABLE export_tickets (
+  company_id uuid NOT NULL,
+  session_id uuid NOT NULL,
+  ticket_hash text NOT NULL UNIQUE,
+  expires_at timestamptz NOT NULL,
+  PRIMARY KEY (company_id, session_id),
+  FOREIGN KEY (company_id, session_id) REFERENCES sessions ON DELETE CASCADE
+);

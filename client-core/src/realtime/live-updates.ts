@@ -2,6 +2,7 @@ import { RequestError } from '../api/api-failure';
 import { measureClockOffsetMs } from '../api/clock-offset';
 import { addTagTypes, api } from '../api/generated-api';
 import type { SharedThunk } from '../store/shared-store';
+import { startUnitUpdates } from '../units/unit-updates';
 import {
   cachePurged,
   clockOffsetMeasured,
@@ -34,6 +35,7 @@ function updateClockOffset(): SharedThunk<Promise<void>> {
 export function startLiveUpdates(): SharedThunk<() => void> {
   return (dispatch, _getState, { socketClient }) => {
     const unsubscribers = [
+      dispatch(startUnitUpdates()),
       socketClient.onConnectionChange(isConnected => {
         dispatch(
           socketStateChanged(isConnected ? 'connected' : 'disconnected'),

@@ -17,8 +17,8 @@ export interface Actor {
 interface AuditEventInput {
   action: AuditAction;
   occurredAt: Date;
-  subjectUserId?: string;
-  subjectUnitId?: string;
+  subjectUserId?: string | null;
+  subjectUnitId?: string | null;
 }
 
 export async function recordAuditEvent(

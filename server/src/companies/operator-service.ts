@@ -4,7 +4,7 @@ import type { CommandContext } from '../cli/command-context.ts';
 import { createNotFoundError } from '../http/api-error.ts';
 import { getCompanyRoom } from '../realtime/rooms.ts';
 import { insertInvitedUser } from '../users/invitation-service.ts';
-import { resetPassword } from '../users/user-service.ts';
+import { resetPassword } from '../users/password-reset-service.ts';
 import {
   getCompany,
   insertCompany,

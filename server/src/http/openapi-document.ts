@@ -3,6 +3,7 @@ import {
   createDocument,
   type ZodOpenApiContentObject,
   type ZodOpenApiOperationObject,
+  type ZodOpenApiOverride,
   type ZodOpenApiPathsObject,
 } from 'zod-openapi';
 import { SESSION_COOKIE_NAME } from '../auth/session-cookie.ts';
@@ -106,27 +107,40 @@ function describeSocketEvents(modules: ServerModule[]) {
   };
 }
 
+/**
+ * Responses can gain fields. This also gives a schema the same form in requests
+ * and responses, so that it is generated once.
+ */
+const allowAdditionalProperties: ZodOpenApiOverride = ({ jsonSchema, io }) => {
+  if (io === 'output' && jsonSchema.additionalProperties === false) {
+    delete jsonSchema.additionalProperties;
+  }
+};
+
 export function createOpenApiDocument(modules: ServerModule[]) {
   const paths: ZodOpenApiPathsObject = {};
   for (const route of modules.flatMap(module => module.routes ?? [])) {
     const path = route.path.replaceAll(/:(\w+)/g, '{$1}');
     paths[path] = { ...paths[path], [route.method]: describeOperation(route) };
   }
-  return createDocument({
-    openapi: '3.1.0',
-    info: { title: 'Crewlight API', version: '1.0.0' },
-    paths,
-    components: {
-      schemas: describeSocketEvents(modules),
-      securitySchemes: {
-        userToken: { type: 'http', scheme: 'bearer' },
-        gatewayToken: { type: 'http', scheme: 'bearer' },
-        consoleCookie: {
-          type: 'apiKey',
-          in: 'cookie',
-          name: SESSION_COOKIE_NAME,
+  return createDocument(
+    {
+      openapi: '3.1.0',
+      info: { title: 'Crewlight API', version: '1.0.0' },
+      paths,
+      components: {
+        schemas: describeSocketEvents(modules),
+        securitySchemes: {
+          userToken: { type: 'http', scheme: 'bearer' },
+          gatewayToken: { type: 'http', scheme: 'bearer' },
+          consoleCookie: {
+            type: 'apiKey',
+            in: 'cookie',
+            name: SESSION_COOKIE_NAME,
+          },
         },
       },
     },
-  });
+    { override: allowAdditionalProperties },
+  );
 }

@@ -18,7 +18,10 @@ async function runJob(context: AppContext, job: Job): Promise<void> {
   }
 }
 
-function startPollingJob(context: AppContext, job: PollingJob): JobRunner {
+export function startPollingJob(
+  context: AppContext,
+  job: PollingJob,
+): JobRunner {
   let currentRun: Promise<void> | undefined;
   const timer = setInterval(() => {
     currentRun ??= runJob(context, job).finally(() => {

@@ -4,13 +4,15 @@ import { idParamsSchema } from '../http/common-schemas.ts';
 import { defineRoute } from '../http/route.ts';
 import type { ServerModule } from '../server-module.ts';
 import { inviteUser } from './invitation-service.ts';
+import { resetPassword } from './password-reset-service.ts';
+import { changeUser } from './user-change-service.ts';
 import { listUsers } from './user-repository.ts';
 import {
   invitationInputSchema,
   invitationSchema,
+  userChangesSchema,
   userSchema,
 } from './user-schemas.ts';
-import { resetPassword } from './user-service.ts';
 
 export const userModule: ServerModule = {
   routes: [
@@ -38,6 +40,20 @@ export const userModule: ServerModule = {
         listUsers(context.database, caller.companyId),
     }),
     defineRoute({
+      operationId: 'updateUser',
+      method: 'patch',
+      path: '/users/:id',
+      summary: 'Rename, deactivate or reactivate a user, or change their role',
+      tags: ['Users'],
+      access: ADMIN_ROLES,
+      params: idParamsSchema,
+      body: userChangesSchema,
+      response: { status: 200, schema: userSchema },
+      errors: { 409: 'The user is the last admin.' },
+      handler: ({ context, caller, params, body }) =>
+        changeUser(context, caller, params.id, body),
+    }),
+    defineRoute({
       operationId: 'resetPassword',
       method: 'post',
       path: '/users/:id/password-resets',
@@ -46,6 +62,7 @@ export const userModule: ServerModule = {
       access: ADMIN_ROLES,
       params: idParamsSchema,
       response: { status: 201, schema: invitationSchema },
+      errors: { 409: 'The user is deactivated.' },
       handler: ({ context, caller, params }) =>
         resetPassword(context, caller, params.id),
     }),

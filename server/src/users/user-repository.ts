@@ -40,6 +40,27 @@ export function getUser(
     .executeTakeFirstOrThrow(() => createNotFoundError('User', userId));
 }
 
+export function findUserByUnit(
+  database: Database,
+  companyId: string,
+  unitId: string,
+): Promise<User | undefined> {
+  return selectUsers(database, companyId)
+    .where('unitId', '=', unitId)
+    .executeTakeFirst();
+}
+
+/** Counts the admins who can sign in, which excludes the invited ones. */
+export async function countActiveAdmins(
+  database: Database,
+  companyId: string,
+): Promise<number> {
+  const admins = await selectUsers(database, companyId)
+    .where('role', '=', 'admin')
+    .execute();
+  return admins.filter(admin => admin.state === 'active').length;
+}
+
 /** Returns the new user's id, or undefined when `login` is taken. */
 export async function insertUser(
   database: Database,

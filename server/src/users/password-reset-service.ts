@@ -3,6 +3,7 @@ import { issueActivationCode } from '../auth/activation-service.ts';
 import { updatePasswordHash } from '../auth/credential-repository.ts';
 import { deleteUserSessions } from '../auth/session-repository.ts';
 import type { CommandContext } from '../cli/command-context.ts';
+import { ApiError } from '../http/api-error.ts';
 import { getManagerRoom, getUserRoom } from '../realtime/rooms.ts';
 import { getUser } from './user-repository.ts';
 import type { Invitation } from './user-schemas.ts';
@@ -18,6 +19,13 @@ export async function resetPassword(
   const invitation = await database.transaction().execute(async transaction => {
     await updatePasswordHash(transaction, companyId, userId, null);
     const user = await getUser(transaction, companyId, userId);
+    if (user.state === 'deactivated') {
+      throw new ApiError(
+        409,
+        'userDeactivated',
+        `User ${userId} is deactivated`,
+      );
+    }
     await deleteUserSessions(transaction, companyId, userId);
     await recordAuditEvent(transaction, actor, {
       action: 'passwordReset',

@@ -1,0 +1,137 @@
+import type { AppContext } from '../app-context.ts';
+import type { AuditAction } from '../audit/audit-actions.ts';
+import { recordAuditEvent } from '../audit/audit-recorder.ts';
+import type { Caller } from '../auth/caller.ts';
+import { deleteActivationCode } from '../auth/credential-repository.ts';
+import { deleteUserSessions } from '../auth/session-repository.ts';
+import { lockCompany } from '../companies/company-repository.ts';
+import type { Database } from '../database/connection.ts';
+import { endDriverAssignment } from '../drivers/driver-repository.ts';
+import { ApiError } from '../http/api-error.ts';
+import { getManagerRoom, getUserRoom } from '../realtime/rooms.ts';
+import { endOpenShift } from '../shifts/shift-service.ts';
+import { incrementUnitVersion, updateUnit } from '../units/unit-repository.ts';
+import { scheduleUnitUpdate } from '../units/unit-updates.ts';
+import {
+  countActiveAdmins,
+  getUser,
+  insertEmployeeUnit,
+  updateUser,
+} from './user-repository.ts';
+import type { User, UserChanges } from './user-schemas.ts';
+
+const isActive = (user: User) => user.state !== 'deactivated';
+const isTracked = (user: User) => user.role === 'employee' && isActive(user);
+
+function getAuditActions(previous: User, updated: User): AuditAction[] {
+  const actions: AuditAction[] = [];
+  if (updated.displayName !== previous.displayName) {
+    actions.push('userRenamed');
+  }
+  if (updated.role !== previous.role) {
+    actions.push('roleChanged');
+  }
+  if (isActive(updated) !== isActive(previous)) {
+    actions.push(isActive(updated) ? 'userReactivated' : 'userDeactivated');
+  }
+  return actions;
+}
+
+/** Only an active employee has a unit in service. Returns the ids of the changed units. */
+async function syncUserUnit(
+  transaction: Database,
+  previous: User,
+  updated: User,
+  now: Date,
+): Promise<string[]> {
+  const { companyId, id: userId, unitId, displayName: name } = updated;
+  if (!unitId) {
+    if (!isTracked(updated)) {
+      return [];
+    }
+    const newUnitId = await insertEmployeeUnit(transaction, companyId, name);
+    await updateUser(transaction, companyId, userId, { unitId: newUnitId });
+    return [newUnitId];
+  }
+  if (name !== previous.displayName) {
+    await updateUnit(transaction, companyId, unitId, { name });
+  }
+  if (isTracked(updated) && !isTracked(previous)) {
+    await updateUnit(transaction, companyId, unitId, { archivedAt: null });
+  }
+  if (!isTracked(updated) && isTracked(previous)) {
+    await endOpenShift(transaction, companyId, unitId, now);
+    await updateUnit(transaction, companyId, unitId, { archivedAt: now });
+    const assignment = await endDriverAssignment(
+      transaction,
+      companyId,
+      userId,
+      now,
+    );
+    if (assignment) {
+      await incrementUnitVersion(transaction, companyId, assignment.unitId);
+      return [unitId, assignment.unitId];
+    }
+  }
+  return [unitId];
+}
+
+async function writeUserChanges(
+  transaction: Database,
+  caller: Caller,
+  userId: string,
+  changes: UserChanges,
+  now: Date,
+): Promise<string[]> {
+  const { companyId } = caller;
+  await lockCompany(transaction, companyId);
+  const previous = await getUser(transaction, companyId, userId);
+  const { displayName = previous.displayName, role = previous.role } = changes;
+  await updateUser(transaction, companyId, userId, { displayName, role });
+  if (changes.isActive !== undefined) {
+    const deactivatedAt = changes.isActive ? null : now;
+    await updateUser(transaction, companyId, userId, { deactivatedAt });
+  }
+  if ((await countActiveAdmins(transaction, companyId)) === 0) {
+    throw new ApiError(409, 'lastAdmin', `User ${userId} is the last admin`);
+  }
+
+  const updated = await getUser(transaction, companyId, userId);
+  if (!isActive(updated)) {
+    await deleteUserSessions(transaction, companyId, userId);
+    await deleteActivationCode(transaction, companyId, userId);
+  }
+  for (const action of getAuditActions(previous, updated)) {
+    await recordAuditEvent(transaction, caller, {
+      action,
+      occurredAt: now,
+      subjectUserId: userId,
+    });
+  }
+  return syncUserUnit(transaction, previous, updated, now);
+}
+
+export async function changeUser(
+  context: AppContext,
+  caller: Caller,
+  userId: string,
+  changes: UserChanges,
+): Promise<User> {
+  const { database, clock, publisher } = context;
+  const { companyId } = caller;
+  const changedUnitIds = await database
+    .transaction()
+    .execute(transaction =>
+      writeUserChanges(transaction, caller, userId, changes, clock.now()),
+    );
+  // On reconnecting, the user's clients join the rooms of the new role and refetch the session.
+  await publisher.disconnectRoom(getUserRoom(userId));
+  for (const unitId of changedUnitIds) {
+    scheduleUnitUpdate(context, companyId, unitId);
+  }
+  publisher.invalidateTags(
+    [getManagerRoom(companyId)],
+    ['Users', 'Drivers', 'Conversations', 'Audit'],
+  );
+  return getUser(database, companyId, userId);
+}

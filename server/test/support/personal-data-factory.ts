@@ -1,0 +1,28 @@
+import { randomUUID } from 'node:crypto';
+import { applyTaskStates, createTask, emitMessage } from './chat-factories.ts';
+import {
+  createShift,
+  getTimeMinutesAgo,
+  uploadFixes,
+} from './tracking-factories.ts';
+
+/** Gives `employee` each kind of personal data. Returns the text that their task and message contain. */
+export async function createPersonalData(server, { manager, employee }) {
+  const text = `Personal text ${randomUUID()}`;
+  const pause = {
+    startedAt: getTimeMinutesAgo(server, 60),
+    endedAt: getTimeMinutesAgo(server, 50),
+  };
+  await createShift(server, employee, { pauses: [pause] });
+  await uploadFixes(
+    server,
+    employee,
+    [20, 15, 10, 1].map(minuteCount => ({
+      recordedAt: getTimeMinutesAgo(server, minuteCount),
+    })),
+  );
+  const task = await createTask({ manager, employee }, { title: text });
+  await applyTaskStates(employee, task, ['accepted']);
+  await emitMessage(await employee.connectSocket(), manager, { text });
+  return text;
+}

@@ -49,6 +49,11 @@ export function selectPersonalRecords(database: Database, user: User) {
       .where('companyId', '=', companyId)
       .where('taskId', 'in', tasks.select('id'))
       .orderBy('occurredAt'),
+    conversations: database
+      .selectFrom('conversations')
+      .select(['id', 'memberIds'])
+      .where('companyId', '=', companyId)
+      .where('id', 'in', memberships.select('conversationId')),
     conversationMembers: memberships.selectAll(),
     messages: database
       .selectFrom('messages')

@@ -1,10 +1,11 @@
 import type { AppServices } from './app-services';
 import { createCoreRuntime } from './core-runtime';
+import { startSharingEngine } from './sharing/start-sharing';
 
 /** Creates everything that runs without React. The entry point calls it once per process. */
 export function createAppRuntime(services: AppServices) {
   const core = createCoreRuntime(services);
-  return { ...core };
+  return { ...core, sharing: startSharingEngine(core) };
 }
 
 export type AppRuntime = ReturnType<typeof createAppRuntime>;

@@ -1,16 +1,15 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { DisclosureScreen } from '../../screens/my-day/DisclosureScreen';
+import { MyDayScreen } from '../../screens/my-day/MyDayScreen';
+import { MyHistoryScreen } from '../../screens/my-history/MyHistoryScreen';
+import { Stack } from '../navigators';
 
-export type SharingStackParams = Record<never, never>;
+export { SharingLayout } from '../../screens/my-day/SharingLayout';
+export { ShiftButton } from '../../screens/my-day/ShiftButton';
 
-export const sharingTabs = { MyDay: () => <View />, MyHistory: () => <View /> };
+export type SharingStackParams = { Disclosure: undefined };
 
-export const sharingScreens = <></>;
+export const sharingTabs = { MyDay: MyDayScreen, MyHistory: MyHistoryScreen };
 
-export function ShiftButton() {
-  return null;
-}
-
-export function SharingLayout({ children }: { children: ReactNode }) {
-  return children;
-}
+export const sharingScreens = (
+  <Stack.Screen name="Disclosure" component={DisclosureScreen} />
+);

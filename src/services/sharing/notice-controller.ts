@@ -1,4 +1,4 @@
-import { serializeTask } from '../sync/serialize-task';
+import { serializeTask } from '@crewlight/client-core/store/serialize-task';
 import type { SharingDependencies } from './sharing-dependencies';
 
 export type NoticeVariant = 'sharing' | 'blocked';

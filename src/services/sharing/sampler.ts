@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@crewlight/client-core/format/durations';
-import type { MapPoint } from '@crewlight/client-core/map/camera';
+import type { Point } from '@crewlight/client-core/geo/points';
 import type { RecordedFix } from './records/fix-queue';
 
 const FIX_INTERVAL_MS = MINUTE_MS;
@@ -7,7 +7,7 @@ const FIX_DISTANCE_M = 100;
 const EARTH_RADIUS_M = 6_371_008.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
-function getHaversineDistanceM(from: MapPoint, to: MapPoint): number {
+export function getHaversineDistanceM(from: Point, to: Point): number {
   const fromLat = from.lat * RADIANS_PER_DEGREE;
   const toLat = to.lat * RADIANS_PER_DEGREE;
   const lonDelta = (to.lon - from.lon) * RADIANS_PER_DEGREE;
@@ -20,7 +20,7 @@ function getHaversineDistanceM(from: MapPoint, to: MapPoint): number {
 /** A fix is due 60 s or 100 m after `previousFix`, whichever comes first. */
 export function isFixDue(
   previousFix: RecordedFix | undefined,
-  point: MapPoint,
+  point: Point,
   timeMs: number,
 ): boolean {
   return (

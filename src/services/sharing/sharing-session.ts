@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@crewlight/client-core/format/durations';
-import { serializeTask } from '../sync/serialize-task';
+import { serializeTask } from '@crewlight/client-core/store/serialize-task';
 import { createUploadRunner } from '../sync/upload-runner';
 import { createFixRecorder } from './fix-recorder';
 import {

@@ -1,6 +1,6 @@
 import { RequestError } from '@crewlight/client-core/api/api-failure';
+import { serializeTask } from '@crewlight/client-core/store/serialize-task';
 import type { AppServices } from '../app-services';
-import { serializeTask } from './serialize-task';
 
 type SyncTask = () => Promise<void> | void;
 

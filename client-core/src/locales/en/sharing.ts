@@ -3,6 +3,8 @@ export const sharing = {
   stopShift: 'Stop shift',
   switchLabel: 'Share my location',
   openSettings: 'Open settings',
+  settingsUnavailable:
+    'Could not open the settings. Use your phone’s Settings app.',
   dismiss: 'Got it',
   startRefused: 'Your shift did not start, because location is off.',
   alertChannelName: 'Alerts',
@@ -137,6 +139,7 @@ export const sharing = {
     title: 'Stop your shift?',
     description:
       'Sharing ends now. Nothing is recorded until you start your next shift.',
+    confirm: 'Stop now',
     cancel: 'Keep working',
   },
   disclosure: {

@@ -1,0 +1,71 @@
+import type { Shift, User } from '@crewlight/client-core/api/generated-api';
+import { randomUUID } from 'node:crypto';
+import { StandInError, type Handlers } from '../handler';
+import type { StandInData } from '../stand-in-data';
+
+const EMPTY_TOTALS = {
+  sharingTimeS: 0,
+  summary: { distanceM: 0, movingTimeS: 0, stopCount: 0 },
+};
+
+function getUnitId({ unitId }: User): string {
+  if (unitId === null) {
+    throw new StandInError(403, 'forbidden');
+  }
+  return unitId;
+}
+
+export function createSharingHandlers(data: StandInData): Handlers {
+  return {
+    getTrackingNotice: () => data.trackingNotice,
+
+    acknowledgeTrackingNotice({ body }) {
+      data.trackingNotice.isAcknowledged ||=
+        body.version === data.trackingNotice.version;
+      return undefined;
+    },
+
+    getOwnVehicle: () => ({ assignment: null }),
+
+    saveShift({ params, body, getCaller }) {
+      const shift: Shift = {
+        id: params.id,
+        unitId: getUnitId(getCaller()),
+        startedAt: body.startedAt,
+        endedAt: body.endedAt ?? null,
+        isEndedAutomatically: false,
+        pauses: (body.pauses ?? []).map(pause => ({ endedAt: null, ...pause })),
+      };
+      data.shifts = [shift, ...data.shifts.filter(({ id }) => id !== shift.id)];
+      return shift;
+    },
+
+    listShifts: ({ getCaller }) => ({
+      shifts: data.shifts
+        .filter(shift => shift.unitId === getCaller().unitId)
+        .map(shift => ({ ...EMPTY_TOTALS, ...shift })),
+      nextCursor: null,
+    }),
+
+    uploadFixes({ body, getCaller }) {
+      for (const fix of body.fixes) {
+        data.fixes.push({
+          speedKmh: null,
+          headingDeg: null,
+          batteryPct: null,
+          ...fix,
+          id: randomUUID(),
+          unitId: getUnitId(getCaller()),
+          receivedAt: new Date().toISOString(),
+          source: 'app',
+          isDrawn: true,
+        });
+      }
+      return {
+        acceptedCount: body.fixes.length,
+        duplicateCount: 0,
+        rejected: [],
+      };
+    },
+  };
+}

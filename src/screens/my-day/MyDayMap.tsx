@@ -1,0 +1,71 @@
+import { useGetMapStatusQuery } from '@crewlight/client-core/api/generated-api';
+import type { Point } from '@crewlight/client-core/geo/points';
+import { useSession } from '@crewlight/client-core/session/session-context';
+import { getTargetPoint } from '@crewlight/client-core/tasks/task-target';
+import { useAssignedTasks } from '@crewlight/client-core/tasks/use-task-list';
+import {
+  useUnit,
+  useUnitCountQuery,
+} from '@crewlight/client-core/units/use-units';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MapCanvas } from '../../components/map/MapCanvas';
+import { MapLine } from '../../components/map/MapShapes';
+import { usePanelMapInsets } from '../../components/map/MapTopBar';
+import { PinMarker } from '../../components/map/PinMarker';
+import { useSharingSnapshot } from '../../hooks/use-sharing-snapshot';
+import { useTheme } from '../../themes/theme';
+import { OwnPositionMarker } from './OwnPositionMarker';
+
+/** Returns the last shared position, or else the center of the server's map. The phone is never located for this. */
+function useFallbackCenter(): Point | null {
+  // Loads the list that useUnit reads.
+  useUnitCountQuery();
+  const unit = useUnit(useSession().user.unitId);
+  const bounds = useGetMapStatusQuery().data?.map?.bounds;
+  const mapCenter = bounds && {
+    lat: (bounds.south + bounds.north) / 2,
+    lon: (bounds.west + bounds.east) / 2,
+  };
+  return unit?.position ?? mapCenter ?? null;
+}
+
+/** Shows the next task's target and, only while sharing, the employee's position and recent track. */
+export function MyDayMap() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = usePanelMapInsets();
+  const { recentFixes } = useSharingSnapshot();
+  const [nextTask] = useAssignedTasks().tasks;
+  const fallbackCenter = useFallbackCenter();
+
+  const readings = useMemo(
+    () => recentFixes.map(fix => fix.reading),
+    [recentFixes],
+  );
+  const latestReading = readings.at(-1) ?? null;
+  const target = nextTask ? getTargetPoint(nextTask) : null;
+  const markerPoints = [latestReading, target].filter(point => point !== null);
+  const cameraPoints =
+    markerPoints.length === 0 && fallbackCenter
+      ? [fallbackCenter]
+      : markerPoints;
+
+  return (
+    <MapCanvas
+      initialPoints={cameraPoints}
+      fitKey={cameraPoints.map(({ lat, lon }) => `${lat},${lon}`).join(';')}
+      insets={insets}
+      isInteractive={false}
+    >
+      <MapLine points={readings} color={colors.accent} width={4} />
+      {nextTask && target && (
+        <PinMarker
+          point={target}
+          label={t('sharing.map.taskTarget', { title: nextTask.title })}
+        />
+      )}
+      {latestReading && <OwnPositionMarker reading={latestReading} />}
+    </MapCanvas>
+  );
+}

@@ -1,0 +1,114 @@
+import { useFormatters } from '@crewlight/client-core/format/formatters';
+import { useSession } from '@crewlight/client-core/session/session-context';
+import { radii, spacing } from '@crewlight/client-core/theme/tokens';
+import moment from 'moment-timezone';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../components/display/Card';
+import { CrewlightMark } from '../../components/display/CrewlightMark';
+import { Divider } from '../../components/display/Divider';
+import { Text } from '../../components/display/Text';
+import { Switch } from '../../components/inputs/Switch';
+import { useRuntime } from '../../hooks/use-runtime';
+import { useSharingSnapshot } from '../../hooks/use-sharing-snapshot';
+import { isSharingRequested } from '../../services/sharing/sharing-state';
+import { createThemedStyles } from '../../themes/theme';
+import { OtherPhoneSection } from './OtherPhoneSection';
+import type { SharingLimit } from './sharing-issues';
+import { ShiftTimer } from './ShiftTimer';
+import { UploadLine } from './UploadLine';
+import { useOtherPhoneShift } from './use-other-phone-shift';
+import { useShiftStart } from './use-shift-start';
+import { LimitSection } from './WarningSection';
+
+interface SharingCardProps {
+  limit: SharingLimit | undefined;
+  nowMs: number;
+}
+
+/** States whether location is shared at this moment. The mark is lit only when it is. */
+export function SharingCard({ limit, nowMs }: SharingCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatTime } = useFormatters();
+  const { company } = useSession();
+  const { sharing } = useRuntime();
+  const { state, signalState, shifts } = useSharingSnapshot();
+  const { requestStart } = useShiftStart();
+  const otherPhoneShift = useOtherPhoneShift();
+
+  const shift = shifts.at(-1);
+  const endedAt = shift?.endedAt;
+  const isSharing = state === 'sharing';
+
+  function getStatus() {
+    if (otherPhoneShift) {
+      return 'otherPhone';
+    }
+    if (endedAt && moment.tz(endedAt, company.timeZone).isSame(nowMs, 'day')) {
+      return 'ended';
+    }
+    return isSharing && signalState !== 'receiving' ? 'searching' : state;
+  }
+
+  async function handleSwitchChange(shouldShare: boolean) {
+    if (state === 'offShift') {
+      await requestStart();
+    } else {
+      sharing.getSession().setPaused(!shouldShare);
+    }
+  }
+
+  const status = getStatus();
+  return (
+    <Card>
+      <View style={styles.statusRow}>
+        <View style={[styles.mark, isSharing && styles.litMark]}>
+          <CrewlightMark
+            size={32}
+            isLit={isSharing}
+            color={isSharing ? 'onAccent' : 'textSecondary'}
+          />
+        </View>
+        <View aria-live="polite" style={styles.texts}>
+          <Text role="heading" isStrong>
+            {t(`sharing.status.${status}.title`)}
+          </Text>
+          <Text variant="label" color="textSecondary">
+            {t(`sharing.status.${status}.description`, {
+              time: formatTime(endedAt ?? nowMs),
+            })}
+          </Text>
+        </View>
+        <Switch
+          label={t('sharing.switchLabel')}
+          value={isSharingRequested(state)}
+          onValueChange={handleSwitchChange}
+        />
+      </View>
+      {shift && state !== 'offShift' && <ShiftTimer shift={shift} />}
+      {otherPhoneShift && <OtherPhoneSection shift={otherPhoneShift} />}
+      {limit && <LimitSection limit={limit} />}
+      {shift && (
+        <>
+          {!limit && !otherPhoneShift && <Divider />}
+          <UploadLine nowMs={nowMs} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  statusRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  mark: {
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.border,
+  },
+  litMark: { backgroundColor: colors.accent },
+  texts: { flex: 1 },
+}));

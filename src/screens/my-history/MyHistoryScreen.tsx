@@ -1,0 +1,146 @@
+import { MINUTE_MS } from '@crewlight/client-core/format/durations';
+import { useServerTimeMs } from '@crewlight/client-core/hooks/use-server-time';
+import { useSession } from '@crewlight/client-core/session/session-context';
+import { spacing } from '@crewlight/client-core/theme/tokens';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Route from 'lucide-react-native/icons/route';
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/display/Text';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Notice } from '../../components/feedback/Notice';
+import { PullToRefresh } from '../../components/feedback/PullToRefresh';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { Screen } from '../../components/layout/Screen';
+import { TabHeader } from '../../components/layout/TabHeader';
+import { useBottomInset } from '../../components/layout/use-bottom-inset';
+import { useSharingSnapshot } from '../../hooks/use-sharing-snapshot';
+import { DayCard } from './DayCard';
+import { groupShiftsByDay, type ShiftDay } from './shift-days';
+import { useListShiftPagesInfiniteQuery } from './shift-pages-api';
+
+const CARD_HEIGHT = 144;
+
+function DayCardsSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <View
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={styles.skeleton}
+    >
+      <Skeleton height={CARD_HEIGHT} />
+      <Skeleton height={CARD_HEIGHT} />
+      <Skeleton height={CARD_HEIGHT} />
+    </View>
+  );
+}
+
+function PendingUploadNotice() {
+  const { t } = useTranslation();
+  const { hasUploadFailed, queuedFixCount } = useSharingSnapshot();
+  return hasUploadFailed && queuedFixCount > 0 ? (
+    <Notice
+      icon={CloudOff}
+      message={t('sharing.history.pendingUpload')}
+      style={styles.notice}
+    />
+  ) : null;
+}
+
+export function MyHistoryScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const bottomInset = useBottomInset();
+  const { user, company } = useSession();
+  const nowMs = useServerTimeMs(MINUTE_MS);
+  const query = useListShiftPagesInfiniteQuery(undefined);
+  const { data, refetch } = query;
+  const days = useMemo(
+    () =>
+      groupShiftsByDay(
+        data?.pages.flatMap(page => page.shifts) ?? [],
+        company.timeZone,
+        nowMs,
+      ),
+    [data, company.timeZone, nowMs],
+  );
+
+  // Each uploaded fix changes today's totals without invalidating the list.
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+
+  function openDay({ range }: ShiftDay) {
+    if (user.unitId) {
+      navigation.navigate('History', { unitId: user.unitId, range });
+    }
+  }
+
+  function handleEndReached() {
+    if (query.hasNextPage && !query.isFetching) {
+      void query.fetchNextPage();
+    }
+  }
+
+  function renderDays() {
+    if (days.length === 0) {
+      return (
+        <View style={[styles.empty, { paddingBottom: bottomInset }]}>
+          <EmptyState
+            icon={Route}
+            title={t('sharing.history.emptyTitle')}
+            description={t('sharing.history.emptyDescription')}
+          />
+        </View>
+      );
+    }
+    return (
+      <FlashList
+        data={days}
+        keyExtractor={day => day.range.from}
+        renderItem={({ item }) => (
+          <DayCard day={item} nowMs={nowMs} onPress={() => openDay(item)} />
+        )}
+        ListHeaderComponent={
+          <Text
+            variant="label"
+            color="textSecondary"
+            style={styles.description}
+          >
+            {t('sharing.history.description')}
+          </Text>
+        }
+        ListFooterComponent={
+          query.isFetchingNextPage ? <Skeleton height={CARD_HEIGHT} /> : null
+        }
+        onEndReached={handleEndReached}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={<PullToRefresh onRefresh={refetch} />}
+        contentContainerStyle={{
+          paddingHorizontal: spacing.lg,
+          paddingBottom: bottomInset,
+        }}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <TabHeader title={t('navigation.tab.MyHistory')} />
+      <PendingUploadNotice />
+      <QueryContent query={query} skeleton={<DayCardsSkeleton />}>
+        {renderDays}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  description: { marginBottom: spacing.lg },
+  empty: { flex: 1 },
+  notice: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  skeleton: { gap: spacing.md, padding: spacing.lg },
+});

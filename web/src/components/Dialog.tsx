@@ -1,6 +1,7 @@
 import { Modal } from '@mantine/core';
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFocusRestore } from '../hooks/use-focus-restore';
 
 interface DialogProps extends PropsWithChildren {
   title: string;
@@ -19,17 +20,8 @@ export function Dialog({
   children,
 }: DialogProps) {
   const { t } = useTranslation();
-  const [opener] = useState(document.activeElement);
-
   // Modal returns the focus when `opened` changes, but not when it unmounts.
-  useEffect(
-    () => () => {
-      if (opener instanceof HTMLElement) {
-        opener.focus();
-      }
-    },
-    [opener],
-  );
+  useFocusRestore();
 
   return (
     <Modal

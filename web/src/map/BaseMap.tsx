@@ -7,7 +7,6 @@ import {
   type MapBounds,
   type MapCamera,
 } from '@crewlight/client-core/map/camera';
-import { Skeleton } from '@mantine/core';
 import { setWorkerUrl } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
@@ -16,14 +15,13 @@ import { Map as MapView, type MapLayerMouseEvent } from 'react-map-gl/maplibre';
 import { useColorScheme } from '../theme/use-color-scheme';
 import classes from './BaseMap.module.css';
 import { KeyboardCrosshair } from './KeyboardCrosshair';
-import { FIT_OPTIONS, toBoundsArray, toPoint } from './map-camera';
+import { FIT_OPTIONS, MAX_ZOOM, toBoundsArray, toPoint } from './map-camera';
 import { MapControls } from './MapControls';
 import { MapFailure } from './MapFailure';
+import { MapSkeleton } from './MapSkeleton';
 import { useMapFailure } from './use-map-failure';
 
 setWorkerUrl(workerUrl);
-
-const MAX_ZOOM = 19;
 
 interface BaseMapProps extends PropsWithChildren {
   /** What the fit button shows, and the first view without `initialCamera`. Defaults to the whole map. */
@@ -83,7 +81,7 @@ export function BaseMap({
     return renderFallback(failure.retry);
   }
   if (!initialView) {
-    return <Skeleton className={classes.container} radius={0} />;
+    return <MapSkeleton />;
   }
   return (
     <div className={classes.container}>

@@ -22,7 +22,7 @@
 }
 
 .label[data-side='top'] {
-  bottom: calc(100% + 12px);
+  bottom: calc(100% + 7px);
   left: 50%;
   translate: -50% 0;
 }

@@ -1,8 +1,9 @@
 import type { PropsWithChildren } from 'react';
+import type { LabelSide } from './label-layout';
 import classes from './MapLabel.module.css';
 
 interface MapLabelProps extends PropsWithChildren {
-  side?: 'bottom' | 'left' | 'right' | 'top';
+  side?: LabelSide;
   tone?: 'neutral' | 'accent' | 'inverse';
 }
 

@@ -7,9 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { AddressSearch } from './AddressSearch';
 import { BaseMap } from './BaseMap';
 import { CameraTarget } from './CameraTarget';
+import { DISTRICT_ZOOM } from './map-camera';
 import { PinMarker } from './PinMarker';
-
-const DISTRICT_ZOOM = 13;
 
 export interface PickedPoint extends Point {
   /** Null for a point that was clicked on the map. */

@@ -49,4 +49,45 @@ export const webConsole = {
     pickHint: 'Search above, or click the map',
     clearPoint: 'Remove this place',
   },
+  liveMap: {
+    title: 'Live map',
+    statusFilter: 'Filter by status',
+    connection: {
+      connected: 'Live',
+      connecting: 'Connecting',
+      disconnected: 'Not live',
+    },
+    details: 'Unit details',
+    drivenBy: 'Driven by {{name}}',
+    openHistory: 'Open history',
+    lastStop: 'Last stop',
+    nearest: 'Nearest on shift',
+    nobodyOnShift: 'Nobody on shift has a current position.',
+    route: {
+      destination: 'Route to',
+      hint: 'Or click the map to see the distance and time by road.',
+      close: 'Close the route',
+    },
+    mapFailed: 'The map is unavailable, so your units are shown as a table.',
+    column: { name: 'Name', position: 'Last position', actions: 'Actions' },
+  },
+  history: {
+    ownTitle: 'My history',
+    unit: 'Person or vehicle',
+    noUnit: {
+      title: 'Whose history?',
+      description:
+        'Choose a person or a vehicle above to see their route and stops.',
+    },
+    endpoint: {
+      first: 'First · {{time}}',
+      last: 'Last · {{time}}',
+      latest: 'Latest · {{time}}',
+    },
+    noData: 'No data',
+    playbackSpeed: 'Playback speed',
+    playbackHint: 'Press play, or drag along the chart',
+    accuracy: 'Accuracy ±{{distance}}',
+    battery: 'Battery {{percent}}%',
+  },
 } as const;

@@ -1,0 +1,60 @@
+import { MAX_RANGE_DAY_COUNT } from '@crewlight/client-core/history/history-range';
+import { joinDetails } from '@crewlight/client-core/format/text';
+import { useSession } from '@crewlight/client-core/session/session-context';
+import { Stack } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import { DateRangePicker } from '../components/date-range/DateRangePicker';
+import { useUrlRange } from '../components/date-range/use-url-range';
+import { PageHeader } from '../components/PageHeader';
+import { useUrlParams, type UrlParamChanges } from '../hooks/use-url-params';
+import classes from './HistoryPage.module.css';
+import { HistoryResult } from './HistoryResult';
+import { HistoryUnitPicker } from './HistoryUnitPicker';
+
+export function HistoryPage() {
+  const { t } = useTranslation();
+  const { user, company } = useSession();
+  const [params, updateParams] = useUrlParams();
+  const rangeControls = useUrlRange();
+  const { range } = rangeControls;
+  const isOwnHistory = user.role === 'employee';
+  const unitId = isOwnHistory ? user.unitId : params.get('unit');
+
+  /** The camera and the playback position belong to the previous track. */
+  function changeTrack(changes: UrlParamChanges) {
+    updateParams({ ...changes, center: null, zoom: null, time: null }, 'push');
+  }
+
+  return (
+    <div className={classes.page}>
+      <Stack className={classes.controls}>
+        <PageHeader
+          title={t(
+            isOwnHistory ? 'webConsole.history.ownTitle' : 'history.title',
+          )}
+          subtitle={joinDetails(
+            company.name,
+            t('history.range.limit', { limit: MAX_RANGE_DAY_COUNT }),
+          )}
+        />
+        <Stack gap="sm">
+          {!isOwnHistory && (
+            <HistoryUnitPicker
+              unitId={unitId}
+              onChange={unit => changeTrack({ unit })}
+            />
+          )}
+          <DateRangePicker
+            controls={rangeControls}
+            onChange={({ from, to }) => changeTrack({ from, to })}
+          />
+        </Stack>
+      </Stack>
+      <HistoryResult
+        key={[unitId, range.from, range.to].join()}
+        unitId={unitId}
+        range={range}
+      />
+    </div>
+  );
+}

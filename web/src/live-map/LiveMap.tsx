@@ -1,0 +1,42 @@
+import { getBounds } from '@crewlight/client-core/map/camera';
+import { getUnitPoints } from '@crewlight/client-core/map/unit-clusters';
+import type { UnitFilter } from '@crewlight/client-core/units/unit-filter';
+import { useFilteredUnitsReader } from '@crewlight/client-core/units/use-units';
+import { BaseMap } from '../map/BaseMap';
+import { formatPointParam } from '../map/point-params';
+import { useUrlCamera } from '../map/use-url-camera';
+import { MapStatusBar } from './MapStatusBar';
+import { PointPopover } from './PointPopover';
+import { SelectedUnitLayers } from './SelectedUnitLayers';
+import { UnitMarkers } from './UnitMarkers';
+import { UnitTable } from './UnitTable';
+import { useMapSelection } from './use-live-map-params';
+
+export function LiveMap({ filter }: { filter: UnitFilter }) {
+  const cameraProps = useUrlCamera();
+  const readUnits = useFilteredUnitsReader();
+  const { point, isRouting, selectPoint, setDestination } = useMapSelection();
+  const pointerProps = isRouting
+    ? { onClick: setDestination, cursor: 'crosshair' as const }
+    : { onContextMenu: selectPoint };
+
+  return (
+    <BaseMap
+      {...cameraProps}
+      {...pointerProps}
+      getContentBounds={() => getBounds(getUnitPoints(readUnits(filter)))}
+      renderFallback={retry => <UnitTable filter={filter} onRetry={retry} />}
+    >
+      <SelectedUnitLayers />
+      <UnitMarkers filter={filter} />
+      {point && (
+        <PointPopover
+          key={formatPointParam(point)}
+          point={point}
+          filter={filter}
+        />
+      )}
+      <MapStatusBar filter={filter} />
+    </BaseMap>
+  );
+}

@@ -1,0 +1,26 @@
+import { useUnitCountQuery } from '@crewlight/client-core/units/use-units';
+import { MapSkeleton } from '../map/MapSkeleton';
+import { UnitDetailPanel } from './detail/UnitDetailPanel';
+import { LiveMap } from './LiveMap';
+import classes from './LiveMapPage.module.css';
+import { UnitListPanel } from './UnitListPanel';
+import { useMapSelection, useUrlUnitFilter } from './use-live-map-params';
+
+export function LiveMapPage() {
+  const [filter, setFilter] = useUrlUnitFilter();
+  const { unitId } = useMapSelection();
+  const { data: unitCount, error } = useUnitCountQuery();
+  return (
+    <div className={classes.page}>
+      <UnitListPanel filter={filter} onFilterChange={setFilter} />
+      {/* Precedes the map, so that Tab goes from the list to the selected unit. */}
+      {unitId && <UnitDetailPanel key={unitId} unitId={unitId} />}
+      {/* The first camera fits the units, so the map waits for them. */}
+      {unitCount === undefined ? (
+        <MapSkeleton isAnimated={!error} />
+      ) : (
+        <LiveMap filter={filter} />
+      )}
+    </div>
+  );
+}

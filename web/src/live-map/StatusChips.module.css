@@ -1,0 +1,34 @@
+.chips {
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--mantine-spacing-xs);
+}
+
+.chip {
+  display: flex;
+  flex: auto;
+  gap: var(--mantine-spacing-xs);
+  align-items: center;
+  justify-content: center;
+  max-width: 50%;
+  min-height: 36px;
+  padding-inline: 5px;
+  border-radius: 999px;
+  background: var(--color-surface);
+  font-size: var(--mantine-font-size-xs);
+}
+
+.chip:hover {
+  background: var(--color-border);
+}
+
+.chip[aria-pressed='true'] {
+  background: var(--color-accent-subtle);
+  box-shadow: inset 0 0 0 1.5px var(--color-accent-text);
+}
+
+@media (width < 1000px) {
+  .chip {
+    flex-basis: 40%;
+  }
+}

@@ -1,0 +1,45 @@
+import { EMPTY_UNIT_FILTER } from '@crewlight/client-core/units/unit-filter';
+import { useFilteredUnitIds } from '@crewlight/client-core/units/use-units';
+import { Button } from '@mantine/core';
+import { SearchX } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../components/EmptyState';
+import { VirtualListbox } from '../components/VirtualListbox';
+import type { UnitFilterProps } from './UnitListPanel';
+import { UnitRow } from './UnitRow';
+import { useMapSelection } from './use-live-map-params';
+
+export function UnitList({ filter, onFilterChange }: UnitFilterProps) {
+  const { t } = useTranslation();
+  const unitIds = useFilteredUnitIds(filter);
+  const { unitId: selectedId, selectUnit } = useMapSelection();
+
+  if (unitIds.length === 0) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={t('units.noMatches.title')}
+        description={t('units.noMatches.description')}
+        action={
+          <Button
+            variant="default"
+            onClick={() => onFilterChange(EMPTY_UNIT_FILTER)}
+          >
+            {t('units.noMatches.clear')}
+          </Button>
+        }
+      />
+    );
+  }
+  return (
+    <VirtualListbox
+      label={t('units.title')}
+      items={unitIds}
+      getKey={String}
+      estimatedRowHeight={60}
+      selectedIndex={selectedId ? unitIds.indexOf(selectedId) : -1}
+      onSelect={selectUnit}
+      renderItem={unitId => <UnitRow unitId={unitId} />}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { joinDetails } from '@crewlight/client-core/format/text';
+import { useSession } from '@crewlight/client-core/session/session-context';
+import type { UnitFilter } from '@crewlight/client-core/units/unit-filter';
+import { useUnitCountQuery } from '@crewlight/client-core/units/use-units';
+import { useTranslation } from 'react-i18next';
+import { ListPanel } from '../components/ListPanel';
+import { QueryView } from '../components/QueryView';
+import { SearchInput } from '../components/SearchInput';
+import { NoUnitsState } from '../units/NoUnitsState';
+import { StatusChips } from './StatusChips';
+import { UnitList } from './UnitList';
+
+export interface UnitFilterProps {
+  filter: UnitFilter;
+  onFilterChange: (filter: UnitFilter) => void;
+}
+
+export function UnitListPanel({ filter, onFilterChange }: UnitFilterProps) {
+  const { t } = useTranslation();
+  const { company } = useSession();
+  const { data: unitCount, ...query } = useUnitCountQuery();
+
+  const controls = (
+    <>
+      <SearchInput
+        label={t('units.searchPlaceholder')}
+        value={filter.query}
+        onChange={text => onFilterChange({ ...filter, query: text })}
+      />
+      <StatusChips filter={filter} onFilterChange={onFilterChange} />
+    </>
+  );
+
+  return (
+    <ListPanel
+      title={t('webConsole.liveMap.title')}
+      subtitle={joinDetails(
+        company.name,
+        unitCount !== undefined && t('units.count', { count: unitCount }),
+      )}
+      controls={unitCount !== 0 && controls}
+    >
+      <QueryView query={{ ...query, currentData: unitCount }}>
+        {count =>
+          count === 0 ? (
+            <NoUnitsState />
+          ) : (
+            <UnitList filter={filter} onFilterChange={onFilterChange} />
+          )
+        }
+      </QueryView>
+    </ListPanel>
+  );
+}

@@ -1,0 +1,33 @@
+.marker {
+  padding: 0;
+  border: 0;
+  border-radius: 999px;
+  background: none;
+  box-shadow: 0 2px 6px rgb(0 0 0 / 30%);
+  outline-offset: 3px;
+  cursor: pointer;
+  transition: scale 120ms;
+}
+
+.marker:hover {
+  scale: 1.08;
+}
+
+.cluster {
+  composes: marker;
+  min-width: 42px;
+  height: 42px;
+  padding-inline: var(--mantine-spacing-xs);
+  background: var(--color-text-primary);
+  box-shadow: 0 0 0 5px
+    color-mix(in srgb, var(--color-text-primary) 16%, transparent);
+  color: var(--color-background);
+  font-size: var(--mantine-font-size-md);
+  font-weight: 600;
+}
+
+.marker[data-selected='true'] {
+  box-shadow:
+    0 0 0 2px var(--color-background),
+    0 0 0 10px color-mix(in srgb, var(--color-accent) 35%, transparent);
+}

@@ -1,0 +1,41 @@
+import { useUnitClusters } from '@crewlight/client-core/map/use-unit-clusters';
+import type { UnitFilter } from '@crewlight/client-core/units/unit-filter';
+import { useMap } from 'react-map-gl/maplibre';
+import { getLabelSides } from '../map/label-layout';
+import { useViewport } from '../map/use-viewport';
+import { ClusterMarker } from './ClusterMarker';
+import { UnitMarker } from './UnitMarker';
+import { useMapSelection } from './use-live-map-params';
+
+const MARKER_SIZE_PX = 42;
+
+export function UnitMarkers({ filter }: { filter: UnitFilter }) {
+  const { current: map } = useMap();
+  const clusters = useUnitClusters(filter, useViewport());
+  const { unitId: selectedId, selectUnit, selectPoint } = useMapSelection();
+  const labelSides = getLabelSides(map, clusters, MARKER_SIZE_PX, [
+    'bottom',
+    'top',
+  ]);
+
+  return clusters.map(({ id, lat, lon, unitIds }, index) =>
+    unitIds.length === 1 ? (
+      <UnitMarker
+        key={id}
+        unitId={id}
+        labelSide={labelSides[index]}
+        isSelected={id === selectedId}
+        onSelect={selectUnit}
+      />
+    ) : (
+      <ClusterMarker
+        key={id}
+        lat={lat}
+        lon={lon}
+        unitCount={unitIds.length}
+        selectedUnitId={unitIds.find(unitId => unitId === selectedId)}
+        onSelect={selectPoint}
+      />
+    ),
+  );
+}

@@ -1,0 +1,60 @@
+import { useUnitDetailQuery } from '@crewlight/client-core/units/use-units';
+import { CloseButton, Divider, Stack } from '@mantine/core';
+import { getHotkeyHandler } from '@mantine/hooks';
+import { useTranslation } from 'react-i18next';
+import { QueryView } from '../../components/QueryView';
+import { useFocusRestore } from '../../hooks/use-focus-restore';
+import classes from '../LiveMapPage.module.css';
+import { useMapSelection } from '../use-live-map-params';
+import { LocateNowCard } from './LocateNowCard';
+import { RouteCard } from './RouteCard';
+import { TodaySection } from './TodaySection';
+import { UnitActions } from './UnitActions';
+import { UnitHeader } from './UnitHeader';
+import { UnitReadings } from './UnitReadings';
+
+export function UnitDetailPanel({ unitId }: { unitId: string }) {
+  const { t } = useTranslation();
+  const query = useUnitDetailQuery(unitId);
+  const { isRouting, selectUnit } = useMapSelection();
+  const close = () => selectUnit(null);
+  useFocusRestore();
+
+  return (
+    <section
+      className={classes.detailPanel}
+      aria-label={t('webConsole.liveMap.details')}
+      onKeyDown={getHotkeyHandler([['Escape', close]])}
+    >
+      <CloseButton
+        pos="absolute"
+        top={18}
+        right={8}
+        size={36}
+        iconSize={22}
+        radius="xl"
+        aria-label={t('common.close')}
+        onClick={close}
+      />
+      <QueryView query={{ ...query, currentData: query.data }}>
+        {unit => (
+          <>
+            <UnitHeader unit={unit} />
+            <div style={{ overflowY: 'auto' }}>
+              <Stack gap="lg" px="lg" pb="lg">
+                <UnitReadings unit={unit} />
+                {unit.source === 'network' && !unit.archivedAt && (
+                  <LocateNowCard unit={unit} />
+                )}
+                <UnitActions unit={unit} />
+                {isRouting && <RouteCard unit={unit} />}
+                <Divider />
+                <TodaySection unitId={unit.id} />
+              </Stack>
+            </div>
+          </>
+        )}
+      </QueryView>
+    </section>
+  );
+}

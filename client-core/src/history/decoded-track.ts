@@ -8,6 +8,7 @@ import type {
   TrackSummary,
 } from '../api/generated-api';
 import type { Point } from '../geo/points';
+import { MAX_MARKER_COUNT } from '../map/unit-clusters';
 
 interface PeriodBase {
   startMs: number;
@@ -148,4 +149,13 @@ export function findPeriodIndex(
 ): number {
   const index = periods.findIndex(({ endMs }) => timeMs < endMs);
   return index === -1 ? periods.length - 1 : index;
+}
+
+/** Returns the stops that get a marker: the longest ones, when a long range has too many. */
+export function getMarkedStops({ stops }: DecodedTrack): StopPeriod[] {
+  return stops.length <= MAX_MARKER_COUNT
+    ? stops
+    : [...stops]
+        .sort((first, second) => second.stop.durationS - first.stop.durationS)
+        .slice(0, MAX_MARKER_COUNT);
 }

@@ -147,12 +147,11 @@ export function getPixelDistance(
   return Math.hypot(xDelta, yDelta) * WORLD_SIZE_PX * 2 ** zoom;
 }
 
-/** Returns the point that is drawn `offsetPx` below `point`. */
-export function shiftPointDown(
-  point: Point,
+/** Returns the camera whose center is drawn `offsetPx` below the center of `camera`. */
+export function shiftCameraDown(
+  { center, zoom }: MapCamera,
   offsetPx: number,
-  zoom: number,
-): Point {
-  const y = projectLat(point.lat) + offsetPx / (WORLD_SIZE_PX * 2 ** zoom);
-  return { lat: unprojectLat(y), lon: point.lon };
+): MapCamera {
+  const y = projectLat(center.lat) + offsetPx / (WORLD_SIZE_PX * 2 ** zoom);
+  return { center: { lat: unprojectLat(y), lon: center.lon }, zoom };
 }

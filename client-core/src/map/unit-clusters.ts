@@ -16,6 +16,8 @@ const CLUSTER_RADIUS_PX = 48;
 const PRESS_RADIUS_PX = 32;
 /** Markers just outside the viewport are mounted before a pan reveals them. */
 const VIEWPORT_MARGIN_RATIO = 0.25;
+const MAX_LABELED_MARKER_COUNT = 12;
+const LABEL_CLEARANCE_PX = 90;
 
 /** One marker: a single unit, or several that would overlap. */
 export interface UnitCluster extends Point {
@@ -116,4 +118,23 @@ export function getUnitPoints(units: readonly Unit[]): Point[] {
   return units
     .map(({ position }) => position)
     .filter(position => position !== null);
+}
+
+/** Returns the units that have room for a name under their marker. A crowded map has no names. */
+export function findLabeledUnitIds(
+  clusters: readonly UnitCluster[],
+  zoom: number,
+): string[] {
+  if (clusters.length > MAX_LABELED_MARKER_COUNT) {
+    return [];
+  }
+  const hasRoom = (cluster: UnitCluster) =>
+    clusters.every(
+      other =>
+        other === cluster ||
+        getPixelDistance(cluster, other, zoom) > LABEL_CLEARANCE_PX,
+    );
+  return clusters
+    .filter(cluster => cluster.unitIds.length === 1 && hasRoom(cluster))
+    .map(({ id }) => id);
 }

@@ -25,6 +25,10 @@ export function selectUnit(
   return unitIndex === undefined ? undefined : selectUnits(state)[unitIndex];
 }
 
+export function selectHasMappedUnits(state: SharedState): boolean {
+  return selectUnits(state).some(({ position }) => position !== null);
+}
+
 const selectMatchingIndexes = createSelector(
   [selectUnitIndex, (_state: SharedState, filter: UnitFilter) => filter.query],
   searchUnitIndex,

@@ -39,10 +39,15 @@ export function useUnit(unitId: string | null | undefined): Unit | undefined {
 
 /** For a unit's detail view: the request is what tells the employee who looked. `data` is live. */
 export function useUnitDetailQuery(unitId: string) {
-  useUnitCountQuery();
+  const listQuery = useUnitCountQuery();
   const liveUnit = useUnit(unitId);
   const query = useGetUnitQuery(unitId, { refetchOnMountOrArgChange: true });
-  return { ...query, data: liveUnit ?? query.currentData };
+  return {
+    ...query,
+    data: liveUnit ?? query.currentData,
+    fulfilledTimeStamp:
+      query.fulfilledTimeStamp ?? listQuery.fulfilledTimeStamp,
+  };
 }
 
 /** Returns the ids of the matching units, in name order. */

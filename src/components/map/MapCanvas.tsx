@@ -31,8 +31,9 @@ import { useMapLoadState } from './use-map-load-state';
 const NO_INSETS: MapInsets = { top: 0, bottom: 0 };
 
 export interface MapCanvasHandle {
-  fitPoints(points: readonly Point[]): void;
-  /** Pans to `point`, at the same zoom, unless it is in view above the bottom `coveredHeight`. */
+  /** `coveredHeight` is the part of the map, above the bottom inset, that a sheet hides. */
+  fitPoints(points: readonly Point[], coveredHeight?: number): void;
+  /** Pans to `point`, at the same zoom, unless it is already in view. */
   revealPoint(point: Point, coveredHeight?: number): void;
 }
 
@@ -47,6 +48,8 @@ interface MapCanvasProps {
   style?: StyleProp<ViewStyle>;
   onViewportChange?: (viewport: MapViewport) => void;
   onPress?: (point: Point) => void;
+  /** Views over the map that the fallback replaces with it. */
+  overlay?: ReactNode;
   /** Replaces a map that failed. `retryLoad` is null when retrying cannot help. */
   renderFallback?: (retryLoad: (() => void) | null) => ReactNode;
   children?: ReactNode;
@@ -61,6 +64,7 @@ export function MapCanvas({
   style = StyleSheet.absoluteFill,
   onViewportChange,
   onPress,
+  overlay,
   renderFallback,
   children,
 }: MapCanvasProps) {
@@ -83,7 +87,7 @@ export function MapCanvas({
 
   const isMeasured = measuredSize !== null;
   const fitInitialPoints = useEffectEvent((isAnimated: boolean) => {
-    fitPoints(initialPoints, isAnimated && isMeasured);
+    fitPoints(initialPoints, 0, isAnimated && isMeasured);
   });
   useEffect(() => fitInitialPoints(true), [fitKey]);
   useEffect(() => fitInitialPoints(false), [isMeasured]);
@@ -132,6 +136,7 @@ export function MapCanvas({
       >
         {children}
       </BaseMap>
+      {overlay}
     </View>
   );
 }

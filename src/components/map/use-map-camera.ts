@@ -4,7 +4,7 @@ import {
   getBounds,
   getCameraBounds,
   isInsideBounds,
-  shiftPointDown,
+  shiftCameraDown,
   STREET_ZOOM,
   WORLD_CAMERA,
   type MapCamera,
@@ -50,17 +50,23 @@ export function useMapCamera(
     );
   }
 
-  function fitPoints(points: readonly Point[], isAnimated = true) {
-    const nextCamera = getFittingCamera(points, visibleSize);
-    if (nextCamera) {
-      moveCamera(nextCamera, isAnimated);
+  function fitPoints(
+    points: readonly Point[],
+    coveredHeight = 0,
+    isAnimated = true,
+  ) {
+    const fittingCamera = getFittingCamera(points, {
+      ...visibleSize,
+      height: visibleSize.height - coveredHeight,
+    });
+    if (fittingCamera) {
+      moveCamera(shiftCameraDown(fittingCamera, coveredHeight / 2), isAnimated);
     }
   }
 
   function revealPoint(point: Point, coveredHeight = 0) {
-    const { center, zoom } = camera;
     const uncoveredBounds = getCameraBounds(
-      { center: shiftPointDown(center, -coveredHeight / 2, zoom), zoom },
+      shiftCameraDown(camera, -coveredHeight / 2),
       {
         width: visibleSize.width - FIT_PADDING,
         height: visibleSize.height - coveredHeight - FIT_PADDING,
@@ -68,7 +74,10 @@ export function useMapCamera(
     );
     if (!isInsideBounds(point, uncoveredBounds)) {
       moveCamera(
-        { center: shiftPointDown(point, coveredHeight / 2, zoom), zoom },
+        shiftCameraDown(
+          { center: point, zoom: camera.zoom },
+          coveredHeight / 2,
+        ),
         true,
       );
     }

@@ -1,3 +1,4 @@
+import type { Unit } from '@crewlight/client-core/api/generated-api';
 import { STATUS_COLORS } from '@crewlight/client-core/units/unit-status';
 import Van from 'lucide-react-native/icons/van';
 import { Avatar } from '../display/Avatar';

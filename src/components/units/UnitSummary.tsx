@@ -1,3 +1,4 @@
+import type { Unit } from '@crewlight/client-core/api/generated-api';
 import { joinDetails } from '@crewlight/client-core/format/text';
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import {

@@ -1,5 +1,6 @@
 export const units = {
   title: 'Units',
+  detailTitle: 'Unit',
   count_one: '{{count}} unit',
   count_other: '{{count}} units',
   searchPlaceholder: 'Search people and vehicles',

@@ -1,0 +1,24 @@
+import { radii, spacing } from '@crewlight/client-core/theme/tokens';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../themes/theme';
+
+/** The grip at the top of a panel that can be dragged. */
+export function PanelHandle() {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.indicator} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  handle: { alignItems: 'center', paddingVertical: spacing.sm },
+  indicator: {
+    width: 36,
+    height: 4,
+    borderRadius: radii.full,
+    opacity: 0.5,
+    backgroundColor: colors.statusOffline,
+  },
+}));

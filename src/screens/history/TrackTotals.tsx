@@ -1,0 +1,39 @@
+import type { TrackSummary } from '@crewlight/client-core/api/generated-api';
+import { useFormatters } from '@crewlight/client-core/format/formatters';
+import { spacing } from '@crewlight/client-core/theme/tokens';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { StatTile } from '../../components/display/StatTile';
+
+export function TrackTotals({ summary }: { summary: TrackSummary }) {
+  const { t } = useTranslation();
+  const { getDistanceQuantity, getDurationQuantities, formatInteger } =
+    useFormatters();
+  return (
+    <View testID="track-totals" style={styles.tiles}>
+      <StatTile
+        isRaised
+        label={t('history.summary.distance')}
+        value={[getDistanceQuantity(summary.distanceM)]}
+      />
+      <StatTile
+        isRaised
+        label={t('history.summary.movingTime')}
+        value={getDurationQuantities(summary.movingTimeS)}
+      />
+      <View style={styles.stopCount}>
+        <StatTile
+          isRaised
+          label={t('history.summary.stops')}
+          value={formatInteger(summary.stopCount)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', gap: spacing.sm },
+  // The narrower tile leaves room for "12 h 45 min" on a 360 pt screen.
+  stopCount: { width: '24%', flexDirection: 'row' },
+});

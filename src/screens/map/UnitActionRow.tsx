@@ -1,0 +1,85 @@
+import type { Unit } from '@crewlight/client-core/api/generated-api';
+import { spacing } from '@crewlight/client-core/theme/tokens';
+import { useUnit } from '@crewlight/client-core/units/use-units';
+import { useNavigation } from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Phone from 'lucide-react-native/icons/phone';
+import HistoryIcon from 'lucide-react-native/icons/rotate-ccw-clock';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RoundAction } from '../../components/buttons/RoundAction';
+import { Touchable } from '../../components/buttons/Touchable';
+import { Text } from '../../components/display/Text';
+import { UnitSummary } from '../../components/units/UnitSummary';
+import { createThemedStyles } from '../../themes/theme';
+import { useUnitContact } from '../chat/use-unit-contact';
+
+function UnitRowContent({ unit }: { unit: Unit }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const { openConversation, callUnit, unavailableReason } =
+    useUnitContact(unit);
+  const { id: unitId, name } = unit;
+  return (
+    <View style={styles.item}>
+      <View style={styles.row}>
+        <Touchable
+          hasRipple={false}
+          onPress={() => navigation.navigate('UnitDetail', { unitId })}
+          style={styles.summary}
+        >
+          <UnitSummary unit={unit} isCompact />
+        </Touchable>
+        <RoundAction
+          icon={HistoryIcon}
+          label={t('units.action.history')}
+          accessibilityLabel={t('units.action.historyOf', { name })}
+          size="small"
+          onPress={() => navigation.navigate('History', { unitId })}
+        />
+        <RoundAction
+          icon={callUnit ? Phone : MessageCircle}
+          label={t(callUnit ? 'units.action.call' : 'units.action.message')}
+          accessibilityLabel={t(
+            callUnit ? 'units.action.callTo' : 'units.action.messageTo',
+            { name },
+          )}
+          size="small"
+          isDisabled={!callUnit && unavailableReason !== null}
+          onPress={callUnit ?? openConversation}
+          style={styles.contactAction}
+        />
+      </View>
+      {unavailableReason ? (
+        <Text variant="caption" color="textSecondary" style={styles.reason}>
+          {unavailableReason}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** A unit's row with its History and Message actions. Follows the unit in the live cache. */
+export const UnitActionRow = memo(function UnitActionRow({
+  unitId,
+}: {
+  unitId: string;
+}) {
+  const unit = useUnit(unitId);
+  return unit ? <UnitRowContent unit={unit} /> : null;
+});
+
+const useStyles = createThemedStyles(colors => ({
+  item: {
+    marginHorizontal: spacing.lg,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  summary: { flex: 1 },
+  contactAction: { minWidth: 52 },
+  reason: { marginLeft: 60, marginTop: spacing.xs },
+}));

@@ -1,0 +1,135 @@
+import { spacing } from '@crewlight/client-core/theme/tokens';
+import { BottomSheetFlatList, BottomSheetModal } from '@gorhom/bottom-sheet';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../components/buttons/IconButton';
+import { Text } from '../../components/display/Text';
+import { getPanelStyle } from '../../components/map/panel-style';
+import { PanelHandle } from '../../components/map/PanelHandle';
+import { useAndroidBack } from '../../hooks/use-android-back';
+import { createThemedStyles } from '../../themes/theme';
+import { textVariants } from '../../themes/typography';
+import { UnitActionRow } from './UnitActionRow';
+
+/** The sheet opens at most this tall, so that the map stays visible. */
+export const SHEET_HEIGHT_FRACTION = 0.5;
+const EXPANDED_SNAP_POINTS = ['88%'];
+const MAX_COLLAPSED_ROW_COUNT = 3;
+
+interface UnitSheetProps {
+  title: string;
+  subtitle: string | null;
+  unitIds: string[];
+  onZoom?: () => void;
+  onClose: () => void;
+}
+
+/**
+ * Lists units over the map while it is mounted. Unlike the kit's Sheet, it has
+ * no backdrop and virtualizes its rows: a cluster can hold thousands.
+ */
+export function UnitSheet({
+  title,
+  subtitle,
+  unitIds,
+  onZoom,
+  onClose,
+}: UnitSheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  // The sheet is drawn above every screen, so it hides while another one covers the map.
+  const isFocused = useIsFocused();
+  const navigation = useNavigation();
+  const dismissSheet = () => modalRef.current?.dismiss();
+  useAndroidBack(isFocused, dismissSheet);
+  useEffect(() => {
+    if (isFocused) {
+      modalRef.current?.present();
+    } else {
+      modalRef.current?.dismiss();
+    }
+  }, [isFocused]);
+
+  function handleDismiss() {
+    if (navigation.isFocused()) {
+      onClose();
+    }
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <Text variant="label" color="textSecondary" style={styles.subtitle}>
+          {subtitle}
+        </Text>
+      </View>
+      {onZoom && (
+        <IconButton
+          icon={ZoomIn}
+          label={t('map.zoomToUnits')}
+          color="textSecondary"
+          onPress={onZoom}
+        />
+      )}
+      <IconButton
+        icon={X}
+        label={t('common.close')}
+        color="textSecondary"
+        onPress={dismissSheet}
+      />
+    </View>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      snapPoints={
+        unitIds.length > MAX_COLLAPSED_ROW_COUNT
+          ? EXPANDED_SNAP_POINTS
+          : undefined
+      }
+      maxDynamicContentSize={windowHeight * SHEET_HEIGHT_FRACTION}
+      accessible={false}
+      backgroundStyle={styles.background}
+      handleComponent={PanelHandle}
+    >
+      <BottomSheetFlatList
+        data={unitIds}
+        keyExtractor={(unitId: string) => unitId}
+        renderItem={({ item }: { item: string }) => (
+          <UnitActionRow unitId={item} />
+        )}
+        ListHeaderComponent={header}
+        stickyHeaderIndices={[0]}
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+      />
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createThemedStyles((colors, colorScheme) => ({
+  background: { borderRadius: 0, ...getPanelStyle(colors, colorScheme) },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    paddingBottom: spacing.md,
+    backgroundColor: getPanelStyle(colors, colorScheme).backgroundColor,
+  },
+  titles: { flex: 1 },
+  // Reserves the line while the address loads.
+  subtitle: { minHeight: textVariants.label.lineHeight },
+}));

@@ -3,7 +3,7 @@ import type { Database } from '../database/connection.ts';
 import type { TaskPage, TaskQuery } from './task-schemas.ts';
 
 // These expressions repeat the partial indexes on `tasks`, so that PostgreSQL uses them.
-export const IS_TASK_OPEN = sql<boolean>`tasks.state IN ('sent', 'accepted', 'arrived')`;
+const IS_TASK_OPEN = sql<boolean>`tasks.state IN ('sent', 'accepted', 'arrived')`;
 const IS_TASK_CLOSED = sql<boolean>`tasks.state IN ('done', 'cancelled')`;
 const OPEN_SORT_KEY = sql`coalesce(due_at, 'infinity'), created_at, id`;
 const CLOSED_SORT_KEY = sql`updated_at, id`;
@@ -92,4 +92,21 @@ export function countOpenTasks(
     ])
     .where(IS_TASK_OPEN)
     .executeTakeFirstOrThrow();
+}
+
+/** Omits the assignees without an open task. */
+export async function countOpenTasksByAssignee(
+  database: Database,
+  companyId: string,
+  assigneeIds: string[],
+): Promise<Map<string, number>> {
+  const rows = await database
+    .selectFrom('tasks')
+    .select(['assigneeId', sql<number>`count(*)::int`.as('taskCount')])
+    .where('companyId', '=', companyId)
+    .where('assigneeId', '=', sql<string>`ANY(${assigneeIds})`)
+    .where(IS_TASK_OPEN)
+    .groupBy('assigneeId')
+    .execute();
+  return new Map(rows.map(row => [row.assigneeId, row.taskCount]));
 }

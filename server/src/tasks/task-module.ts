@@ -1,9 +1,14 @@
+import { z } from 'zod';
 import { ALL_ROLES, MANAGER_ROLES } from '../auth/caller.ts';
+import { reverseGeocodeQuerySchema } from '../geo/geo-schemas.ts';
 import { idParamsSchema } from '../http/common-schemas.ts';
 import { defineRoute } from '../http/route.ts';
 import type { ServerModule } from '../server-module.ts';
+import { estimateArrival, suggestAssignees } from './dispatch-service.ts';
 import { taskUpdateEvent } from './task-events.ts';
 import {
+  arrivalEstimateSchema,
+  assigneeSuggestionSchema,
   taskChangesSchema,
   taskInputSchema,
   taskPageSchema,
@@ -68,6 +73,34 @@ export const taskModule: ServerModule = {
       errors: { 409: "The state does not follow the task's current state." },
       handler: ({ context, caller, params, body }) =>
         changeTaskState(context, caller, params.id, body),
+    }),
+    defineRoute({
+      operationId: 'estimateArrival',
+      method: 'get',
+      path: '/tasks/:id/arrival-estimate',
+      summary: "Estimate when an accepted task's assignee arrives by road",
+      tags: ['Geo'],
+      access: ALL_ROLES,
+      params: idParamsSchema,
+      response: {
+        status: 200,
+        schema: z.object({ estimate: arrivalEstimateSchema.nullable() }),
+      },
+      handler: async ({ context, caller, params }) => ({
+        estimate: await estimateArrival(context, caller, params.id),
+      }),
+    }),
+    defineRoute({
+      operationId: 'suggestAssignees',
+      method: 'get',
+      path: '/assignee-suggestions',
+      summary: 'List the on-shift employees who can reach a point soonest',
+      tags: ['Tasks'],
+      access: MANAGER_ROLES,
+      query: reverseGeocodeQuerySchema,
+      response: { status: 200, schema: z.array(assigneeSuggestionSchema) },
+      handler: ({ context, caller, query }) =>
+        suggestAssignees(context, caller, query),
     }),
   ],
   serverEvents: [taskUpdateEvent],

@@ -61,9 +61,16 @@ const networkPositionSchema = z
 /** Parses one record or an array of records to an array. */
 function createBatchSchema<Output>(recordSchema: z.ZodType<Output>) {
   const itemSchema = catchInvalidRecord(recordSchema);
-  return limitRecordCount(
+  const batchSchema = limitRecordCount(
     z.union([z.array(itemSchema), itemSchema.transform(item => [item])]),
   );
+  // A body of another content type is not parsed. A 200 would make the gateway discard its records.
+  return z.preprocess((body, context) => {
+    if (body === undefined) {
+      context.addIssue('must be sent with Content-Type application/json');
+    }
+    return body;
+  }, batchSchema);
 }
 
 export const trackerBatchSchema = createBatchSchema(trackerRecordSchema);

@@ -1,6 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { addMilliseconds, MINUTE_MS } from '../../src/clock.ts';
 import { offsetCoordinates } from '../../src/geometry/offset.ts';
+import { toTimestamp } from './test-times.ts';
 
 export const ORIGIN = { lat: 50.7753, lon: 6.0839 };
 
@@ -8,6 +9,13 @@ export const getPointNorth = northM => offsetCoordinates(ORIGIN, { northM });
 
 export const getTimeMinutesAgo = (server, minuteCount) =>
   addMilliseconds(server.clock.now(), -minuteCount * MINUTE_MS).toISOString();
+
+/** A fix for `uploadFixes`, `northM` from ORIGIN. */
+export const buildFix = (clockTime, northM = 0, overrides = {}) => ({
+  recordedAt: toTimestamp(clockTime),
+  ...getPointNorth(northM),
+  ...overrides,
+});
 
 export const generatePhoneNumber = () => `+49151${randomInt(1e7, 1e8)}`;
 

@@ -20,3 +20,13 @@ export async function fetchFixes(server, client, unitId) {
   const { body } = await client.get(path, getRecentRange(server)).expect(200);
   return body.fixes;
 }
+
+export async function listUnitAuditActions(server, unitId) {
+  const events = await server.database
+    .selectFrom('auditEvents')
+    .select('action')
+    .where('subjectUnitId', '=', unitId)
+    .orderBy('id')
+    .execute();
+  return events.map(event => event.action);
+}

@@ -42,7 +42,7 @@ export class StopBuilder {
   buildWaypoint(): Waypoint {
     const { lat, lon } = this.getMedianPosition();
     const { startMs, endMs } = this;
-    return { isStop: true, lat, lon, startMs, endMs, speedKmh: 0 };
+    return { isStop: true, lat, lon, startMs, endMs, speedKmh: null };
   }
 
   private getMedianPosition(): Coordinates {

@@ -1,0 +1,16 @@
+import { expect, it, vi } from 'vitest';
+import { createBatchLoader } from '../../src/fixes/batch-loader.ts';
+
+it('processes concurrent calls as one batch and returns each its own outputs', async () => {
+  const negateValues = vi.fn(async values => values.map(value => -value));
+  const loadValues = createBatchLoader(negateValues);
+
+  const results = await Promise.all([
+    loadValues([1, 2]),
+    loadValues([]),
+    loadValues([3]),
+  ]);
+
+  expect(negateValues.mock.calls).toEqual([[[1, 2, 3]]]);
+  expect(results).toEqual([[-1, -2], [], [-3]]);
+});

@@ -1,3 +1,90 @@
-export const chat = {} as const;
+export const chat = {
+  title: 'Chats',
+  search: 'Search people',
+  newConversation: 'New message',
+  message: 'Message',
+  call: 'Call',
+  callFailed: 'This device cannot make calls.',
+  draft: 'Draft',
+  unreadCount_one: '{{count}} unread message',
+  unreadCount_other: '{{count}} unread messages',
+  empty: {
+    title: 'No messages yet',
+    action: 'Write a message',
+    manager: 'Write to one person, or to the whole crew at once.',
+    employee: 'Messages and tasks from your managers appear here.',
+  },
+  noMatches: 'Nobody matches “{{query}}”',
+  noMatchesHint: 'Check the spelling, or try another name.',
+  noContacts: 'Nobody here yet',
+  noContactsHint: 'People appear here once an admin invites them.',
+  shiftState: { onShift: 'On shift', paused: 'Paused', offShift: 'Off shift' },
+  preview: {
+    task: 'Task: {{title}}',
+    taskCancellation: 'Task cancelled: {{title}}',
+  },
+  status: {
+    pending: 'Sending',
+    failed: 'Not sent',
+    sent: 'Sent',
+    read: 'Read',
+  },
+  conversation: {
+    empty: 'Only you and {{name}} can read this conversation.',
+    unreadDivider: 'New messages',
+    scrollToLatest: 'Go to the latest message',
+    olderFailed: 'Could not load earlier messages.',
+    showUnit: 'Show on the map',
+    discardMessage: 'Delete',
+  },
+  composer: {
+    label: 'Message',
+    placeholder: 'Message {{name}}',
+    send: 'Send',
+    counter: '{{length}} / {{limit}}',
+    empty: 'Write a message first.',
+    tooLong_one: 'Too long by {{count}} character.',
+    tooLong_other: 'Too long by {{count}} characters.',
+    disconnected: 'Messages unavailable, retrying',
+    deactivated: 'This account is deactivated',
+  },
+  group: {
+    title: 'Group message',
+    description: 'One message to many people',
+    privacy: 'Each person gets it in their own chat with you.',
+    selectAll: 'Everyone {{total}}',
+    selectOnShift: 'On shift {{total}}',
+    send_one: 'Send to {{count}} person',
+    send_other: 'Send to {{count}} people',
+    sent_one: 'Sent to {{count}} person',
+    sent_other: 'Sent to {{count}} people',
+    noRecipients: 'Choose at least one person.',
+    tooManyRecipients: 'Choose at most {{limit}} people.',
+  },
+  unavailable: {
+    removed: 'This unit was removed.',
+    noDriver: 'Assign a driver to send messages and tasks to this vehicle.',
+    basicPhone: 'A basic phone cannot get messages or tasks. Call instead.',
+    tracker: 'A tracker cannot get messages or tasks.',
+    deactivated:
+      'This account is deactivated, so it gets no messages or tasks.',
+  },
+  unavailableShort: {
+    removed: 'Removed',
+    noDriver: 'No driver',
+    basicPhone: 'Basic phone',
+    tracker: 'Tracker only',
+    deactivated: 'Deactivated',
+  },
+  alerts: {
+    unreadTitle_one: '{{name}} ({{count}} message)',
+    unreadTitle_other: '{{name}} ({{count}} messages)',
+    task: 'New task from {{name}}',
+    taskCancellation: '{{name}} cancelled a task',
+  },
+} as const;
 
-export const chatErrors = {} as const;
+export const chatErrors = {
+  recipientDeactivated: 'This account is deactivated.',
+  noRecipient: 'Nobody can get this right now. Choose someone else.',
+} as const;

@@ -1,0 +1,71 @@
+import {
+  addListener,
+  removeListener,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import {
+  isSessionFailure,
+  isTransientFailure,
+  RequestError,
+  type ApiFailure,
+} from '../api/api-failure';
+import { SECOND_MS } from '../format/durations';
+import { serializeTask } from './serialize-task';
+import type { SharedThunk } from './shared-store';
+
+const RETRY_DELAY_MS = 5 * SECOND_MS;
+
+export interface SyncWorker {
+  /** Resolves when a run has finished, also after a failed request. */
+  run: () => Promise<void>;
+  stop: () => void;
+}
+
+/** True when neither a retry nor a new sign-in can make the request succeed. */
+export function isPermanentFailure(failure: ApiFailure): boolean {
+  return !isTransientFailure(failure) && !isSessionFailure(failure);
+}
+
+/**
+ * Dispatches `createThunk` after each action that `isTrigger` accepts, one run
+ * at a time, and repeats a run that failed transiently. `stop` aborts `signal`.
+ * The store needs Redux Toolkit's listener middleware.
+ */
+export function startSyncWorker(
+  isTrigger: (action: UnknownAction) => boolean,
+  createThunk: (signal: AbortSignal) => SharedThunk<Promise<void>>,
+): SharedThunk<SyncWorker> {
+  return dispatch => {
+    const abortController = new AbortController();
+    const { signal } = abortController;
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+    const run = serializeTask(async () => {
+      clearTimeout(retryTimer);
+      if (signal.aborted) {
+        return;
+      }
+      try {
+        await dispatch(createThunk(signal));
+      } catch (error) {
+        if (!(error instanceof RequestError)) {
+          throw error;
+        }
+        if (isTransientFailure(error.failure) && !signal.aborted) {
+          retryTimer = setTimeout(() => void run(), RETRY_DELAY_MS);
+        }
+      }
+    });
+
+    const listener = { predicate: isTrigger, effect: run };
+    dispatch(addListener(listener));
+    return {
+      run,
+      stop() {
+        abortController.abort();
+        clearTimeout(retryTimer);
+        dispatch(removeListener(listener));
+      },
+    };
+  };
+}

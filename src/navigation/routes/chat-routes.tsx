@@ -1,8 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ChatsScreen } from '../../screens/chat/ChatsScreen';
+import { ConversationScreen } from '../../screens/chat/ConversationScreen';
+import { GroupMessageScreen } from '../../screens/chat/GroupMessageScreen';
+import { NewConversationScreen } from '../../screens/chat/NewConversationScreen';
+import { TaskDetailScreen } from '../../screens/tasks/TaskDetailScreen';
+import { TaskEditorScreen } from '../../screens/tasks/TaskEditorScreen';
+import { TasksScreen } from '../../screens/tasks/TasksScreen';
 import { CenterTabButton } from '../tab-bar/CenterTabButton';
+
+export { useUnreadTotal as useChatsBadgeCount } from '@crewlight/client-core/chat/use-conversations';
+export { useAlertNavigation } from '../../screens/chat/use-alert-navigation';
 
 export type ChatStackParams = {
   Conversation: { userId: string };
@@ -12,15 +21,25 @@ export type ChatStackParams = {
   TaskDetail: { taskId: string };
 };
 
-export const chatTabs = { Tasks: () => <View />, Chats: () => <View /> };
+export const chatTabs = { Tasks: TasksScreen, Chats: ChatsScreen };
 
-export const chatScreens = <></>;
-
-export function useChatsBadgeCount(): number {
-  return 0;
-}
-
-export function useAlertNavigation(): void {}
+export const chatScreens = (
+  <>
+    <Stack.Screen
+      name="Conversation"
+      component={ConversationScreen}
+      getId={({ params }) => params.userId}
+    />
+    <Stack.Screen name="NewConversation" component={NewConversationScreen} />
+    <Stack.Screen name="GroupMessage" component={GroupMessageScreen} />
+    <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
+    <Stack.Screen
+      name="TaskDetail"
+      component={TaskDetailScreen}
+      getId={({ params }) => params.taskId}
+    />
+  </>
+);
 
 export function NewTaskButton() {
   const { t } = useTranslation();

@@ -1,0 +1,123 @@
+import type { Unit } from '@crewlight/client-core/api/generated-api';
+import { hasAppUser } from '@crewlight/client-core/chat/unit-recipient';
+import { useMessageCounter } from '@crewlight/client-core/chat/use-composer';
+import { useGroupMessageForm } from '@crewlight/client-core/chat/use-group-message-form';
+import { useMatchingUnitIds } from '@crewlight/client-core/chat/use-matching-unit-ids';
+import { spacing } from '@crewlight/client-core/theme/tokens';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/buttons/Button';
+import { Chip } from '../../components/buttons/Chip';
+import { Divider } from '../../components/display/Divider';
+import { ErrorLine } from '../../components/feedback/ErrorLine';
+import { FormTextField } from '../../components/inputs/FormTextField';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenFooter } from '../../components/layout/ScreenFooter';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { DiscardGuard } from '../../components/overlays/DiscardGuard';
+import { useToast } from '../../components/overlays/toast-context';
+import type { StackScreenProps } from '../../navigation/navigators';
+import { UnitChoiceList } from './UnitChoiceList';
+
+const isOnShift = (unit: Unit) =>
+  hasAppUser(unit) && unit.sharing?.state !== 'offShift';
+
+export function GroupMessageScreen({
+  navigation,
+}: StackScreenProps<'GroupMessage'>) {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const [searchText, setSearchText] = useState('');
+  const unitIds = useMatchingUnitIds(searchText, hasAppUser);
+  const onShiftUnitIds = useMatchingUnitIds(searchText, isOnShift);
+  const {
+    form,
+    textRules,
+    selectedUnitIds,
+    selectionErrorMessage,
+    setUnitsSelected,
+    submit,
+  } = useGroupMessageForm(({ recipientCount }) => {
+    showToast(t('chat.group.sent', { count: recipientCount }));
+    navigation.goBack();
+  });
+  const { errors, isSubmitting } = form.formState;
+  const text = useWatch({ control: form.control, name: 'text' });
+  const counterText = useMessageCounter(text);
+  const selection = new Set(selectedUnitIds);
+
+  function renderSelectionChip(label: string, chipUnitIds: string[]) {
+    const isSelected = chipUnitIds.every(unitId => selection.has(unitId));
+    return (
+      chipUnitIds.length > 0 && (
+        <Chip
+          label={label}
+          isSelected={isSelected}
+          onPress={() => setUnitsSelected(chipUnitIds, !isSelected)}
+        />
+      )
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('chat.group.title')} />
+      <UnitChoiceList
+        role="checkbox"
+        unitIds={unitIds}
+        selectedUnitIds={selectedUnitIds}
+        onPress={({ id }) => setUnitsSelected([id], !selection.has(id))}
+        searchText={searchText}
+        searchPlaceholder={t('chat.search')}
+        onSearchTextChange={setSearchText}
+      >
+        <View style={styles.chips}>
+          {renderSelectionChip(
+            t('chat.group.selectAll', { total: unitIds.length }),
+            unitIds,
+          )}
+          {renderSelectionChip(
+            t('chat.group.selectOnShift', { total: onShiftUnitIds.length }),
+            onShiftUnitIds,
+          )}
+        </View>
+      </UnitChoiceList>
+      <Divider />
+      <ScreenFooter>
+        <FormTextField
+          control={form.control}
+          name="text"
+          rules={textRules}
+          label={t('chat.composer.label')}
+          isLabelInline
+          hint={counterText ?? t('chat.group.privacy')}
+          multiline
+        />
+        <ErrorLine message={selectionErrorMessage ?? errors.root?.message} />
+        <Button
+          label={
+            selection.size > 0
+              ? t('chat.group.send', { count: selection.size })
+              : t('chat.composer.send')
+          }
+          icon={SendHorizontal}
+          isLoading={isSubmitting}
+          onPress={submit}
+        />
+      </ScreenFooter>
+      <DiscardGuard hasUnsavedChanges={text !== '' && !isSubmitting} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+});

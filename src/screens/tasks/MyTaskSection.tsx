@@ -1,0 +1,58 @@
+import { useSharedSelector } from '@crewlight/client-core/store/shared-store';
+import { useAssignedTasks } from '@crewlight/client-core/tasks/use-task-list';
+import { useWaitingActionCount } from '@crewlight/client-core/tasks/use-waiting-action-count';
+import { spacing } from '@crewlight/client-core/theme/tokens';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RowGroup } from '../../components/display/RowGroup';
+import { Notice } from '../../components/feedback/Notice';
+import { CancellationNotice } from './CancellationNotice';
+import { NextTaskCard } from './NextTaskCard';
+import { TaskActionButton } from './TaskActionButton';
+import { TaskRow } from './TaskRow';
+import { TaskSectionStatus } from './TaskSectionStatus';
+
+/** The employee's open tasks on My Day. */
+export function MyTaskSection({ isOnShift }: { isOnShift: boolean }) {
+  const { t } = useTranslation();
+  const list = useAssignedTasks();
+  const cancelledTaskIds = useSharedSelector(
+    state => state.tasks.cancelledTaskIds,
+  );
+  const waitingActionCount = useWaitingActionCount();
+  const [nextTask, ...otherTasks] = list.tasks;
+  return (
+    <View style={styles.section}>
+      {cancelledTaskIds.map(taskId => (
+        <CancellationNotice key={taskId} taskId={taskId} />
+      ))}
+      {nextTask && <NextTaskCard task={nextTask} isOnShift={isOnShift} />}
+      {waitingActionCount > 0 && (
+        <Notice
+          icon={CloudUpload}
+          message={t('tasks.waitingActions', { count: waitingActionCount })}
+        />
+      )}
+      {otherTasks.length > 0 && (
+        <RowGroup dividerInset={spacing.lg}>
+          {otherTasks.map(task => (
+            <TaskRow
+              key={task.id}
+              task={task}
+              trailing={
+                <TaskActionButton task={task} variant="tonal" size="small" />
+              }
+            />
+          ))}
+        </RowGroup>
+      )}
+      <TaskSectionStatus
+        list={list}
+        emptyDescription={t('tasks.empty.employee')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: spacing.md } });

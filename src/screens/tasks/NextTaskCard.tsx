@@ -1,0 +1,92 @@
+import { joinDetails } from '@crewlight/client-core/format/text';
+import type { CurrentTask } from '@crewlight/client-core/tasks/current-task';
+import { formatTarget } from '@crewlight/client-core/tasks/task-target';
+import { useTaskLabels } from '@crewlight/client-core/tasks/use-task-labels';
+import { spacing } from '@crewlight/client-core/theme/tokens';
+import { useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/buttons/Button';
+import { Touchable } from '../../components/buttons/Touchable';
+import { Card } from '../../components/display/Card';
+import { Text } from '../../components/display/Text';
+import { ArrivalFact } from './ArrivalFact';
+import { TaskActionButton } from './TaskActionButton';
+import { TaskFact } from './TaskFact';
+import { TaskStateBadge } from './TaskStateBadge';
+import { useTaskNavigation } from './use-task-navigation';
+
+interface NextTaskCardProps {
+  task: CurrentTask;
+  /** Off shift, the screen's main action is Start shift, so the task's button is outlined. */
+  isOnShift: boolean;
+}
+
+export function NextTaskCard({ task, isOnShift }: NextTaskCardProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { dueCountdownText, isOverdue } = useTaskLabels(task);
+  const openMapsApp = useTaskNavigation(task);
+  return (
+    <Card role="group" aria-label={task.title}>
+      <Touchable
+        accessibilityHint={t('tasks.detail.open')}
+        hasRipple={false}
+        onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
+        style={styles.summary}
+      >
+        <View style={styles.header}>
+          <Text
+            variant="caption"
+            color={isOverdue ? 'danger' : 'textSecondary'}
+            style={styles.dueText}
+          >
+            {joinDetails(t('tasks.nextTask'), dueCountdownText)}
+          </Text>
+          <TaskStateBadge task={task} />
+        </View>
+        <Text variant="title">{task.title}</Text>
+        {task.note ? (
+          <Text variant="label" color="textSecondary" numberOfLines={2}>
+            {task.note}
+          </Text>
+        ) : null}
+        <TaskFact icon={Flag} text={formatTarget(task)} />
+        <ArrivalFact task={task} />
+      </Touchable>
+      <View style={styles.actions}>
+        <TaskActionButton
+          task={task}
+          variant={isOnShift ? 'primary' : 'outline'}
+          style={styles.mainAction}
+        />
+        {openMapsApp && task.state !== 'arrived' && (
+          <Button
+            label={t('tasks.navigate')}
+            icon={Navigation}
+            variant="neutral"
+            size="small"
+            onPress={openMapsApp}
+            style={styles.secondaryAction}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  dueText: { flex: 1 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+  },
+  mainAction: { flexGrow: 8 },
+  secondaryAction: { flexGrow: 1 },
+});

@@ -1,0 +1,115 @@
+import { formatCoordinates } from '@crewlight/client-core/format/text';
+import { useAddressSearch } from '@crewlight/client-core/geo/use-address-search';
+import type { TaskForm } from '@crewlight/client-core/tasks/use-task-form';
+import { spacing } from '@crewlight/client-core/theme/tokens';
+import Flag from 'lucide-react-native/icons/flag';
+import MapIcon from 'lucide-react-native/icons/map';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/buttons/IconButton';
+import { Row } from '../../components/display/Row';
+import { RowGroup } from '../../components/display/RowGroup';
+import { Text } from '../../components/display/Text';
+import { TextField } from '../../components/inputs/TextField';
+import type { PickedPoint } from '../../components/map/PointPicker';
+import { PointPickerModal } from '../../components/map/PointPickerModal';
+import { TargetMap } from './TargetMap';
+
+const MAX_RESULT_COUNT = 4;
+
+/** Takes a typed address, with suggestions, or a point on the map. */
+export function TargetField({ taskForm }: { taskForm: TaskForm }) {
+  const { t } = useTranslation();
+  const { form, rules, targetPoint, setTarget } = taskForm;
+  const { field, fieldState } = useController({
+    control: form.control,
+    name: 'targetAddress',
+    rules: rules.targetAddress,
+  });
+  const { results, isSearching } = useAddressSearch(
+    targetPoint ? '' : field.value,
+  );
+  const [isPicking, setIsPicking] = useState(false);
+  const isTextOnly = field.value.trim() !== '' && !targetPoint;
+
+  function selectTarget({ address, ...point }: PickedPoint) {
+    Keyboard.dismiss();
+    setIsPicking(false);
+    setTarget(address ?? formatCoordinates(point), point);
+  }
+
+  return (
+    <View style={styles.field}>
+      <TextField
+        ref={field.ref}
+        label={t('tasks.editor.targetLabel')}
+        placeholder={t('tasks.editor.targetPlaceholder')}
+        icon={Flag}
+        value={field.value}
+        onChangeText={address => setTarget(address, null)}
+        autoCorrect={false}
+        error={fieldState.error?.message}
+        trailing={
+          <View style={styles.buttons}>
+            {field.value !== '' && (
+              <IconButton
+                icon={X}
+                label={t('tasks.editor.clearTarget')}
+                color="textSecondary"
+                onPress={() => setTarget('', null)}
+              />
+            )}
+            <IconButton
+              icon={MapIcon}
+              label={t('tasks.editor.pickOnMap')}
+              color="accentText"
+              onPress={() => setIsPicking(true)}
+            />
+          </View>
+        }
+      />
+      {results.length > 0 && (
+        <RowGroup>
+          {results
+            .slice(0, MAX_RESULT_COUNT)
+            .map(({ name, settlement, formattedAddress, lat, lon }) => (
+              <Row
+                key={`${name}:${lat}:${lon}`}
+                icon={MapPin}
+                title={name}
+                value={settlement ?? undefined}
+                hasChevron={false}
+                onPress={() =>
+                  selectTarget({ lat, lon, address: formattedAddress })
+                }
+              />
+            ))}
+        </RowGroup>
+      )}
+      {isTextOnly && !isSearching && results.length === 0 && (
+        <Text variant="caption" color="textSecondary" style={styles.hint}>
+          {t('tasks.editor.addressOnly')}
+        </Text>
+      )}
+      {targetPoint && <TargetMap point={targetPoint} height={132} />}
+      {isPicking && (
+        <PointPickerModal
+          title={t('tasks.editor.targetLabel')}
+          initialValue={targetPoint && { ...targetPoint, address: field.value }}
+          onConfirm={selectTarget}
+          onCancel={() => setIsPicking(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  buttons: { flexDirection: 'row', marginHorizontal: -spacing.md },
+  hint: { paddingHorizontal: spacing.xs },
+});

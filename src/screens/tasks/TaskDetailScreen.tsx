@@ -1,0 +1,148 @@
+import type { Task } from '@crewlight/client-core/api/generated-api';
+import { useSession } from '@crewlight/client-core/session/session-context';
+import { isTaskOpen } from '@crewlight/client-core/tasks/task-states';
+import { getTargetPoint } from '@crewlight/client-core/tasks/task-target';
+import { useCurrentTask } from '@crewlight/client-core/tasks/use-current-task';
+import { useTaskQuery } from '@crewlight/client-core/tasks/use-task-query';
+import { spacing } from '@crewlight/client-core/theme/tokens';
+import { useNavigation } from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/buttons/Button';
+import { IconButton } from '../../components/buttons/IconButton';
+import { Avatar } from '../../components/display/Avatar';
+import { Card } from '../../components/display/Card';
+import { Divider } from '../../components/display/Divider';
+import { Row } from '../../components/display/Row';
+import { RowGroup } from '../../components/display/RowGroup';
+import { Text } from '../../components/display/Text';
+import { QueryContent } from '../../components/feedback/QueryContent';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenFooter } from '../../components/layout/ScreenFooter';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import type { StackScreenProps } from '../../navigation/navigators';
+import { CancelTaskRow } from './CancelTaskRow';
+import { TargetMap } from './TargetMap';
+import { TaskActionButton } from './TaskActionButton';
+import { TaskFacts } from './TaskFacts';
+import { TaskProgressLine } from './TaskProgressLine';
+import { useTaskNavigation } from './use-task-navigation';
+
+interface ParticipantRowProps {
+  userId: string;
+  name: string;
+  description: string;
+}
+
+function ParticipantRow({ userId, name, description }: ParticipantRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user } = useSession();
+  return (
+    <Row
+      title={name}
+      subtitle={description}
+      leading={<Avatar name={name} size={40} />}
+      trailing={
+        userId !== user.id && (
+          <IconButton
+            icon={MessageCircle}
+            label={t('tasks.detail.openChat', { name })}
+            variant="filled"
+            onPress={() =>
+              navigation.navigate('Conversation', { userId }, { pop: true })
+            }
+          />
+        )
+      }
+    />
+  );
+}
+
+function TaskDetail({ task: storedTask }: { task: Task }) {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const task = useCurrentTask(storedTask);
+  const openMapsApp = useTaskNavigation(task);
+  const point = getTargetPoint(task);
+  const hasAction = task.assigneeId === user.id && isTaskOpen(task);
+  return (
+    <>
+      <ScrollContent contentContainerStyle={styles.content}>
+        {point && <TargetMap point={point} height={168} />}
+        <Card>
+          <View style={styles.texts}>
+            <Text role="heading" variant="title" selectable>
+              {task.title}
+            </Text>
+            {task.note ? (
+              <Text color="textSecondary" selectable>
+                {task.note}
+              </Text>
+            ) : null}
+          </View>
+          <TaskFacts task={task} />
+          {hasAction && openMapsApp && (
+            <Button
+              label={t('tasks.navigate')}
+              icon={Navigation}
+              variant="neutral"
+              size="small"
+              onPress={openMapsApp}
+            />
+          )}
+          <Divider />
+          <TaskProgressLine task={task} />
+        </Card>
+        <RowGroup dividerInset={spacing.lg}>
+          {task.assigneeId !== user.id && (
+            <ParticipantRow
+              userId={task.assigneeId}
+              name={task.assigneeName}
+              description={t('tasks.detail.assignee')}
+            />
+          )}
+          {task.createdBy !== user.id && (
+            <ParticipantRow
+              userId={task.createdBy}
+              name={task.creatorName}
+              description={t('tasks.detail.creator')}
+            />
+          )}
+        </RowGroup>
+        <CancelTaskRow task={task} />
+      </ScrollContent>
+      {hasAction && (
+        <ScreenFooter>
+          <TaskActionButton task={task} />
+        </ScreenFooter>
+      )}
+    </>
+  );
+}
+
+export function TaskDetailScreen({ route }: StackScreenProps<'TaskDetail'>) {
+  const { t } = useTranslation();
+  const query = useTaskQuery(route.params.taskId);
+  return (
+    <Screen>
+      <ScreenHeader title={t('tasks.task')} />
+      <QueryContent
+        query={query}
+        skeleton={<Skeleton height={280} style={styles.skeleton} />}
+      >
+        {task => <TaskDetail task={task} />}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  texts: { gap: spacing.xs },
+  skeleton: { marginHorizontal: spacing.lg, marginTop: spacing.sm },
+});

@@ -1,0 +1,57 @@
+import { getFailureMessage } from '@crewlight/client-core/api/failure-message';
+import type { TaskListViewModel } from '@crewlight/client-core/tasks/use-task-list';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
+import { IconCircle } from '../../components/display/IconCircle';
+import { Row } from '../../components/display/Row';
+import { RowGroup } from '../../components/display/RowGroup';
+import { Notice } from '../../components/feedback/Notice';
+import { Skeleton } from '../../components/feedback/Skeleton';
+
+interface TaskSectionStatusProps {
+  list: TaskListViewModel;
+  emptyDescription?: string;
+}
+
+/** Ends an embedded list of open tasks with its loading, error, empty or "Show more" state. */
+export function TaskSectionStatus({
+  list: { tasks, query, loadMore },
+  emptyDescription,
+}: TaskSectionStatusProps) {
+  const { t } = useTranslation();
+  if (query.data === undefined) {
+    return query.error ? (
+      <Notice
+        icon={CloudOff}
+        tone="warning"
+        title={t('tasks.loadFailed')}
+        message={getFailureMessage(t, query.error)}
+        action={{ label: t('common.retry'), onPress: query.refetch }}
+      />
+    ) : (
+      <Skeleton height={74} />
+    );
+  }
+  if (query.hasNextPage) {
+    return (
+      <Button
+        label={t('common.showMore')}
+        variant="text"
+        size="small"
+        isLoading={query.isFetchingNextPage}
+        onPress={loadMore}
+      />
+    );
+  }
+  return tasks.length > 0 ? null : (
+    <RowGroup>
+      <Row
+        title={t('tasks.noOpenTasks')}
+        subtitle={emptyDescription}
+        leading={<IconCircle icon={ClipboardCheck} size={40} />}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,107 @@
+import type { Message } from '@crewlight/client-core/api/generated-api';
+import { fetchMessagePage } from '@crewlight/client-core/chat/chat-requests';
+import { messagesAlerted } from '@crewlight/client-core/chat/chat-slice';
+import { isConversationUpdate } from '@crewlight/client-core/chat/chat-sync';
+import {
+  selectConversations,
+  type ConversationView,
+} from '@crewlight/client-core/chat/conversation-selectors';
+import { readMarkQueued } from '@crewlight/client-core/chat/outbox-slice';
+import type { SharedThunk } from '@crewlight/client-core/store/shared-store';
+import {
+  startSyncWorker,
+  type SyncWorker,
+} from '@crewlight/client-core/store/sync-worker';
+import { isAnyOf } from '@reduxjs/toolkit';
+import type { CoreRuntime } from '../core-runtime';
+import { createMessageAlerts } from './alert-content';
+
+function readReceivedMessages(
+  { id, lastSequence, peer }: ConversationView,
+  afterSequence: number,
+  signal: AbortSignal,
+): SharedThunk<Promise<Message[]>> {
+  return async (dispatch, getState) => {
+    const thread = getState().chat.threads[id];
+    const isCached =
+      thread &&
+      thread.firstSequence <= afterSequence + 1 &&
+      thread.lastSequence >= lastSequence;
+    const { messages } = isCached
+      ? thread
+      : await dispatch(fetchMessagePage(id, {}, signal));
+    return messages.filter(
+      ({ sequence, senderId }) =>
+        senderId === peer.userId &&
+        sequence > afterSequence &&
+        sequence <= lastSequence,
+    );
+  };
+}
+
+/** Alerts once for each unread message, task and cancellation, and removes the alerts once they are read. */
+export function startMessageAlerts(
+  { store, services: { notifications }, i18n }: CoreRuntime,
+  userId: string,
+): SyncWorker {
+  const conversationIdsByAlertId = new Map<string, string>();
+
+  const getUnreadConversations = () =>
+    selectConversations(store.getState(), userId).filter(
+      ({ unreadCount }) => unreadCount > 0,
+    );
+
+  async function showAlerts(
+    conversation: ConversationView,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const { id, peer, readSequence, lastSequence } = conversation;
+    const { alertedSequences, visiblePeerId } = store.getState().chat;
+    const afterSequence = Math.max(alertedSequences[id] ?? 0, readSequence);
+    if (lastSequence <= afterSequence || peer.userId === visiblePeerId) {
+      return;
+    }
+    const messages = await store.dispatch(
+      readReceivedMessages(conversation, afterSequence, signal),
+    );
+    for (const alert of createMessageAlerts(i18n.t, conversation, messages)) {
+      conversationIdsByAlertId.set(alert.id, id);
+      await notifications.showAlert(alert);
+    }
+    store.dispatch(
+      messagesAlerted({ conversationId: id, sequence: lastSequence }),
+    );
+  }
+
+  async function cancelAlertsExcept(
+    conversations: ConversationView[],
+  ): Promise<void> {
+    for (const [alertId, conversationId] of conversationIdsByAlertId) {
+      if (!conversations.some(({ id }) => id === conversationId)) {
+        conversationIdsByAlertId.delete(alertId);
+        await notifications.cancelAlert(alertId);
+      }
+    }
+  }
+
+  async function updateAlerts(signal: AbortSignal): Promise<void> {
+    for (const conversation of getUnreadConversations()) {
+      await showAlerts(conversation, signal);
+    }
+    await cancelAlertsExcept(getUnreadConversations());
+  }
+
+  const worker = store.dispatch(
+    startSyncWorker(
+      isAnyOf(isConversationUpdate, readMarkQueued),
+      signal => () => updateAlerts(signal),
+    ),
+  );
+  return {
+    run: worker.run,
+    stop() {
+      worker.stop();
+      void cancelAlertsExcept([]);
+    },
+  };
+}

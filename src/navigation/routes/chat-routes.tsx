@@ -8,6 +8,7 @@ import { NewConversationScreen } from '../../screens/chat/NewConversationScreen'
 import { TaskDetailScreen } from '../../screens/tasks/TaskDetailScreen';
 import { TaskEditorScreen } from '../../screens/tasks/TaskEditorScreen';
 import { TasksScreen } from '../../screens/tasks/TasksScreen';
+import { Stack } from '../navigators';
 import { CenterTabButton } from '../tab-bar/CenterTabButton';
 
 export { useUnreadTotal as useChatsBadgeCount } from '@crewlight/client-core/chat/use-conversations';

@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
   'lucide-react-native',
   'react-native[^/]*',
   'react-redux',
+  'redux-persist/es',
   'standard-navigation',
   'supercluster',
   'uuid',
@@ -38,8 +39,11 @@ module.exports = {
       roots: ['<rootDir>/test'],
       preset: '@react-native/jest-preset',
       resolver: '<rootDir>/test/support/resolver.js',
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
-      setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+      setupFiles: [
+        '@shopify/flash-list/jestSetup',
+        'react-native-gesture-handler/jestSetup',
+      ],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     },
   ],
 };

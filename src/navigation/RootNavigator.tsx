@@ -3,9 +3,10 @@ import {
   useSession,
 } from '@crewlight/client-core/session/session-context';
 import { useContext } from 'react';
+import { useAlertNavigation } from '../screens/chat/use-alert-navigation';
 import { Stack } from './navigators';
 import { accountScreens, signedOutScreens } from './routes/account-routes';
-import { chatScreens, useAlertNavigation } from './routes/chat-routes';
+import { chatScreens } from './routes/chat-routes';
 import { fleetScreens } from './routes/fleet-routes';
 import { SharingLayout, sharingScreens } from './routes/sharing-routes';
 import { EmployeeTabs, ManagerTabs } from './TabNavigators';

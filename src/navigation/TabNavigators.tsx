@@ -1,12 +1,9 @@
+import { useUnreadTotal } from '@crewlight/client-core/chat/use-conversations';
 import type { ReactNode } from 'react';
 import { TabBarInsetContext } from '../components/layout/use-bottom-inset';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { Tab } from './navigators';
-import {
-  chatTabs,
-  NewTaskButton,
-  useChatsBadgeCount,
-} from './routes/chat-routes';
+import { chatTabs, NewTaskButton } from './routes/chat-routes';
 import { fleetTabs } from './routes/fleet-routes';
 import { sharingTabs, ShiftButton } from './routes/sharing-routes';
 import { TabBar } from './tab-bar/TabBar';
@@ -35,7 +32,7 @@ function Tabs({ centerButton, children }: TabsProps) {
 }
 
 export function ManagerTabs() {
-  const unreadCount = useChatsBadgeCount();
+  const unreadCount = useUnreadTotal();
   return (
     <Tabs centerButton={<NewTaskButton />}>
       <Tab.Screen name="Map" component={fleetTabs.Map} />
@@ -51,7 +48,7 @@ export function ManagerTabs() {
 }
 
 export function EmployeeTabs() {
-  const unreadCount = useChatsBadgeCount();
+  const unreadCount = useUnreadTotal();
   return (
     <Tabs centerButton={<ShiftButton />}>
       <Tab.Screen name="MyDay" component={sharingTabs.MyDay} />

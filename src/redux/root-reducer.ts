@@ -11,12 +11,16 @@ const combinedReducer = combineReducers({
 
 export type RootState = ReturnType<typeof combinedReducer>;
 
-/** Returns the slices that outlive a session. All others hold company data. */
+/**
+ * Returns the slices that outlive a session. All others hold company data.
+ * `taskActions` is an upload queue, keyed by user.
+ */
 function getRetainedState({
   preferences,
   session,
+  taskActions,
 }: RootState): Partial<RootState> {
-  return { preferences, session };
+  return { preferences, session, taskActions };
 }
 
 export const rootReducer: Reducer<RootState> = (state, action) =>

@@ -1,6 +1,6 @@
 import { api } from '@crewlight/client-core/api/generated-api';
 import type { ServerConnection } from '@crewlight/client-core/store/server-connection';
-import { configureStore } from '@reduxjs/toolkit';
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import { persistReducer } from 'redux-persist';
 import type { AppServices } from '../services/app-services';
@@ -19,7 +19,9 @@ export function createAppStore(
         // Both checks traverse every cached unit on each live update.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware),
+      })
+        .prepend(createListenerMiddleware().middleware)
+        .concat(api.middleware),
   });
 }
 

@@ -7,7 +7,7 @@ import {
 } from '../api/generated-api';
 import { constraints } from '../api/generated-constraints';
 import { createTextRules } from '../forms/field-rules';
-import { createSubmitHandler } from './submit-handler';
+import { createSubmitHandler } from '../forms/submit-handler';
 import type { SignInValues } from './use-sign-in-form';
 
 interface ActivationValues extends ActivationInput {

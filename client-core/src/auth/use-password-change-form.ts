@@ -6,7 +6,7 @@ import {
 } from '../api/generated-api';
 import { constraints } from '../api/generated-constraints';
 import { createTextRules } from '../forms/field-rules';
-import { createSubmitHandler } from './submit-handler';
+import { createSubmitHandler } from '../forms/submit-handler';
 
 export function usePasswordChangeForm(
   onChanged: (newPassword: string) => unknown,

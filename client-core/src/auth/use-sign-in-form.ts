@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ConsoleCredentials } from '../api/generated-api';
 import { constraints } from '../api/generated-constraints';
 import { createTextRules } from '../forms/field-rules';
-import { createSubmitHandler } from './submit-handler';
+import { createSubmitHandler } from '../forms/submit-handler';
 
 export type SignInValues = ConsoleCredentials;
 

@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import type {
+  Company,
+  Fix,
+  Shift,
+  Task,
+  TrackingNotice,
+  Unit,
+  User,
+} from '@crewlight/client-core/api/generated-api';
+
+const COMPANY_ID = randomUUID();
+
+export interface Account {
+  user: User;
+  /** Null until the account is activated. */
+  password: string | null;
+  activationCode: string | null;
+}
+
+/** One company's rows. Tests read and change them directly. */
+export function createStandInData() {
+  const company: Company = {
+    id: COMPANY_ID,
+    name: 'Veldmark Heating',
+    serviceStatus: 'active',
+    timeZone: 'UTC',
+    createdAt: new Date().toISOString(),
+  };
+  const trackingNotice: TrackingNotice = {
+    text: null,
+    version: 1,
+    isAcknowledged: true,
+  };
+  return {
+    company,
+    trackingNotice,
+    accounts: new Array<Account>(),
+    usersByToken: new Map<string, User>(),
+    units: new Array<Unit>(),
+    fixes: new Array<Fix>(),
+    shifts: new Array<Shift>(),
+    tasks: new Array<Task>(),
+  };
+}
+
+export type StandInData = ReturnType<typeof createStandInData>;
+
+export function buildUser(overrides: Partial<User> = {}): User {
+  return {
+    id: randomUUID(),
+    companyId: COMPANY_ID,
+    login: 'marta.roth',
+    displayName: 'Marta Roth',
+    role: 'manager',
+    unitId: null,
+    state: 'active',
+    ...overrides,
+  };
+}
+
+/** Returns a tracker that has never reported. */
+export function buildUnit(overrides: Partial<Unit> = {}): Unit {
+  return {
+    id: randomUUID(),
+    companyId: COMPANY_ID,
+    name: 'Van 04',
+    kind: 'vehicle',
+    source: 'tracker',
+    deviceId: null,
+    phoneNumber: null,
+    status: 'noFix',
+    offlineAt: null,
+    lastFixId: null,
+    lastFix: null,
+    position: null,
+    sharing: null,
+    consentState: null,
+    consentRequestedAt: null,
+    nextPositionRequestAt: null,
+    userId: null,
+    driver: null,
+    archivedAt: null,
+    version: 1,
+    ...overrides,
+  };
+}

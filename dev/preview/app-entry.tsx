@@ -1,0 +1,43 @@
+import './app.css';
+import { createPortal } from 'react-dom';
+import { createRoot } from 'react-dom/client';
+import { App } from '../../App';
+import { createAppRuntime } from '../../src/services/app-runtime';
+import { DeviceControls } from './controls/DeviceControls';
+import { previewOptions } from './preview-options';
+import { createPreviewServices } from './services/preview-services';
+import { SharingControls } from './sharing/SharingControls';
+import { SystemBars } from './SystemBars';
+
+const services = createPreviewServices();
+const runtime = createAppRuntime(services);
+
+// End-to-end tests drive the stand-ins through this global.
+Object.assign(window, { previewServices: services });
+
+document.documentElement.style.setProperty(
+  '--text-scale',
+  previewOptions.textScale,
+);
+
+const rootElement = document.getElementById('root');
+if (!rootElement) {
+  throw new Error('app.html has no #root element');
+}
+// Null when app.html is opened without the frame.
+const controlsElement = parent.document.getElementById('controls');
+
+createRoot(rootElement).render(
+  <>
+    <App runtime={runtime} />
+    <SystemBars connectivity={services.connectivity} />
+    {controlsElement &&
+      createPortal(
+        <>
+          <DeviceControls connectivity={services.connectivity} />
+          <SharingControls services={services} runtime={runtime} />
+        </>,
+        controlsElement,
+      )}
+  </>,
+);

@@ -1,0 +1,15 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+/** Waits for the enabled control with `role` and `name`, and presses it. */
+export async function pressControl(role: string, name: string | RegExp) {
+  await fireEventAsync.press(
+    await screen.findByRole(role, { name, disabled: false }),
+  );
+}
+
+export const pressButton = (name: string | RegExp) =>
+  pressControl('button', name);
+
+export async function fillField(label: string, text: string) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}

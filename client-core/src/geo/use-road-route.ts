@@ -34,7 +34,10 @@ function toRouteQuery(from: Point, to: Point) {
   return { fromLat, fromLon, toLat, toLon };
 }
 
-function decodeRoute({ polyline, ...estimate }: RoadRoute): DecodedRoute {
+export function decodeRoute({
+  polyline,
+  ...estimate
+}: RoadRoute): DecodedRoute {
   const points = decode(polyline).map(([lat, lon]) => ({ lat, lon }));
   return { ...estimate, points };
 }

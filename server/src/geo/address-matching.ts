@@ -4,14 +4,15 @@ import {
   normalizeSearchText,
 } from './search-text.ts';
 
-/** Matches "12", "12a", "12 A", "12 bis", "12-14" and "12/3". */
+/** Matches "12", "12a", "12 A", "12 bis", "12-14", "12,14" and "12/3". */
 const HOUSE_NUMBER_PATTERN =
-  /\d+(?: ?(?:bis|ter|\p{Letter}))?(?: ?[-–/] ?\d+\p{Letter}?)?(?![\p{Letter}\d])/giu;
+  /\d+(?: ?(?:bis|ter|\p{Letter}))?(?: ?[-–/,;] ?\d{1,3}\p{Letter}?)*(?![\p{Letter}\d])/giu;
 const POSTCODE_PATTERN = /(?<!\d)\d{4,6}(?!\d)/g;
 const MAX_NUMBER_COUNT = 3;
 
 /** Penalties are in typos: a name that is still being typed ranks above a mistyped one. */
-const PARTIAL_NAME_PENALTY = 0.75;
+const NAME_PREFIX_PENALTY = 0.7;
+const LATER_WORD_PENALTY = 0.8;
 const MAX_PENALTY_SPREAD = 1;
 
 /** One way to read a query. A number can be a house number, a postcode or part of a name. */
@@ -64,26 +65,44 @@ function getLetters(text: string): string {
   return text.replaceAll(POSTCODE_PATTERN, '').replaceAll(' ', '');
 }
 
+/** Normalization turns "ß" into "ss", but mistyping it is still one typo. */
+function countTypos(letters: string, target: string): number {
+  return Math.min(
+    getEditDistance(letters, target),
+    getEditDistance(
+      letters.replaceAll('ss', 'ß'),
+      target.replaceAll('ss', 'ß'),
+    ),
+  );
+}
+
+/** Returns the typo count against the closest of `targets`, or Infinity when it is too high. */
+function getTypoPenalty(letters: string, targets: string[]): number {
+  const allowedTypoCount = getAllowedTypoCount(letters.length);
+  return Math.min(
+    ...targets
+      .filter(
+        target =>
+          Math.abs(target.length - letters.length) <= allowedTypoCount + 1,
+      )
+      .map(target => countTypos(letters, target))
+      .filter(typoCount => typoCount <= allowedTypoCount),
+  );
+}
+
 /** Returns Infinity when `text` does not match. Spaces are ignored, so "Haupt Strasse" equals "Hauptstrasse". */
 function getPenalty(text: string, names: SearchNames): number {
   const letters = getLetters(text);
-  const countTypos = (targets: string[]) => {
-    const typoCount = Math.min(
-      ...targets.map(target => getEditDistance(letters, target)),
-    );
-    return typoCount <= getAllowedTypoCount(letters.length)
-      ? typoCount
-      : Infinity;
-  };
   const name = getLetters(names.searchName);
   const settlement = getLetters(names.searchSettlement);
   const words = names.searchName.split(' ').map(getLetters);
-  const partialNames = words
+  const [namePrefix = '', ...laterWordPrefixes] = words
     .map((_, wordIndex) => words.slice(wordIndex).join('') + settlement)
     .map(nameFromWord => nameFromWord.slice(0, letters.length));
   return Math.min(
-    countTypos([name, name + settlement, settlement + name]),
-    countTypos(partialNames) + PARTIAL_NAME_PENALTY,
+    getTypoPenalty(letters, [name, name + settlement, settlement + name]),
+    getTypoPenalty(letters, [namePrefix]) + NAME_PREFIX_PENALTY,
+    getTypoPenalty(letters, laterWordPrefixes) + LATER_WORD_PENALTY,
   );
 }
 

@@ -18,6 +18,7 @@ import type {
 import { withMap } from './map-repository.ts';
 
 const MAX_RESULT_COUNT = 8;
+const MAX_QUERY_PART_COUNT = 6;
 /** Below one typo, so the street that was typed outranks a similar street that has the number. */
 const MISSING_HOUSE_PENALTY = 0.5;
 
@@ -74,16 +75,29 @@ export async function reverseGeocode(
   };
 }
 
+/** A pasted address can end in a region or country, so without a match its last part is dropped. */
+async function findToponymMatches(database: Database, query: string) {
+  const parts = query.split(', ', MAX_QUERY_PART_COUNT);
+  for (let partCount = parts.length; partCount > 0; partCount--) {
+    const interpretations = interpretQuery(
+      parts.slice(0, partCount).join(', '),
+    );
+    const texts = new Set(interpretations.map(({ text }) => text));
+    const toponyms = await findSimilarToponyms(database, [...texts]);
+    const matches = matchNames(interpretations, toponyms);
+    if (matches.length > 0) {
+      return matches;
+    }
+  }
+  return [];
+}
+
 /** Finds the street first and the number second, so that a typo in the name cannot change the number. */
 async function searchAddresses(
   database: Database,
   query: string,
 ): Promise<GeocodeResult[]> {
-  const interpretations = interpretQuery(query);
-  const toponyms = await findSimilarToponyms(database, [
-    ...new Set(interpretations.map(({ text }) => text)),
-  ]);
-  const matches = matchNames(interpretations, toponyms);
+  const matches = await findToponymMatches(database, query);
   const houses = await findHouses(
     database,
     matches.map(match => match.candidate.id),

@@ -29,7 +29,8 @@ function parseAngle(text: string): number {
 /** Reads decimal degrees, or degrees, minutes and seconds. Returns null for any other text. */
 export function parseCoordinates(text: string): Coordinates | null {
   const { lat, lon } = COORDINATES_PATTERN.exec(text)?.groups ?? {};
-  if (!lat || !lon) {
+  // Two whole numbers are more likely the start of an address or of one decimal number.
+  if (!lat || !lon || !/[.,°º]/.test(lat + lon)) {
     return null;
   }
   const point = { lat: parseAngle(lat), lon: parseAngle(lon) };

@@ -24,7 +24,6 @@ export interface PathSegment {
 }
 
 export interface Path {
-  originIndex: number;
   distanceM: number;
   durationS: number;
   segments: PathSegment[];
@@ -53,7 +52,7 @@ export async function snapToRoads(
 }
 
 /**
- * Returns the quickest path to `destination` from each origin that has one.
+ * Returns the quickest path to `destination` from each origin, if it has one.
  * All positions must be distinct.
  *
  * pgRouting loads its edges on every call, so the search covers main roads in a
@@ -66,9 +65,9 @@ export async function findPaths(
   origins: RoadPosition[],
   destination: RoadPosition,
   radius: number,
-): Promise<Path[]> {
+): Promise<(Path | undefined)[]> {
   const positions = [...origins, destination];
-  const { rows } = await sql<Path>`
+  const { rows } = await sql<Path & { originIndex: number }>`
     WITH points AS (
       SELECT point.id::int, point.edge_id, point.fraction,
         ST_Expand(edges.geom, ${radius}::float8) AS area
@@ -131,7 +130,8 @@ export async function findPaths(
     GROUP BY end_vid
     HAVING sum(cost) < ${RESTRICTION_COST}
   `.execute(database);
-  return rows;
+  const pathsByIndex = new Map(rows.map(row => [row.originIndex, row]));
+  return origins.map((_, index) => pathsByIndex.get(index));
 }
 
 export async function encodePathLine(

@@ -11,6 +11,7 @@ import {
   MAX_SNAP_DISTANCE_M,
   snapToRoads,
   type Path,
+  type PathSegment,
   type RoadPosition,
 } from './route-repository.ts';
 
@@ -18,7 +19,6 @@ import {
 const SEARCH_RADII = [3_000, 20_000, 100_000];
 
 type Context = Pick<AppContext, 'database'>;
-type RoadPath = Omit<Path, 'originIndex'>;
 
 function isWithinBounds({ lat, lon }: Coordinates, bounds: MapBounds): boolean {
   return (
@@ -33,7 +33,7 @@ function getPositionKey({ edgeId, fraction }: RoadPosition): string {
   return `${edgeId}:${fraction}`;
 }
 
-function createEmptyPath({ edgeId, fraction }: RoadPosition): RoadPath {
+function createEmptyPath({ edgeId, fraction }: RoadPosition): Path {
   return {
     distanceM: 0,
     durationS: 0,
@@ -41,11 +41,23 @@ function createEmptyPath({ edgeId, fraction }: RoadPosition): RoadPath {
   };
 }
 
-function toTravelEstimate(path: RoadPath): TravelEstimate {
+function toTravelEstimate(path: Path): TravelEstimate {
   return {
     distanceM: Math.round(path.distanceM),
     durationS: Math.round(path.durationS),
   };
+}
+
+function hasUTurn({ segments }: Path): boolean {
+  const isForward = (segment: PathSegment) =>
+    segment.startFraction < segment.endFraction;
+  return segments.some((segment, index) => {
+    const nextSegment = segments[index + 1];
+    return (
+      nextSegment?.edgeId === segment.edgeId &&
+      isForward(nextSegment) !== isForward(segment)
+    );
+  });
 }
 
 /** Returns the paths by the position key of their origin. */
@@ -53,7 +65,7 @@ async function searchPaths(
   database: Database,
   origins: RoadPosition[],
   destination: RoadPosition,
-): Promise<Map<string, RoadPath>> {
+): Promise<Map<string, Path>> {
   const originsByKey = new Map(
     origins.map(origin => [getPositionKey(origin), origin]),
   );
@@ -73,9 +85,13 @@ async function searchPaths(
       destination,
       radius,
     );
-    for (const path of paths) {
-      const origin = pendingOrigins[path.originIndex];
-      if (origin) {
+    for (const [index, origin] of pendingOrigins.entries()) {
+      let path = paths[index];
+      // pgRouting makes every origin a vertex, at which the paths of the others could turn around.
+      if (path && hasUTurn(path)) {
+        [path] = await findPaths(database, [origin], destination, radius);
+      }
+      if (path) {
         pathsByKey.set(getPositionKey(origin), path);
       }
     }

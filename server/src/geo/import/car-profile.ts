@@ -2,23 +2,36 @@ import { hasTag, type OsmTags } from './osm-entities.ts';
 
 const KILOMETERS_PER_MILE = 1.609344;
 /** Keeps through traffic off roads that are meant for reaching an address. */
-const LOCAL_ACCESS_COST_FACTOR = 5;
+const LOCAL_ACCESS_COST_FACTOR = 3;
 
-/** `speedFactor` is the share of the limit that a car averages, given junctions and signals. */
+/**
+ * `speedFactor` is the share of the limit that a car averages, given junctions
+ * and signals. `costFactor` weights a road's time when a route is chosen, because
+ * drivers stay on main roads unless a side street saves much time.
+ */
 const ROAD_TYPES = new Map(
   Object.entries({
-    motorway: { defaultLimitKmh: 120, speedFactor: 0.85, isMain: true },
-    trunk: { defaultLimitKmh: 90, speedFactor: 0.85, isMain: true },
-    primary: { defaultLimitKmh: 70, speedFactor: 0.8, isMain: true },
-    secondary: { defaultLimitKmh: 60, speedFactor: 0.75, isMain: true },
-    tertiary: { defaultLimitKmh: 50, speedFactor: 0.7, isMain: true },
-    unclassified: { defaultLimitKmh: 50, speedFactor: 0.6, isMain: false },
-    residential: { defaultLimitKmh: 40, speedFactor: 0.55, isMain: false },
-    road: { defaultLimitKmh: 30, speedFactor: 0.55, isMain: false },
-    service: { defaultLimitKmh: 20, speedFactor: 0.55, isMain: false },
-    living_street: { defaultLimitKmh: 10, speedFactor: 0.8, isMain: false },
+    motorway: { defaultLimitKmh: 120, speedFactor: 0.85, costFactor: 1 },
+    trunk: { defaultLimitKmh: 90, speedFactor: 0.8, costFactor: 1 },
+    primary: { defaultLimitKmh: 70, speedFactor: 0.7, costFactor: 1 },
+    secondary: { defaultLimitKmh: 60, speedFactor: 0.7, costFactor: 1.1 },
+    tertiary: { defaultLimitKmh: 50, speedFactor: 0.65, costFactor: 1.2 },
+    unclassified: { defaultLimitKmh: 50, speedFactor: 0.6, costFactor: 1.3 },
+    residential: { defaultLimitKmh: 40, speedFactor: 0.6, costFactor: 1.5 },
+    road: { defaultLimitKmh: 30, speedFactor: 0.6, costFactor: 1.5 },
+    service: { defaultLimitKmh: 25, speedFactor: 0.6, costFactor: 1.5 },
+    living_street: { defaultLimitKmh: 15, speedFactor: 0.6, costFactor: 1.5 },
   }),
 );
+
+/** Far from its ends, a long route uses only these roads. */
+const MAIN_ROAD_TYPES = [
+  'motorway',
+  'trunk',
+  'primary',
+  'secondary',
+  'tertiary',
+];
 
 /** The most specific key comes first. */
 const CAR_ACCESS_KEYS = ['motorcar', 'motor_vehicle', 'vehicle', 'access'];
@@ -80,7 +93,8 @@ function getOnewayValue(tags: OsmTags): string {
 
 /** Returns undefined for a way that cars cannot use. */
 export function getDrivingRules(tags: OsmTags): DrivingRules | undefined {
-  const roadType = ROAD_TYPES.get(tags.highway?.replace(/_link$/, '') ?? '');
+  const highway = tags.highway?.replace(/_link$/, '') ?? '';
+  const roadType = ROAD_TYPES.get(highway);
   if (!roadType || tags.area === 'yes') {
     return undefined;
   }
@@ -97,10 +111,11 @@ export function getDrivingRules(tags: OsmTags): DrivingRules | undefined {
     parseSpeedLimitKmh(tags.maxspeed) ?? roadType.defaultLimitKmh;
   return {
     speedKmh: limitKmh * roadType.speedFactor,
-    costFactor: access === 'local' ? LOCAL_ACCESS_COST_FACTOR : 1,
+    costFactor:
+      roadType.costFactor * (access === 'local' ? LOCAL_ACCESS_COST_FACTOR : 1),
     allowsForward: oneway !== '-1',
     allowsBackward: !['yes', 'true', '1'].includes(oneway),
-    isMain: roadType.isMain,
+    isMain: MAIN_ROAD_TYPES.includes(highway),
   };
 }
 

@@ -1,6 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import type { PoolClient } from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
+import { isConstraintViolation } from '../../database/database-errors.ts';
 import {
   getEntityAttributes,
   type AddressFormat,
@@ -58,6 +59,24 @@ async function* formatRows(entities: OsmStream, format: AddressFormat) {
   yield chunk;
 }
 
+async function indexEntities(
+  client: PoolClient,
+  type: 'node' | 'way',
+): Promise<void> {
+  const indexName = `unique_${type}_ids`;
+  try {
+    await client.query(`CREATE UNIQUE INDEX ${indexName} ON osm_${type}s (id)`);
+  } catch (cause) {
+    if (isConstraintViolation(cause, indexName)) {
+      throw new Error(
+        `The map data repeats a ${type} id. Combine extracts of the same date with "osmium merge".`,
+        { cause },
+      );
+    }
+    throw cause;
+  }
+}
+
 /** Streams `entities` into temporary tables. PostgreSQL joins ways to nodes, so memory use is constant here. */
 export async function loadEntities(
   client: PoolClient,
@@ -69,4 +88,7 @@ export async function loadEntities(
     formatRows(entities, format),
     client.query(copyFrom("COPY osm_entities FROM STDIN (NULL '')")),
   );
+  await indexEntities(client, 'node');
+  await indexEntities(client, 'way');
+  await client.query('ANALYZE osm_entities (id, attributes)');
 }

@@ -1,10 +1,7 @@
 /** Web Mercator preserves angles, so the nearest geometry in it is also the nearest on the ground. */
 const CREATE_PROJECTION_FUNCTIONS_SQL = `
   CREATE FUNCTION project_point(lon float8, lat float8) RETURNS geometry IMMUTABLE
-  RETURN ST_SetSRID(
-    ST_MakePoint(6378137 * radians(lon), 6378137 * asinh(tan(radians(least(greatest(lat, -85), 85))))),
-    3857
-  );
+  RETURN ST_Point(6378137 * radians(lon), 6378137 * asinh(tan(radians(least(greatest(lat, -85), 85)))), 3857);
 
   CREATE FUNCTION get_units_per_meter(lat float8) RETURNS float8 IMMUTABLE
   RETURN 1 / cos(radians(least(abs(lat), 85)));
@@ -12,35 +9,32 @@ const CREATE_PROJECTION_FUNCTIONS_SQL = `
 
 /** An extract can omit nodes that lie outside its area: they leave gaps in `node_index`. */
 const BUILD_WAY_LINES_SQL = `
-  CREATE UNIQUE INDEX unique_node_ids ON osm_nodes (id);
-  CREATE UNIQUE INDEX unique_way_ids ON osm_ways (id);
-  ANALYZE osm_bounds, osm_nodes, osm_ways (id, attributes), osm_relations (id, attributes);
-
   CREATE TEMPORARY TABLE relation_members AS
   SELECT osm_relations.id AS relation_id, member.*
   FROM osm_relations, jsonb_to_recordset(members) AS member (type text, ref bigint, role text)
   WHERE attributes IS NOT NULL;
   ANALYZE relation_members;
 
-  CREATE TEMPORARY TABLE way_nodes AS
-  SELECT osm_ways.id AS way_id, node_index, node_id, project_point(osm_nodes.lon, osm_nodes.lat) AS geom
+  CREATE TEMPORARY VIEW way_nodes AS
+  SELECT osm_ways.id AS way_id, osm_ways.attributes AS way_attributes, node_index, node_id,
+    osm_nodes.attributes AS node_attributes, project_point(osm_nodes.lon, osm_nodes.lat) AS geom
   FROM osm_ways
   CROSS JOIN unnest(node_ids) WITH ORDINALITY AS reference (node_id, node_index)
-  JOIN osm_nodes ON osm_nodes.id = node_id
-  WHERE osm_ways.id IN (
+  JOIN osm_nodes ON osm_nodes.id = node_id;
+
+  CREATE TEMPORARY TABLE way_lines AS
+  SELECT id, attributes, ST_MakeLine(ARRAY(
+    SELECT (SELECT project_point(lon, lat) FROM osm_nodes WHERE id = node_id)
+    FROM unnest(node_ids) WITH ORDINALITY AS reference (node_id, node_index)
+    ORDER BY node_index
+  )) AS geom
+  FROM osm_ways
+  WHERE id IN (
     SELECT id FROM osm_ways WHERE attributes IS NOT NULL
     UNION ALL
     SELECT ref FROM relation_members WHERE type = 'way'
   );
-  ANALYZE way_nodes (way_id, node_id);
-
-  CREATE TEMPORARY TABLE way_lines AS
-  SELECT way_id AS id, attributes, geom
-  FROM (
-    SELECT way_id, ST_MakeLine(geom ORDER BY node_index) AS geom
-    FROM way_nodes GROUP BY way_id HAVING count(*) > 1
-  ) AS lines
-  JOIN osm_ways ON osm_ways.id = way_id;
+  DELETE FROM way_lines WHERE geom IS NULL OR ST_Length(geom) = 0;
   ANALYZE way_lines (id, attributes);
 `;
 

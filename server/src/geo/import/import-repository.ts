@@ -36,19 +36,19 @@ export async function createImportSchema(client: PoolClient): Promise<void> {
   await client.query(`
     CREATE SCHEMA map_import;
     SELECT set_config('search_path', 'map_import, ' || current_setting('search_path'), true);
+    SET LOCAL default_statistics_target = 20;
     SET LOCAL jit = off;
     SET LOCAL statement_timeout = 0;
+    SET LOCAL temp_buffers = '128MB';
     SET LOCAL work_mem = '64MB';
   `);
 }
 
 export async function hasDrivableRoad(client: PoolClient): Promise<boolean> {
   const { rows } = await client.query(`
-    SELECT 1
-    FROM osm_ways CROSS JOIN unnest(node_ids) AS node_id
-    JOIN osm_nodes ON osm_nodes.id = node_id
-    WHERE osm_ways.attributes ? 'driving'
-    HAVING count(*) > 1
+    SELECT 1 FROM osm_ways
+    WHERE attributes ? 'driving' AND (SELECT count(*) FROM osm_nodes WHERE id = ANY(osm_ways.node_ids)) > 1
+    LIMIT 1
   `);
   return rows.length > 0;
 }

@@ -5,13 +5,12 @@ const MIN_COMPONENT_VERTEX_COUNT = 200;
 const BUILD_ROAD_NODES_SQL = `
   CREATE TEMPORARY TABLE road_nodes AS
   WITH occurrences AS (
-    SELECT way_nodes.*,
+    SELECT way_id, node_index, node_id, geom,
       row_number() OVER (ORDER BY way_id, node_index) AS id,
-      barriers.id IS NOT NULL AS is_barrier,
+      node_attributes ? 'barrier' AS is_barrier,
       node_index > min(node_index) OVER (PARTITION BY node_id, way_id) AS closes_loop
     FROM way_nodes
-    JOIN osm_ways ON osm_ways.id = way_id AND osm_ways.attributes ? 'driving'
-    LEFT JOIN osm_nodes AS barriers ON barriers.id = node_id AND barriers.attributes ? 'barrier'
+    WHERE way_attributes ? 'driving'
   )
   SELECT way_id, node_index, node_id, geom,
     lead(node_index) OVER way IS DISTINCT FROM node_index + 1 AS is_last,

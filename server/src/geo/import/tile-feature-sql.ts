@@ -13,9 +13,23 @@ const MERGE_CELL_SIZE = 10_000;
  * more of its coast has it on the right than on the left.
  */
 const BUILD_SEA_SQL = `
+  CREATE TEMPORARY TABLE extent AS SELECT ST_Transform(box, 3857) AS box FROM map_extent;
+
+  -- A point 0.1 units to the right (side 1) and to the left (side -1) of each coastline segment.
+  CREATE TEMPORARY TABLE coast_samples AS
+  SELECT side, ST_Translate(midpoint, 0.1 * side * cos(azimuth), -0.1 * side * sin(azimuth)) AS geom
+  FROM extent,
+  (
+    SELECT geom AS start_point, lead(geom) OVER (PARTITION BY way_id ORDER BY node_index) AS end_point
+    FROM way_nodes WHERE way_attributes ? 'coastline'
+  ) AS segment,
+  ST_Centroid(ST_ClipByBox2D(ST_MakeLine(start_point, end_point), box)) AS midpoint,
+  ST_Azimuth(start_point, end_point) AS azimuth,
+  unnest(ARRAY[1, -1]) AS side;
+  CREATE INDEX ON coast_samples USING gist (geom);
+
   CREATE TEMPORARY TABLE sea AS
-  WITH extent AS (SELECT ST_Transform(box, 3857) AS box FROM map_extent),
-  coastlines AS (SELECT id, geom FROM way_lines WHERE attributes ? 'coastline'),
+  WITH coastlines AS (SELECT geom FROM way_lines WHERE attributes ? 'coastline'),
   open_ends AS (
     SELECT point
     FROM coastlines, unnest(ARRAY[ST_StartPoint(geom), ST_EndPoint(geom)]) AS point
@@ -34,22 +48,10 @@ const BUILD_SEA_SQL = `
     SELECT face.path, face.geom
     FROM (SELECT ST_Polygonize(ARRAY[ST_Union(geom)]) AS geom FROM borders) AS collection,
     ST_Dump(collection.geom) AS face
-  ),
-  coast_segments AS (
-    SELECT way_nodes.geom AS start_point,
-      lead(way_nodes.geom) OVER (PARTITION BY way_id ORDER BY node_index) AS end_point
-    FROM way_nodes JOIN coastlines ON coastlines.id = way_id
-  ),
-  -- A point 0.1 units to the right (side 1) and to the left (side -1) of each segment.
-  samples AS MATERIALIZED (
-    SELECT side, ST_Translate(
-      ST_Centroid(ST_MakeLine(start_point, end_point)), 0.1 * side * cos(azimuth), -0.1 * side * sin(azimuth)
-    ) AS geom
-    FROM coast_segments, ST_Azimuth(start_point, end_point) AS azimuth, unnest(ARRAY[1, -1]) AS side
   )
   SELECT ST_CollectionExtract(ST_Intersection(faces.geom, box), 3) AS geom
   FROM faces, extent
-  WHERE (SELECT sum(side) FROM samples WHERE ST_Intersects(faces.geom, samples.geom)) > 0;
+  WHERE (SELECT sum(side) FROM coast_samples WHERE ST_Intersects(faces.geom, coast_samples.geom)) > 0;
 `;
 
 /** Ways of one name and class are merged, because a label needs a line as long as its text. */

@@ -913,7 +913,6 @@ export type MessagePreview = {
   senderId: string;
   kind: MessageKind;
   text: string;
-  taskId: string | null;
 };
 export type Conversation = {
   id: string;

@@ -276,7 +276,6 @@ export interface components {
       senderId: string;
       kind: components['schemas']['MessageKind'];
       text: string;
-      taskId: string | null;
     };
     /** @enum {string} */
     ResourceTag:

@@ -63,7 +63,6 @@ const messagePreviewSchema = messageSchema
     senderId: true,
     kind: true,
     text: true,
-    taskId: true,
   })
   .meta({ id: 'MessagePreview', description: 'The text is truncated.' });
 

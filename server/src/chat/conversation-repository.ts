@@ -26,7 +26,7 @@ const LAST_MESSAGE = sql<{
 }>`(
   SELECT sent_at, json_build_object(
     'sequence', sequence, 'senderId', sender_id, 'kind', kind,
-    'text', left(text, ${PREVIEW_LENGTH}), 'taskId', task_id
+    'text', left(text, ${PREVIEW_LENGTH})
   ) AS preview
   FROM messages
   WHERE company_id = conversations.company_id AND conversation_id = conversations.id

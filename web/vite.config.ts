@@ -11,9 +11,12 @@ export default defineConfig({
     chunkSizeWarningLimit: 1_200,
     rolldownOptions: {
       output: {
-        // The time zone data is large and rarely changes, so browsers keep it across releases.
+        // Both are large and rarely change, so browsers keep them across releases.
         codeSplitting: {
-          groups: [{ name: 'time-zones', test: /node_modules\/moment/ }],
+          groups: [
+            { name: 'time-zones', test: /node_modules\/moment/ },
+            { name: 'maplibre', test: /maplibre-gl\.mjs/ },
+          ],
         },
       },
     },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ErrorState } from './ErrorState';
+import { FailureNotice } from './FailureNotice';
 import { ListSkeleton } from './ListSkeleton';
 
 interface QueryViewProps<Data> {
@@ -11,6 +12,8 @@ interface QueryViewProps<Data> {
     refetch: () => unknown;
   };
   skeleton?: ReactNode;
+  /** Shows a failure as one line, for a small part of a page. */
+  isCompact?: boolean;
   children: (data: Data) => ReactNode;
 }
 
@@ -18,13 +21,15 @@ interface QueryViewProps<Data> {
 export function QueryView<Data>({
   query,
   skeleton = <ListSkeleton />,
+  isCompact = false,
   children,
 }: QueryViewProps<Data>) {
   if (query.currentData !== undefined) {
     return children(query.currentData);
   }
   if (query.error && !query.isFetching) {
-    return <ErrorState error={query.error} onRetry={query.refetch} />;
+    const FailureView = isCompact ? FailureNotice : ErrorState;
+    return <FailureView error={query.error} onRetry={query.refetch} />;
   }
   return skeleton;
 }

@@ -58,6 +58,8 @@ export function VirtualListbox<Item>({
     estimateSize: () => estimatedRowHeight,
     overscan: 4,
     paddingEnd: 8,
+    scrollPaddingStart: estimatedRowHeight / 2,
+    scrollPaddingEnd: estimatedRowHeight / 2,
   });
 
   useEffect(() => {

@@ -26,5 +26,7 @@
   display: flex;
   grid-area: map;
   flex-direction: column;
+  /* Puts the border where a ListPanel has it. */
+  margin-left: -1px;
   border-left: 1px solid var(--color-border);
 }

@@ -7,7 +7,6 @@ import {
   findRowIndex,
   type TimelineRow,
 } from '@crewlight/client-core/history/timeline-rows';
-import { useTimelineRows } from '@crewlight/client-core/history/use-timeline-rows';
 import { Box, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { SectionHeader } from '../components/SectionHeader';
@@ -20,15 +19,14 @@ const getRowKey = (row: TimelineRow) => row.key;
 
 interface TimelineProps {
   track: DecodedTrack;
-  isOngoing: boolean;
+  rows: TimelineRow[];
   cursor: PlaybackCursor | null;
   onSeek: (timeMs: number) => void;
 }
 
-export function Timeline({ track, isOngoing, cursor, onSeek }: TimelineProps) {
+export function Timeline({ track, rows, cursor, onSeek }: TimelineProps) {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const rows = useTimelineRows(track, isOngoing);
   const isMultiDay = useIsMultiDay(track);
   const { startMs, endMs } = track;
   const formatBoundary = isMultiDay

@@ -5,10 +5,11 @@ import type {
   StopPeriod,
   TrackPeriod,
 } from '@crewlight/client-core/history/decoded-track';
+import type { TimelineRow } from '@crewlight/client-core/history/timeline-rows';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMap } from 'react-map-gl/maplibre';
-import { getLabelSides } from '../map/label-layout';
+import { getLabelSides, type LabelSide } from '../map/label-layout';
 import { MapLabel } from '../map/MapLabel';
 import { MapMarker } from '../map/MapMarker';
 import { useViewport } from '../map/use-viewport';
@@ -18,6 +19,8 @@ import { useIsMultiDay } from './use-is-multi-day';
 import { getVisibleStops } from './visible-stops';
 
 const MARKER_SIZE_PX = 30;
+/** With more markers, labels would hide the track. */
+const MAX_LABELED_MARKER_COUNT = 16;
 
 interface TrackMarker {
   /** The accessible name, which is unique in a track. */
@@ -31,6 +34,7 @@ interface TrackMarker {
 
 interface TrackMarkersProps {
   track: DecodedTrack;
+  rows: TimelineRow[];
   isOngoing: boolean;
   activePeriod: TrackPeriod | undefined;
   onSeek: (timeMs: number) => void;
@@ -38,6 +42,7 @@ interface TrackMarkersProps {
 
 function useTrackMarkers({
   track,
+  rows,
   isOngoing,
   activePeriod,
 }: TrackMarkersProps): TrackMarker[] {
@@ -92,10 +97,10 @@ function useTrackMarkers({
       ? [activePeriod, ...track.stops]
       : track.stops;
   const markers = getVisibleStops(stops, viewport).map(createStopMarker);
-  if (track.periods[0] && track.periods[0].type !== 'stop') {
+  if (rows[0]?.type === 'start') {
     markers.push(createEndpointMarker('first'));
   }
-  if (track.periods.at(-1)?.type !== 'stop') {
+  if (rows.at(-1)?.type === 'end') {
     markers.push(createEndpointMarker(isOngoing ? 'latest' : 'last'));
   }
   return markers;
@@ -106,11 +111,17 @@ export const TrackMarkers = memo(function TrackMarkers(
 ) {
   const { current: map } = useMap();
   const markers = useTrackMarkers(props);
+  // A label that points away from the center covers less of the track.
+  const centerLon = map?.getCenter().lng ?? 0;
+  const getSides = ({ lon }: Point): LabelSide[] =>
+    lon < centerLon ? ['left', 'right'] : ['right', 'left'];
+  const labeledMarkers =
+    markers.length > MAX_LABELED_MARKER_COUNT ? [] : markers;
   const labelSides = getLabelSides(
     map,
-    markers.map(({ point }) => point),
+    labeledMarkers.map(({ point }) => point),
     MARKER_SIZE_PX,
-    ['right', 'left'],
+    getSides,
   );
 
   return markers.map(

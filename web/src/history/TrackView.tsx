@@ -1,4 +1,5 @@
 import type { DecodedTrack } from '@crewlight/client-core/history/decoded-track';
+import { useTimelineRows } from '@crewlight/client-core/history/use-timeline-rows';
 import { getBounds } from '@crewlight/client-core/map/camera';
 import { Box } from '@mantine/core';
 import { BaseMap } from '../map/BaseMap';
@@ -21,6 +22,7 @@ interface TrackViewProps {
 /** The timeline, the map and the speed chart share one playback position. */
 export function TrackView({ unitId, track, isOngoing }: TrackViewProps) {
   const playback = useUrlPlayback(unitId, track);
+  const rows = useTimelineRows(track, isOngoing);
   const cameraProps = useUrlCamera();
   const { cursor, seekTo } = playback;
 
@@ -33,6 +35,7 @@ export function TrackView({ unitId, track, isOngoing }: TrackViewProps) {
         <TrackLines track={track} cursor={cursor} />
         <TrackMarkers
           track={track}
+          rows={rows}
           isOngoing={isOngoing}
           activePeriod={cursor ? track.periods[cursor.periodIndex] : undefined}
           onSeek={seekTo}
@@ -50,12 +53,7 @@ export function TrackView({ unitId, track, isOngoing }: TrackViewProps) {
       <Box px="lg">
         <TrackTotals summary={track.summary} />
       </Box>
-      <Timeline
-        track={track}
-        isOngoing={isOngoing}
-        cursor={cursor}
-        onSeek={seekTo}
-      />
+      <Timeline track={track} rows={rows} cursor={cursor} onSeek={seekTo} />
     </HistoryLayout>
   );
 }

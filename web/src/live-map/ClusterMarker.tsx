@@ -39,7 +39,11 @@ export const ClusterMarker = memo(function ClusterMarker({
       >
         {unitCount}
       </button>
-      {selectedUnit && <MapLabel tone="accent">{selectedUnit.name}</MapLabel>}
+      {selectedUnit && (
+        <MapLabel tone="accent">
+          {selectedUnit.name} +{unitCount - 1}
+        </MapLabel>
+      )}
     </MapMarker>
   );
 });

@@ -11,6 +11,7 @@ import { useFilteredUnitsReader } from '@crewlight/client-core/units/use-units';
 import {
   ActionIcon,
   CloseButton,
+  FocusTrap,
   Group,
   Popover,
   Tooltip,
@@ -79,6 +80,7 @@ export function PointPopover({
             <span />
           </Popover.Target>
           <Popover.Dropdown p="sm" role="dialog" aria-labelledby={titleId}>
+            <FocusTrap.InitialFocus />
             <Group gap="xs" p="sm" wrap="nowrap">
               <Group id={titleId} flex={1} miw={0}>
                 <TwoLineText
@@ -111,7 +113,6 @@ export function PointPopover({
                 radius="xl"
                 aria-label={t('common.close')}
                 onClick={close}
-                data-autofocus
               />
             </Group>
             {hasUnits ? (

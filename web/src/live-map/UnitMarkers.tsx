@@ -8,12 +8,16 @@ import { UnitMarker } from './UnitMarker';
 import { useMapSelection } from './use-live-map-params';
 
 const MARKER_SIZE_PX = 42;
+/** With more markers, labels would hide the map. */
+const MAX_LABELED_MARKER_COUNT = 80;
 
 export function UnitMarkers({ filter }: { filter: UnitFilter }) {
   const { current: map } = useMap();
   const clusters = useUnitClusters(filter, useViewport());
   const { unitId: selectedId, selectUnit, selectPoint } = useMapSelection();
-  const labelSides = getLabelSides(map, clusters, MARKER_SIZE_PX, [
+  const labeledClusters =
+    clusters.length > MAX_LABELED_MARKER_COUNT ? [] : clusters;
+  const labelSides = getLabelSides(map, labeledClusters, MARKER_SIZE_PX, () => [
     'bottom',
     'top',
   ]);

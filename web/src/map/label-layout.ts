@@ -11,8 +11,6 @@ interface Box {
   height: number;
 }
 
-/** With more markers, labels would hide the map. */
-const MAX_LABELED_MARKER_COUNT = 80;
 const LABEL_SIZE = { width: 104, height: 24 };
 const LABEL_GAP_PX = 8;
 
@@ -41,26 +39,29 @@ function getLabelBox(marker: Box, side: LabelSide): Box {
   };
 }
 
-/** Returns for each of `points` the first of `sides` where its label covers no marker or earlier label, if any. */
+/** Returns for each of `points` the first of its sides where its label covers no marker or earlier label, if any. */
 export function getLabelSides(
   map: MapRef | undefined,
   points: readonly Point[],
   markerSizePx: number,
-  sides: LabelSide[],
+  getSides: (point: Point) => LabelSide[],
 ): (LabelSide | undefined)[] {
-  if (!map || points.length > MAX_LABELED_MARKER_COUNT) {
+  if (!map) {
     return [];
   }
-  const markerBoxes = points.map(({ lat, lon }) => {
-    const { x, y } = map.project([lon, lat]);
-    return { x, y, width: markerSizePx, height: markerSizePx };
+  const markerBoxes = points.map(point => {
+    const { x, y } = map.project([point.lon, point.lat]);
+    return { point, x, y, width: markerSizePx, height: markerSizePx };
   });
-  const occupiedBoxes = [...markerBoxes];
+  const occupiedBoxes: Box[] = [...markerBoxes];
   const isFree = (box: Box) =>
+    box.x >= box.width / 2 &&
     !occupiedBoxes.some(occupiedBox => areOverlapping(box, occupiedBox));
 
   return markerBoxes.map(markerBox => {
-    const freeSide = sides.find(side => isFree(getLabelBox(markerBox, side)));
+    const freeSide = getSides(markerBox.point).find(side =>
+      isFree(getLabelBox(markerBox, side)),
+    );
     if (freeSide) {
       occupiedBoxes.push(getLabelBox(markerBox, freeSide));
     }

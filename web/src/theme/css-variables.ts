@@ -67,6 +67,8 @@ function createSchemeVariables(colors: ThemeColors) {
     '--mantine-color-placeholder': colors.textSecondary,
     '--mantine-color-anchor': colors.accentText,
     '--mantine-color-error': colors.danger,
+    '--mantine-color-disabled': colors.surface,
+    '--mantine-color-disabled-color': `color-mix(in srgb, ${colors.textSecondary} 60%, ${colors.surface})`,
     '--mantine-color-default': colors.surfaceRaised,
     '--mantine-color-default-hover': colors.border,
     '--mantine-color-default-color': colors.textPrimary,

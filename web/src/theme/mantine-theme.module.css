@@ -23,6 +23,15 @@
   font-weight: 500;
 }
 
+.key {
+  min-width: 20px;
+  padding: 0;
+  border: 1px solid color-mix(in srgb, currentColor 45%, transparent);
+  background: none;
+  color: var(--color-text-secondary);
+  font: var(--mantine-font-size-xs) / 18px var(--mantine-font-family);
+}
+
 .menu {
   padding: 6px;
 }

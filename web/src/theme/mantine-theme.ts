@@ -113,6 +113,7 @@ export const mantineTheme = createTheme({
       classNames: { wrapper: classes.input },
     },
     InputWrapper: { classNames: { label: classes.inputLabel } },
+    Kbd: { classNames: { root: classes.key } },
     Menu: {
       defaultProps: { radius: 'lg', shadow: 'lg' },
       classNames: { dropdown: classes.menu, item: classes.menuItem },

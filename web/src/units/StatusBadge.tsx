@@ -4,7 +4,7 @@ import { getColorVariable } from '../theme/css-variables';
 
 /** Drawn for a 16 px disc, where Lucide's outlines are illegible. The arrow points north. */
 const GLYPH_PATHS: Record<UnitStatus, string> = {
-  moving: 'M8 4l2.6 7L8 9.6 5.4 11z',
+  moving: 'M8 2.8l3.2 9L8 9.7l-3.2 2.1z',
   stopped: 'M6.3 5.5v5M9.7 5.5v5',
   offline: 'M10.6 5.4l-5.2 5.2',
   noFix: 'M6.1 6.2a1.9 1.9 0 1 1 2.9 1.6c-.6.4-1 .6-1 1.2M8 11.7v.1',
@@ -44,7 +44,7 @@ export function StatusBadge({
         d={GLYPH_PATHS[status]}
         fill={isMoving ? glyphColor : 'none'}
         stroke={glyphColor}
-        strokeWidth={isMoving ? 1 : 1.7}
+        strokeWidth={isMoving ? 0.4 : 1.7}
         strokeLinecap="round"
         strokeLinejoin="round"
         transform={isMoving ? `rotate(${headingDeg ?? 45} 8 8)` : undefined}

@@ -91,6 +91,8 @@ export function UnitPicker({
       </Combobox.Target>
       <Combobox.Dropdown style={{ overflow: 'hidden' }}>
         <Combobox.Search
+          role="combobox"
+          aria-expanded
           aria-label={t('units.searchPlaceholder')}
           placeholder={t('units.searchPlaceholder')}
           value={query}

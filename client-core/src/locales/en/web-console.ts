@@ -61,8 +61,6 @@ export const webConsole = {
     drivenBy: 'Driven by {{name}}',
     openHistory: 'Open history',
     lastStop: 'Last stop',
-    nearest: 'Nearest on shift',
-    nobodyOnShift: 'Nobody on shift has a current position.',
     route: {
       destination: 'Route to',
       hint: 'Or click the map to see the distance and time by road.',

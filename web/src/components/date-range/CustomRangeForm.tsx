@@ -29,6 +29,7 @@ export function CustomRangeForm({ controls, onApply }: CustomRangeFormProps) {
       <DatePicker
         type="range"
         allowSingleDateInRange
+        hideOutsideDates
         maxLevel="month"
         locale={i18n.language}
         weekendDays={[]}

@@ -37,7 +37,7 @@
   position: absolute;
   width: 100%;
   height: 100%;
-  opacity: 0.55;
+  opacity: 0.7;
   fill: color-mix(in srgb, var(--color-accent) 28%, transparent);
   stroke: var(--color-accent-text);
   stroke-linejoin: round;

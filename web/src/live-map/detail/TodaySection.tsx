@@ -71,6 +71,7 @@ export function TodaySection({ unitId }: { unitId: string }) {
       </SectionHeader>
       <QueryView
         query={{ ...query, currentData: query.data }}
+        isCompact
         skeleton={<Skeleton height={64} radius="lg" />}
       >
         {track =>

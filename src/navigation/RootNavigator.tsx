@@ -6,6 +6,7 @@ import { useContext } from 'react';
 import { useAlertNavigation } from '../screens/chat/use-alert-navigation';
 import { Stack } from './navigators';
 import { accountScreens, signedOutScreens } from './routes/account-routes';
+import { adminScreens } from './routes/admin-routes';
 import { chatScreens } from './routes/chat-routes';
 import { fleetScreens } from './routes/fleet-routes';
 import { SharingLayout, sharingScreens } from './routes/sharing-routes';
@@ -25,6 +26,7 @@ function SignedInStack() {
       {fleetScreens}
       {chatScreens}
       {accountScreens}
+      {role === 'admin' && adminScreens}
       {role === 'employee' && sharingScreens}
     </Stack.Navigator>
   );

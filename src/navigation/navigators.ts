@@ -5,6 +5,7 @@ import {
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { AccountStackParams } from './routes/account-routes';
+import type { AdminStackParams } from './routes/admin-routes';
 import type { ChatStackParams } from './routes/chat-routes';
 import type { FleetStackParams } from './routes/fleet-routes';
 import type { SharingStackParams } from './routes/sharing-routes';
@@ -20,6 +21,7 @@ export type TabParams = {
 };
 
 export type StackParams = AccountStackParams &
+  AdminStackParams &
   ChatStackParams &
   FleetStackParams &
   SharingStackParams & {

@@ -1,5 +1,9 @@
 import { ActivationScreen } from '../../screens/auth/ActivationScreen';
 import { SignInScreen } from '../../screens/auth/SignInScreen';
+import { AccessLogScreen } from '../../screens/privacy/AccessLogScreen';
+import { DataDeletionScreen } from '../../screens/privacy/DataDeletionScreen';
+import { TrackingNoticeScreen } from '../../screens/privacy/TrackingNoticeScreen';
+import { ChangePasswordScreen } from '../../screens/settings/ChangePasswordScreen';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import { Stack } from '../navigators';
 
@@ -7,8 +11,10 @@ export type AccountStackParams = {
   SignIn: undefined;
   Activation: undefined;
   Settings: undefined;
-  AddUnit: undefined;
+  ChangePassword: undefined;
   TrackingNotice: undefined;
+  AccessLog: undefined;
+  DataDeletion: undefined;
 };
 
 export const signedOutScreens = (
@@ -21,5 +27,9 @@ export const signedOutScreens = (
 export const accountScreens = (
   <>
     <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+    <Stack.Screen name="TrackingNotice" component={TrackingNoticeScreen} />
+    <Stack.Screen name="AccessLog" component={AccessLogScreen} />
+    <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />
   </>
 );

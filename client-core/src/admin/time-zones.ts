@@ -1,0 +1,36 @@
+import moment from 'moment-timezone';
+import { searchItems } from './list-search';
+
+export interface TimeZoneOption {
+  /** The IANA name. */
+  name: string;
+  city: string;
+  /** The current offset, such as `UTC+01:00`. */
+  offset: string;
+}
+
+export function getTimeZoneCity(name: string): string {
+  return name.slice(name.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}
+
+/** Returns `currentName` first, then UTC and every country's zones by city. Obsolete aliases are omitted. */
+export function listTimeZones(currentName: string): TimeZoneOption[] {
+  const countryZoneNames = moment.tz
+    .countries()
+    .flatMap(country => moment.tz.zonesForCountry(country))
+    .sort((first, second) =>
+      getTimeZoneCity(first) < getTimeZoneCity(second) ? -1 : 1,
+    );
+  return [...new Set([currentName, 'UTC', ...countryZoneNames])].map(name => ({
+    name,
+    city: getTimeZoneCity(name),
+    offset: moment.tz(name).format('[UTC]Z'),
+  }));
+}
+
+export function searchTimeZones(
+  zones: readonly TimeZoneOption[],
+  query: string,
+): TimeZoneOption[] {
+  return searchItems(zones, query, zone => [zone.city, zone.name, zone.offset]);
+}

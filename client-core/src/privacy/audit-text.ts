@@ -1,0 +1,28 @@
+import type { TFunction } from 'i18next';
+import type { AuditAction, AuditEvent } from '../api/generated-api';
+import { privacy } from '../locales/en/privacy';
+
+function isAccessAction(
+  action: AuditAction,
+): action is keyof typeof privacy.access.event {
+  return action in privacy.access.event;
+}
+
+export function getActorName(t: TFunction, { actorName }: AuditEvent): string {
+  return actorName ?? t('admin.audit.operator');
+}
+
+/** Returns a sentence for an admin, such as "Marta Roth viewed the history of Van 04". */
+export function describeAuditEvent(t: TFunction, event: AuditEvent): string {
+  return t(`admin.audit.event.${event.action}`, {
+    actor: getActorName(t, event),
+    subject: event.subjectName ?? '',
+  });
+}
+
+/** Returns a phrase for the event's subject, such as "Viewed your history". */
+export function describeAccessEvent(t: TFunction, event: AuditEvent): string {
+  return isAccessAction(event.action)
+    ? t(`privacy.access.event.${event.action}`)
+    : describeAuditEvent(t, event);
+}

@@ -1,0 +1,40 @@
+import { spacing } from '@crewlight/client-core/theme/tokens';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from './Avatar';
+import { Text } from './Text';
+
+interface ProfileHeaderProps {
+  name: string;
+  detail: string;
+  /** Replaces the avatar's initials. */
+  icon?: LucideIcon;
+  trailing?: ReactNode;
+}
+
+/** Names the user or unit that a screen of settings applies to. */
+export function ProfileHeader({
+  name,
+  detail,
+  icon,
+  trailing,
+}: ProfileHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <Avatar name={name} icon={icon} size={56} />
+      <View style={styles.texts}>
+        <Text variant="title">{name}</Text>
+        <Text variant="label" color="textSecondary">
+          {detail}
+        </Text>
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,57 @@
+import type { DeviceSource } from '@crewlight/client-core/admin/use-device-form';
+import type { RenameTarget } from '@crewlight/client-core/admin/use-rename-form';
+import type { Invitation } from '@crewlight/client-core/api/generated-api';
+import { AdminScreen } from '../../screens/admin/AdminScreen';
+import { AuditLogScreen } from '../../screens/admin/AuditLogScreen';
+import { NoticeEditorScreen } from '../../screens/admin/company/NoticeEditorScreen';
+import { TimeZoneScreen } from '../../screens/admin/company/TimeZoneScreen';
+import { DeletionQueueScreen } from '../../screens/admin/deletion/DeletionQueueScreen';
+import { RejectDeletionScreen } from '../../screens/admin/deletion/RejectDeletionScreen';
+import { RenameScreen } from '../../screens/admin/RenameScreen';
+import { AddDeviceScreen } from '../../screens/admin/units/AddDeviceScreen';
+import { AddUnitScreen } from '../../screens/admin/units/AddUnitScreen';
+import { ManagedUnitListScreen } from '../../screens/admin/units/ManagedUnitListScreen';
+import { ManageUnitScreen } from '../../screens/admin/units/ManageUnitScreen';
+import { InvitationCodeScreen } from '../../screens/admin/users/InvitationCodeScreen';
+import { InviteUserScreen } from '../../screens/admin/users/InviteUserScreen';
+import { ManageUserScreen } from '../../screens/admin/users/ManageUserScreen';
+import { UserListScreen } from '../../screens/admin/users/UserListScreen';
+import { Stack } from '../navigators';
+
+export type AdminStackParams = {
+  Admin: undefined;
+  UserList: undefined;
+  InviteUser: undefined;
+  InvitationCode: Invitation;
+  ManageUser: { userId: string };
+  ManagedUnitList: undefined;
+  AddUnit: undefined;
+  AddDevice: { source: DeviceSource };
+  ManageUnit: { unitId: string };
+  Rename: RenameTarget;
+  DeletionQueue: undefined;
+  RejectDeletion: { requestId: string; subjectName: string };
+  AuditLog: undefined;
+  TimeZone: undefined;
+  NoticeEditor: { noticeText: string | null };
+};
+
+export const adminScreens = (
+  <>
+    <Stack.Screen name="Admin" component={AdminScreen} />
+    <Stack.Screen name="UserList" component={UserListScreen} />
+    <Stack.Screen name="InviteUser" component={InviteUserScreen} />
+    <Stack.Screen name="InvitationCode" component={InvitationCodeScreen} />
+    <Stack.Screen name="ManageUser" component={ManageUserScreen} />
+    <Stack.Screen name="ManagedUnitList" component={ManagedUnitListScreen} />
+    <Stack.Screen name="AddUnit" component={AddUnitScreen} />
+    <Stack.Screen name="AddDevice" component={AddDeviceScreen} />
+    <Stack.Screen name="ManageUnit" component={ManageUnitScreen} />
+    <Stack.Screen name="Rename" component={RenameScreen} />
+    <Stack.Screen name="DeletionQueue" component={DeletionQueueScreen} />
+    <Stack.Screen name="RejectDeletion" component={RejectDeletionScreen} />
+    <Stack.Screen name="AuditLog" component={AuditLogScreen} />
+    <Stack.Screen name="TimeZone" component={TimeZoneScreen} />
+    <Stack.Screen name="NoticeEditor" component={NoticeEditorScreen} />
+  </>
+);

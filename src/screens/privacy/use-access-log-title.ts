@@ -1,0 +1,11 @@
+import { useSession } from '@crewlight/client-core/session/session-context';
+import { useTranslation } from 'react-i18next';
+
+/** A user without a unit has no location, so their log holds only password resets. */
+export function useAccessLogTitle(): string {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  return t(
+    user.unitId ? 'privacy.access.title' : 'privacy.access.accountTitle',
+  );
+}

@@ -14,6 +14,8 @@ export interface RoadPosition {
   edgeId: number;
   /** 0 at the edge's source vertex, 1 at its target vertex. */
   fraction: number;
+  /** True when the edge is part of a turn restriction. */
+  isRestricted: boolean;
 }
 
 /** The part of one edge that a path covers, in driving direction. */
@@ -38,10 +40,14 @@ export async function snapToRoads(
     SELECT (
       SELECT json_build_object(
         'edgeId', id,
+        'isRestricted', is_restricted,
         'fraction', least(greatest(ST_LineLocatePoint(geom, point.geom), ${MIN_FRACTION}), ${1 - MIN_FRACTION})
       )
       FROM (
-        SELECT id, geom FROM map.edges WHERE NOT is_tunnel ORDER BY geom <-> point.geom LIMIT 1
+        SELECT id, is_restricted, geom FROM map.edges
+        WHERE NOT is_tunnel
+        ORDER BY geom <-> point.geom
+        LIMIT 1
       ) AS nearest_edge
       WHERE ST_DWithin(geom, point.geom, ${MAX_SNAP_DISTANCE_M} * point.units_per_meter)
     ) AS position
@@ -66,6 +72,9 @@ export async function findPaths(
   destination: RoadPosition,
   radius: number,
 ): Promise<(Path | undefined)[]> {
+  if (origins.length === 0) {
+    return [];
+  }
   const positions = [...origins, destination];
   const { rows } = await sql<Path & { originIndex: number }>`
     WITH points AS (

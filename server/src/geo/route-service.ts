@@ -5,18 +5,13 @@ import type { Coordinates } from '../http/common-schemas.ts';
 import { createMapNotLoadedError } from './geo-errors.ts';
 import type { MapBounds, RoadRoute, TravelEstimate } from './geo-schemas.ts';
 import { withMap } from './map-repository.ts';
+import { searchPaths } from './path-search.ts';
 import {
   encodePathLine,
-  findPaths,
   MAX_SNAP_DISTANCE_M,
   snapToRoads,
   type Path,
-  type PathSegment,
-  type RoadPosition,
 } from './route-repository.ts';
-
-/** In Web Mercator units. A wider search runs only for the origins that still have no path. */
-const SEARCH_RADII = [3_000, 20_000, 100_000];
 
 type Context = Pick<AppContext, 'database'>;
 
@@ -29,74 +24,11 @@ function isWithinBounds({ lat, lon }: Coordinates, bounds: MapBounds): boolean {
   );
 }
 
-function getPositionKey({ edgeId, fraction }: RoadPosition): string {
-  return `${edgeId}:${fraction}`;
-}
-
-function createEmptyPath({ edgeId, fraction }: RoadPosition): Path {
-  return {
-    distanceM: 0,
-    durationS: 0,
-    segments: [{ edgeId, startFraction: fraction, endFraction: fraction }],
-  };
-}
-
 function toTravelEstimate(path: Path): TravelEstimate {
   return {
     distanceM: Math.round(path.distanceM),
     durationS: Math.round(path.durationS),
   };
-}
-
-function hasUTurn({ segments }: Path): boolean {
-  const isForward = (segment: PathSegment) =>
-    segment.startFraction < segment.endFraction;
-  return segments.some((segment, index) => {
-    const nextSegment = segments[index + 1];
-    return (
-      nextSegment?.edgeId === segment.edgeId &&
-      isForward(nextSegment) !== isForward(segment)
-    );
-  });
-}
-
-/** Returns the paths by the position key of their origin. */
-async function searchPaths(
-  database: Database,
-  origins: RoadPosition[],
-  destination: RoadPosition,
-): Promise<Map<string, Path>> {
-  const originsByKey = new Map(
-    origins.map(origin => [getPositionKey(origin), origin]),
-  );
-  const pathsByKey = new Map([
-    [getPositionKey(destination), createEmptyPath(destination)],
-  ]);
-  for (const radius of SEARCH_RADII) {
-    const pendingOrigins = [...originsByKey.values()].filter(
-      origin => !pathsByKey.has(getPositionKey(origin)),
-    );
-    if (pendingOrigins.length === 0) {
-      break;
-    }
-    const paths = await findPaths(
-      database,
-      pendingOrigins,
-      destination,
-      radius,
-    );
-    for (const [index, origin] of pendingOrigins.entries()) {
-      let path = paths[index];
-      // pgRouting makes every origin a vertex, at which the paths of the others could turn around.
-      if (path && hasUTurn(path)) {
-        [path] = await findPaths(database, [origin], destination, radius);
-      }
-      if (path) {
-        pathsByKey.set(getPositionKey(origin), path);
-      }
-    }
-  }
-  return pathsByKey;
 }
 
 export async function getRoadRoute(
@@ -120,8 +52,7 @@ export async function getRoadRoute(
         `The map has no road within ${MAX_SNAP_DISTANCE_M} m of the ${origin ? 'destination' : 'origin'}`,
       );
     }
-    const paths = await searchPaths(transaction, [origin], destination);
-    const path = paths.get(getPositionKey(origin));
+    const [path] = await searchPaths(transaction, [origin], destination);
     if (!path) {
       throw new ApiError(
         422,
@@ -158,13 +89,10 @@ export async function findTravelEstimates(
     }
     const paths = await searchPaths(
       transaction,
-      originPositions.filter(position => position !== null),
+      originPositions,
       destinationPosition,
     );
-    return originPositions.map(position => {
-      const path = position && paths.get(getPositionKey(position));
-      return path ? toTravelEstimate(path) : null;
-    });
+    return paths.map(path => path && toTravelEstimate(path));
   });
   return estimates ?? origins.map(() => null);
 }

@@ -146,6 +146,18 @@ describe.skipIf(!server.hasMapExtensions)('turn restrictions', () => {
     );
   });
 
+  it('avoids a forbidden turn into a road that holds another origin', async () => {
+    await importRestriction(NO_STRAIGHT_ON);
+
+    const [estimate] = await findTravelEstimates(
+      server.context,
+      [WEST_POINT, toCoordinates([100, 0])],
+      EAST_POINT,
+    );
+
+    expect(roundDistanceM(estimate.distanceM)).toBe(DETOUR_DISTANCE_M);
+  });
+
   it('takes a mandatory turn', async () => {
     await importRestriction({ restriction: 'only_left_turn' }, network => ({
       ...selectStraightOn(network),

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import pg from 'pg';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { findAddresses } from '../../src/geo/address-service.ts';
+import { importMap } from '../../src/geo/import/map-importer.ts';
 import { findTravelEstimates } from '../../src/geo/route-service.ts';
 import { startMapServer } from './support/map-server.ts';
 
@@ -48,6 +50,24 @@ describe('before an import', () => {
     const estimates = await findTravelEstimates(server.context, [POINT], POINT);
 
     expect(estimates).toEqual([null]);
+  });
+});
+
+describe('without the map extensions', () => {
+  it('refuses an import and says what to install', async () => {
+    // Where the extensions are installed, a role that cannot create them has the same effect.
+    const pool = new pg.Pool({
+      connectionString: server.databaseUrl,
+      options: server.hasMapExtensions ? '-c role=pg_read_all_data' : undefined,
+    });
+    onTestFinished(() => pool.end());
+
+    await expect(
+      importMap(
+        { pool, clock: server.clock },
+        { entities: [], attribution: '' },
+      ),
+    ).rejects.toThrow(/needs the PostgreSQL extensions .*pgrouting/);
   });
 });
 

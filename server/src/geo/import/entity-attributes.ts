@@ -48,13 +48,15 @@ function getNodeAttributes(tags: OsmTags) {
 
 function getWayAttributes(tags: OsmTags, nodeIds: number[]) {
   const line = getLineClass(tags);
+  const driving = getDrivingRules(tags);
+  const name = tags.name ?? (driving && tags.ref);
   const isClosed = nodeIds[0] === nodeIds.at(-1);
   const isStreet = tags.highway && (line || tags.highway === 'pedestrian');
   return {
-    line: line && { ...line, name: tags.name ?? tags.ref },
+    line: line && { ...line, name },
     area: isClosed ? getAreaClass(tags) : undefined,
-    street: isStreet ? toSearchableName(tags.name ?? tags.ref) : undefined,
-    driving: getDrivingRules(tags),
+    street: isStreet ? toSearchableName(name) : undefined,
+    driving,
     coastline: tags.natural === 'coastline' || undefined,
   };
 }

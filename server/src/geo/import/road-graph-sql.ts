@@ -129,7 +129,8 @@ const KEEP_CONNECTED_EDGES_SQL = `
   ANALYZE connected_vertices, all_edges (source, target);
 
   CREATE TABLE edges AS
-  SELECT all_edges.id, source, target, forward_cost, backward_cost, length_m, duration_s, is_main, is_tunnel, geom
+  SELECT all_edges.id, source, target, forward_cost, backward_cost, length_m, duration_s, is_main, is_tunnel,
+    all_edges.id IN (SELECT unnest(reversed_edge_ids) FROM turn_restrictions) AS is_restricted, geom
   FROM all_edges
   JOIN connected_vertices AS source_vertex ON source_vertex.id = source
   JOIN connected_vertices AS target_vertex ON target_vertex.id = target

@@ -10,9 +10,9 @@ type LabelLayer = Omit<SymbolLayerSpecification, 'type' | 'paint'>;
 
 const STREET_NAME_LAYOUT: LabelLayer['layout'] = {
   'symbol-placement': 'line',
-  'symbol-spacing': 400,
+  'symbol-spacing': ['interpolate', ['linear'], ['zoom'], 13, 150, 17, 400],
   'text-max-angle': 30,
-  'text-padding': 8,
+  'text-padding': 4,
   'text-size': ['interpolate', ['linear'], ['zoom'], 13, 11, 18, 13],
 };
 
@@ -27,7 +27,7 @@ const LABEL_LAYERS: LabelLayer[] = [
   {
     id: 'minor-road-names',
     ...selectFeatures('roads', ['minor', 'service']),
-    minzoom: 14.5,
+    minzoom: 14,
     layout: STREET_NAME_LAYOUT,
   },
   {

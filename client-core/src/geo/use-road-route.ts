@@ -1,4 +1,3 @@
-import { decode } from '@googlemaps/polyline-codec';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,7 @@ import { isTransientFailure, toApiFailure } from '../api/api-failure';
 import { getFailureMessage } from '../api/failure-message';
 import { useGetRoadRouteQuery, type RoadRoute } from '../api/generated-api';
 import { useFormatters } from '../format/formatters';
-import { roundPoint, type Point } from './points';
+import { decodePolyline, roundPoint, type Point } from './points';
 
 const MIN_DISPLAYED_DURATION_S = 60;
 
@@ -38,8 +37,7 @@ export function decodeRoute({
   polyline,
   ...estimate
 }: RoadRoute): DecodedRoute {
-  const points = decode(polyline).map(([lat, lon]) => ({ lat, lon }));
-  return { ...estimate, points };
+  return { ...estimate, points: decodePolyline(polyline) };
 }
 
 /** Looks up the quickest route by car once both points are known. */

@@ -1,4 +1,3 @@
-import { decode } from '@googlemaps/polyline-codec';
 import type {
   TimelineBreak,
   TimelineEntry,
@@ -7,7 +6,7 @@ import type {
   TrackStop,
   TrackSummary,
 } from '../api/generated-api';
-import type { Point } from '../geo/points';
+import { decodePolyline, type Point } from '../geo/points';
 import { MAX_MARKER_COUNT } from '../map/unit-clusters';
 
 interface PeriodBase {
@@ -66,10 +65,6 @@ function parsePeriodTimes({
   return { startMs: Date.parse(startedAt), endMs: Date.parse(endedAt) };
 }
 
-function decodeLine(encodedLine: string): Point[] {
-  return decode(encodedLine).map(([lat, lon]) => ({ lat, lon }));
-}
-
 function decodeStop(stops: TrackStop[], stopIndex: number): StopPeriod {
   const stop = stops[stopIndex];
   if (!stop) {
@@ -94,7 +89,7 @@ function decodePeriod(entry: TimelineEntry, stops: TrackStop[]): TrackPeriod {
       return {
         type: 'leg',
         ...parsePeriodTimes(entry),
-        points: decodeLine(entry.encodedLine),
+        points: decodePolyline(entry.encodedLine),
         distanceM: entry.distanceM,
         speedsKmh: entry.speedsKmh,
       };
@@ -102,7 +97,7 @@ function decodePeriod(entry: TimelineEntry, stops: TrackStop[]): TrackPeriod {
       return {
         type: 'gap',
         ...parsePeriodTimes(entry),
-        points: decodeLine(entry.encodedLine),
+        points: decodePolyline(entry.encodedLine),
       };
     case 'break':
       return {

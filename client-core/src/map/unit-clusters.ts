@@ -1,6 +1,7 @@
 import Supercluster, { type PointFeature } from 'supercluster';
 import type { Unit } from '../api/generated-api';
 import type { Point } from '../geo/points';
+import { countStatuses, type StatusCounts } from '../units/unit-status';
 import {
   expandBounds,
   getPixelDistance,
@@ -12,6 +13,7 @@ import {
 export const MAX_MARKER_COUNT = 300;
 /** Markers closer than this would overlap. */
 const CLUSTER_RADIUS_PX = 48;
+const CELL_SIZE_PX = CLUSTER_RADIUS_PX / 2;
 /** A press this close to a marker or a unit is about it. */
 const PRESS_RADIUS_PX = 32;
 /** Markers just outside the viewport are mounted before a pan reveals them. */
@@ -21,39 +23,72 @@ const LABEL_CLEARANCE_PX = 90;
 
 /** One marker: a single unit, or several that would overlap. */
 export interface UnitCluster extends Point {
-  /** The lowest of `unitIds`, which serves as the marker's React key. */
+  /** The first of `unitIds`, which serves as the marker's React key. */
   id: string;
   unitIds: string[];
+  statusCounts: StatusCounts;
 }
 
-type UnitFeature = PointFeature<{ unitId: string }>;
+/** The units of one grid cell, at the position of the first. */
+type CellFeature = PointFeature<{ units: Unit[] }>;
 
-function getVisibleFeatures(
+/** Groups the units in or near `viewport` by grid cell, which bounds the cost of clustering by the screen's size. */
+function getCellFeatures(
   units: readonly Unit[],
   viewport: MapViewport,
-): UnitFeature[] {
+): CellFeature[] {
   const bounds = expandBounds(viewport.bounds, VIEWPORT_MARGIN_RATIO);
-  const features: UnitFeature[] = [];
-  for (const { id, position } of units) {
-    if (position && isInsideBounds(position, bounds)) {
-      features.push({
+  const centerLat = (bounds.south + bounds.north) / 2;
+  const cellWidthDeg =
+    (360 * CELL_SIZE_PX) / (WORLD_SIZE_PX * 2 ** viewport.zoom);
+  const cellHeightDeg = cellWidthDeg * Math.cos((centerLat * Math.PI) / 180);
+  const columnCount = Math.ceil(360 / cellWidthDeg) + 1;
+
+  const featuresByCell = new Map<number, CellFeature>();
+  for (const unit of units) {
+    const { position } = unit;
+    if (!position || !isInsideBounds(position, bounds)) {
+      continue;
+    }
+    const cellIndex =
+      Math.floor(position.lat / cellHeightDeg) * columnCount +
+      Math.floor(position.lon / cellWidthDeg);
+    const feature = featuresByCell.get(cellIndex);
+    if (feature) {
+      feature.properties.units.push(unit);
+    } else {
+      featuresByCell.set(cellIndex, {
         type: 'Feature',
-        properties: { unitId: id },
+        properties: { units: [unit] },
         geometry: { type: 'Point', coordinates: [position.lon, position.lat] },
       });
     }
   }
-  return features;
+  return [...featuresByCell.values()];
+}
+
+function createCluster(
+  units: Unit[],
+  [lon = 0, lat = 0]: number[],
+): UnitCluster {
+  const unitIds = units.map(({ id }) => id);
+  return {
+    id: unitIds[0] ?? '',
+    lat,
+    lon,
+    unitIds,
+    statusCounts: countStatuses(units),
+  };
 }
 
 function clusterFeatures(
-  features: UnitFeature[],
+  features: CellFeature[],
   zoom: number,
   radiusPx: number,
 ): UnitCluster[] {
   // Each update needs a new index, so it holds the one zoom level on screen instead of all.
   const level = Math.max(0, Math.floor(zoom));
-  const index = new Supercluster<UnitFeature['properties'], object>({
+  const index = new Supercluster<CellFeature['properties'], object>({
     minZoom: level,
     maxZoom: level,
     extent: WORLD_SIZE_PX,
@@ -64,19 +99,13 @@ function clusterFeatures(
     return clusterFeatures(features, zoom, radiusPx * 1.5);
   }
   return markerFeatures.map(({ geometry, properties }) => {
-    const [lon = 0, lat = 0] = geometry.coordinates;
-    const unitIds =
+    const units =
       'cluster_id' in properties
         ? index
             .getLeaves(properties.cluster_id, Infinity)
-            .map(leaf => leaf.properties.unitId)
-        : [properties.unitId];
-    return {
-      id: unitIds.reduce((lowestId, id) => (id < lowestId ? id : lowestId)),
-      lat,
-      lon,
-      unitIds,
-    };
+            .flatMap(cell => cell.properties.units)
+        : properties.units;
+    return createCluster(units, geometry.coordinates);
   });
 }
 
@@ -86,7 +115,7 @@ export function clusterUnits(
   viewport: MapViewport,
 ): UnitCluster[] {
   return clusterFeatures(
-    getVisibleFeatures(units, viewport),
+    getCellFeatures(units, viewport),
     viewport.zoom,
     CLUSTER_RADIUS_PX,
   );

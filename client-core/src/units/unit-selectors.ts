@@ -1,8 +1,9 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { api, type Unit, type UnitStatus } from '../api/generated-api';
+import { api, type Unit } from '../api/generated-api';
 import type { SharedState } from '../store/shared-store';
 import type { UnitFilter } from './unit-filter';
 import { buildUnitIndex, haveSameIndex, searchUnitIndex } from './unit-index';
+import { countStatuses } from './unit-status';
 
 const NO_UNITS: Unit[] = [];
 
@@ -68,16 +69,5 @@ export const selectUnmappedUnitIds = createSelector(
 
 export const selectStatusCounts = createSelector(
   [selectMatchingUnits],
-  units => {
-    const counts: Record<UnitStatus, number> = {
-      moving: 0,
-      stopped: 0,
-      offline: 0,
-      noFix: 0,
-    };
-    for (const { status } of units) {
-      counts[status] += 1;
-    }
-    return counts;
-  },
+  countStatuses,
 );

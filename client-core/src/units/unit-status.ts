@@ -1,4 +1,4 @@
-import type { UnitStatus } from '../api/generated-api';
+import type { Unit, UnitStatus } from '../api/generated-api';
 import type { ColorName } from '../theme/tokens';
 
 export const UNIT_STATUSES: readonly UnitStatus[] = [
@@ -14,3 +14,13 @@ export const STATUS_COLORS: Record<UnitStatus, ColorName> = {
   offline: 'statusOffline',
   noFix: 'statusNoFix',
 };
+
+export type StatusCounts = Record<UnitStatus, number>;
+
+export function countStatuses(units: readonly Unit[]): StatusCounts {
+  const counts: StatusCounts = { moving: 0, stopped: 0, offline: 0, noFix: 0 };
+  for (const { status } of units) {
+    counts[status] += 1;
+  }
+  return counts;
+}

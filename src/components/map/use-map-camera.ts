@@ -15,8 +15,13 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { BaseMapHandle } from './map-services';
 
 /** Keeps a marker at the edge of the fitted points fully visible. */
-const FIT_PADDING = 40;
+const FIT_PADDING = 44;
 const MOVE_DURATION_MS = 400;
+
+/** A short map gives at most a fifth of its length to padding. */
+function subtractPadding(length: number): number {
+  return Math.max(length - 2 * FIT_PADDING, length * 0.8, 1);
+}
 
 function getFittingCamera(
   points: readonly Point[],
@@ -24,8 +29,8 @@ function getFittingCamera(
 ): MapCamera | null {
   const bounds = getBounds(points);
   const paddedSize = {
-    width: Math.max(size.width - 2 * FIT_PADDING, FIT_PADDING),
-    height: Math.max(size.height - 2 * FIT_PADDING, FIT_PADDING),
+    width: subtractPadding(size.width),
+    height: subtractPadding(size.height),
   };
   return bounds && fitCamera(bounds, paddedSize, STREET_ZOOM);
 }

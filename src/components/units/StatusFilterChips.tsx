@@ -7,7 +7,7 @@ import {
 import { UNIT_STATUSES } from '@crewlight/client-core/units/unit-status';
 import { useStatusCounts } from '@crewlight/client-core/units/use-units';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../buttons/Chip';
 import { StatusBadge } from './StatusBadge';
 
@@ -40,7 +40,11 @@ export function StatusFilterChips({
             status: t(`units.status.${status}`),
             total: formatInteger(counts[status]),
           })}
-          leading={<StatusBadge status={status} />}
+          leading={
+            <View style={styles.badge}>
+              <StatusBadge status={status} size={17} />
+            </View>
+          }
           isSelected={filter.statuses.includes(status)}
           isFloating={isFloating}
           onPress={() => onFilterChange(toggleStatus(filter, status))}
@@ -51,6 +55,7 @@ export function StatusFilterChips({
 }
 
 const styles = StyleSheet.create({
+  badge: { marginLeft: -3, marginRight: -2 },
   scroller: { flexGrow: 0, flexShrink: 0 },
   chips: {
     gap: spacing.xs,

@@ -41,23 +41,22 @@ const PeriodBar = memo(function PeriodBar({
   width: number;
 }) {
   const { colors } = useTheme();
+  const styles = useStyles();
   const pixelsPerMs = width / (track.endMs - track.startMs);
   return (
-    <Svg width={width} height={BAR_HEIGHT}>
-      {track.periods.map(({ type, startMs, endMs }) => {
-        const periodWidth = (endMs - startMs) * pixelsPerMs;
-        return (
+    <View style={styles.bar}>
+      <Svg width={width} height={BAR_HEIGHT}>
+        {track.periods.map(({ type, startMs, endMs }) => (
           <Rect
             key={`${type}:${startMs}`}
             x={(startMs - track.startMs) * pixelsPerMs}
-            width={periodWidth > 4 ? periodWidth - 1.5 : periodWidth}
+            width={(endMs - startMs) * pixelsPerMs}
             height={BAR_HEIGHT}
-            rx={1.5}
             fill={colors[PERIOD_COLORS[type]]}
           />
-        );
-      })}
-    </Svg>
+        ))}
+      </Svg>
+    </View>
   );
 });
 
@@ -137,6 +136,7 @@ const useStyles = createThemedStyles((colors, colorScheme) => {
   const panelColor = getPanelStyle(colors, colorScheme).backgroundColor;
   return {
     scrubber: { height: MIN_TOUCH_TARGET_SIZE, justifyContent: 'center' },
+    bar: { overflow: 'hidden', borderRadius: radii.full },
     remainder: {
       position: 'absolute',
       top: 0,

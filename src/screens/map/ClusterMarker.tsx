@@ -1,15 +1,72 @@
-import { useFormatters } from '@crewlight/client-core/format/formatters';
 import type { Point } from '@crewlight/client-core/geo/points';
 import { radii, spacing } from '@crewlight/client-core/theme/tokens';
+import {
+  STATUS_COLORS,
+  UNIT_STATUSES,
+  type StatusCounts,
+} from '@crewlight/client-core/units/unit-status';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
 import { Text } from '../../components/display/Text';
 import { applyOpacity } from '../../components/map/color-opacity';
 import { MapMarker } from '../../components/map/MapShapes';
-import { createThemedStyles } from '../../themes/theme';
+import { createThemedStyles, useTheme } from '../../themes/theme';
 
-interface ClusterMarkerProps extends Point {
+const SIZE = 48;
+const RING_WIDTH = 3;
+const RING_RADIUS = (SIZE - RING_WIDTH) / 2;
+const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
+const CENTER = { cx: SIZE / 2, cy: SIZE / 2 };
+
+/** Returns one arc per status that has units, clockwise from the top. */
+function getArcs(counts: StatusCounts, unitCount: number) {
+  const arcs = [];
+  let startDeg = -90;
+  for (const status of UNIT_STATUSES) {
+    const share = counts[status] / unitCount;
+    arcs.push({ status, startDeg, length: share * RING_LENGTH });
+    startDeg += share * 360;
+  }
+  return arcs.filter(({ length }) => length > 0);
+}
+
+/** A disc inside a ring that is divided among the statuses of its units. */
+function StatusRing({
+  counts,
+  unitCount,
+}: {
+  counts: StatusCounts;
+  unitCount: number;
+}) {
+  const { colors } = useTheme();
+  return (
+    <Svg width={SIZE} height={SIZE}>
+      <Circle {...CENTER} r={RING_RADIUS} fill={colors.background} />
+      <Circle
+        {...CENTER}
+        r={RING_RADIUS - RING_WIDTH}
+        fill={colors.textPrimary}
+      />
+      {getArcs(counts, unitCount).map(({ status, startDeg, length }) => (
+        <Circle
+          key={status}
+          {...CENTER}
+          r={RING_RADIUS}
+          fill="none"
+          stroke={colors[STATUS_COLORS[status]]}
+          strokeWidth={RING_WIDTH}
+          strokeDasharray={[length, RING_LENGTH]}
+          transform={`rotate(${startDeg} ${CENTER.cx} ${CENTER.cy})`}
+        />
+      ))}
+    </Svg>
+  );
+}
+
+/** Every prop but `onPress` is a primitive, so that an unchanged cluster does not render again. */
+interface ClusterMarkerProps extends Point, StatusCounts {
   unitCount: number;
   isSelected: boolean;
   onPress: (point: Point) => void;
@@ -21,52 +78,42 @@ export const ClusterMarker = memo(function ClusterMarker({
   unitCount,
   isSelected,
   onPress,
+  ...counts
 }: ClusterMarkerProps) {
   const { t } = useTranslation();
-  const { formatInteger } = useFormatters();
   const styles = useStyles();
   return (
     <MapMarker
       point={{ lat, lon }}
-      appearanceKey={`${unitCount}:${isSelected}`}
+      appearanceKey={JSON.stringify([counts, isSelected])}
       accessibilityLabel={t('units.count', { count: unitCount })}
       zIndex={2}
       onPress={() => onPress({ lat, lon })}
     >
-      <View style={[styles.halo, isSelected && styles.selectedHalo]}>
-        <View style={styles.disc}>
-          <Text
-            variant="label"
-            color="background"
-            isStrong
-            allowFontScaling={false}
-          >
-            {formatInteger(unitCount)}
-          </Text>
-        </View>
+      <View style={[styles.marker, isSelected && styles.selected]}>
+        <StatusRing counts={counts} unitCount={unitCount} />
+        <Text
+          variant={unitCount < 1_000 ? 'label' : 'caption'}
+          color="background"
+          isStrong
+          allowFontScaling={false}
+          style={styles.count}
+        >
+          {unitCount}
+        </Text>
       </View>
     </MapMarker>
   );
 });
 
 const useStyles = createThemedStyles(colors => ({
-  halo: {
-    padding: spacing.xs,
+  marker: { alignItems: 'center', justifyContent: 'center' },
+  selected: {
+    padding: spacing.sm,
+    borderWidth: 1,
     borderRadius: radii.full,
+    borderColor: applyOpacity(colors.textPrimary, 0.5),
     backgroundColor: applyOpacity(colors.textPrimary, 0.18),
   },
-  selectedHalo: {
-    padding: 11,
-    borderWidth: 1,
-    borderColor: applyOpacity(colors.textPrimary, 0.5),
-  },
-  disc: {
-    minWidth: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 6,
-    borderRadius: radii.full,
-    backgroundColor: colors.textPrimary,
-  },
+  count: { position: 'absolute' },
 }));

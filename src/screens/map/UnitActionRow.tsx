@@ -1,4 +1,5 @@
 import type { Unit } from '@crewlight/client-core/api/generated-api';
+import { joinDetails } from '@crewlight/client-core/format/text';
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import { useUnit } from '@crewlight/client-core/units/use-units';
 import { useNavigation } from '@react-navigation/native';
@@ -10,7 +11,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RoundAction } from '../../components/buttons/RoundAction';
 import { Touchable } from '../../components/buttons/Touchable';
-import { Text } from '../../components/display/Text';
 import { UnitSummary } from '../../components/units/UnitSummary';
 import { createThemedStyles } from '../../themes/theme';
 import { useUnitContact } from '../chat/use-unit-contact';
@@ -19,44 +19,48 @@ function UnitRowContent({ unit }: { unit: Unit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
-  const { openConversation, callUnit, unavailableReason } =
+  const { openConversation, callUnit, shortUnavailableReason } =
     useUnitContact(unit);
   const { id: unitId, name } = unit;
   return (
-    <View style={styles.item}>
-      <View style={styles.row}>
-        <Touchable
-          hasRipple={false}
-          onPress={() => navigation.navigate('UnitDetail', { unitId })}
-          style={styles.summary}
-        >
-          <UnitSummary unit={unit} isCompact />
-        </Touchable>
+    <View style={styles.row}>
+      <Touchable
+        hasRipple={false}
+        onPress={() => navigation.navigate('UnitDetail', { unitId })}
+        style={styles.summary}
+      >
+        <UnitSummary unit={unit} isCompact />
+      </Touchable>
+      <RoundAction
+        icon={HistoryIcon}
+        label={t('units.action.history')}
+        accessibilityLabel={t('units.action.historyOf', { name })}
+        size="small"
+        onPress={() => navigation.navigate('History', { unitId })}
+      />
+      {callUnit ? (
         <RoundAction
-          icon={HistoryIcon}
-          label={t('units.action.history')}
-          accessibilityLabel={t('units.action.historyOf', { name })}
+          icon={Phone}
+          label={t('units.action.call')}
+          accessibilityLabel={t('units.action.callTo', { name })}
           size="small"
-          onPress={() => navigation.navigate('History', { unitId })}
-        />
-        <RoundAction
-          icon={callUnit ? Phone : MessageCircle}
-          label={t(callUnit ? 'units.action.call' : 'units.action.message')}
-          accessibilityLabel={t(
-            callUnit ? 'units.action.callTo' : 'units.action.messageTo',
-            { name },
-          )}
-          size="small"
-          isDisabled={!callUnit && unavailableReason !== null}
-          onPress={callUnit ?? openConversation}
+          onPress={callUnit}
           style={styles.contactAction}
         />
-      </View>
-      {unavailableReason ? (
-        <Text variant="caption" color="textSecondary" style={styles.reason}>
-          {unavailableReason}
-        </Text>
-      ) : null}
+      ) : (
+        <RoundAction
+          icon={MessageCircle}
+          label={shortUnavailableReason ?? t('units.action.message')}
+          accessibilityLabel={joinDetails(
+            t('units.action.messageTo', { name }),
+            shortUnavailableReason,
+          )}
+          size="small"
+          isDisabled={shortUnavailableReason !== null}
+          onPress={openConversation}
+          style={styles.contactAction}
+        />
+      )}
     </View>
   );
 }
@@ -72,14 +76,15 @@ export const UnitActionRow = memo(function UnitActionRow({
 });
 
 const useStyles = createThemedStyles(colors => ({
-  item: {
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
     marginHorizontal: spacing.lg,
     paddingVertical: 10,
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   summary: { flex: 1 },
   contactAction: { minWidth: 52 },
-  reason: { marginLeft: 60, marginTop: spacing.xs },
 }));

@@ -24,7 +24,7 @@ export function UnitMarkerLayer({
   const clusters = useUnitClusters(filter, viewport);
   return (
     <>
-      {clusters.map(({ id, lat, lon, unitIds }) =>
+      {clusters.map(({ id, lat, lon, unitIds, statusCounts }) =>
         unitIds.length === 1 ? (
           <UnitMarker key={id} unitId={id} onPress={onPress} />
         ) : (
@@ -33,6 +33,7 @@ export function UnitMarkerLayer({
             lat={lat}
             lon={lon}
             unitCount={unitIds.length}
+            {...statusCounts}
             isSelected={selectedUnitIds.includes(id)}
             onPress={onPress}
           />

@@ -31,8 +31,8 @@ function UnitSections({ unit }: { unit: Unit }) {
       <UnitOverview unit={unit} />
       {isActive && unit.source === 'network' && <LocateNowCard unit={unit} />}
       <UnitActions unit={unit} />
-      {isActive && <UnitDriverSection unit={unit} />}
       <UnitTaskSection unit={unit} />
+      {isActive && <UnitDriverSection unit={unit} />}
     </>
   );
 }

@@ -4,6 +4,7 @@ import type { User } from '@crewlight/client-core/api/generated-api';
 import express, { type Request } from 'express';
 import { listOperations, type Operation } from './api-contract';
 import { StandInError, type Handlers, type OperationId } from './handler';
+import { createAdminHandlers } from './handlers/admin-handlers';
 import {
   assertCompanyActive,
   createAuthHandlers,
@@ -34,6 +35,7 @@ export async function startApiStandIn() {
   const data = createStandInData();
   const handlers: Handlers = {
     ...createAuthHandlers(data),
+    ...createAdminHandlers(data),
     ...createFleetHandlers(data),
     ...createChatHandlers(data),
     ...createSharingHandlers(data),

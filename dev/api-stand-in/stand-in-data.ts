@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type {
   Company,
+  CompanySettings,
+  DeletionRequest,
   Fix,
   Shift,
   Task,
@@ -8,6 +10,7 @@ import type {
   Unit,
   User,
 } from '@crewlight/client-core/api/generated-api';
+import { DAY_MS } from '@crewlight/client-core/format/durations';
 
 const COMPANY_ID = randomUUID();
 
@@ -32,14 +35,22 @@ export function createStandInData() {
     version: 1,
     isAcknowledged: true,
   };
+  const settings: CompanySettings = {
+    timeZone: 'UTC',
+    noticeText: null,
+    noticeVersion: 1,
+    retentionDays: null,
+  };
   return {
     company,
+    settings,
     trackingNotice,
     accounts: new Array<Account>(),
     usersByToken: new Map<string, User>(),
     units: new Array<Unit>(),
     fixes: new Array<Fix>(),
     shifts: new Array<Shift>(),
+    deletionRequests: new Array<DeletionRequest>(),
     tasks: new Array<Task>(),
   };
 }
@@ -82,6 +93,24 @@ export function buildUnit(overrides: Partial<Unit> = {}): Unit {
     driver: null,
     archivedAt: null,
     version: 1,
+    ...overrides,
+  };
+}
+
+export function buildDeletionRequest(
+  overrides: Partial<DeletionRequest>,
+): DeletionRequest {
+  const nowMs = Date.now();
+  return {
+    id: randomUUID(),
+    userId: null,
+    unitId: null,
+    subjectName: 'Jonas Weber',
+    requestedAt: new Date(nowMs).toISOString(),
+    dueAt: new Date(nowMs + 30 * DAY_MS).toISOString(),
+    state: 'pending',
+    note: null,
+    resolvedAt: null,
     ...overrides,
   };
 }

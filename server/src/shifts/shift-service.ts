@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { AppContext } from '../app-context.ts';
 import type { Caller } from '../auth/caller.ts';
 import type { Database } from '../database/connection.ts';
@@ -106,41 +107,60 @@ async function resolveShiftOverlap(
 }
 
 /** Merges `input` into the stored shift, so that a repeated or reordered upload loses nothing. */
+async function mergeShift(
+  transaction: Database,
+  unit: StoredUnit,
+  input: ShiftInput & { id: string },
+  now: Date,
+): Promise<{ shift: Shift; isChanged: boolean }> {
+  const { companyId, id: unitId } = unit;
+  const storedShift = await findShift(transaction, companyId, input.id);
+  if (storedShift && storedShift.unitId !== unitId) {
+    throw createNotFoundError('Shift', input.id);
+  }
+  const baseShift = storedShift ?? {
+    id: input.id,
+    unitId,
+    startedAt: input.startedAt,
+    ...(await resolveShiftOverlap(transaction, unit, input, now)),
+  };
+  await upsertShift(transaction, companyId, {
+    ...baseShift,
+    ...mergeShiftEnd(baseShift, input.endedAt),
+  });
+  await mergePauses(transaction, companyId, input.id, input.pauses);
+  const shift = await getShift(transaction, companyId, input.id);
+  const isChanged = !isDeepStrictEqual(shift, storedShift);
+  if (isChanged) {
+    await incrementUnitVersion(transaction, companyId, unitId);
+  }
+  return { shift, isChanged };
+}
+
 export async function saveShift(
   context: AppContext,
   caller: Caller,
   shiftId: string,
   input: ShiftInput,
 ): Promise<Shift> {
+  const { database, clock } = context;
   const { companyId } = caller;
   const unitId = getOwnUnitId(caller);
-  const now = context.clock.now();
+  const now = clock.now();
   assertNoFutureTime(input, now);
-  const savedShift = await context.database
+  const { shift, isChanged } = await database
     .transaction()
     .execute(async transaction => {
       const unit = await lockUnit(transaction, companyId, unitId);
       assertNotArchived(unit);
       assertNotDeleted(unit, input.startedAt);
-      const shift = (await findShift(transaction, companyId, shiftId)) ?? {
-        id: shiftId,
-        unitId,
-        startedAt: input.startedAt,
-        ...(await resolveShiftOverlap(transaction, unit, input, now)),
-      };
-      if (shift.unitId !== unitId) {
-        throw createNotFoundError('Shift', shiftId);
-      }
-      await upsertShift(transaction, companyId, {
-        ...shift,
-        ...mergeShiftEnd(shift, input.endedAt),
-      });
-      await mergePauses(transaction, companyId, shiftId, input.pauses);
-      await incrementUnitVersion(transaction, companyId, unitId);
-      return getShift(transaction, companyId, shiftId);
+      return mergeShift(transaction, unit, { ...input, id: shiftId }, now);
     });
-  publishShiftChange(context, companyId, unitId);
-  return savedShift;
+  // A phone repeats its open shift every minute, to learn whether the server ended it.
+  if (isChanged) {
+    publishShiftChange(context, companyId, unitId);
+  }
+  return shift;
 }
 
 /** Ends the unit's open shift, if any. The caller schedules the unit update after commit. */

@@ -5,6 +5,7 @@ import { createCompany, createUser } from '../support/account-factories.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { buildPeriod, toTimestamp } from '../support/test-times.ts';
 import { createShift } from '../support/tracking-factories.ts';
+import { fetchUnit } from '../support/tracking-queries.ts';
 
 const server = await startTestServer();
 let companyId, manager, employee, path;
@@ -35,6 +36,15 @@ describe('PUT /shifts/:id', () => {
     expect(await listShifts()).toMatchObject([
       { ...buildPeriod('08:00'), pauses },
     ]);
+  });
+
+  it("keeps the unit's version when an upload changes nothing", async () => {
+    const { unitId } = await putShift(buildPeriod('08:00'));
+    const { version } = await fetchUnit(employee, unitId);
+
+    await putShift(buildPeriod('08:00'));
+
+    expect((await fetchUnit(employee, unitId)).version).toBe(version);
   });
 
   it('never clears endedAt', async () => {

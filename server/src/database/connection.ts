@@ -19,6 +19,8 @@ export interface DatabaseConnection {
 export function createPool(options: pg.PoolConfig, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // JIT compilation takes longer than the large unit queries that trigger it.
+    options: '-c jit=off',
     ...options,
   });
   // An 'error' event without a listener terminates the process. The pool emits

@@ -43,19 +43,20 @@ export async function findPrecedingFixes(
  */
 const INSERT_FIXES_SQL = `
   WITH checked AS (
-    SELECT input.*, gen_random_uuid() AS id, units.source,
+    SELECT input.*, recorded_at, gen_random_uuid() AS id, units.source,
       CASE
         WHEN units.archived_at IS NOT NULL THEN 'unitRemoved'
         WHEN units.consent_state <> 'granted' THEN 'consentMissing'
-        WHEN input.recorded_at < units.deleted_before THEN 'dataDeleted'
+        WHEN recorded_at < units.deleted_before THEN 'dataDeleted'
       END AS rejection_code
     FROM unnest(
-      $1::uuid[], $2::uuid[], $3::timestamptz[], $4::float8[], $5::float8[],
+      $1::uuid[], $2::uuid[], $3::float8[], $4::float8[], $5::float8[],
       $6::float8[], $7::float8[], $8::float8[], $9::float8[]
     ) WITH ORDINALITY AS input (
-      company_id, unit_id, recorded_at, lat, lon,
+      company_id, unit_id, time_ms, lat, lon,
       accuracy_m, speed_kmh, heading_deg, battery_pct, ordinal
     )
+    CROSS JOIN LATERAL (SELECT to_timestamp(time_ms / 1000)::timestamptz(3)) AS times (recorded_at)
     JOIN units ON units.company_id = input.company_id AND units.id = input.unit_id
     FOR KEY SHARE OF units
   ), inserted AS (
@@ -84,6 +85,11 @@ const INSERT_FIXES_SQL = `
   FROM checked
   WHERE id NOT IN (SELECT id FROM inserted)`;
 
+/** For UUIDs and numbers, which need none of the costly per-element escaping that pg applies to an array. */
+function toArrayLiteral(values: (string | number | null)[]): string {
+  return `{${JSON.stringify(values).slice(1, -1)}}`;
+}
+
 /** Stores `fixes` and advances the latest positions. Returns the fixes that were skipped, with the reason. */
 export async function insertFixes(
   pool: Pool,
@@ -94,15 +100,15 @@ export async function insertFixes(
     name: 'insert-fixes',
     text: INSERT_FIXES_SQL,
     values: [
-      fixes.map(fix => fix.companyId),
-      fixes.map(fix => fix.unitId),
-      fixes.map(fix => fix.recordedAt),
-      fixes.map(fix => fix.lat),
-      fixes.map(fix => fix.lon),
-      fixes.map(fix => fix.accuracyM),
-      fixes.map(fix => fix.speedKmh),
-      fixes.map(fix => fix.headingDeg),
-      fixes.map(fix => fix.batteryPct),
+      toArrayLiteral(fixes.map(fix => fix.companyId)),
+      toArrayLiteral(fixes.map(fix => fix.unitId)),
+      toArrayLiteral(fixes.map(fix => fix.recordedAt.getTime())),
+      toArrayLiteral(fixes.map(fix => fix.lat)),
+      toArrayLiteral(fixes.map(fix => fix.lon)),
+      toArrayLiteral(fixes.map(fix => fix.accuracyM)),
+      toArrayLiteral(fixes.map(fix => fix.speedKmh)),
+      toArrayLiteral(fixes.map(fix => fix.headingDeg)),
+      toArrayLiteral(fixes.map(fix => fix.batteryPct)),
       receivedAt,
     ],
   });

@@ -36,7 +36,7 @@ it('returns an empty track for a range without fixes', async () => {
   });
 });
 
-it('reads a track that is longer than one cursor chunk', async () => {
+it('reads a track that is longer than one chunk of 5,000 fixes', async () => {
   const startTimeMs = Date.parse(toTimestamp('09:00'));
   const fixes = Array.from({ length: 5_001 }, (_, index) => ({
     ...getPointNorth(index * 20),

@@ -1,0 +1,36 @@
+import AxeBuilder from '@axe-core/playwright';
+import { getConsoleUrl } from './fixtures';
+
+export async function submitSignInForm(page, { login, password }) {
+  await page.getByLabel('Login').fill(login);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+export const getRail = page =>
+  page.getByRole('navigation', { name: 'Sections' });
+
+/** Requests `path`, signs in on the form that it redirects to, and waits for the console. */
+export async function signInToConsole(page, account, path = '/') {
+  await page.goto(getConsoleUrl(path));
+  await submitSignInForm(page, account);
+  await getRail(page).waitFor();
+}
+
+export async function chooseAccountMenuItem(page, name) {
+  await page.getByRole('button', { name: /^Account:/ }).click();
+  await page.getByRole('menuitem', { name }).click();
+  await page.getByRole('menu').waitFor({ state: 'hidden' });
+}
+
+/** Returns one line per element that has a serious or critical axe violation. */
+export async function findSeriousViolations(page) {
+  // Axe would measure the contrast of a popover that is still fading in.
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`));
+}

@@ -1,33 +1,27 @@
 import { HOUR_MS } from '../../src/clock.ts';
+import { getDrivingRules } from '../../src/geo/import/car-profile.ts';
 import type {
   OsmEntity,
   OsmNode,
   OsmWay,
 } from '../../src/geo/import/osm-entities.ts';
 import { getDistanceM } from '../../src/geometry/distance.ts';
+import type { Coordinates } from '../../src/http/common-schemas.ts';
 
-/** Typical speeds in town traffic. The fleet drives on no other `highway` value. */
-const SPEEDS_KMH: Partial<Record<string, number>> = {
-  trunk: 65,
-  primary: 52,
-  secondary: 44,
-  tertiary: 36,
-  unclassified: 36,
-  residential: 25,
-  living_street: 12,
-};
+export interface RoadNode extends Coordinates {
+  /** The node's index in its graph. */
+  index: number;
+  outgoingEdges: RoadEdge[];
+}
 
 export interface RoadEdge {
-  from: OsmNode;
-  to: OsmNode;
+  from: RoadNode;
+  to: RoadNode;
   durationMs: number;
 }
 
-/** The outgoing edges of each road node. */
-export type RoadGraph = Map<OsmNode, RoadEdge[]>;
-
-/** The last edge of the quickest route to each reachable node. */
-export type RouteTree = Map<OsmNode, RoadEdge>;
+/** By node index, the last edge of the quickest route to that node. Undefined for the origin and for unreachable nodes. */
+export type RouteTree = (RoadEdge | undefined)[];
 
 /** Returns a function that resolves the node references of a way in `entities`. */
 export function createNodeResolver(
@@ -41,47 +35,62 @@ export function createNodeResolver(
   return way => way.refs.flatMap(nodeId => nodesById.get(nodeId) ?? []);
 }
 
-function addEdges(graph: RoadGraph, nodes: OsmNode[], speedKmh: number): void {
+function addEdges(nodes: RoadNode[], speedKmh: number): void {
   nodes.forEach((from, index) => {
     const to = nodes[index + 1];
     if (to) {
       const durationMs = (getDistanceM(from, to) / 1_000 / speedKmh) * HOUR_MS;
-      graph.set(from, [...(graph.get(from) ?? []), { from, to, durationMs }]);
+      from.outgoingEdges.push({ from, to, durationMs });
     }
   });
 }
 
 /** The graph is in memory, so the fleet also drives on a PostgreSQL without pgRouting. */
-export function buildRoadGraph(entities: OsmEntity[]): RoadGraph {
+export function buildRoadGraph(entities: OsmEntity[]): RoadNode[] {
   const resolveNodes = createNodeResolver(entities);
-  const graph: RoadGraph = new Map();
+  const nodesById = new Map<number, RoadNode>();
+  const getRoadNode = ({ id, lat, lon }: OsmNode) => {
+    const node = nodesById.get(id) ?? {
+      lat,
+      lon,
+      index: nodesById.size,
+      outgoingEdges: [],
+    };
+    nodesById.set(id, node);
+    return node;
+  };
   for (const way of entities.filter(entity => entity.type === 'way')) {
-    const { highway = '', oneway, junction } = way.tags ?? {};
-    const speedKmh = SPEEDS_KMH[highway.replace(/_link$/, '')];
-    if (speedKmh && oneway !== '-1') {
-      addEdges(graph, resolveNodes(way), speedKmh);
+    const rules = getDrivingRules(way.tags ?? {});
+    if (rules?.allowsForward) {
+      addEdges(resolveNodes(way).map(getRoadNode), rules.speedKmh);
     }
-    if (speedKmh && oneway !== 'yes' && junction !== 'roundabout') {
-      addEdges(graph, resolveNodes(way).reverse(), speedKmh);
+    if (rules?.allowsBackward) {
+      addEdges(resolveNodes(way).map(getRoadNode).reverse(), rules.speedKmh);
     }
   }
-  return graph;
+  return [...nodesById.values()];
 }
 
-/** Queue-based Bellman-Ford. Iterating over a Set also visits the items added meanwhile. */
-export function buildRouteTree(graph: RoadGraph, origin: OsmNode): RouteTree {
-  const tree: RouteTree = new Map();
-  const durationsMs = new Map([[origin, 0]]);
-  const getDurationMs = (node: OsmNode) => durationsMs.get(node) ?? Infinity;
-  const queue = new Set([origin]);
+/** Queue-based Bellman-Ford. The loop also visits the nodes that it appends to `queue`. */
+export function buildRouteTree(graph: RoadNode[], origin: RoadNode): RouteTree {
+  const tree: RouteTree = graph.map(() => undefined);
+  const durationsMs = graph.map(node => (node === origin ? 0 : Infinity));
+  const isQueued = graph.map(node => node === origin);
+  const getDurationMs = ({ index }: RoadNode) => durationsMs[index] ?? Infinity;
+  const queue = [origin];
   for (const node of queue) {
-    queue.delete(node);
-    for (const edge of graph.get(node) ?? []) {
+    isQueued[node.index] = false;
+    for (const edge of node.outgoingEdges) {
+      const { index } = edge.to;
       const durationMs = getDurationMs(node) + edge.durationMs;
-      if (durationMs < getDurationMs(edge.to)) {
-        durationsMs.set(edge.to, durationMs);
-        tree.set(edge.to, edge);
-        queue.add(edge.to);
+      if (durationMs >= getDurationMs(edge.to)) {
+        continue;
+      }
+      durationsMs[index] = durationMs;
+      tree[index] = edge;
+      if (!isQueued[index]) {
+        isQueued[index] = true;
+        queue.push(edge.to);
       }
     }
   }
@@ -89,9 +98,9 @@ export function buildRouteTree(graph: RoadGraph, origin: OsmNode): RouteTree {
 }
 
 /** Returns the edges from the origin of `tree` to `destination`. */
-export function traceRoute(tree: RouteTree, destination: OsmNode): RoadEdge[] {
+export function traceRoute(tree: RouteTree, destination: RoadNode): RoadEdge[] {
   const edges: RoadEdge[] = [];
-  for (let edge = tree.get(destination); edge; edge = tree.get(edge.from)) {
+  for (let edge = tree[destination.index]; edge; edge = tree[edge.from.index]) {
     edges.push(edge);
   }
   return edges.reverse();

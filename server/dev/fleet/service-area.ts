@@ -1,4 +1,4 @@
-import type { OsmEntity, OsmNode } from '../../src/geo/import/osm-entities.ts';
+import type { OsmEntity } from '../../src/geo/import/osm-entities.ts';
 import { getDistanceM } from '../../src/geometry/distance.ts';
 import type { Coordinates } from '../../src/http/common-schemas.ts';
 import { createSeededRandom } from '../seeded-random.ts';
@@ -6,10 +6,11 @@ import {
   buildRoadGraph,
   buildRouteTree,
   createNodeResolver,
+  type RoadNode,
   type RouteTree,
 } from './road-graph.ts';
 
-const SITE_COUNT = 60;
+const SITE_COUNT = 48;
 /** Keeps drives short in a large extract. */
 const SERVICE_RADIUS_M = 2_600;
 
@@ -19,7 +20,7 @@ interface Address extends Coordinates {
 
 /** An address that the fleet visits. */
 export interface Site extends Address {
-  roadNode: OsmNode;
+  roadNode: RoadNode;
   routeTree: RouteTree;
 }
 
@@ -36,7 +37,7 @@ function getMeanCoordinates(points: Coordinates[]): Coordinates {
 }
 
 function findNearest<Point extends Coordinates>(
-  points: Iterable<Point>,
+  points: Point[],
   target: Coordinates,
 ): Point {
   let nearestPoint: Point | undefined;
@@ -78,6 +79,10 @@ function listAddresses(entities: OsmEntity[]): Address[] {
   });
 }
 
+function hasRoute(from: Site, to: Site): boolean {
+  return from.routeTree[to.roadNode.index] !== undefined;
+}
+
 /** Picks a depot and customers around the map's centre, all reachable from each other. */
 export function createServiceArea(entities: OsmEntity[]): ServiceArea {
   const random = createSeededRandom('service area');
@@ -86,23 +91,17 @@ export function createServiceArea(entities: OsmEntity[]): ServiceArea {
   const addresses = allAddresses.filter(
     address => getDistanceM(address, center) < SERVICE_RADIUS_M,
   );
-  const graph = new Map(
-    [...buildRoadGraph(entities)].filter(
-      ([node]) => getDistanceM(node, center) < 1.2 * SERVICE_RADIUS_M,
-    ),
-  );
+  const graph = buildRoadGraph(entities);
   const sites = Array.from({ length: SITE_COUNT }, () => {
     const address = random.pickItem(addresses);
-    const roadNode = findNearest(graph.keys(), address);
+    const roadNode = findNearest(graph, address);
     return { ...address, roadNode, routeTree: buildRouteTree(graph, roadNode) };
   });
   return sites
     .map(depot => ({
       depot,
       customerSites: sites.filter(
-        site =>
-          depot.routeTree.has(site.roadNode) &&
-          site.routeTree.has(depot.roadNode),
+        site => hasRoute(depot, site) && hasRoute(site, depot),
       ),
     }))
     .reduce((largestArea, area) =>

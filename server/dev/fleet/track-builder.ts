@@ -78,7 +78,8 @@ export class TrackBuilder {
   #driveEdge(edge: RoadEdge): void {
     const { from, to } = edge;
     const trafficPhase =
-      (2 * Math.PI * this.timeMs) / TRAFFIC_PERIOD_MS + this.site.roadNode.id;
+      (2 * Math.PI * this.timeMs) / TRAFFIC_PERIOD_MS +
+      this.site.roadNode.index;
     const durationMs =
       edge.durationMs * (1 + TRAFFIC_AMPLITUDE * Math.sin(trafficPhase));
     this.#sampleUntil(
@@ -102,7 +103,7 @@ export class TrackBuilder {
     while (this.#nextSampleMs < endMs) {
       const fraction =
         (this.#nextSampleMs - this.timeMs) / (endMs - this.timeMs);
-      this.samples.push({ ...getMotion(fraction), timeMs: this.#nextSampleMs });
+      this.samples.push({ timeMs: this.#nextSampleMs, ...getMotion(fraction) });
       this.#nextSampleMs += intervalMs;
     }
     this.timeMs = endMs;

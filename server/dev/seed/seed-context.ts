@@ -2,8 +2,6 @@ import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../../src/app-context.ts';
 import type { Caller } from '../../src/auth/caller.ts';
-import { findActiveLogin } from '../../src/auth/credential-repository.ts';
-import { getSession } from '../../src/auth/session-service.ts';
 import { listUnits } from '../../src/units/unit-view-repository.ts';
 import { ADMIN_NAME, getDemoLogin } from '../demo-accounts.ts';
 import type { ServiceArea } from '../fleet/service-area.ts';
@@ -43,17 +41,14 @@ export async function getDemoCaller(
   { database }: AppContext,
   displayName: string,
 ): Promise<Caller> {
-  const account = await findActiveLogin(database, getDemoLogin(displayName));
-  assert(account, `Demo user ${displayName} is missing or deactivated`);
-  const { user, company } = await getSession(database, account);
-  return {
-    sessionId: randomUUID(),
-    companyId: company.id,
-    userId: user.id,
-    role: user.role,
-    unitId: user.unitId,
-    timeZone: company.timeZone,
-  };
+  const user = await database
+    .selectFrom('users')
+    .innerJoin('companies', 'companies.id', 'users.companyId')
+    .select(['companyId', 'users.id as userId', 'role', 'unitId', 'timeZone'])
+    .where('login', '=', getDemoLogin(displayName))
+    .executeTakeFirst();
+  assert(user, `Demo user ${displayName} is missing`);
+  return { ...user, sessionId: randomUUID() };
 }
 
 export async function listDemoUnits(context: AppContext) {

@@ -30,7 +30,7 @@ import {
 
 const DUE_TIME_STEP_MS = 15 * MINUTE_MS;
 /** Per employee and workday. */
-const COMPLETED_TASK_PROBABILITY = 0.35;
+const COMPLETED_TASK_PROBABILITY = 0.25;
 
 interface PlannedTask {
   assigneeName: string;

@@ -14,6 +14,8 @@ import {
 const MIN_STREET_SPACING_M = 58;
 /** Cosine of the largest angle between a new street's chord and the normal at either end. */
 const MIN_ALIGNMENT = 0.7;
+/** The search is quadratic in the endpoint count, so a long ring is sampled. */
+const MAX_ENDPOINT_COUNT = 50;
 const MISALIGNMENT_PENALTY = 2.5;
 /** Favours crossroads over staggered T-junctions. */
 const CROSSROADS_COST_FACTOR = 0.72;
@@ -98,16 +100,21 @@ export function findBlockSplit(
   ring: StreetNode[],
   random: SeededRandom,
 ): BlockSplit | undefined {
-  const endpoints = ring
-    .map((node, index) => ({
+  const stride = Math.ceil(ring.length / MAX_ENDPOINT_COUNT);
+  const endpoints = [...ring.entries()]
+    .filter(
+      ([index, node]) =>
+        (index % stride === 0 || isJunction(node)) &&
+        canAddJunction(ring, index),
+    )
+    .map(([index, node]) => ({
       index,
       node,
       normal: getInwardNormal(ring, index),
       costFactor:
         random.nextFloat(1, 1.35) *
         (isJunction(node) ? CROSSROADS_COST_FACTOR : 1),
-    }))
-    .filter(({ index }) => canAddJunction(ring, index));
+    }));
   const candidates = endpoints
     .flatMap((start, index) =>
       endpoints

@@ -9,7 +9,7 @@ import {
 } from './vectors.ts';
 
 export const VERTEX_SPACING_M = 20;
-const OUTLINE_CONTROL_POINT_COUNT = 9;
+const OUTLINE_CONTROL_POINT_COUNT = 12;
 
 interface CurveEndpoint {
   point: Vector;

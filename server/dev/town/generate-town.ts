@@ -7,15 +7,16 @@ import { containsPoint, getMeanPoint, getVertex } from './polygons.ts';
 import { getRiverOutline, isNearRiver, riverCenterLine } from './river.ts';
 import {
   DISTRICTS,
-  FORESTS,
   RIVER_NAME,
   TOWN_CENTER,
   TOWN_NAME,
 } from './town-layout.ts';
 import { generateTownPlan, type Block } from './town-plan.ts';
 import { getDistance, type Vector } from './vectors.ts';
+import { findZoning } from './zoning-rules.ts';
 
-const MIN_POND_RADIUS_M = 105;
+const FOREST_PROBABILITY = 0.4;
+const MIN_PARK_RADIUS_FOR_POND_M = 120;
 
 const LAND_USE_TAGS: Record<Block['landUse'], OsmTags> = {
   oldTown: { landuse: 'residential' },
@@ -23,7 +24,6 @@ const LAND_USE_TAGS: Record<Block['landUse'], OsmTags> = {
   suburban: { landuse: 'residential' },
   industrial: { landuse: 'industrial' },
   park: { leisure: 'park' },
-  forest: { landuse: 'forest' },
   meadow: { landuse: 'meadow' },
   farmland: { landuse: 'farmland' },
 };
@@ -63,19 +63,41 @@ class OsmEntityWriter {
   }
 }
 
+/** Returns the largest circle around the block's mean point that touches no street. */
+function getInnerCircle({ ring }: Block): { center: Vector; radiusM: number } {
+  const center = getMeanPoint(ring);
+  const distancesM = ring.map(node => getDistance(node, center));
+  return {
+    center,
+    radiusM: containsPoint(ring, center) ? Math.min(...distancesM) : 0,
+  };
+}
+
 function generatePonds(blocks: Block[], random: SeededRandom): Vector[][] {
   return blocks
     .filter(
       ({ ring, landUse }) => landUse === 'park' && !ring.some(isNearRiver),
     )
-    .flatMap(({ ring }) => {
-      const center = getMeanPoint(ring);
-      const radiusM =
-        0.75 * Math.min(...ring.map(node => getDistance(node, center)));
-      const hasRoom =
-        radiusM > MIN_POND_RADIUS_M && containsPoint(ring, center);
-      return hasRoom ? [generateOutline(center, radiusM, random)] : [];
-    });
+    .map(getInnerCircle)
+    .filter(({ radiusM }) => radiusM > MIN_PARK_RADIUS_FOR_POND_M)
+    .map(({ center, radiusM }) =>
+      generateOutline(center, 0.75 * radiusM, random),
+    );
+}
+
+/** A forest extends across the lanes around its block, and often merges with the next one. */
+function generateForests(blocks: Block[], random: SeededRandom): Vector[][] {
+  return blocks
+    .filter(
+      ({ landUse }) =>
+        landUse === 'farmland' && random.nextBoolean(FOREST_PROBABILITY),
+    )
+    .map(getInnerCircle)
+    .filter(({ radiusM }) => radiusM > 0)
+    .map(({ center, radiusM }) =>
+      generateOutline(center, random.nextFloat(1, 3) * radiusM, random),
+    )
+    .filter(outline => !outline.some(findZoning));
 }
 
 /** Returns the fictional town as OpenStreetMap entities. Every call returns the same town. */
@@ -98,11 +120,8 @@ export function generateTown(): OsmEntity[] {
   for (const { ring, landUse } of blocks) {
     writer.addArea(ring, LAND_USE_TAGS[landUse]);
   }
-  for (const forest of FORESTS) {
-    writer.addArea(
-      generateOutline(forest, forest.radiusM, random),
-      LAND_USE_TAGS.forest,
-    );
+  for (const outline of generateForests(blocks, random)) {
+    writer.addArea(outline, { landuse: 'forest' });
   }
   writer.addArea(getRiverOutline(), { natural: 'water', water: 'river' });
   writer.addWay(riverCenterLine, { waterway: 'river', name: RIVER_NAME });

@@ -146,6 +146,26 @@ export const MAIN_ROADS: MainRoad[] = [
     roadClass: 'unclassified',
     path: '1850,-2180 1400,-2480 900,-2520 500,-2720 60,-2650 -600,-2680 -1250,-2380 -1900,-2200 -2380,-1720 -2800,-1150 -2780,-480 -2980,100 -2850,680',
   },
+  {
+    name: 'Upland Way',
+    roadClass: 'tertiary',
+    path: '-5400,500 -4950,1300 -5050,2500 -3900,3300 -2700,3500 -1100,4800 500,4400 1900,4700 3700,4200',
+  },
+  {
+    name: 'Marsh Causeway',
+    roadClass: 'unclassified',
+    path: '3700,4200 4300,2900 5300,2300 5500,1300 4900,-300 4700,-1400 4400,-3000 3300,-4300',
+  },
+  {
+    name: 'Old Post Road',
+    roadClass: 'tertiary',
+    path: '3300,-4300 2100,-4500 900,-3900 -350,-3700 -1700,-4200 -3200,-3700 -4800,-3600',
+  },
+  {
+    name: 'Moor Lane',
+    roadClass: 'unclassified',
+    path: '-4800,-3600 -5200,-2400 -4800,-1000 -5400,500',
+  },
 ];
 
 /** Where districts overlap, the first applies. Land outside all districts is rural. */
@@ -162,16 +182,9 @@ export const DISTRICTS: District[] = [
   { name: 'Priory Green', x: 1250, y: -1650, radiusM: 650, zoning: 'suburban' },
   { name: 'Weststead', x: -1650, y: -950, radiusM: 850, zoning: 'suburban' },
   { name: 'Heathside', x: -1950, y: 450, radiusM: 700, zoning: 'suburban' },
-];
-
-export const FORESTS = [
-  { x: -3900, y: -900, radiusM: 1100 },
-  { x: -2100, y: 3500, radiusM: 1150 },
-  { x: 900, y: 3700, radiusM: 1050 },
-  { x: 3900, y: 2100, radiusM: 1100 },
-  { x: 4200, y: -500, radiusM: 950 },
-  { x: 1100, y: -3900, radiusM: 1150 },
-  { x: -1900, y: -3600, radiusM: 1250 },
+  { name: 'Upper Veld', x: -3300, y: 2950, radiusM: 480, zoning: 'suburban' },
+  { name: 'Marsh End', x: 4450, y: 750, radiusM: 480, zoning: 'suburban' },
+  { name: 'Abbots Cross', x: 2500, y: -3500, radiusM: 480, zoning: 'suburban' },
 ];
 
 /** Equal coordinate pairs in `path` yield the same object. */

@@ -26,7 +26,8 @@ import type { Zoning } from './town-layout.ts';
 import { isNearAny, translatePoint } from './vectors.ts';
 import { findZoning, ZONING_RULES } from './zoning-rules.ts';
 
-const MAX_RURAL_BLOCK_AREA_M2 = 420_000;
+const MAX_RURAL_BLOCK_AREA_M2 = 700_000;
+const MEADOW_PROBABILITY = 0.12;
 const MAX_PARK_AREA_M2 = 150_000;
 const PARK_PROBABILITY = 0.035;
 const DEAD_END_NODE_COUNT = 4;
@@ -37,7 +38,7 @@ export interface Block {
   ring: StreetNode[];
   /** `ring` with both sides of the block's dead end spliced in. */
   frontageRing?: StreetNode[];
-  landUse: Zoning | 'park' | 'forest' | 'meadow' | 'farmland';
+  landUse: Zoning | 'park' | 'meadow' | 'farmland';
 }
 
 export interface TownPlan {
@@ -143,7 +144,7 @@ function addBlock(
   } else {
     blocks.push({
       ring,
-      landUse: random.pickItem(['forest', 'meadow', 'farmland', 'farmland']),
+      landUse: random.nextBoolean(MEADOW_PROBABILITY) ? 'meadow' : 'farmland',
     });
   }
 }

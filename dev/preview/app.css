@@ -22,6 +22,11 @@ body,
   scrollbar-width: none;
 }
 
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* react-native-safe-area-context reads the insets from this element's padding. */
 body > div[style*='safe-area-inset'] {
   padding-top: var(--status-bar-height) !important;

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
 
 /** Waits for the enabled control with `role` and `name`, and presses it. */
 export async function pressControl(role: string, name: string | RegExp) {
@@ -12,4 +12,10 @@ export const pressButton = (name: string | RegExp) =>
 
 export async function fillField(label: string, text: string) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+/** For a sheet whose button has the same name as a control on the screen behind it. */
+export async function pressSheetButton(sheetTitle: string, name: string) {
+  const sheet = await screen.findByLabelText(sheetTitle);
+  await fireEventAsync.press(within(sheet).getByRole('button', { name }));
 }

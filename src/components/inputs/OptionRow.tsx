@@ -1,12 +1,8 @@
-import { radii, spacing } from '@crewlight/client-core/theme/tokens';
 import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { createThemedStyles } from '../../themes/theme';
 import { Touchable } from '../buttons/Touchable';
-import { Icon } from '../display/Icon';
 import { Row } from '../display/Row';
+import { SelectionMark } from './SelectionMark';
 
 export interface Option<Value> {
   value: Value;
@@ -29,7 +25,6 @@ export function OptionRow<Value>({
   isSelected,
   onSelect,
 }: OptionRowProps<Value>) {
-  const styles = useStyles();
   return (
     <Touchable
       role="radio"
@@ -43,27 +38,8 @@ export function OptionRow<Value>({
         subtitle={option.description}
         icon={option.icon}
         leading={option.leading}
-        trailing={
-          <View style={[styles.radio, isSelected && styles.selected]}>
-            {isSelected && (
-              <Icon icon={Check} size={14} color="onAccent" strokeWidth={3} />
-            )}
-          </View>
-        }
+        trailing={<SelectionMark role="radio" isSelected={isSelected} />}
       />
     </Touchable>
   );
 }
-
-const useStyles = createThemedStyles(colors => ({
-  radio: {
-    width: spacing.xl,
-    height: spacing.xl,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-    borderWidth: 1.5,
-    borderColor: colors.statusOffline,
-  },
-  selected: { borderColor: colors.accent, backgroundColor: colors.accent },
-}));

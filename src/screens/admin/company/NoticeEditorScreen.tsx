@@ -32,7 +32,6 @@ export function NoticeEditorScreen({
         rules={rules.noticeText}
         label={t('admin.company.notice.text')}
         multiline
-        numberOfLines={12}
       />
       {!isStandardText && (
         <Button

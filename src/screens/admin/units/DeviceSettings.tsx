@@ -18,7 +18,7 @@ import { useToast } from '../../../components/overlays/toast-context';
 import { UnitDriverSection } from '../../tasks/UnitDriverSection';
 import { DeletionRequestRow } from '../deletion/DeletionRequestRow';
 import { ConsentGroup } from './ConsentGroup';
-import { SOURCE_ICONS } from './source-icons';
+import { SOURCE_ICONS } from '../../../constants/source-icons';
 
 interface DeviceSettingsProps {
   unit: Unit;

@@ -16,7 +16,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import type { StackScreenProps } from '../../../navigation/navigators';
 import { SearchableList } from '../SearchableList';
-import { SOURCE_ICONS } from './source-icons';
+import { SOURCE_ICONS } from '../../../constants/source-icons';
 
 export function ManagedUnitListScreen({
   navigation,

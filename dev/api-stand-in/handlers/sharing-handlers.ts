@@ -19,36 +19,39 @@ export function createSharingHandlers(data: StandInData): Handlers {
   return {
     getTrackingNotice: () => data.trackingNotice,
 
-    acknowledgeTrackingNotice({ body }) {
+    acknowledgeTrackingNotice({ version }) {
       data.trackingNotice.isAcknowledged ||=
-        body.version === data.trackingNotice.version;
+        version === data.trackingNotice.version;
       return undefined;
     },
 
     getOwnVehicle: () => ({ assignment: null }),
 
-    saveShift({ params, body, getCaller }) {
+    saveShift({ id, shiftInput }, getCaller) {
       const shift: Shift = {
-        id: params.id,
+        id,
         unitId: getUnitId(getCaller()),
-        startedAt: body.startedAt,
-        endedAt: body.endedAt ?? null,
+        startedAt: shiftInput.startedAt,
+        endedAt: shiftInput.endedAt ?? null,
         isEndedAutomatically: false,
-        pauses: (body.pauses ?? []).map(pause => ({ endedAt: null, ...pause })),
+        pauses: (shiftInput.pauses ?? []).map(pause => ({
+          endedAt: null,
+          ...pause,
+        })),
       };
-      data.shifts = [shift, ...data.shifts.filter(({ id }) => id !== shift.id)];
+      data.shifts = [shift, ...data.shifts.filter(other => other.id !== id)];
       return shift;
     },
 
-    listShifts: ({ getCaller }) => ({
+    listShifts: (_query, getCaller) => ({
       shifts: data.shifts
         .filter(shift => shift.unitId === getCaller().unitId)
         .map(shift => ({ ...EMPTY_TOTALS, ...shift })),
       nextCursor: null,
     }),
 
-    uploadFixes({ body, getCaller }) {
-      for (const fix of body.fixes) {
+    uploadFixes({ fixes }, getCaller) {
+      for (const fix of fixes) {
         data.fixes.push({
           speedKmh: null,
           headingDeg: null,
@@ -62,7 +65,7 @@ export function createSharingHandlers(data: StandInData): Handlers {
         });
       }
       return {
-        acceptedCount: body.fixes.length,
+        acceptedCount: fixes.length,
         duplicateCount: 0,
         rejected: [],
       };

@@ -1,7 +1,7 @@
 import { api } from '@crewlight/client-core/api/generated-api';
 import type { Point } from '@crewlight/client-core/geo/points';
+import { decodeRoute } from '@crewlight/client-core/geo/use-road-route';
 import { isInsideBounds } from '@crewlight/client-core/map/camera';
-import { decode } from '@googlemaps/polyline-codec';
 import type { AppStore } from '../../../src/redux/store';
 
 const DESTINATION_SPREAD_DEG = 0.03;
@@ -37,7 +37,5 @@ export async function findPreviewRoute(
   const { data: route } = await dispatch(
     api.endpoints.getRoadRoute.initiate(query, QUERY_OPTIONS),
   );
-  return route
-    ? decode(route.polyline).map(([lat, lon]) => ({ lat, lon }))
-    : null;
+  return route ? decodeRoute(route).points : null;
 }

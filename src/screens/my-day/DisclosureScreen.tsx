@@ -35,16 +35,16 @@ export function DisclosureScreen() {
   // Accepting resets hasNoticeChanged while the screen is still visible.
   const [isNoticeUpdate] = useState(hasNoticeChanged);
 
-  const noticeCard = notice?.text ? (
+  const noticeCard = (
     <Card style={styles.notice}>
       <Text variant="label" isStrong>
         {t('sharing.disclosure.companyNotice', { company })}
       </Text>
       <Text variant="label" color="textSecondary">
-        {notice.text}
+        {notice?.text ?? t('privacy.notice.standardText')}
       </Text>
     </Card>
-  ) : null;
+  );
 
   return (
     <Screen>

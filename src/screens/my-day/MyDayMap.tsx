@@ -17,6 +17,8 @@ import { useSharingSnapshot } from '../../hooks/use-sharing-snapshot';
 import { useTheme } from '../../themes/theme';
 import { OwnPositionMarker } from './OwnPositionMarker';
 
+const MAX_DRAWN_ACCURACY_M = 500;
+
 /** Returns the last shared position, or else the center of the server's map. The phone is never located for this. */
 function useFallbackCenter(): Point | null {
   // Loads the list that useUnit reads.
@@ -40,7 +42,10 @@ export function MyDayMap() {
   const fallbackCenter = useFallbackCenter();
 
   const readings = useMemo(
-    () => recentFixes.map(fix => fix.reading),
+    () =>
+      recentFixes
+        .map(fix => fix.reading)
+        .filter(reading => reading.accuracyM <= MAX_DRAWN_ACCURACY_M),
     [recentFixes],
   );
   const latestReading = readings.at(-1) ?? null;

@@ -7,12 +7,12 @@ import { Screen } from '../../components/layout/Screen';
 import { MapHeaderScroll } from '../../components/map/MapHeaderScroll';
 import { StatusBarScrim } from '../../components/map/StatusBarScrim';
 import { useSharingSnapshot } from '../../hooks/use-sharing-snapshot';
+import { MyTaskSection } from '../tasks/MyTaskSection';
 import { IssueNotice } from './IssueNotice';
 import { MyDayHeader } from './MyDayHeader';
 import { MyDayMap } from './MyDayMap';
 import { findSharingAdvisories, findSharingLimits } from './sharing-issues';
 import { SharingCard } from './SharingCard';
-import { VehicleNotice } from './VehicleNotice';
 
 export function MyDayScreen() {
   const insets = useSafeAreaInsets();
@@ -32,7 +32,7 @@ export function MyDayScreen() {
           {issues.map(issue => (
             <IssueNotice key={issue} issue={issue} />
           ))}
-          <VehicleNotice />
+          <MyTaskSection isOnShift={snapshot.state !== 'offShift'} />
         </View>
       </MapHeaderScroll>
       <StatusBarScrim />

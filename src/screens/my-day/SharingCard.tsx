@@ -1,6 +1,8 @@
+import { useGetOwnVehicleQuery } from '@crewlight/client-core/api/generated-api';
 import { useFormatters } from '@crewlight/client-core/format/formatters';
 import { useSession } from '@crewlight/client-core/session/session-context';
 import { radii, spacing } from '@crewlight/client-core/theme/tokens';
+import Van from 'lucide-react-native/icons/van';
 import moment from 'moment-timezone';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,10 +15,11 @@ import { useRuntime } from '../../hooks/use-runtime';
 import { useSharingSnapshot } from '../../hooks/use-sharing-snapshot';
 import { isSharingRequested } from '../../services/sharing/sharing-state';
 import { createThemedStyles } from '../../themes/theme';
+import { CardFootnote } from './CardFootnote';
 import { OtherPhoneSection } from './OtherPhoneSection';
 import type { SharingLimit } from './sharing-issues';
 import { ShiftTimer } from './ShiftTimer';
-import { UploadLine } from './UploadLine';
+import { UploadFootnote } from './UploadFootnote';
 import { useOtherPhoneShift } from './use-other-phone-shift';
 import { useShiftStart } from './use-shift-start';
 import { LimitSection } from './WarningSection';
@@ -36,6 +39,7 @@ export function SharingCard({ limit, nowMs }: SharingCardProps) {
   const { state, signalState, shifts } = useSharingSnapshot();
   const { requestStart } = useShiftStart();
   const otherPhoneShift = useOtherPhoneShift();
+  const vehicleName = useGetOwnVehicleQuery().data?.assignment?.vehicleName;
 
   const shift = shifts.at(-1);
   const endedAt = shift?.endedAt;
@@ -89,10 +93,18 @@ export function SharingCard({ limit, nowMs }: SharingCardProps) {
       {shift && state !== 'offShift' && <ShiftTimer shift={shift} />}
       {otherPhoneShift && <OtherPhoneSection shift={otherPhoneShift} />}
       {limit && <LimitSection limit={limit} />}
-      {shift && (
+      {(shift || vehicleName) && (
         <>
           {!limit && !otherPhoneShift && <Divider />}
-          <UploadLine nowMs={nowMs} />
+          <View style={styles.footnotes}>
+            {shift && <UploadFootnote nowMs={nowMs} />}
+            {vehicleName ? (
+              <CardFootnote
+                icon={Van}
+                text={t('sharing.vehicleNotice', { vehicleName })}
+              />
+            ) : null}
+          </View>
         </>
       )}
     </Card>
@@ -111,4 +123,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   litMark: { backgroundColor: colors.accent },
   texts: { flex: 1 },
+  footnotes: { gap: spacing.sm },
 }));

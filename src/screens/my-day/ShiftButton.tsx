@@ -2,7 +2,9 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmationSheet } from '../../components/overlays/ConfirmationSheet';
+import { Button } from '../../components/buttons/Button';
+import { Text } from '../../components/display/Text';
+import { Sheet } from '../../components/overlays/Sheet';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useSharingSnapshot } from '../../hooks/use-sharing-snapshot';
 import { CenterTabButton } from '../../navigation/tab-bar/CenterTabButton';
@@ -16,6 +18,7 @@ export function ShiftButton() {
   const openShiftId = state === 'offShift' ? undefined : shifts.at(-1)?.id;
   // An id rather than a flag, so that the sheet closes when the shift ends by other means.
   const [stoppingShiftId, setStoppingShiftId] = useState<string | null>(null);
+  const closeSheet = () => setStoppingShiftId(null);
 
   return (
     <>
@@ -36,15 +39,23 @@ export function ShiftButton() {
           onPress={requestStart}
         />
       )}
-      <ConfirmationSheet
+      <Sheet
         isOpen={stoppingShiftId === openShiftId}
         title={t('sharing.stopSheet.title')}
-        description={t('sharing.stopSheet.description')}
-        confirmLabel={t('sharing.stopSheet.confirm')}
-        cancelLabel={t('sharing.stopSheet.cancel')}
-        onConfirm={() => sharing.getSession().endShift()}
-        onClose={() => setStoppingShiftId(null)}
-      />
+        onClose={closeSheet}
+      >
+        <Text color="textSecondary">{t('sharing.stopSheet.description')}</Text>
+        <Button
+          label={t('sharing.stopSheet.confirm')}
+          variant="inverse"
+          onPress={() => sharing.getSession().endShift()}
+        />
+        <Button
+          label={t('sharing.stopSheet.cancel')}
+          variant="neutral"
+          onPress={closeSheet}
+        />
+      </Sheet>
     </>
   );
 }

@@ -14,15 +14,12 @@ export function ShiftTimer({ shift }: { shift: ShiftSnapshot }) {
   const minuteCount = Math.floor(
     (nowMs - Date.parse(shift.startedAt)) / MINUTE_MS,
   );
-  const openPause = shift.pauses.find(pause => pause.endedAt === null);
 
   return (
     <View accessible style={styles.row}>
       <Text variant="display">{formatDuration(minuteCount * 60)}</Text>
       <Text variant="label" color="textSecondary">
-        {openPause
-          ? t('sharing.pausedSince', { time: formatTime(openPause.startedAt) })
-          : t('sharing.onShiftSince', { time: formatTime(shift.startedAt) })}
+        {t('sharing.onShiftSince', { time: formatTime(shift.startedAt) })}
       </Text>
     </View>
   );

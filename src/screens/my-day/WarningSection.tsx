@@ -1,4 +1,5 @@
 import { spacing } from '@crewlight/client-core/theme/tokens';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { Divider } from '../../components/display/Divider';
@@ -46,7 +47,9 @@ export function WarningSection({
 }
 
 export function LimitSection({ limit }: { limit: SharingLimit }) {
-  return <WarningSection {...useIssueContent(limit)} />;
+  const { t } = useTranslation();
+  const content = useIssueContent(limit, t('sharing.openSettings'));
+  return <WarningSection {...content} />;
 }
 
 const styles = StyleSheet.create({

@@ -51,7 +51,10 @@ export interface IssueContent {
   action?: { label: string; onPress: () => void };
 }
 
-export function useIssueContent(issue: SharingIssue): IssueContent {
+export function useIssueContent(
+  issue: SharingIssue,
+  settingsLabel: string,
+): IssueContent {
   const { t } = useTranslation();
   const { services, sharing } = useRuntime();
   const { showErrorToast } = useToast();
@@ -66,7 +69,7 @@ export function useIssueContent(issue: SharingIssue): IssueContent {
     const page = SETTINGS_PAGES[issue];
     if (page) {
       return {
-        label: t('sharing.openSettings'),
+        label: settingsLabel,
         onPress: () => openSettings(page),
       };
     }

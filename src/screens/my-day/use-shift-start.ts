@@ -1,13 +1,21 @@
-import { useGetTrackingNoticeQuery } from '@crewlight/client-core/api/generated-api';
+import {
+  useGetTrackingNoticeQuery,
+  type TrackingNotice,
+} from '@crewlight/client-core/api/generated-api';
+import { SECOND_MS } from '@crewlight/client-core/format/durations';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/overlays/toast-context';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useSharingSnapshot } from '../../hooks/use-sharing-snapshot';
+import type { SharingSession } from '../../services/sharing/sharing-session';
 import { useOpenMyDay } from './use-open-my-day';
 
-/** The steps before a shift: the disclosure when it is due, then the system's prompts. None needs the network. */
+/** A weak connection delays the start of a shift by at most this. */
+const NOTICE_CHECK_TIMEOUT_MS = 2 * SECOND_MS;
+
+/** The steps before a shift: the disclosure when it is due, then the system's prompts. All work offline. */
 export function useShiftStart() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -15,26 +23,65 @@ export function useShiftStart() {
   const { showErrorToast } = useToast();
   const { sharing, services } = useRuntime();
   const { acceptance, permissions } = useSharingSnapshot();
-  const { data: notice } = useGetTrackingNoticeQuery();
+  const { data: notice, refetch } = useGetTrackingNoticeQuery();
   const [isStarting, setIsStarting] = useState(false);
 
-  const hasNoticeChanged =
-    acceptance !== null &&
-    notice?.isAcknowledged === false &&
-    notice.version !== acceptance.noticeVersion;
+  function isChangedNotice(candidate: TrackingNotice | undefined): boolean {
+    return (
+      acceptance !== null &&
+      candidate?.isAcknowledged === false &&
+      candidate.version !== acceptance.noticeVersion
+    );
+  }
 
-  async function startShift(isDisclosureAccepted: boolean) {
+  /** Resolves to the cached notice after a failure or the timeout. */
+  function fetchLatestNotice(): Promise<TrackingNotice | undefined> {
+    return new Promise(resolve => {
+      const timer = setTimeout(() => resolve(notice), NOTICE_CHECK_TIMEOUT_MS);
+      void refetch().then(({ data }) => {
+        clearTimeout(timer);
+        resolve(data);
+      });
+    });
+  }
+
+  async function isDisclosureDue(): Promise<boolean> {
+    return (
+      acceptance === null ||
+      permissions?.location === 'undetermined' ||
+      isChangedNotice(await fetchLatestNotice())
+    );
+  }
+
+  function showStartResult(hasStarted: boolean): void {
+    openMyDay();
+    if (!hasStarted) {
+      showErrorToast(t('sharing.startRefused'));
+    }
+  }
+
+  async function requestStart(session: SharingSession): Promise<void> {
+    // After a denial the system shows no prompt, so only the settings can help.
+    if (permissions?.location === 'denied') {
+      showStartResult(false);
+    } else if (await isDisclosureDue()) {
+      navigation.navigate('Disclosure');
+    } else {
+      showStartResult(await session.startShift());
+    }
+  }
+
+  async function acceptAndStart(session: SharingSession): Promise<void> {
+    await session.acceptDisclosure(notice?.version ?? null);
+    showStartResult(await session.startShift());
+  }
+
+  async function runStep(
+    step: (session: SharingSession) => Promise<void>,
+  ): Promise<void> {
     setIsStarting(true);
     try {
-      const session = sharing.getSession();
-      if (isDisclosureAccepted) {
-        await session.acceptDisclosure(notice?.version ?? null);
-      }
-      const hasStarted = await session.startShift();
-      openMyDay();
-      if (!hasStarted) {
-        showErrorToast(t('sharing.startRefused'));
-      }
+      await step(sharing.getSession());
     } catch (error) {
       services.crashReporter.recordError(error);
       showErrorToast(t('errors.unknown'));
@@ -43,24 +90,11 @@ export function useShiftStart() {
     }
   }
 
-  async function requestStart() {
-    const isDisclosureDue =
-      acceptance === null ||
-      hasNoticeChanged ||
-      permissions?.location === 'undetermined';
-    // After a denial the system shows no prompt, so only the settings can help.
-    if (isDisclosureDue && permissions?.location !== 'denied') {
-      navigation.navigate('Disclosure');
-    } else {
-      await startShift(false);
-    }
-  }
-
   return {
     notice,
-    hasNoticeChanged,
+    hasNoticeChanged: isChangedNotice(notice),
     isStarting,
-    requestStart,
-    acceptAndStart: () => startShift(true),
+    requestStart: () => runStep(requestStart),
+    acceptAndStart: () => runStep(acceptAndStart),
   };
 }

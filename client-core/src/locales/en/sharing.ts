@@ -3,6 +3,7 @@ export const sharing = {
   stopShift: 'Stop shift',
   switchLabel: 'Share my location',
   openSettings: 'Open settings',
+  openSettingsShort: 'Fix',
   settingsUnavailable:
     'Could not open the settings. Use your phone’s Settings app.',
   dismiss: 'Got it',
@@ -29,7 +30,7 @@ export const sharing = {
     },
     paused: {
       title: 'Sharing is paused',
-      description: 'Your managers see “Paused”',
+      description: 'Managers see “Paused”',
     },
     blocked: {
       title: 'Not sharing your location',
@@ -45,7 +46,6 @@ export const sharing = {
     },
   },
   onShiftSince: 'On shift since {{time}}',
-  pausedSince: 'Paused since {{time}}',
   upload: {
     complete: 'All positions uploaded',
     shiftWaiting: 'Shift saved on this phone',
@@ -182,11 +182,7 @@ export const sharing = {
       body: 'Your shift is still running. Turn location on to continue.',
     },
   },
-  vehicle: {
-    title: 'You drive {{name}}',
-    description:
-      'Its tracker reports the vehicle’s position at all hours, also outside your shift.',
-  },
+  vehicleNotice: 'Your vehicle, {{vehicleName}}, is tracked at all hours',
   map: { ownPosition: 'Your position', taskTarget: 'Next task: {{title}}' },
   history: {
     description: 'Your managers see the same tracks as you do.',

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { v4 as generateUuid } from 'uuid';
 import type { ApiFailure } from '../api/api-failure';
 import type { ClientEvents } from '../realtime/socket-client';
-import { messageReceived } from './chat-slice';
+import { messagePageReceived, messageReceived } from './chat-slice';
 
 type MessageInput = ClientEvents['message:send']['payload'];
 export type ReadMark = ClientEvents['message:read']['payload'];
@@ -79,9 +79,15 @@ export const outboxSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(messageReceived, (state, { payload }) => {
-      removeMessage(state, payload.message.id);
-    }),
+    builder
+      .addCase(messageReceived, (state, { payload }) => {
+        removeMessage(state, payload.message.id);
+      })
+      // After a lost acknowledgement, catching up can return the message before its resend does.
+      .addCase(messagePageReceived, (state, { payload }) => {
+        const storedIds = new Set(payload.thread.messages.map(({ id }) => id));
+        state.messages = state.messages.filter(({ id }) => !storedIds.has(id));
+      }),
 });
 
 export const {

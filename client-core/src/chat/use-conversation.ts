@@ -98,7 +98,6 @@ export function useConversation(peerId: string, isVisible: boolean) {
   return {
     peer,
     rows,
-    hasOlderMessages: thread.hasOlderMessages,
     isLoading: isAwaitingList ? listFailure === null : thread.isLoading,
     failure: isAwaitingList ? listFailure : thread.failure,
     loadOlderMessages: thread.loadOlderMessages,

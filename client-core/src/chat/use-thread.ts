@@ -57,7 +57,6 @@ export function useThread(conversationId: string | undefined) {
 
   return {
     messages: thread?.messages,
-    hasOlderMessages,
     isLoading,
     failure,
     loadOlderMessages: () =>

@@ -5,31 +5,43 @@ import { useFormatters } from '../format/formatters';
 import { useServerTimeMs } from '../hooks/use-server-time';
 import { isTaskOpen, isTaskOverdue } from './task-states';
 
+const COUNTDOWN_DURATION_MS = 2 * HOUR_MS;
+
 export function useTaskLabels(task: Task) {
   const { t } = useTranslation();
-  const { formatTimestamp, formatDuration } = useFormatters();
+  const { getRelativeDayName, formatTime, formatTimestamp, formatDuration } =
+    useFormatters();
   const nowMs = useServerTimeMs(30 * SECOND_MS);
   const isOverdue = isTaskOverdue(task, nowMs);
 
+  /** Inside a sentence, `Tomorrow, 09:00` starts in lower case. */
+  function formatInlineTime(time: string): string {
+    const text = formatTimestamp(time, nowMs);
+    return getRelativeDayName(time, nowMs) ? text.toLowerCase() : text;
+  }
+
   function formatDueTime(dueAt: string): string {
-    return t('tasks.due.at', { time: formatTimestamp(dueAt, nowMs) });
+    return t('tasks.due.at', { time: formatInlineTime(dueAt) });
   }
 
   function formatDueCountdown(dueAt: string): string {
     const remainingMs = Date.parse(dueAt) - nowMs;
-    if (!isTaskOpen(task) || remainingMs > 2 * HOUR_MS) {
+    if (!isTaskOpen(task) || remainingMs > COUNTDOWN_DURATION_MS) {
       return formatDueTime(dueAt);
     }
     const durationMs = Math.max(Math.abs(remainingMs), MINUTE_MS);
     return t(isOverdue ? 'tasks.due.overdue' : 'tasks.due.soon', {
-      time: formatTimestamp(dueAt, nowMs),
+      time:
+        Math.abs(remainingMs) > COUNTDOWN_DURATION_MS
+          ? formatInlineTime(dueAt)
+          : formatTime(dueAt),
       duration: formatDuration(durationMs / SECOND_MS),
     });
   }
 
   return {
-    /** `Due 11:00` */
-    dueText: task.dueAt && formatDueTime(task.dueAt),
+    /** `Due 11:00`, which does not break across lines. */
+    dueText: task.dueAt && formatDueTime(task.dueAt).replace(/ /g, '\u00a0'),
     /** `Due 11:00, in 18 min` */
     dueCountdownText: task.dueAt && formatDueCountdown(task.dueAt),
     isOverdue,

@@ -12,13 +12,16 @@ import {
   createForbiddenError,
   createNotFoundError,
 } from '../http/api-error.ts';
+import { findUnits } from '../units/unit-view-repository.ts';
 import { getUser } from '../users/user-repository.ts';
 import type { Contact } from './chat-schemas.ts';
-import {
-  listActiveUsers,
-  listUnitRecipients,
-  type UnitRecipient,
-} from './contact-repository.ts';
+import { listActiveUsers } from './contact-repository.ts';
+
+interface UnitRecipient {
+  unitId: string;
+  /** The unit's employee or the vehicle's driver. Null when it has neither. */
+  userId: string | null;
+}
 
 /** Managers write to everyone. Employees write to managers. */
 function getRecipientRoles(caller: Caller): readonly Role[] {
@@ -59,25 +62,28 @@ export async function assertRecipient(
 
 /** Throws a 404 when one of `unitIds` is not a unit of the company. */
 export async function getUnitRecipients(
-  database: Database,
+  { database, clock }: AppContext,
   companyId: string,
   unitIds: string[],
 ): Promise<UnitRecipient[]> {
-  const recipients = await listUnitRecipients(database, companyId, unitIds);
-  const knownUnitIds = new Set(recipients.map(({ unitId }) => unitId));
+  const units = await findUnits(database, companyId, unitIds, clock.now());
+  const knownUnitIds = new Set(units.map(({ id }) => id));
   const unknownUnitId = unitIds.find(unitId => !knownUnitIds.has(unitId));
   if (unknownUnitId) {
     throw createNotFoundError('Unit', unknownUnitId);
   }
-  return recipients;
+  return units.map(({ id, userId, driver, archivedAt }) => ({
+    unitId: id,
+    userId: archivedAt ? null : (userId ?? driver?.userId ?? null),
+  }));
 }
 
 export async function getUnitRecipientId(
-  database: Database,
+  context: AppContext,
   companyId: string,
   unitId: string,
 ): Promise<string> {
-  const [recipient] = await getUnitRecipients(database, companyId, [unitId]);
+  const [recipient] = await getUnitRecipients(context, companyId, [unitId]);
   if (!recipient?.userId) {
     throw new ApiError(
       409,

@@ -120,7 +120,7 @@ export async function sendGroupMessage(
   input: GroupMessageInput,
 ): Promise<GroupMessageResult> {
   const recipients = await getUnitRecipients(
-    context.database,
+    context,
     caller.companyId,
     input.unitIds,
   );

@@ -10,7 +10,7 @@ import { countOpenTasksByAssignee } from './task-list-repository.ts';
 import type { ArrivalEstimate, AssigneeSuggestion } from './task-schemas.ts';
 import { getVisibleTask } from './task-service.ts';
 
-const SUGGESTION_COUNT = 5;
+const SUGGESTION_COUNT = 4;
 /** Only the employees nearest in a straight line are routed. */
 const ROUTED_CANDIDATE_COUNT = 20;
 

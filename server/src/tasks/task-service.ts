@@ -116,11 +116,7 @@ export async function createTask(
   { id = randomUUID(), ...input }: TaskInput,
 ): Promise<Task> {
   const now = context.clock.now();
-  const assigneeId = await getUnitRecipientId(
-    context.database,
-    companyId,
-    input.unitId,
-  );
+  const assigneeId = await getUnitRecipientId(context, companyId, input.unitId);
   return commitTaskWrite(context, companyId, async transaction => {
     const isInserted = await insertTask(transaction, companyId, {
       ...input,

@@ -11,9 +11,6 @@ import { TasksScreen } from '../../screens/tasks/TasksScreen';
 import { Stack } from '../navigators';
 import { CenterTabButton } from '../tab-bar/CenterTabButton';
 
-export { useUnreadTotal as useChatsBadgeCount } from '@crewlight/client-core/chat/use-conversations';
-export { useAlertNavigation } from '../../screens/chat/use-alert-navigation';
-
 export type ChatStackParams = {
   Conversation: { userId: string };
   NewConversation: undefined;

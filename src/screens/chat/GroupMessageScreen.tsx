@@ -95,6 +95,7 @@ export function GroupMessageScreen({
           isLabelInline
           hint={counterText ?? t('chat.group.privacy')}
           multiline
+          numberOfLines={4}
         />
         <ErrorLine message={selectionErrorMessage ?? errors.root?.message} />
         <Button

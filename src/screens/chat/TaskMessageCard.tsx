@@ -57,7 +57,6 @@ export function TaskMessageCard({ row }: { row: TaskMessageRow }) {
           <Text
             variant="title"
             color={isCancelled ? 'textSecondary' : 'textPrimary'}
-            style={isCancelled && styles.cancelled}
           >
             {task.title}
           </Text>
@@ -83,5 +82,4 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   kind: { flex: 1 },
-  cancelled: { textDecorationLine: 'line-through' },
 });

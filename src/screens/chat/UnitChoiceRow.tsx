@@ -3,17 +3,15 @@ import {
   describeRecipient,
   getUnavailableReason,
 } from '@crewlight/client-core/chat/unit-recipient';
-import { radii, spacing } from '@crewlight/client-core/theme/tokens';
+import { joinDetails } from '@crewlight/client-core/format/text';
 import { useUnit } from '@crewlight/client-core/units/use-units';
-import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Touchable } from '../../components/buttons/Touchable';
-import { Icon } from '../../components/display/Icon';
 import { Row } from '../../components/display/Row';
 import { Text } from '../../components/display/Text';
+import { SelectionMark } from '../../components/inputs/SelectionMark';
 import { UnitAvatar } from '../../components/units/UnitAvatar';
-import { createThemedStyles } from '../../themes/theme';
 
 interface UnitChoiceRowProps {
   unitId: string;
@@ -36,12 +34,12 @@ export function UnitChoiceRow({
   detail,
 }: UnitChoiceRowProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const unit = useUnit(unitId);
   if (!unit) {
     return null;
   }
   const isAvailable = getUnavailableReason(unit) === null;
+  const subtitle = description ?? describeRecipient(t, unit);
   const mark = (
     <>
       {detail ? (
@@ -49,16 +47,13 @@ export function UnitChoiceRow({
           {detail}
         </Text>
       ) : null}
-      <View style={[styles.mark, styles[role], isSelected && styles.selected]}>
-        {isSelected && (
-          <Icon icon={Check} size={14} color="onAccent" strokeWidth={3} />
-        )}
-      </View>
+      <SelectionMark role={role} isSelected={isSelected} />
     </>
   );
   return (
     <Touchable
       role={role}
+      aria-label={joinDetails(unit.name, subtitle, detail)}
       aria-checked={isSelected}
       disabled={!isAvailable}
       onPress={() => onPress(unit)}
@@ -66,7 +61,7 @@ export function UnitChoiceRow({
     >
       <Row
         title={unit.name}
-        subtitle={description ?? describeRecipient(t, unit)}
+        subtitle={subtitle}
         leading={<UnitAvatar unit={unit} />}
         trailing={isAvailable && mark}
       />
@@ -74,17 +69,4 @@ export function UnitChoiceRow({
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  mark: {
-    width: spacing.xl,
-    height: spacing.xl,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1.5,
-    borderColor: colors.statusOffline,
-  },
-  radio: { borderRadius: radii.full },
-  checkbox: { borderRadius: 7 },
-  selected: { borderColor: colors.accent, backgroundColor: colors.accent },
-  disabled: { opacity: 0.6 },
-}));
+const styles = StyleSheet.create({ disabled: { opacity: 0.6 } });

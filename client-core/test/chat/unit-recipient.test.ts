@@ -1,0 +1,35 @@
+import {
+  getUnavailableReason,
+  getUnitRecipientId,
+} from '../../src/chat/unit-recipient';
+import { buildUnit } from '../units/unit-factories';
+
+const driver = { userId: 'driver-id', displayName: 'Deniz Kaya' };
+
+describe('the recipient of a unit', () => {
+  it("is a vehicle's driver", () => {
+    const unit = buildUnit({
+      kind: 'vehicle',
+      source: 'tracker',
+      userId: null,
+      driver,
+    });
+
+    expect(getUnitRecipientId(unit)).toBe('driver-id');
+  });
+
+  it.each([
+    ['noDriver', { kind: 'vehicle', source: 'tracker' }],
+    ['basicPhone', { kind: 'employee', source: 'network' }],
+    ['tracker', { kind: 'employee', source: 'tracker' }],
+    ['deactivated', { kind: 'employee', source: 'app' }],
+    [
+      'removed',
+      { kind: 'vehicle', driver, archivedAt: '2027-01-12T10:00:00Z' },
+    ],
+  ] as const)('is missing with the reason %s', (expectedReason, overrides) => {
+    const unit = buildUnit({ userId: null, ...overrides });
+
+    expect(getUnavailableReason(unit)).toBe(expectedReason);
+  });
+});

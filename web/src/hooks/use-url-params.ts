@@ -1,5 +1,5 @@
-import { useCallback } from 'react';
-import { useNavigate, useSearchParams } from 'react-router';
+import { useCallback, useEffect, useRef } from 'react';
+import { useNavigate, useNavigation, useSearchParams } from 'react-router';
 
 /** Null or an empty string removes the parameter. */
 export type UrlParamChanges = Record<string, string | null>;
@@ -11,9 +11,19 @@ export type UrlParamChanges = Record<string, string | null>;
 export function useUrlParams() {
   const [params] = useSearchParams();
   const navigate = useNavigate();
+  const isPageLoading = useNavigation().state === 'loading';
+  const isPageLoadingRef = useRef(isPageLoading);
+
+  useEffect(() => {
+    isPageLoadingRef.current = isPageLoading;
+  }, [isPageLoading]);
 
   const updateParams = useCallback(
     (changes: UrlParamChanges, mode: 'replace' | 'push' = 'replace') => {
+      // A debounced change must not cancel the navigation to a page whose chunk is loading.
+      if (isPageLoadingRef.current) {
+        return;
+      }
       // The rendered `params` can be older than the URL, e.g. in a map's event handler.
       const nextParams = new URLSearchParams(window.location.search);
       for (const [name, value] of Object.entries(changes)) {

@@ -27,7 +27,9 @@ export function UnitListPanel({ filter, onFilterChange }: UnitFilterProps) {
         value={filter.query}
         onChange={text => onFilterChange({ ...filter, query: text })}
       />
-      <StatusChips filter={filter} onFilterChange={onFilterChange} />
+      {unitCount !== undefined && (
+        <StatusChips filter={filter} onFilterChange={onFilterChange} />
+      )}
     </>
   );
 

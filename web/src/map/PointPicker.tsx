@@ -7,8 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { AddressSearch } from './AddressSearch';
 import { BaseMap } from './BaseMap';
 import { CameraTarget } from './CameraTarget';
-import { DISTRICT_ZOOM } from './map-camera';
 import { PinMarker } from './PinMarker';
+
+/** Close enough to check the point against the street names. */
+const MIN_PICKED_POINT_ZOOM = 14.5;
 
 export interface PickedPoint extends Point {
   /** Null for a point that was clicked on the map. */
@@ -47,7 +49,9 @@ export function PointPicker({
             onClick={point => onChange({ ...point, address: null })}
           >
             {value && <PinMarker point={value} />}
-            {value && <CameraTarget point={value} minZoom={DISTRICT_ZOOM} />}
+            {value && (
+              <CameraTarget point={value} minZoom={MIN_PICKED_POINT_ZOOM} />
+            )}
           </BaseMap>
         </Flex>
         <Group

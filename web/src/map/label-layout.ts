@@ -39,7 +39,7 @@ function getLabelBox(marker: Box, side: LabelSide): Box {
   };
 }
 
-/** Returns for each of `points` the first of its sides where its label covers no marker or earlier label, if any. */
+/** Returns for each of `points` the first of its sides where its label fits the map and covers no marker or earlier label, if any. */
 export function getLabelSides(
   map: MapRef | undefined,
   points: readonly Point[],
@@ -54,8 +54,9 @@ export function getLabelSides(
     return { point, x, y, width: markerSizePx, height: markerSizePx };
   });
   const occupiedBoxes: Box[] = [...markerBoxes];
+  const centerX = map.project(map.getCenter()).x;
   const isFree = (box: Box) =>
-    box.x >= box.width / 2 &&
+    Math.abs(box.x - centerX) + box.width / 2 <= centerX &&
     !occupiedBoxes.some(occupiedBox => areOverlapping(box, occupiedBox));
 
   return markerBoxes.map(markerBox => {

@@ -127,7 +127,7 @@ export const mantineTheme = createTheme({
         title: classes.dialogTitle,
       },
     },
-    Notification: { defaultProps: { radius: 'lg', withBorder: true } },
+    Notification: { defaultProps: { radius: 'lg', withBorder: true, p: 'md' } },
     Pagination: { defaultProps: { radius: radii.full, autoContrast: true } },
     Popover: { defaultProps: { radius: 'lg', shadow: 'lg' } },
     SegmentedControl: {

@@ -1,6 +1,6 @@
 import { useUnitDetailQuery } from '@crewlight/client-core/units/use-units';
 import { CloseButton, Divider, Stack } from '@mantine/core';
-import { getHotkeyHandler } from '@mantine/hooks';
+import { useHotkeys } from '@mantine/hooks';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/QueryView';
 import { useFocusRestore } from '../../hooks/use-focus-restore';
@@ -19,12 +19,22 @@ export function UnitDetailPanel({ unitId }: { unitId: string }) {
   const { isRouting, selectUnit } = useMapSelection();
   const close = () => selectUnit(null);
   useFocusRestore();
+  useHotkeys([['Escape', handleEscape]]);
+
+  /** A dialog or a menu closes itself first. */
+  function handleEscape({ target }: KeyboardEvent) {
+    const isInOverlay =
+      target instanceof Element &&
+      target.closest('[role=dialog], [role=menu]') !== null;
+    if (!isInOverlay) {
+      close();
+    }
+  }
 
   return (
     <section
       className={classes.detailPanel}
       aria-label={t('webConsole.liveMap.details')}
-      onKeyDown={getHotkeyHandler([['Escape', close]])}
     >
       <CloseButton
         pos="absolute"

@@ -16,7 +16,7 @@ const LATER_WORD_PENALTY = 0.8;
 const MAX_PENALTY_SPREAD = 1;
 
 /** One way to read a query. A number can be a house number, a postcode or part of a name. */
-export interface QueryInterpretation {
+interface QueryInterpretation {
   text: string;
   houseNumber: string | null;
 }
@@ -35,7 +35,7 @@ export interface NameMatch<Candidate> {
 }
 
 /** Returns the interpretations of `query`, those with a house number first. */
-export function interpretQuery(query: string): QueryInterpretation[] {
+function interpretQuery(query: string): QueryInterpretation[] {
   const createInterpretation = (text: string, houseNumber: string | null) => ({
     text: normalizeSearchText(text.replaceAll(POSTCODE_PATTERN, ' ')),
     houseNumber,
@@ -106,12 +106,12 @@ function getPenalty(text: string, names: SearchNames): number {
   );
 }
 
-/** Returns the candidates that match an interpretation, best first. */
+/** Returns the candidates that match an interpretation of `query`, best first. */
 export function matchNames<Candidate extends SearchNames>(
-  interpretations: QueryInterpretation[],
+  query: string,
   candidates: Candidate[],
 ): NameMatch<Candidate>[] {
-  const matches = interpretations
+  const matches = interpretQuery(query)
     .flatMap(({ text, houseNumber }) =>
       candidates.map(candidate => ({
         candidate,

@@ -50,27 +50,24 @@ export async function findNearestAddresses(
   return rows.map(row => row.address);
 }
 
-/** Returns the toponyms that share the most trigrams with any of `texts`, as a whole or in part, largest first. */
+/** Returns the toponyms that share the most trigrams with `text`, as a whole or in part, largest first. */
 export async function findSimilarToponyms(
   database: Database,
-  texts: string[],
+  text: string,
 ): Promise<ToponymRow[]> {
   const { rows } = await sql<ToponymRow>`
     SELECT id, precision, name, settlement, search_name, search_settlement, lat, lon
     FROM map.toponyms
     WHERE id IN (
-      SELECT candidate.id
-      FROM unnest(${texts}::text[]) AS query (text), LATERAL (
-        (
-          SELECT id FROM map.toponyms
-          ORDER BY search_name <-> query.text
-          LIMIT ${CANDIDATES_PER_INDEX_SCAN}
-        ) UNION ALL (
-          SELECT id FROM map.toponyms
-          ORDER BY (search_name || ' ' || search_settlement) <->> query.text
-          LIMIT ${CANDIDATES_PER_INDEX_SCAN}
-        )
-      ) AS candidate
+      (
+        SELECT id FROM map.toponyms
+        ORDER BY search_name <-> ${text}::text
+        LIMIT ${CANDIDATES_PER_INDEX_SCAN}
+      ) UNION ALL (
+        SELECT id FROM map.toponyms
+        ORDER BY (search_name || ' ' || search_settlement) <->> ${text}::text
+        LIMIT ${CANDIDATES_PER_INDEX_SCAN}
+      )
     )
     ORDER BY precision = 'settlement' DESC, house_count DESC, id
   `.execute(database);

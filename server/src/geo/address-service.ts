@@ -1,7 +1,7 @@
 import type { AppContext } from '../app-context.ts';
 import type { Database } from '../database/connection.ts';
 import type { Coordinates } from '../http/common-schemas.ts';
-import { interpretQuery, matchNames } from './address-matching.ts';
+import { matchNames } from './address-matching.ts';
 import {
   findHouses,
   findNearestAddresses,
@@ -16,6 +16,7 @@ import type {
   ReverseGeocodeResult,
 } from './geo-schemas.ts';
 import { withMap } from './map-repository.ts';
+import { normalizeSearchText } from './search-text.ts';
 
 const MAX_RESULT_COUNT = 8;
 const MAX_QUERY_PART_COUNT = 6;
@@ -79,12 +80,12 @@ export async function reverseGeocode(
 async function findToponymMatches(database: Database, query: string) {
   const parts = query.split(', ', MAX_QUERY_PART_COUNT);
   for (let partCount = parts.length; partCount > 0; partCount--) {
-    const interpretations = interpretQuery(
-      parts.slice(0, partCount).join(', '),
+    const text = parts.slice(0, partCount).join(', ');
+    const toponyms = await findSimilarToponyms(
+      database,
+      normalizeSearchText(text),
     );
-    const texts = new Set(interpretations.map(({ text }) => text));
-    const toponyms = await findSimilarToponyms(database, [...texts]);
-    const matches = matchNames(interpretations, toponyms);
+    const matches = matchNames(text, toponyms);
     if (matches.length > 0) {
       return matches;
     }

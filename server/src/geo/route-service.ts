@@ -1,5 +1,4 @@
 import type { AppContext } from '../app-context.ts';
-import type { Database } from '../database/connection.ts';
 import { ApiError } from '../http/api-error.ts';
 import type { Coordinates } from '../http/common-schemas.ts';
 import { createMapNotLoadedError } from './geo-errors.ts';

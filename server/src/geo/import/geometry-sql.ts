@@ -45,14 +45,14 @@ const BUILD_POLYGONS_SQL = `
   FROM way_lines
   WHERE attributes ?| '{area, house}' AND ST_NPoints(geom) >= 3
   UNION ALL
-  SELECT osm_relations.attributes, ST_BuildArea(ST_Node(ST_Collect(geom)))
+  SELECT osm_relations.attributes, ST_BuildArea(ST_UnaryUnion(ST_Collect(geom)))
   FROM osm_relations
   JOIN relation_members ON relation_id = osm_relations.id AND relation_members.type = 'way'
   JOIN way_lines ON way_lines.id = ref
   WHERE osm_relations.attributes ?| '{area, house}'
   GROUP BY osm_relations.id, osm_relations.attributes
   -- Without a closed outer ring, the holes would be filled instead.
-  HAVING NOT ST_IsEmpty(ST_BuildArea(ST_Node(ST_Collect(geom) FILTER (WHERE role <> 'inner'))));
+  HAVING NOT ST_IsEmpty(ST_BuildArea(ST_UnaryUnion(ST_Collect(geom) FILTER (WHERE role <> 'inner'))));
 
   UPDATE polygons SET geom = ST_CollectionExtract(ST_MakeValid(geom), 3) WHERE NOT ST_IsValid(geom, 0);
   DELETE FROM polygons WHERE geom IS NULL OR ST_IsEmpty(geom);

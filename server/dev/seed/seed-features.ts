@@ -1,5 +1,6 @@
 import type { DemoState } from '../demo-state.ts';
 import { replayEvents, type SeedContext } from './seed-context.ts';
+import { seedDeletionRequests } from './seed-deletion-requests.ts';
 import { seedDrivers } from './seed-drivers.ts';
 import { listMessageEvents } from './seed-messages.ts';
 import { listTaskEvents } from './seed-tasks.ts';
@@ -21,6 +22,7 @@ const SEED_STEPS: Record<string, (seed: SeedContext) => Promise<void>> = {
   seedUnits,
   seedDrivers,
   seedConversations,
+  seedDeletionRequests,
 };
 
 /** Runs the steps that have not completed on this database. */

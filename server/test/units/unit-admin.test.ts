@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { releaseDeviceId } from '../../src/units/unit-admin-service.ts';
 import { createCompany } from '../support/account-factories.ts';
+import { runOperatorCommand } from '../support/operator-command.ts';
 import { startTestServer } from '../support/test-server.ts';
 import {
   buildBasicPhoneInput,
@@ -203,7 +204,11 @@ describe("a removed tracker's device id", () => {
   it('is available to any company after the operator releases it', async () => {
     await removeUnit(tracker.id);
 
-    await releaseDeviceId(server.context, tracker.deviceId);
+    await runOperatorCommand(server.databaseUrl, [
+      'release-device-id',
+      '--device-id',
+      tracker.deviceId,
+    ]);
 
     expect((await addSameDevice(otherAdmin)).status).toBe(201);
   });

@@ -16,7 +16,10 @@ export interface FakeMapServices extends MapServices {
   renderedMarkerLabels: string[];
 }
 
-/** Renders markers as pressables and shapes as views with the test ids `map-line`, `map-circle` and `map-polygon`. */
+/**
+ * Renders markers as pressables and shapes as views with test ids. A test presses
+ * the map with `fireEvent.press(screen.getByTestId('base-map'), point)`.
+ */
 export function createFakeMapServices(): FakeMapServices {
   function BaseMap({ ref, onLoad, onFailure, children }: BaseMapProps) {
     useImperativeHandle(ref, () => ({

@@ -50,7 +50,8 @@ export function useRangeControls(
     }
     if (!isSingleDay) {
       return t('history.period', {
-        start: formatDate(range.from),
+        // The start shows its year only when the end has another one.
+        start: formatters.formatShortDate(range.from, getLastTimeMs(range)),
         end: formatDate(getLastTimeMs(range)),
       });
     }

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { shallowEqual, useStore } from 'react-redux';
 import {
   useGetUnitQuery,
@@ -42,6 +42,16 @@ export function useUnitDetailQuery(unitId: string) {
   const listQuery = useUnitCountQuery();
   const liveUnit = useUnit(unitId);
   const query = useGetUnitQuery(unitId, { refetchOnMountOrArgChange: true });
+
+  // A unit that leaves the list was removed, which only its own response shows.
+  const isUnlisted = listQuery.data !== undefined && !liveUnit;
+  const { refetch } = query;
+  useEffect(() => {
+    if (isUnlisted) {
+      void refetch();
+    }
+  }, [isUnlisted, refetch]);
+
   return {
     ...query,
     data: liveUnit ?? query.currentData,

@@ -1,10 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
+import { useServices } from '../../hooks/use-runtime';
 
 /** No provider reports failed tiles, so a map that has not loaded by then counts as failed. */
-export const MAP_LOAD_TIMEOUT_MS = 20_000;
+const MAP_LOAD_TIMEOUT_MS = 20_000;
 
 export function useMapLoadState() {
+  const { connectivity } = useServices();
   const [loadState, setLoadState] = useState<'loading' | 'loaded' | 'failed'>(
     'loading',
   );
@@ -21,6 +23,13 @@ export function useMapLoadState() {
     const timer = setTimeout(handleFailure, MAP_LOAD_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [loadState, isFocused, handleFailure]);
+
+  useEffect(() => {
+    if (loadState !== 'failed') {
+      return undefined;
+    }
+    return connectivity.addListener(isOnline => isOnline && retryLoad());
+  }, [loadState, connectivity, retryLoad]);
 
   return {
     hasFailed: loadState === 'failed',

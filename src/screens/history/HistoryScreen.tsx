@@ -2,6 +2,7 @@ import type { TimelineRow } from '@crewlight/client-core/history/timeline-rows';
 import { usePlayback } from '@crewlight/client-core/history/use-playback';
 import { useRangeControls } from '@crewlight/client-core/history/use-range-controls';
 import { useTrackQuery } from '@crewlight/client-core/history/use-track';
+import type { MapViewport } from '@crewlight/client-core/map/camera';
 import { useUnit } from '@crewlight/client-core/units/use-units';
 import Scan from 'lucide-react-native/icons/scan';
 import { useCallback, useEffect, useRef, useState } from 'react';
@@ -30,6 +31,7 @@ export function HistoryScreen({
   const { unitId } = route.params;
   const { t } = useTranslation();
   const mapRef = useRef<MapCanvasHandle>(null);
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
   const rangeControls = useRangeControls(route.params.range);
   const query = useTrackQuery(unitId, rangeControls.range);
   const track = query.data;
@@ -75,9 +77,12 @@ export function HistoryScreen({
           initialPoints={mapPoints}
           fitKey={JSON.stringify([unitId, rangeControls.range, Boolean(track)])}
           insets={insets}
+          onViewportChange={setViewport}
           style={{ height: screenHeight - panelHeight + insets.bottom }}
         >
-          {track && <TrackLayer track={track} playback={playback} />}
+          {track && viewport && (
+            <TrackLayer track={track} playback={playback} viewport={viewport} />
+          )}
         </MapCanvas>
         <MapTopBar>
           <HistoryTitle unitId={unitId} />

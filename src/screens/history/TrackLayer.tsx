@@ -12,6 +12,10 @@ import {
   getSolidLines,
 } from '@crewlight/client-core/history/track-lines';
 import type { Playback } from '@crewlight/client-core/history/use-playback';
+import {
+  isInsideBounds,
+  type MapViewport,
+} from '@crewlight/client-core/map/camera';
 import { radii, spacing } from '@crewlight/client-core/theme/tokens';
 import { STATUS_COLORS } from '@crewlight/client-core/units/unit-status';
 import { memo } from 'react';
@@ -24,6 +28,8 @@ import { createThemedStyles, useTheme } from '../../themes/theme';
 import { EndpointSymbol, StopSymbol } from './TrackSymbols';
 
 const LINE_WIDTH = 4;
+/** With more stops in view, their numbers would hide the line, so they are drawn as dots. */
+const MAX_NUMBERED_STOP_COUNT = 15;
 const CURSOR_STATUSES: Record<TrackPeriod['type'], UnitStatus> = {
   leg: 'moving',
   stop: 'stopped',
@@ -35,12 +41,14 @@ interface TrackShapesProps {
   track: DecodedTrack;
   /** Dims the line, so that the played part stands out. */
   isDimmed: boolean;
+  hasStopNumbers: boolean;
   onSeek: (timeMs: number) => void;
 }
 
 const TrackShapes = memo(function TrackShapes({
   track,
   isDimmed,
+  hasStopNumbers,
   onSeek,
 }: TrackShapesProps) {
   const { t } = useTranslation();
@@ -89,14 +97,18 @@ const TrackShapes = memo(function TrackShapes({
         <MapMarker
           key={stopNumber}
           point={stop}
-          appearanceKey={String(stopNumber)}
+          appearanceKey={`${stopNumber}:${hasStopNumbers}`}
           accessibilityLabel={t('history.stop', { number: stopNumber })}
           zIndex={1}
           onPress={() => onSeek(startMs)}
         >
           <View style={styles.stopTarget}>
             <View style={styles.stopOutline}>
-              <StopSymbol stopNumber={stopNumber} />
+              {hasStopNumbers ? (
+                <StopSymbol stopNumber={stopNumber} />
+              ) : (
+                <View style={styles.stopDot} />
+              )}
             </View>
           </View>
         </MapMarker>
@@ -160,17 +172,25 @@ function CursorShapes({
   );
 }
 
-export function TrackLayer({
-  track,
-  playback,
-}: {
+interface TrackLayerProps {
   track: DecodedTrack;
   playback: Playback;
-}) {
+  viewport: MapViewport;
+}
+
+export function TrackLayer({ track, playback, viewport }: TrackLayerProps) {
   const { cursor, seekTo } = playback;
+  const visibleStops = track.stops.filter(({ stop }) =>
+    isInsideBounds(stop, viewport.bounds),
+  );
   return (
     <>
-      <TrackShapes track={track} isDimmed={cursor !== null} onSeek={seekTo} />
+      <TrackShapes
+        track={track}
+        isDimmed={cursor !== null}
+        hasStopNumbers={visibleStops.length <= MAX_NUMBERED_STOP_COUNT}
+        onSeek={seekTo}
+      />
       {cursor && <CursorShapes track={track} cursor={cursor} />}
     </>
   );
@@ -182,6 +202,12 @@ const useStyles = createThemedStyles(colors => ({
     padding: 2,
     borderRadius: radii.full,
     backgroundColor: colors.background,
+  },
+  stopDot: {
+    width: 8,
+    height: 8,
+    borderRadius: radii.full,
+    backgroundColor: colors.statusStopped,
   },
   cursorHalo: { padding: spacing.sm, borderRadius: radii.full },
 }));

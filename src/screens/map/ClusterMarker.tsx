@@ -15,7 +15,8 @@ import { MapMarker } from '../../components/map/MapShapes';
 import { createThemedStyles, useTheme } from '../../themes/theme';
 
 const SIZE = 48;
-const RING_WIDTH = 3;
+const DISC_RADIUS = 18;
+const RING_WIDTH = 3.5;
 const RING_RADIUS = (SIZE - RING_WIDTH) / 2;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 const CENTER = { cx: SIZE / 2, cy: SIZE / 2 };
@@ -44,11 +45,7 @@ function StatusRing({
   return (
     <Svg width={SIZE} height={SIZE}>
       <Circle {...CENTER} r={RING_RADIUS} fill={colors.background} />
-      <Circle
-        {...CENTER}
-        r={RING_RADIUS - RING_WIDTH}
-        fill={colors.textPrimary}
-      />
+      <Circle {...CENTER} r={DISC_RADIUS} fill={colors.textPrimary} />
       {getArcs(counts, unitCount).map(({ status, startDeg, length }) => (
         <Circle
           key={status}

@@ -48,8 +48,7 @@ export function UnitSheet({
   // The sheet is drawn above every screen, so it hides while another one covers the map.
   const isFocused = useIsFocused();
   const navigation = useNavigation();
-  const dismissSheet = () => modalRef.current?.dismiss();
-  useAndroidBack(isFocused, dismissSheet);
+  useAndroidBack(isFocused, onClose);
   useEffect(() => {
     if (isFocused) {
       modalRef.current?.present();
@@ -59,7 +58,8 @@ export function UnitSheet({
   }, [isFocused]);
 
   function handleDismiss() {
-    if (navigation.isFocused()) {
+    // The library also reports a sheet that was unmounted or hidden, when its animation ends.
+    if (modalRef.current && navigation.isFocused()) {
       onClose();
     }
   }
@@ -86,7 +86,7 @@ export function UnitSheet({
         icon={X}
         label={t('common.close')}
         color="textSecondary"
-        onPress={dismissSheet}
+        onPress={onClose}
       />
     </View>
   );

@@ -1,7 +1,7 @@
 import type { Fix, Unit } from '@crewlight/client-core/api/generated-api';
 import type { Point } from '@crewlight/client-core/geo/points';
 import { getCirclePoints } from '@crewlight/client-core/map/shapes';
-import { radii } from '@crewlight/client-core/theme/tokens';
+import { radii, spacing } from '@crewlight/client-core/theme/tokens';
 import { STATUS_COLORS } from '@crewlight/client-core/units/unit-status';
 import { useEffect, type RefObject } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -41,7 +41,7 @@ export function UnitMap({ mapRef, unit, lastFix }: UnitMapProps) {
     <MapCanvas
       ref={mapRef}
       initialPoints={getUnitAreaPoints(unit)}
-      insets={{ top, bottom: radii.sheet }}
+      insets={{ top: top + spacing.lg, bottom: radii.sheet }}
     >
       <MapCircle
         center={lastFix}

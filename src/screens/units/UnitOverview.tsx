@@ -1,21 +1,14 @@
-import type {
-  PositionSource,
-  Unit,
-} from '@crewlight/client-core/api/generated-api';
+import type { Unit } from '@crewlight/client-core/api/generated-api';
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import type { UnitDescription } from '@crewlight/client-core/units/unit-description';
 import {
   useUnitAddress,
   useUnitDescription,
 } from '@crewlight/client-core/units/use-unit-description';
-import type { LucideIcon } from 'lucide-react-native';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Gauge from 'lucide-react-native/icons/gauge';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import RadioTower from 'lucide-react-native/icons/radio-tower';
-import Satellite from 'lucide-react-native/icons/satellite';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/display/Card';
@@ -25,12 +18,7 @@ import { Text } from '../../components/display/Text';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { getBatteryIcon } from '../../components/units/BatteryLevel';
 import { UnitAvatar } from '../../components/units/UnitAvatar';
-
-const SOURCE_ICONS: Record<PositionSource, LucideIcon> = {
-  app: Smartphone,
-  tracker: Satellite,
-  network: RadioTower,
-};
+import { SOURCE_ICONS } from '../../constants/source-icons';
 
 interface SectionProps {
   unit: Unit;
@@ -46,13 +34,20 @@ function UnitHeading({ unit, description }: SectionProps) {
         <Text role="heading" variant="title">
           {unit.name}
         </Text>
-        <Text variant="label" color="textSecondary">
-          {`${kindLabel} · `}
-          <Text variant="label" color={statusColor}>
-            {statusLabel}
+        <View style={styles.states}>
+          <Text variant="label" color="textSecondary">
+            {`${kindLabel} · `}
+            <Text variant="label" color={statusColor}>
+              {statusLabel}
+            </Text>
+            {sharingLabel && ' ·'}
           </Text>
-          {sharingLabel && ` · ${sharingLabel}`}
-        </Text>
+          {sharingLabel ? (
+            <Text variant="label" color="textSecondary">
+              {sharingLabel}
+            </Text>
+          ) : null}
+        </View>
       </View>
     </View>
   );
@@ -107,11 +102,13 @@ function ReadingTiles({ unit, description }: SectionProps) {
         label={t('units.reading.accuracy')}
         value={description.accuracyLabel ?? unknown}
       />
-      <StatTile
-        icon={SOURCE_ICONS[unit.source]}
-        label={t('units.reading.source')}
-        value={description.sourceLabel}
-      />
+      <View style={styles.sourceTile}>
+        <StatTile
+          icon={SOURCE_ICONS[unit.source]}
+          label={t('units.reading.source')}
+          value={description.sourceLabel}
+        />
+      </View>
     </View>
   );
 }
@@ -133,6 +130,7 @@ export function UnitOverview({ unit }: { unit: Unit }) {
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   texts: { flex: 1 },
+  states: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   cards: { gap: spacing.sm },
   position: {
     flexDirection: 'row',
@@ -141,4 +139,6 @@ const styles = StyleSheet.create({
   },
   addressSkeleton: { marginVertical: spacing.xs },
   tiles: { flexDirection: 'row', gap: spacing.sm },
+  // Wider than the others, so that "Phone app" fits on a 360 pt screen.
+  sourceTile: { width: '26%', flexDirection: 'row' },
 });

@@ -21,8 +21,6 @@ export const map = {
     searchPlaceholder: 'Search for an address',
     hint: 'Search for an address or tap the map.',
     pin: 'Chosen point',
-    placeholder: 'Address or point on the map',
-    clear: 'Remove the point',
     confirm: 'Use this point',
   },
 } as const;

@@ -61,6 +61,7 @@ export const units = {
   },
   locate: {
     action: 'Locate now',
+    unavailable: 'Cannot be located',
     countdown: 'Locate again in {{time}}',
     limitHint: 'A basic phone can be located once every 5 minutes.',
     awaitingHint: 'Request sent. Waiting for the network to answer.',

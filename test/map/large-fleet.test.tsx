@@ -1,0 +1,64 @@
+import * as unitDescription from '@crewlight/client-core/units/unit-description';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import {
+  applyFix,
+  buildUnitGrid,
+  getOffsetPoint,
+  ORIGIN,
+} from '../../client-core/test/units/unit-factories';
+import { pressControl } from '../support/user-actions';
+import { renderFleet } from './render-fleet';
+
+const units = buildUnitGrid(2_000, 300);
+const movedUnit = {
+  ...applyFix(units[0], getOffsetPoint(-20)),
+  status: 'moving',
+};
+
+/** At this zoom the units are 51 pixels apart, so each could have its own marker. */
+function showGridAround(center) {
+  return fireEventAsync(screen.getByTestId('base-map'), 'cameraChange', {
+    center,
+    zoom: 13,
+  });
+}
+
+beforeEach(() => {
+  // Rows also render when the age of their fix changes.
+  jest
+    .spyOn(Date, 'now')
+    .mockReturnValue(Date.parse(movedUnit.lastFix.recordedAt));
+});
+afterEach(() => Date.now.mockRestore());
+
+it('mounts at most 300 markers for 2,000 units', async () => {
+  await renderFleet(units);
+
+  await showGridAround(getOffsetPoint(6_600, 6_600));
+
+  expect(screen.getAllByTestId('map-marker').length).toBeLessThanOrEqual(300);
+});
+
+it("renders only a unit's own marker for its update", async () => {
+  const { map, publishUnit } = await renderFleet(units);
+  await showGridAround(ORIGIN);
+  map.renderedMarkerLabels = [];
+
+  publishUnit(movedUnit);
+  await screen.findByLabelText('Van 1, Moving');
+
+  expect(map.renderedMarkerLabels).toEqual(['Van 1, Moving']);
+});
+
+it("renders only a unit's own row for its update", async () => {
+  const { publishUnit } = await renderFleet(units);
+  await pressControl('tab', 'Units');
+  await screen.findByText('Van 14');
+  // A row describes its unit once per render.
+  const describeUnit = jest.spyOn(unitDescription, 'describeUnit');
+
+  publishUnit(movedUnit);
+  await screen.findByText('Moving');
+
+  expect(describeUnit.mock.calls.map(([unit]) => unit.name)).toEqual(['Van 1']);
+});

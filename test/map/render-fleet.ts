@@ -1,0 +1,45 @@
+import type { Role, Unit } from '@crewlight/client-core/api/generated-api';
+import { selectSocketState } from '@crewlight/client-core/realtime/connection-slice';
+import { selectUnitListQuery } from '@crewlight/client-core/units/unit-selectors';
+import { waitFor } from '@testing-library/react-native';
+import type { Handlers } from '../../dev/api-stand-in/handler';
+import { startFakeSocketServer } from '../chat/support/fake-socket-server';
+import { addUser, startTestApi } from '../support/test-api';
+import { startPhone } from '../support/test-phone';
+import type { FakeMapServices } from './fake-map-services';
+
+interface FleetOptions {
+  role?: Role;
+  map?: Partial<FakeMapServices>;
+  handlers?: Handlers;
+}
+
+/** Renders the Map of a company that has `units`, and waits until it receives live updates. */
+export async function renderFleet(
+  units: Unit[],
+  { role = 'manager', map, handlers }: FleetOptions = {},
+) {
+  const api = await startTestApi();
+  const socketServer = startFakeSocketServer(api, {});
+  api.data.units.push(...units);
+  Object.assign(api.handlers, handlers);
+  const phone = await startPhone(api);
+  Object.assign(phone.services.map, map);
+  await phone.signIn(addUser(api, role));
+  await phone.render();
+  await waitFor(() => {
+    const state = phone.runtime.store.getState();
+    expect(selectSocketState(state)).toBe('connected');
+    expect(selectUnitListQuery(state).isLoading).toBe(false);
+  });
+  return {
+    api,
+    phone,
+    map: phone.services.map,
+    publishUnit: (unit: Unit) =>
+      socketServer.replayEvents({
+        name: 'unit:update',
+        payload: { units: [unit] },
+      }),
+  };
+}

@@ -1,0 +1,154 @@
+import { encode } from '@googlemaps/polyline-codec';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import {
+  applyFix,
+  buildLocatedUnit,
+  buildUnit,
+  getOffsetPoint,
+} from '../../client-core/test/units/unit-factories';
+import { StandInError } from '../../dev/api-stand-in/handler';
+import { renderFleet } from '../map/render-fleet';
+import { fillField, pressButton, pressControl } from '../support/user-actions';
+
+const van = buildLocatedUnit(
+  { name: 'Van 04' },
+  { accuracyM: 50, batteryPct: 72 },
+);
+const basicPhone = buildUnit({
+  name: 'Nora Klein',
+  kind: 'employee',
+  source: 'network',
+  phoneNumber: '+4915112345678',
+  consentState: 'granted',
+});
+
+async function openUnitDetail(unit, handlers = {}) {
+  const fleet = await renderFleet([unit], { handlers });
+  await pressControl('tab', 'Units');
+  await pressButton(new RegExp(unit.name));
+  await screen.findByText('Accuracy');
+  return fleet;
+}
+
+describe('Unit detail', () => {
+  it('shows the address, accuracy, battery and source of the last fix', async () => {
+    await openUnitDetail(van);
+
+    for (const text of ['Markt 5, Veldmark', '±50 m', '72%', 'Tracker']) {
+      expect(await screen.findByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  it('requests the unit, so that the server logs the view', async () => {
+    const { api } = await openUnitDetail(van);
+
+    await waitFor(() =>
+      expect(api.getRequestInputs('getUnit')).toEqual([van.id]),
+    );
+  });
+
+  it('follows live updates', async () => {
+    const { publishUnit } = await openUnitDetail(van);
+
+    publishUnit(applyFix(van, { speedKmh: 42 }));
+
+    expect(await screen.findByText('42 km/h')).toBeOnTheScreen();
+  });
+
+  it('says that a fix too coarse to draw is approximate', async () => {
+    await openUnitDetail(
+      applyFix(basicPhone, { accuracyM: 800, isDrawn: false }),
+    );
+
+    expect(
+      await screen.findByText('Approximate, within 800 m of Markt 5'),
+    ).toBeOnTheScreen();
+  });
+
+  it('disables Message for a vehicle without a driver', async () => {
+    await openUnitDetail(van);
+
+    expect(screen.getByRole('button', { name: 'Message' })).toBeDisabled();
+  });
+});
+
+describe('Locate now', () => {
+  it('counts down to the next request', async () => {
+    const requestPosition = () => ({
+      ...basicPhone,
+      nextPositionRequestAt: new Date(Date.now() + 5 * 60_000).toISOString(),
+    });
+    await openUnitDetail(basicPhone, { requestPosition });
+
+    await pressButton('Locate now');
+
+    expect(
+      await screen.findByText(/^Locate again in 4:\d\d$/),
+    ).toBeOnTheScreen();
+  });
+
+  it('stays available after the gateway refuses a request', async () => {
+    const requestPosition = () =>
+      Promise.reject(new StandInError(502, 'gatewayUnavailable'));
+    await openUnitDetail(basicPhone, { requestPosition });
+
+    await pressButton('Locate now');
+    await screen.findByText('The mobile network did not answer. Try again.');
+
+    expect(screen.getByRole('button', { name: 'Locate now' })).toBeEnabled();
+  });
+
+  it('is not offered until the subscriber agrees', async () => {
+    await openUnitDetail({ ...basicPhone, consentState: 'pending' });
+
+    expect(screen.getByText(/once its owner agrees/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Locate now' })).toBeNull();
+  });
+});
+
+describe('Route', () => {
+  const destination = getOffsetPoint(1_000);
+
+  it('shows the distance and time by road to a typed address', async () => {
+    await openUnitDetail(van, {
+      geocode: () => [
+        {
+          ...destination,
+          formattedAddress: 'Hafenweg 2',
+          name: 'Hafenweg 2',
+          settlement: null,
+          precision: 'house',
+        },
+      ],
+      getRoadRoute: () => ({
+        distanceM: 1_500,
+        durationS: 240,
+        polyline: encode([
+          [52.05, 7.35],
+          [52.059, 7.35],
+        ]),
+      }),
+    });
+    await pressButton('Route');
+
+    await fillField('Search for an address', 'hafenweg');
+    await pressButton('Hafenweg 2');
+
+    expect(await screen.findByText('1.5 km')).toBeOnTheScreen();
+    expect(screen.getByText('4 min')).toBeOnTheScreen();
+  });
+
+  it('draws no line to a pressed point outside the imported map', async () => {
+    await openUnitDetail(van, {
+      getRoadRoute: () => Promise.reject(new StandInError(422, 'outsideMap')),
+    });
+    await pressButton('Route');
+
+    await fireEventAsync.press(screen.getByTestId('base-map'), destination);
+
+    expect(
+      await screen.findByText(/outside the area of your map/),
+    ).toBeOnTheScreen();
+    expect(screen.queryByTestId('map-line')).toBeNull();
+  });
+});

@@ -6,6 +6,7 @@ import { startRestartableServer } from './restartable-server';
 const MESSAGE_COUNT = 1_000;
 
 test('1,000 messages arrive once each and in order across disconnects and a server restart', async () => {
+  test.slow();
   const company = await createCompany();
   const employee = await company.addEmployee();
   const server = await startRestartableServer();

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import type { ApiFailure } from '../api/api-failure';
 import type { Conversation } from '../api/generated-api';
 import { cachePurged } from '../realtime/connection-slice';
@@ -61,8 +61,9 @@ function storeThread(
   // A response from before a deletion can contain deleted messages.
   if (state.conversations[id]?.purgeCount === purgeCount) {
     const storedThread = state.threads[id];
+    // `current` avoids creating a draft proxy for every stored message.
     state.threads[id] = storedThread
-      ? mergeThreads(storedThread, thread)
+      ? mergeThreads(current(storedThread), thread)
       : thread;
   }
 }

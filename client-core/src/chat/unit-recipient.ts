@@ -31,6 +31,11 @@ export function hasAppUser(unit: Unit): boolean {
   return unit.userId !== null;
 }
 
+/** Includes an employee who has paused sharing. */
+export function isOnShift(unit: Unit): boolean {
+  return hasAppUser(unit) && unit.sharing?.state !== 'offShift';
+}
+
 /** Returns the line under a unit's name in a list of recipients. */
 export function describeRecipient(t: TFunction, unit: Unit): string {
   const reason = getUnavailableReason(unit);

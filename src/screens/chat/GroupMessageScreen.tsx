@@ -1,5 +1,7 @@
-import type { Unit } from '@crewlight/client-core/api/generated-api';
-import { hasAppUser } from '@crewlight/client-core/chat/unit-recipient';
+import {
+  hasAppUser,
+  isOnShift,
+} from '@crewlight/client-core/chat/unit-recipient';
 import { useMessageCounter } from '@crewlight/client-core/chat/use-composer';
 import { useGroupMessageForm } from '@crewlight/client-core/chat/use-group-message-form';
 import { useMatchingUnitIds } from '@crewlight/client-core/chat/use-matching-unit-ids';
@@ -21,9 +23,6 @@ import { DiscardGuard } from '../../components/overlays/DiscardGuard';
 import { useToast } from '../../components/overlays/toast-context';
 import type { StackScreenProps } from '../../navigation/navigators';
 import { UnitChoiceList } from './UnitChoiceList';
-
-const isOnShift = (unit: Unit) =>
-  hasAppUser(unit) && unit.sharing?.state !== 'offShift';
 
 export function GroupMessageScreen({
   navigation,

@@ -4,7 +4,9 @@ import { idParamsSchema } from '../http/common-schemas.ts';
 import { defineRoute } from '../http/route.ts';
 import type { ServerModule } from '../server-module.ts';
 import { addUnit, removeUnit, renameUnit } from './unit-admin-service.ts';
+import { listArchivedUnits } from './unit-repository.ts';
 import {
+  archivedUnitSchema,
   unitChangesSchema,
   unitInputSchema,
   unitSchema,
@@ -24,6 +26,17 @@ export const unitModule: ServerModule = {
       access: ALL_ROLES,
       response: { status: 200, schema: z.array(unitSchema) },
       handler: ({ context, caller }) => listVisibleUnits(context, caller),
+    }),
+    defineRoute({
+      operationId: 'listArchivedUnits',
+      method: 'get',
+      path: '/archived-units',
+      summary: 'List the removed units, most recently removed first',
+      tags: ['Units'],
+      access: ADMIN_ROLES,
+      response: { status: 200, schema: z.array(archivedUnitSchema) },
+      handler: ({ context, caller }) =>
+        listArchivedUnits(context.database, caller.companyId),
     }),
     defineRoute({
       operationId: 'getUnit',

@@ -1,8 +1,8 @@
-import type { Selectable, Updateable } from 'kysely';
+import type { NotNull, Selectable, Updateable } from 'kysely';
 import type { Database } from '../database/connection.ts';
 import type { Units } from '../database/generated-tables.ts';
 import { createNotFoundError } from '../http/api-error.ts';
-import type { UnitInput, UnitKey } from './unit-schemas.ts';
+import type { ArchivedUnit, UnitInput, UnitKey } from './unit-schemas.ts';
 
 export type StoredUnit = Selectable<Units>;
 
@@ -81,6 +81,30 @@ export async function deleteLatestPosition(
     .executeTakeFirst();
   const increment = (position?.version ?? 0) + 1;
   await incrementUnitVersion(transaction, companyId, unitId, increment);
+}
+
+/** The most recently archived unit is first. */
+export function listArchivedUnits(
+  database: Database,
+  companyId: string,
+): Promise<ArchivedUnit[]> {
+  return database
+    .selectFrom('units')
+    .select([
+      'id',
+      'name',
+      'kind',
+      'source',
+      'deviceId',
+      'phoneNumber',
+      'archivedAt',
+    ])
+    .where('companyId', '=', companyId)
+    .where('archivedAt', 'is not', null)
+    .$narrowType<{ archivedAt: NotNull }>()
+    .orderBy('archivedAt', 'desc')
+    .orderBy('id')
+    .execute();
 }
 
 /** Searches every company, because device ids are unique across them. */

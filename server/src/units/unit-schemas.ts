@@ -104,6 +104,21 @@ export const unitSchema = z
   })
   .meta({ id: 'Unit' });
 
+export const archivedUnitSchema = unitSchema
+  .pick({
+    id: true,
+    name: true,
+    kind: true,
+    source: true,
+    deviceId: true,
+    phoneNumber: true,
+  })
+  .extend({ archivedAt: timestampSchema })
+  .meta({
+    id: 'ArchivedUnit',
+    description: 'A removed unit, without its positions.',
+  });
+
 const trackerInputSchema = z
   .object({
     name: nameSchema,
@@ -132,6 +147,7 @@ export const unitChangesSchema = z
   .meta({ id: 'UnitChanges' });
 
 export type Unit = z.output<typeof unitSchema>;
+export type ArchivedUnit = z.output<typeof archivedUnitSchema>;
 export type UnitStatus = z.output<typeof unitStatusSchema>;
 export type UnitSharing = z.output<typeof unitSharingSchema>;
 export type UnitInput = z.output<typeof unitInputSchema>;

@@ -480,6 +480,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['Units'],
       }),
+      listArchivedUnits: build.query<
+        ListArchivedUnitsApiResponse,
+        ListArchivedUnitsApiArg
+      >({
+        query: () => ({ url: `/archived-units` }),
+        providesTags: ['Units'],
+      }),
       getUnit: build.query<GetUnitApiResponse, GetUnitApiArg>({
         query: queryArg => ({
           url: `/units/${encodeURIComponent(String(queryArg))}`,
@@ -716,6 +723,9 @@ export type ListUnitsApiResponse = /** status 200 Success. */ Unit[];
 export type ListUnitsApiArg = void;
 export type AddUnitApiResponse = /** status 201 Success. */ Unit;
 export type AddUnitApiArg = UnitInput;
+export type ListArchivedUnitsApiResponse =
+  /** status 200 Success. */ ArchivedUnit[];
+export type ListArchivedUnitsApiArg = void;
 export type GetUnitApiResponse = /** status 200 Success. */ Unit;
 export type GetUnitApiArg = string;
 export type RenameUnitApiResponse = /** status 200 Success. */ Unit;
@@ -1330,6 +1340,15 @@ export type UnitInput =
   | ({
       source: 'network';
     } & BasicPhoneInput);
+export type ArchivedUnit = {
+  id: string;
+  name: string;
+  kind: UnitKind;
+  source: PositionSource;
+  deviceId: string | null;
+  phoneNumber: string | null;
+  archivedAt: string;
+};
 export type UnitChanges = {
   name: string;
 };
@@ -1400,6 +1419,7 @@ export const {
   useGetTrackQuery,
   useListUnitsQuery,
   useAddUnitMutation,
+  useListArchivedUnitsQuery,
   useGetUnitQuery,
   useRenameUnitMutation,
   useRemoveUnitMutation,

@@ -781,6 +781,18 @@ export interface components {
       /** Format: date-time */
       recordedAt: string;
     };
+    /** @description A removed unit, without its positions. */
+    ArchivedUnit: {
+      /** Format: uuid */
+      id: string;
+      name: string;
+      kind: components['schemas']['UnitKind'];
+      source: components['schemas']['PositionSource'];
+      deviceId: string | null;
+      phoneNumber: string | null;
+      /** Format: date-time */
+      archivedAt: string;
+    };
     Invitation: {
       user: components['schemas']['User'];
       activationCode: string;

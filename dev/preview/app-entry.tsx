@@ -12,6 +12,9 @@ import { SystemBars } from './SystemBars';
 const services = createPreviewServices();
 const runtime = createAppRuntime(services);
 
+// A phone moves an app to the background, where it saves its cache, before killing it.
+addEventListener('pagehide', () => void runtime.persistor.flush());
+
 // End-to-end tests drive the stand-ins through this global.
 Object.assign(window, { previewServices: services });
 
@@ -26,6 +29,8 @@ if (!rootElement) {
 }
 // Null when app.html is opened without the frame.
 const controlsElement = parent.document.getElementById('controls');
+// The frame outlives a reload of this page, and still holds the previous controls.
+controlsElement?.replaceChildren();
 
 createRoot(rootElement).render(
   <>

@@ -1,18 +1,17 @@
+import { api } from '@crewlight/client-core/api/generated-api';
 import { QueryStatus } from '@reduxjs/toolkit/query';
-import { createTransform, type PersistConfig } from 'redux-persist';
-import autoMergeLevel2 from 'redux-persist/es/stateReconciler/autoMergeLevel2';
+import { createTransform, persistReducer } from 'redux-persist';
 import type { AppServices } from '../services/app-services';
-import type { RootState } from './root-reducer';
 
-/** Live positions change the API cache several times a second. */
-const WRITE_INTERVAL_MS = 500;
+/** Live positions change the API cache several times a second, and each write serializes all of it. */
+const API_CACHE_WRITE_INTERVAL_MS = 5_000;
 /** Bounds the cost of a write after the user has opened many histories. */
 const MAX_PERSISTED_RESPONSE_COUNT = 40;
 
-type ApiState = RootState['api'];
+type ApiState = ReturnType<typeof api.reducer>;
 
-/** Keeps the most recent responses, without request state and without mutations. */
-function getPersistedApiState({ queries, provided }: ApiState) {
+/** Keeps the most recent responses, without the state of a pending or failed refetch. */
+function getPersistedQueries(queries: ApiState['queries']) {
   const entries = Object.entries(queries)
     .filter(([, query]) => query?.data !== undefined)
     .sort(
@@ -32,33 +31,41 @@ function getPersistedApiState({ queries, provided }: ApiState) {
           { ...query, status: QueryStatus.fulfilled, error: undefined },
         ] as const,
     );
-  return { queries: Object.fromEntries(entries), provided };
+  return Object.fromEntries(entries);
 }
 
-export function createPersistConfig({
-  keyValueStorage,
-  crashReporter,
-}: Pick<
-  AppServices,
-  'keyValueStorage' | 'crashReporter'
->): PersistConfig<RootState> {
+/** Returns the redux-persist options that save to the key-value storage under `key`. */
+export function createStorageConfig(
+  key: string,
+  { keyValueStorage, crashReporter }: AppServices,
+) {
   return {
-    key: 'root',
-    version: 1,
+    key,
     storage: {
-      getItem: key => Promise.resolve(keyValueStorage.getItem(key)),
-      setItem: (key, value: string) =>
-        Promise.resolve(keyValueStorage.setItem(key, value)),
-      removeItem: key => Promise.resolve(keyValueStorage.removeItem(key)),
+      getItem: (itemKey: string) =>
+        Promise.resolve(keyValueStorage.getItem(itemKey)),
+      setItem: (itemKey: string, value: string) =>
+        Promise.resolve(keyValueStorage.setItem(itemKey, value)),
+      removeItem: (itemKey: string) =>
+        Promise.resolve(keyValueStorage.removeItem(itemKey)),
     },
-    throttle: WRITE_INTERVAL_MS,
     // Reads are synchronous, so rehydration needs no timeout.
     timeout: 0,
-    blacklist: ['connection'] satisfies (keyof RootState)[],
-    transforms: [
-      createTransform(getPersistedApiState, null, { whitelist: ['api'] }),
-    ],
-    stateReconciler: autoMergeLevel2,
     writeFailHandler: crashReporter.recordError,
   };
+}
+
+/** Persists cached responses, so that screens have data after an offline restart. */
+export function createPersistedApiReducer(services: AppServices) {
+  return persistReducer<ApiState>(
+    {
+      ...createStorageConfig(api.reducerPath, services),
+      throttle: API_CACHE_WRITE_INTERVAL_MS,
+      whitelist: ['queries', 'provided'],
+      transforms: [
+        createTransform(getPersistedQueries, null, { whitelist: ['queries'] }),
+      ],
+    },
+    api.reducer,
+  );
 }

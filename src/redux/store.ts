@@ -2,17 +2,15 @@ import { api } from '@crewlight/client-core/api/generated-api';
 import type { ServerConnection } from '@crewlight/client-core/store/server-connection';
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
-import { persistReducer } from 'redux-persist';
 import type { AppServices } from '../services/app-services';
-import { createPersistConfig } from './persistence';
-import { rootReducer, type RootState } from './root-reducer';
+import { createRootReducer, type RootState } from './root-reducer';
 
 export function createAppStore(
   services: AppServices,
   connection: ServerConnection,
 ) {
   return configureStore({
-    reducer: persistReducer(createPersistConfig(services), rootReducer),
+    reducer: createRootReducer(services),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: connection },

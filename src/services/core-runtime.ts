@@ -79,6 +79,14 @@ export function createCoreRuntime(services: AppServices): CoreRuntime {
   runDuringSessions(sessionService, () => [
     store.dispatch(startLiveUpdates()),
     syncScheduler.addTask(() => connection.socketClient.connect()),
+    services.connectivity.addListener(isOnline => {
+      // The socket itself notices a lost network only at its heartbeat timeout.
+      // It keeps retrying, because the connectivity report can be wrong.
+      if (!isOnline && connection.socketClient.isConnected()) {
+        connection.socketClient.disconnect();
+        connection.socketClient.connect();
+      }
+    }),
   ]);
 
   services.appState.onForegroundChange(isForeground => {

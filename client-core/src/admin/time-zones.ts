@@ -13,7 +13,7 @@ export function getTimeZoneCity(name: string): string {
   return name.slice(name.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }
 
-/** Returns `currentName` first, then UTC and every country's zones by city. Obsolete aliases are omitted. */
+/** Returns `currentName` first, then the device's zone, UTC, and every country's zones by city. */
 export function listTimeZones(currentName: string): TimeZoneOption[] {
   const countryZoneNames = moment.tz
     .countries()
@@ -21,7 +21,9 @@ export function listTimeZones(currentName: string): TimeZoneOption[] {
     .sort((first, second) =>
       getTimeZoneCity(first) < getTimeZoneCity(second) ? -1 : 1,
     );
-  return [...new Set([currentName, 'UTC', ...countryZoneNames])].map(name => ({
+  return [
+    ...new Set([currentName, moment.tz.guess(), 'UTC', ...countryZoneNames]),
+  ].map(name => ({
     name,
     city: getTimeZoneCity(name),
     offset: moment.tz(name).format('[UTC]Z'),

@@ -62,9 +62,11 @@ export function Chip({
 const useStyles = createThemedStyles((colors, colorScheme) => ({
   touchTarget: { minHeight: MIN_TOUCH_TARGET_SIZE, justifyContent: 'center' },
   chip: {
+    minWidth: MIN_TOUCH_TARGET_SIZE,
     minHeight: 36,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: 10,
     borderRadius: radii.full,

@@ -10,7 +10,7 @@ interface ProfileHeaderProps {
   detail: string;
   /** Replaces the avatar's initials. */
   icon?: LucideIcon;
-  trailing?: ReactNode;
+  badge?: ReactNode;
 }
 
 /** Names the user or unit that a screen of settings applies to. */
@@ -18,7 +18,7 @@ export function ProfileHeader({
   name,
   detail,
   icon,
-  trailing,
+  badge,
 }: ProfileHeaderProps) {
   return (
     <View style={styles.header}>
@@ -28,13 +28,14 @@ export function ProfileHeader({
         <Text variant="label" color="textSecondary">
           {detail}
         </Text>
+        <View style={styles.badge}>{badge}</View>
       </View>
-      {trailing}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  texts: { flex: 1 },
+  texts: { flex: 1, gap: 2 },
+  badge: { alignSelf: 'flex-start' },
 });

@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
   },
   leading: { marginRight: spacing.sm },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: spacing.sm },
 });

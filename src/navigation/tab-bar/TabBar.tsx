@@ -10,7 +10,7 @@ interface TabBarProps extends BottomTabBarProps {
   centerButton: ReactNode;
 }
 
-/** Overlays the tab screens, which show through its notch. */
+/** Overlays the tab screens, which show around its corners and its center button. */
 export function TabBar({
   state,
   descriptors,

@@ -86,6 +86,11 @@ export function createSessionService({
     ]);
   }
 
+  function wipeSessionState(reason: SessionEndReason | null): void {
+    store.dispatch(sessionEnded(reason));
+    store.dispatch(api.util.resetApiState());
+  }
+
   function notifyStarted(session: Session): void {
     listeners.forEach(listener => listener.onStarted?.(session));
   }
@@ -111,8 +116,7 @@ export function createSessionService({
     await persistSession();
     token = null;
     credentials = null;
-    store.dispatch(sessionEnded(reason));
-    store.dispatch(api.util.resetApiState());
+    wipeSessionState(reason);
     listeners.forEach(listener => listener.onEnded?.(reason));
     await flushStore();
   }
@@ -177,8 +181,7 @@ export function createSessionService({
         credentials = savedCredentials;
         notifyStarted(session);
       } else {
-        store.dispatch(sessionEnded(null));
-        store.dispatch(api.util.resetApiState());
+        wipeSessionState(null);
         await flushStore();
       }
     },

@@ -85,7 +85,7 @@ export const admin = {
   units: {
     title: 'Units',
     detailTitle: 'Manage unit',
-    search: 'Search by name, ID or number',
+    search: 'Name, ID or number',
     kind: 'Type',
     source: { app: 'Phone app', tracker: 'Tracker', network: 'Basic phone' },
     added: '{{name}} was added',
@@ -191,8 +191,8 @@ export const admin = {
       unitAdded: '{{actor}} added {{subject}}',
       unitRenamed: '{{actor}} renamed {{subject}}',
       unitRemoved: '{{actor}} removed {{subject}}',
-      driverAssigned: '{{actor}} started a driver assignment for {{subject}}',
-      driverUnassigned: '{{actor}} ended a driver assignment for {{subject}}',
+      driverAssigned: '{{actor}} assigned a driver to {{subject}}',
+      driverUnassigned: '{{actor}} unassigned the driver of {{subject}}',
       deletionRequested: '{{actor}} requested data deletion for {{subject}}',
       deletionCompleted: '{{actor}} deleted the data of {{subject}}',
       deletionRejected: '{{actor}} rejected data deletion for {{subject}}',
@@ -230,7 +230,7 @@ export const admin = {
       years_other: '{{count}} years',
       confirmTitle: 'Keep history for {{period}}?',
       confirmDescription:
-        'Everything recorded before {{date}} will be deleted, and from then on whatever becomes older than {{period}}. This cannot be undone.',
+        'Positions and shifts from before {{date}} will be deleted, and newer ones once they are {{period}} old. This cannot be undone.',
       fixCount: 'Positions to delete',
       shiftCount: 'Shifts to delete',
       confirm: 'Delete older history',
@@ -244,6 +244,8 @@ export const adminErrors = {
   phoneNumberTaken: 'This number is already registered.',
   lastAdmin: 'Your company needs an admin. Make someone else an admin first.',
   userDeactivated: 'This account is deactivated. Reactivate it first.',
+  consentRequestTooSoon:
+    'A consent text can be sent once an hour. Try again later.',
   consentAlreadyGranted: 'The owner of this phone has already agreed.',
   deletionRequestResolved: 'Another admin has already answered this request.',
 } as const;

@@ -14,7 +14,7 @@ export const privacy = {
     title: 'Who viewed my location',
     accountTitle: 'Account activity',
     liveMap:
-      'While you share, managers see you on the live map. This list shows who went further, and opened or exported your data.',
+      'While you share, managers see you on the live map. This list shows who also opened your position or history, or exported it.',
     empty: {
       title: 'Nothing so far',
       description: 'Nobody has opened your data or reset your password.',

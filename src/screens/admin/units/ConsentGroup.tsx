@@ -55,6 +55,7 @@ export function ConsentGroup({ unit }: { unit: Unit }) {
                 })
               : t('admin.units.consent.notSent')
           }
+          hasChevron={false}
           isLoading={isResending}
           onPress={resendRequest}
         />

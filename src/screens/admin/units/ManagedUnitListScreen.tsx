@@ -8,7 +8,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/buttons/IconButton';
-import { IconCircle } from '../../../components/display/IconCircle';
+import { Avatar } from '../../../components/display/Avatar';
 import { Row } from '../../../components/display/Row';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryContent } from '../../../components/feedback/QueryContent';
@@ -32,7 +32,12 @@ export function ManagedUnitListScreen({
   function renderUnit(unit: Unit) {
     return (
       <Row
-        leading={<IconCircle icon={SOURCE_ICONS[unit.source]} />}
+        leading={
+          <Avatar
+            name={unit.name}
+            icon={unit.source === 'app' ? undefined : SOURCE_ICONS[unit.source]}
+          />
+        }
         title={unit.name}
         subtitle={joinDetails(
           t(`admin.units.source.${unit.source}`),

@@ -52,11 +52,11 @@ export function InvitationCodeScreen({
           </Text>
         </View>
         <RowGroup footnote={t('admin.code.warning')}>
-          <Row icon={AtSign} title={t('auth.login')} value={user.login} />
+          <Row icon={AtSign} title={t('auth.login')} subtitle={user.login} />
           <Row
             icon={Clock}
             title={t('admin.code.validUntil')}
-            value={formatDayAndTime(expiresAt)}
+            subtitle={formatDayAndTime(expiresAt)}
           />
         </RowGroup>
       </ScrollContent>

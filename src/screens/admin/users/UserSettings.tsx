@@ -29,7 +29,7 @@ function UserRows({ user }: { user: User }) {
       <ProfileHeader
         name={name}
         detail={user.login}
-        trailing={<UserStateBadge user={user} />}
+        badge={<UserStateBadge user={user} />}
       />
       <RowGroup>
         <Row

@@ -1,49 +1,63 @@
 import type { Point } from '@crewlight/client-core/geo/points';
-import { useUnit } from '@crewlight/client-core/units/use-units';
-import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { UnitCluster } from '@crewlight/client-core/map/unit-clusters';
+import {
+  STATUS_COLORS,
+  UNIT_STATUSES,
+} from '@crewlight/client-core/units/unit-status';
 import { MapLabel } from '../map/MapLabel';
 import { MapMarker } from '../map/MapMarker';
+import { getColorVariable } from '../theme/css-variables';
 import classes from './UnitMarkers.module.css';
 
-interface ClusterMarkerProps extends Point {
-  unitCount: number;
+const RING_SEGMENTS = UNIT_STATUSES.map(status => ({
+  status,
+  color: getColorVariable(STATUS_COLORS[status]),
+}));
+
+/** Gives each status a share of the ring that equals its share of the units. */
+function getRingGradient({ statusCounts, unitIds }: UnitCluster): string {
+  let cumulativeCount = 0;
+  const colorStops = RING_SEGMENTS.map(({ status, color }) => {
+    cumulativeCount += statusCounts[status];
+    return `${color} 0 ${Math.round((100 * cumulativeCount) / unitIds.length)}%`;
+  });
+  return `conic-gradient(${colorStops.join()})`;
+}
+
+interface ClusterMarkerProps {
+  cluster: UnitCluster;
+  label: string;
   /** Set when the selected unit is in this cluster. */
-  selectedUnitId: string | undefined;
+  selectedUnitName: string | undefined;
   onSelect: (point: Point) => void;
 }
 
-export const ClusterMarker = memo(function ClusterMarker({
-  lat,
-  lon,
-  unitCount,
-  selectedUnitId,
+export function ClusterMarker({
+  cluster,
+  label,
+  selectedUnitName,
   onSelect,
 }: ClusterMarkerProps) {
-  const { t } = useTranslation();
-  const selectedUnit = useUnit(selectedUnitId);
-  // A cluster moves with every update of its units, but its count rarely changes.
-  const label = useMemo(
-    () => t('map.unitsHere', { count: unitCount }),
-    [t, unitCount],
-  );
+  const unitCount = cluster.unitIds.length;
+  const isSelected = selectedUnitName !== undefined;
   return (
-    <MapMarker point={{ lat, lon }} zIndex={selectedUnit ? 2 : 0}>
+    <MapMarker point={cluster} zIndex={isSelected ? 2 : 0}>
       <button
         type="button"
         className={classes.cluster}
+        style={{ backgroundImage: getRingGradient(cluster) }}
         aria-label={label}
         aria-haspopup="dialog"
-        data-selected={selectedUnit !== undefined}
-        onClick={() => onSelect({ lat, lon })}
+        data-selected={isSelected}
+        onClick={() => onSelect(cluster)}
       >
-        {unitCount}
+        <span className={classes.count}>{unitCount}</span>
       </button>
-      {selectedUnit && (
+      {isSelected && (
         <MapLabel tone="accent">
-          {selectedUnit.name} +{unitCount - 1}
+          {selectedUnitName} +{unitCount - 1}
         </MapLabel>
       )}
     </MapMarker>
   );
-});
+}

@@ -2,6 +2,7 @@ import { getBounds } from '@crewlight/client-core/map/camera';
 import { getUnitPoints } from '@crewlight/client-core/map/unit-clusters';
 import type { UnitFilter } from '@crewlight/client-core/units/unit-filter';
 import { useFilteredUnitsReader } from '@crewlight/client-core/units/use-units';
+import { memo } from 'react';
 import { BaseMap } from '../map/BaseMap';
 import { formatPointParam } from '../map/point-params';
 import { useUrlCamera } from '../map/use-url-camera';
@@ -12,7 +13,11 @@ import { UnitMarkers } from './UnitMarkers';
 import { UnitTable } from './UnitTable';
 import { useMapSelection } from './use-live-map-params';
 
-export function LiveMap({ filter }: { filter: UnitFilter }) {
+export const LiveMap = memo(function LiveMap({
+  filter,
+}: {
+  filter: UnitFilter;
+}) {
   const cameraProps = useUrlCamera();
   const readUnits = useFilteredUnitsReader();
   const { point, isRouting, selectPoint, setDestination } = useMapSelection();
@@ -39,4 +44,4 @@ export function LiveMap({ filter }: { filter: UnitFilter }) {
       <MapStatusBar filter={filter} />
     </BaseMap>
   );
-}
+});

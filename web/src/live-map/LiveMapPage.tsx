@@ -1,4 +1,5 @@
 import { useUnitCountQuery } from '@crewlight/client-core/units/use-units';
+import { useDeferredValue } from 'react';
 import { MapSkeleton } from '../map/MapSkeleton';
 import { UnitDetailPanel } from './detail/UnitDetailPanel';
 import { LiveMap } from './LiveMap';
@@ -8,6 +9,8 @@ import { useMapSelection, useUrlUnitFilter } from './use-live-map-params';
 
 export function LiveMapPage() {
   const [filter, setFilter] = useUrlUnitFilter();
+  // A keystroke updates the list first, and the markers after it.
+  const mapFilter = useDeferredValue(filter);
   const { unitId } = useMapSelection();
   const { data: unitCount, error } = useUnitCountQuery();
   return (
@@ -19,7 +22,7 @@ export function LiveMapPage() {
       {unitCount === undefined ? (
         <MapSkeleton isAnimated={!error} />
       ) : (
-        <LiveMap filter={filter} />
+        <LiveMap filter={mapFilter} />
       )}
     </div>
   );

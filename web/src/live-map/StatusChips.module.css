@@ -4,15 +4,20 @@
   gap: var(--mantine-spacing-xs);
 }
 
+.pair {
+  display: flex;
+  flex: auto;
+  gap: inherit;
+}
+
 .chip {
   display: flex;
   flex: auto;
   gap: var(--mantine-spacing-xs);
   align-items: center;
   justify-content: center;
-  max-width: 50%;
   min-height: 36px;
-  padding-inline: 5px;
+  padding-inline: 2px;
   border-radius: 999px;
   background: var(--color-surface);
   font-size: var(--mantine-font-size-xs);
@@ -28,7 +33,8 @@
 }
 
 @media (width < 1000px) {
+  .pair,
   .chip {
-    flex-basis: 40%;
+    flex-basis: 100%;
   }
 }

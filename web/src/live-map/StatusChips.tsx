@@ -12,25 +12,29 @@ export function StatusChips({ filter, onFilterChange }: UnitFilterProps) {
   const { t } = useTranslation();
   const { formatInteger } = useFormatters();
   const counts = useStatusCounts(filter);
+  const chips = UNIT_STATUSES.map(status => (
+    <UnstyledButton
+      key={status}
+      className={classes.chip}
+      aria-pressed={filter.statuses.includes(status)}
+      onClick={() => onFilterChange(toggleStatus(filter, status))}
+    >
+      <StatusBadge status={status} size={14} />
+      <span>
+        {t(`units.status.${status}`)} <b>{formatInteger(counts[status])}</b>
+      </span>
+    </UnstyledButton>
+  ));
+
+  // The chips wrap in pairs, so that none is left alone on a row.
   return (
     <div
       className={classes.chips}
       role="group"
       aria-label={t('webConsole.liveMap.statusFilter')}
     >
-      {UNIT_STATUSES.map(status => (
-        <UnstyledButton
-          key={status}
-          className={classes.chip}
-          aria-pressed={filter.statuses.includes(status)}
-          onClick={() => onFilterChange(toggleStatus(filter, status))}
-        >
-          <StatusBadge status={status} size={14} />
-          <span>
-            {t(`units.status.${status}`)} <b>{formatInteger(counts[status])}</b>
-          </span>
-        </UnstyledButton>
-      ))}
+      <div className={classes.pair}>{chips.slice(0, 2)}</div>
+      <div className={classes.pair}>{chips.slice(2)}</div>
     </div>
   );
 }

@@ -15,12 +15,18 @@
 
 .cluster {
   composes: marker;
-  min-width: 42px;
-  height: 42px;
-  padding-inline: var(--mantine-spacing-xs);
-  background: var(--color-text-primary);
-  box-shadow: 0 0 0 5px
-    color-mix(in srgb, var(--color-text-primary) 16%, transparent);
+  padding: 3px;
+}
+
+.count {
+  display: grid;
+  place-items: center;
+  min-width: 40px;
+  height: 40px;
+  padding-inline: 3px;
+  border: 2px solid var(--color-background);
+  border-radius: inherit;
+  background: var(--color-text-primary) padding-box;
   color: var(--color-background);
   font-size: var(--mantine-font-size-md);
   font-weight: 600;

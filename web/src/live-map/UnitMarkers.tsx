@@ -1,5 +1,7 @@
 import { useUnitClusters } from '@crewlight/client-core/map/use-unit-clusters';
 import type { UnitFilter } from '@crewlight/client-core/units/unit-filter';
+import { useUnit } from '@crewlight/client-core/units/use-units';
+import { useTranslation } from 'react-i18next';
 import { useMap } from 'react-map-gl/maplibre';
 import { getLabelSides } from '../map/label-layout';
 import { useViewport } from '../map/use-viewport';
@@ -12,9 +14,11 @@ const MARKER_SIZE_PX = 42;
 const MAX_LABELED_MARKER_COUNT = 80;
 
 export function UnitMarkers({ filter }: { filter: UnitFilter }) {
+  const { t } = useTranslation();
   const { current: map } = useMap();
   const clusters = useUnitClusters(filter, useViewport());
   const { unitId: selectedId, selectUnit, selectPoint } = useMapSelection();
+  const selectedUnit = useUnit(selectedId);
   const labeledClusters =
     clusters.length > MAX_LABELED_MARKER_COUNT ? [] : clusters;
   const labelSides = getLabelSides(map, labeledClusters, MARKER_SIZE_PX, () => [
@@ -22,24 +26,25 @@ export function UnitMarkers({ filter }: { filter: UnitFilter }) {
     'top',
   ]);
 
-  return clusters.map(({ id, lat, lon, unitIds }, index) =>
-    unitIds.length === 1 ? (
+  return clusters.map((cluster, index) => {
+    const { id, unitIds } = cluster;
+    const isSelected = selectedId !== null && unitIds.includes(selectedId);
+    return unitIds.length === 1 ? (
       <UnitMarker
         key={id}
         unitId={id}
         labelSide={labelSides[index]}
-        isSelected={id === selectedId}
+        isSelected={isSelected}
         onSelect={selectUnit}
       />
     ) : (
       <ClusterMarker
         key={id}
-        lat={lat}
-        lon={lon}
-        unitCount={unitIds.length}
-        selectedUnitId={unitIds.find(unitId => unitId === selectedId)}
+        cluster={cluster}
+        label={t('map.unitsHere', { count: unitIds.length })}
+        selectedUnitName={isSelected ? selectedUnit?.name : undefined}
         onSelect={selectPoint}
       />
-    ),
-  );
+    );
+  });
 }

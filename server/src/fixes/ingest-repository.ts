@@ -70,15 +70,19 @@ const INSERT_FIXES_SQL = `
     ON CONFLICT DO NOTHING
     RETURNING company_id, unit_id, recorded_at, id, accuracy_m
   ), advanced AS (
-    INSERT INTO latest_positions AS latest (company_id, unit_id, last_fix_at, last_drawn_fix_at)
+    INSERT INTO latest_positions AS latest (company_id, unit_id, last_fix_at, last_drawn_fix_at,
+      visits_stale_from, totals_stale_from)
     SELECT company_id, unit_id, max(recorded_at),
-      max(recorded_at) FILTER (WHERE accuracy_m <= ${MAX_DRAWN_ACCURACY_M})
+      max(recorded_at) FILTER (WHERE accuracy_m <= ${MAX_DRAWN_ACCURACY_M}),
+      min(recorded_at), min(recorded_at)
     FROM inserted
     GROUP BY unit_id, company_id
     ORDER BY unit_id
     ON CONFLICT (company_id, unit_id) DO UPDATE SET
       last_fix_at = greatest(latest.last_fix_at, excluded.last_fix_at),
       last_drawn_fix_at = greatest(latest.last_drawn_fix_at, excluded.last_drawn_fix_at),
+      visits_stale_from = least(latest.visits_stale_from, excluded.visits_stale_from),
+      totals_stale_from = least(latest.totals_stale_from, excluded.totals_stale_from),
       version = latest.version + 1
   )
   SELECT ordinal::integer - 1 AS index, coalesce(rejection_code, 'duplicate') AS outcome
@@ -90,7 +94,7 @@ function toArrayLiteral(values: (string | number | null)[]): string {
   return `{${JSON.stringify(values).slice(1, -1)}}`;
 }
 
-/** Stores `fixes` and advances the latest positions. Returns the fixes that were skipped, with the reason. */
+/** Stores `fixes`, advances the latest positions and sets the stale marks. Returns the fixes that were skipped, with the reason. */
 export async function insertFixes(
   pool: Pool,
   fixes: NewFix[],

@@ -13,4 +13,6 @@ interface LocationTable {
 export const LOCATION_TABLES = [
   { table: 'fixes', timeColumn: 'recordedAt' },
   { table: 'shifts', timeColumn: 'endedAt' },
+  { table: 'visits', timeColumn: 'lastSeenAt' },
+  { table: 'alerts', timeColumn: 'occurredAt' },
 ] as const satisfies LocationTable[];

@@ -18,7 +18,12 @@ export function selectPersonalRecords(database: Database, user: User) {
     .selectFrom('conversationMembers')
     .where(where => where.and({ companyId, userId }));
   const selectByUser = (
-    table: 'driverAssignments' | 'deletionRequests' | 'noticeAcknowledgements',
+    table:
+      | 'alertRecipients'
+      | 'alertSettings'
+      | 'driverAssignments'
+      | 'deletionRequests'
+      | 'noticeAcknowledgements',
   ) =>
     database
       .selectFrom(table)
@@ -42,6 +47,25 @@ export function selectPersonalRecords(database: Database, user: User) {
       .where('companyId', '=', companyId)
       .where('shiftId', 'in', shifts.select('id'))
       .orderBy('startedAt'),
+    visits: database
+      .selectFrom('visits')
+      .innerJoin('geofences', 'geofences.id', 'visits.geofenceId')
+      .selectAll('visits')
+      .select('geofences.name as geofenceName')
+      .where('visits.companyId', '=', companyId)
+      .where('geofences.companyId', '=', companyId)
+      .where('unitId', '=', unitId)
+      .orderBy('arrivedAt'),
+    alerts: database
+      .selectFrom('alerts')
+      .selectAll()
+      .where('companyId', '=', companyId)
+      .where(where =>
+        where('unitId', '=', unitId).or('taskId', 'in', tasks.select('id')),
+      )
+      .orderBy('id'),
+    alertRecipients: selectByUser('alertRecipients'),
+    alertSettings: selectByUser('alertSettings'),
     tasks: tasks.selectAll().orderBy('createdAt'),
     taskTransitions: database
       .selectFrom('taskTransitions')

@@ -3,6 +3,7 @@ import type { AppContext } from '../app-context.ts';
 import type { Caller } from '../auth/caller.ts';
 import type { Database } from '../database/connection.ts';
 import { isInFuture } from '../fixes/fix-rules.ts';
+import { markHistoryStale } from '../fixes/stale-mark-repository.ts';
 import { ApiError, createNotFoundError } from '../http/api-error.ts';
 import { getUnitRoom } from '../realtime/rooms.ts';
 import {
@@ -64,6 +65,15 @@ function publishShiftChange(
   context.publisher.invalidateTags([getUnitRoom(unitId)], ['Shifts']);
 }
 
+async function recordShiftChange(
+  transaction: Database,
+  companyId: string,
+  { unitId, startedAt }: Shift,
+): Promise<void> {
+  await incrementUnitVersion(transaction, companyId, unitId);
+  await markHistoryStale(transaction, companyId, unitId, startedAt);
+}
+
 async function endShiftAutomatically(
   transaction: Database,
   companyId: string,
@@ -74,7 +84,7 @@ async function endShiftAutomatically(
     ...shift,
     ...getAutomaticEnd(shift.startedAt, time),
   });
-  await incrementUnitVersion(transaction, companyId, shift.unitId);
+  await recordShiftChange(transaction, companyId, shift);
 }
 
 /**
@@ -132,7 +142,7 @@ async function mergeShift(
   const shift = await getShift(transaction, companyId, input.id);
   const isChanged = !isDeepStrictEqual(shift, storedShift);
   if (isChanged) {
-    await incrementUnitVersion(transaction, companyId, unitId);
+    await recordShiftChange(transaction, companyId, shift);
   }
   return { shift, isChanged };
 }

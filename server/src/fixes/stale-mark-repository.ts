@@ -1,0 +1,78 @@
+import { sql } from 'kysely';
+import type { Database } from '../database/connection.ts';
+import type { Unit } from '../units/unit-schemas.ts';
+
+/**
+ * Ingest and shift changes lower these columns of latest_positions to the earliest
+ * time they affect. In one transaction, a consumer takes a lock that excludes its
+ * other runs, lists its marks, recomputes from `staleFrom` and clears the marks.
+ */
+export type StaleColumn = 'visitsStaleFrom' | 'totalsStaleFrom';
+
+export interface StaleMark {
+  unitId: string;
+  source: Unit['source'];
+  staleFrom: Date;
+  version: number;
+}
+
+/** Until `transaction` ends, `lockUnit` (deletion, retention, shift changes) waits for the listed units. Ingest does not. */
+export async function listStaleMarks(
+  transaction: Database,
+  companyId: string,
+  column: StaleColumn,
+  unitIds: string[],
+): Promise<StaleMark[]> {
+  // A separate statement, so that the marks are read after any wait for the locks.
+  await sql`
+    SELECT FROM units WHERE company_id = ${companyId} AND id = ANY (${unitIds}::uuid[])
+    ORDER BY id FOR KEY SHARE`.execute(transaction);
+  const { rows } = await sql<StaleMark>`
+    SELECT unit_id, source, ${sql.ref(column)} AS stale_from, latest.version
+    FROM latest_positions AS latest
+    JOIN units ON units.company_id = latest.company_id AND units.id = unit_id
+    WHERE latest.company_id = ${companyId} AND unit_id = ANY (${unitIds}::uuid[])
+      AND ${sql.ref(column)} IS NOT NULL`.execute(transaction);
+  return rows;
+}
+
+/**
+ * A mark stays if its unit changed after `listStaleMarks`, or is changing now.
+ * Call this last in `transaction`, because ingest waits for the cleared rows.
+ */
+export async function clearStaleMarks(
+  transaction: Database,
+  companyId: string,
+  column: StaleColumn,
+  marks: StaleMark[],
+): Promise<void> {
+  await sql`
+    UPDATE latest_positions SET ${sql.ref(column)} = NULL
+    WHERE company_id = ${companyId} AND unit_id IN (
+      SELECT unit_id
+      FROM latest_positions AS latest
+      JOIN unnest(
+        ${marks.map(mark => mark.unitId)}::uuid[],
+        ${marks.map(mark => mark.version)}::integer[]
+      ) AS marks (unit_id, version) USING (unit_id, version)
+      WHERE company_id = ${companyId}
+      FOR UPDATE OF latest SKIP LOCKED
+    )`.execute(transaction);
+}
+
+/** For a change other than a new fix, such as a shift's pause or end. */
+export async function markHistoryStale(
+  transaction: Database,
+  companyId: string,
+  unitId: string,
+  staleFrom: Date,
+): Promise<void> {
+  await sql`
+    UPDATE latest_positions SET
+      visits_stale_from = least(visits_stale_from, ${staleFrom}),
+      totals_stale_from = least(totals_stale_from, ${staleFrom}),
+      version = version + 1
+    WHERE company_id = ${companyId} AND unit_id = ${unitId}`.execute(
+    transaction,
+  );
+}

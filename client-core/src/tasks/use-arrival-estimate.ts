@@ -8,7 +8,7 @@ import { getTargetPoint } from './task-target';
 /** Returns the text for an accepted task's estimated arrival, or null without an estimate. */
 export function useArrivalEstimate(task: CurrentTask) {
   const { t } = useTranslation();
-  const { formatTimestamp, formatDistance, formatDuration } = useFormatters();
+  const { formatTime, formatDistance, formatDuration } = useFormatters();
   const isEnRoute =
     task.state === 'accepted' &&
     !task.isUploadPending &&
@@ -23,7 +23,7 @@ export function useArrivalEstimate(task: CurrentTask) {
     return null;
   }
   const { arrivalAt, distanceM, isLate } = estimate;
-  const time = formatTimestamp(arrivalAt);
+  const time = formatTime(arrivalAt);
   if (!isLate || !task.dueAt) {
     const distance = formatDistance(distanceM);
     return { isLate, text: t('tasks.arrival.onTime', { time, distance }) };

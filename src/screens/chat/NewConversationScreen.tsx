@@ -1,6 +1,5 @@
 import { useListContactsQuery } from '@crewlight/client-core/api/generated-api';
 import { filterByName } from '@crewlight/client-core/chat/name-search';
-import { useSession } from '@crewlight/client-core/session/session-context';
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import { FlashList } from '@shopify/flash-list';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -22,10 +21,13 @@ export function NewConversationScreen({
   navigation,
 }: StackScreenProps<'NewConversation'>) {
   const { t } = useTranslation();
-  const { user } = useSession();
   const bottomInset = useBottomInset();
   const [searchText, setSearchText] = useState('');
   const query = useListContactsQuery();
+  // Only a manager has employees as contacts.
+  const canSendGroupMessage = query.data?.some(
+    ({ role }) => role === 'employee',
+  );
 
   const groupMessageRow = (
     <Row
@@ -64,9 +66,7 @@ export function NewConversationScreen({
               />
             )}
             ListHeaderComponent={
-              user.role !== 'employee' && searchText === ''
-                ? groupMessageRow
-                : null
+              canSendGroupMessage && searchText === '' ? groupMessageRow : null
             }
             ListEmptyComponent={<NoMatches searchText={searchText} />}
             keyboardShouldPersistTaps="handled"

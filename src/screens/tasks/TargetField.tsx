@@ -11,6 +11,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/buttons/IconButton';
+import { Touchable } from '../../components/buttons/Touchable';
 import { Row } from '../../components/display/Row';
 import { RowGroup } from '../../components/display/RowGroup';
 import { Text } from '../../components/display/Text';
@@ -63,12 +64,14 @@ export function TargetField({ taskForm }: { taskForm: TaskForm }) {
                 onPress={() => setTarget('', null)}
               />
             )}
-            <IconButton
-              icon={MapIcon}
-              label={t('tasks.editor.pickOnMap')}
-              color="accentText"
-              onPress={() => setIsPicking(true)}
-            />
+            {!targetPoint && (
+              <IconButton
+                icon={MapIcon}
+                label={t('tasks.editor.pickOnMap')}
+                color="accentText"
+                onPress={() => setIsPicking(true)}
+              />
+            )}
           </View>
         }
       />
@@ -95,7 +98,17 @@ export function TargetField({ taskForm }: { taskForm: TaskForm }) {
           {t('tasks.editor.addressOnly')}
         </Text>
       )}
-      {targetPoint && <TargetMap point={targetPoint} height={132} />}
+      {targetPoint && (
+        <Touchable
+          aria-label={t('tasks.editor.pickOnMap')}
+          hasRipple={false}
+          onPress={() => setIsPicking(true)}
+        >
+          <View style={styles.preview}>
+            <TargetMap point={targetPoint} height={132} />
+          </View>
+        </Touchable>
+      )}
       {isPicking && (
         <PointPickerModal
           title={t('tasks.editor.targetLabel')}
@@ -111,5 +124,6 @@ export function TargetField({ taskForm }: { taskForm: TaskForm }) {
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   buttons: { flexDirection: 'row', marginHorizontal: -spacing.md },
+  preview: { pointerEvents: 'none' },
   hint: { paddingHorizontal: spacing.xs },
 });

@@ -46,31 +46,26 @@ export function startMessageAlerts(
 ): SyncWorker {
   const conversationIdsByAlertId = new Map<string, string>();
 
-  const getUnreadConversations = () =>
-    selectConversations(store.getState(), userId).filter(
-      ({ unreadCount }) => unreadCount > 0,
-    );
-
-  async function showAlerts(
+  function showAlerts(
     conversation: ConversationView,
     signal: AbortSignal,
-  ): Promise<void> {
-    const { id, peer, readSequence, lastSequence } = conversation;
-    const { alertedSequences, visiblePeerId } = store.getState().chat;
-    const afterSequence = Math.max(alertedSequences[id] ?? 0, readSequence);
-    if (lastSequence <= afterSequence || peer.userId === visiblePeerId) {
-      return;
-    }
-    const messages = await store.dispatch(
-      readReceivedMessages(conversation, afterSequence, signal),
-    );
-    for (const alert of createMessageAlerts(i18n.t, conversation, messages)) {
-      conversationIdsByAlertId.set(alert.id, id);
-      await notifications.showAlert(alert);
-    }
-    store.dispatch(
-      messagesAlerted({ conversationId: id, sequence: lastSequence }),
-    );
+  ): SharedThunk<Promise<void>> {
+    return async (dispatch, getState) => {
+      const { id, peer, readSequence, lastSequence } = conversation;
+      const { alertedSequences, visiblePeerId } = getState().chat;
+      const afterSequence = Math.max(alertedSequences[id] ?? 0, readSequence);
+      if (lastSequence <= afterSequence || peer.userId === visiblePeerId) {
+        return;
+      }
+      const messages = await dispatch(
+        readReceivedMessages(conversation, afterSequence, signal),
+      );
+      for (const alert of createMessageAlerts(i18n.t, conversation, messages)) {
+        conversationIdsByAlertId.set(alert.id, id);
+        await notifications.showAlert(alert);
+      }
+      dispatch(messagesAlerted({ conversationId: id, sequence: lastSequence }));
+    };
   }
 
   async function cancelAlertsExcept(
@@ -84,17 +79,23 @@ export function startMessageAlerts(
     }
   }
 
-  async function updateAlerts(signal: AbortSignal): Promise<void> {
-    for (const conversation of getUnreadConversations()) {
-      await showAlerts(conversation, signal);
-    }
-    await cancelAlertsExcept(getUnreadConversations());
+  function updateAlerts(signal: AbortSignal): SharedThunk<Promise<void>> {
+    return async (dispatch, getState) => {
+      const unreadConversations = selectConversations(
+        getState(),
+        userId,
+      ).filter(({ unreadCount }) => unreadCount > 0);
+      await cancelAlertsExcept(unreadConversations);
+      for (const conversation of unreadConversations) {
+        await dispatch(showAlerts(conversation, signal));
+      }
+    };
   }
 
   const worker = store.dispatch(
     startSyncWorker(
       isAnyOf(isConversationUpdate, readMarkQueued),
-      signal => () => updateAlerts(signal),
+      updateAlerts,
     ),
   );
   return {

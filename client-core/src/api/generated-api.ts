@@ -14,6 +14,7 @@ export const addTagTypes = [
   'DeletionRequests',
   'Shifts',
   'Tasks',
+  'Teams',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -458,6 +459,33 @@ const injectedRtkApi = api
         }),
         providesTags: ['Tasks'],
       }),
+      listTeams: build.query<ListTeamsApiResponse, ListTeamsApiArg>({
+        query: () => ({ url: `/teams` }),
+        providesTags: ['Teams'],
+      }),
+      createTeam: build.mutation<CreateTeamApiResponse, CreateTeamApiArg>({
+        query: queryArg => ({
+          url: `/teams`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: ['Teams'],
+      }),
+      updateTeam: build.mutation<UpdateTeamApiResponse, UpdateTeamApiArg>({
+        query: queryArg => ({
+          url: `/teams/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.teamChanges,
+        }),
+        invalidatesTags: ['Teams'],
+      }),
+      removeTeam: build.mutation<RemoveTeamApiResponse, RemoveTeamApiArg>({
+        query: queryArg => ({
+          url: `/teams/${encodeURIComponent(String(queryArg))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Teams'],
+      }),
       getTrack: build.query<GetTrackApiResponse, GetTrackApiArg>({
         query: queryArg => ({
           url: `/units/${encodeURIComponent(String(queryArg.id))}/track`,
@@ -711,6 +739,17 @@ export type SuggestAssigneesApiArg = {
   lat: number;
   lon: number;
 };
+export type ListTeamsApiResponse = /** status 200 Success. */ Team[];
+export type ListTeamsApiArg = void;
+export type CreateTeamApiResponse = /** status 201 Success. */ Team;
+export type CreateTeamApiArg = TeamInput;
+export type UpdateTeamApiResponse = /** status 200 Success. */ Team;
+export type UpdateTeamApiArg = {
+  id: string;
+  teamChanges: TeamChanges;
+};
+export type RemoveTeamApiResponse = unknown;
+export type RemoveTeamApiArg = string;
 export type GetTrackApiResponse = /** status 200 Success. */ Track;
 export type GetTrackApiArg = {
   id: string;
@@ -896,6 +935,7 @@ export type Unit = {
   /** The employee whose app is this unit, unless deactivated. */
   userId: string | null;
   driver: UnitDriver | null;
+  teamId: string | null;
   /** When the unit was removed. */
   archivedAt: string | null;
   /** Increases with each change. Discard a copy whose version is lower than the cached one. */
@@ -1245,6 +1285,20 @@ export type AssigneeSuggestion = {
   durationS: number | null;
   openTaskCount: number;
 };
+export type Team = {
+  id: string;
+  name: string;
+};
+export type TeamInput = {
+  name: string;
+  /** All members. A unit is in one team at most, so it leaves its previous team. */
+  unitIds: string[];
+};
+export type TeamChanges = {
+  name?: string;
+  /** All members. A unit is in one team at most, so it leaves its previous team. */
+  unitIds?: string[];
+};
 export type Address = {
   formattedAddress: string;
   precision: 'house' | 'street' | 'settlement' | 'coordinates';
@@ -1416,6 +1470,10 @@ export const {
   useChangeTaskStateMutation,
   useEstimateArrivalQuery,
   useSuggestAssigneesQuery,
+  useListTeamsQuery,
+  useCreateTeamMutation,
+  useUpdateTeamMutation,
+  useRemoveTeamMutation,
   useGetTrackQuery,
   useListUnitsQuery,
   useAddUnitMutation,

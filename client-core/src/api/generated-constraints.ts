@@ -43,6 +43,14 @@ export const constraints = {
     targetAddress: { minLength: 0, maxLength: 300 },
   },
   TaskChanges: {},
+  TeamInput: {
+    name: { minLength: 1, maxLength: 40 },
+    unitIds: { maxItems: 20000 },
+  },
+  TeamChanges: {
+    name: { minLength: 1, maxLength: 40 },
+    unitIds: { maxItems: 20000 },
+  },
   UnitInput: {},
   TrackerInput: {
     name: { minLength: 1, maxLength: 80 },

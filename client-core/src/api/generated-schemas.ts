@@ -140,6 +140,16 @@ export interface components {
     };
     /** @enum {string} */
     TaskState: 'sent' | 'accepted' | 'arrived' | 'done' | 'cancelled';
+    TeamInput: {
+      name: string;
+      /** @description All members. A unit is in one team at most, so it leaves its previous team. */
+      unitIds: string[];
+    };
+    TeamChanges: {
+      name?: string;
+      /** @description All members. A unit is in one team at most, so it leaves its previous team. */
+      unitIds?: string[];
+    };
     UnitInput:
       | components['schemas']['TrackerInput']
       | components['schemas']['BasicPhoneInput'];
@@ -323,6 +333,7 @@ export interface components {
       /** @description The employee whose app is this unit, unless deactivated. */
       userId: string | null;
       driver: components['schemas']['UnitDriver'] | null;
+      teamId: string | null;
       /** @description When the unit was removed. */
       archivedAt: string | null;
       /** @description Increases with each change. Discard a copy whose version is lower than the cached one. */
@@ -683,6 +694,12 @@ export interface components {
       distanceM: number;
       durationS: number | null;
       openTaskCount: number;
+    };
+    /** @description Its members are the units with its id as teamId. */
+    Team: {
+      /** Format: uuid */
+      id: string;
+      name: string;
     };
     Track: {
       summary: components['schemas']['TrackSummary'];

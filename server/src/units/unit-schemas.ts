@@ -94,6 +94,7 @@ export const unitSchema = z
       description: 'The employee whose app is this unit, unless deactivated.',
     }),
     driver: unitDriverSchema.nullable(),
+    teamId: idSchema.nullable(),
     archivedAt: timestampSchema.nullable().meta({
       description: 'When the unit was removed.',
     }),

@@ -81,6 +81,7 @@ function selectUnitRows(database: Database, companyId: string, now: Date) {
         'units.consentState',
         'units.consentRequestedAt',
         'units.positionRequestedAt',
+        'units.teamId',
         'units.archivedAt',
         'units.version',
         'latest.version as positionVersion',
@@ -202,6 +203,7 @@ function toUnit(row: UnitRow, now: Date): Unit {
     driver: hasColumns(row, ['driverId', 'driverName'])
       ? { userId: row.driverId, displayName: row.driverName }
       : null,
+    teamId: row.teamId,
     archivedAt: row.archivedAt,
     version: row.version + (row.positionVersion ?? 0),
   };

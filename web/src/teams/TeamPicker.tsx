@@ -1,0 +1,52 @@
+import { useTeamFilter } from '@crewlight/client-core/teams/use-team-filter';
+import { Button, Menu, Text, type ButtonProps } from '@mantine/core';
+import { Check, ChevronDown, UsersRound } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+
+interface TeamPickerProps extends Pick<ButtonProps, 'size'> {
+  /** A team id, or null for every unit. */
+  value: string | null;
+  onChange: (teamId: string | null) => void;
+}
+
+/** Renders nothing in a company without teams. */
+export function TeamPicker({ value, onChange, size }: TeamPickerProps) {
+  const { t } = useTranslation();
+  const { isVisible, options, selectedValue, selectedLabel, selectValue } =
+    useTeamFilter(value, onChange);
+  if (!isVisible) {
+    return null;
+  }
+
+  return (
+    <Menu position="bottom-start" withInitialFocusPlaceholder={false}>
+      <Menu.Target>
+        <Button
+          variant={value ? 'light' : 'default'}
+          size={size}
+          fw={500}
+          maw="min(100%, 16rem)"
+          aria-label={t('teams.filter.selection', { name: selectedLabel })}
+          leftSection={<UsersRound size={16} />}
+          rightSection={<ChevronDown size={16} />}
+        >
+          <Text span inherit truncate lh="md">
+            {selectedLabel}
+          </Text>
+        </Button>
+      </Menu.Target>
+      <Menu.Dropdown miw={220} mah={360} style={{ overflowY: 'auto' }}>
+        {options.map(option => (
+          <Menu.Item
+            key={option.value}
+            aria-current={option.value === selectedValue}
+            rightSection={option.value === selectedValue && <Check size={16} />}
+            onClick={() => selectValue(option.value)}
+          >
+            {option.label}
+          </Menu.Item>
+        ))}
+      </Menu.Dropdown>
+    </Menu>
+  );
+}

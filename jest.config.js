@@ -29,6 +29,12 @@ module.exports = {
   projects: [
     {
       ...sharedOptions,
+      displayName: 'console',
+      roots: ['<rootDir>/web'],
+      testEnvironment: 'node',
+    },
+    {
+      ...sharedOptions,
       displayName: 'client-core',
       roots: ['<rootDir>/client-core'],
       testEnvironment: 'node',

@@ -91,6 +91,7 @@ export function buildUnit(overrides: Partial<Unit> = {}): Unit {
     nextPositionRequestAt: null,
     userId: null,
     driver: null,
+    teamId: null,
     archivedAt: null,
     version: 1,
     ...overrides,

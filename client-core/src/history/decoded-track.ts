@@ -7,7 +7,8 @@ import type {
   TrackSummary,
 } from '../api/generated-api';
 import { decodePolyline, type Point } from '../geo/points';
-import { MAX_MARKER_COUNT } from '../map/unit-clusters';
+
+const MAX_STOP_MARKER_COUNT = 290;
 
 interface PeriodBase {
   startMs: number;
@@ -148,9 +149,9 @@ export function findPeriodIndex(
 
 /** Returns the stops that get a marker: the longest ones, when a long range has too many. */
 export function getMarkedStops({ stops }: DecodedTrack): StopPeriod[] {
-  return stops.length <= MAX_MARKER_COUNT
+  return stops.length <= MAX_STOP_MARKER_COUNT
     ? stops
     : [...stops]
         .sort((first, second) => second.stop.durationS - first.stop.durationS)
-        .slice(0, MAX_MARKER_COUNT);
+        .slice(0, MAX_STOP_MARKER_COUNT);
 }

@@ -10,7 +10,8 @@ import {
   type MapViewport,
 } from './camera';
 
-export const MAX_MARKER_COUNT = 300;
+/** More would cover a desktop map with touching markers. */
+export const MAX_MARKER_COUNT = 120;
 /** Markers closer than this would overlap. */
 const CLUSTER_RADIUS_PX = 48;
 const CELL_SIZE_PX = CLUSTER_RADIUS_PX / 2;

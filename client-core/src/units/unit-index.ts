@@ -32,7 +32,7 @@ function createSearchEntry(unit: Unit, unitIndex: number): SearchEntry {
   };
 }
 
-export function buildUnitIndex(units: readonly Unit[]): UnitIndex {
+function buildUnitIndex(units: readonly Unit[]): UnitIndex {
   return {
     unitIndexesById: new Map(units.map(({ id }, index) => [id, index])),
     searchEntries: units
@@ -46,7 +46,7 @@ export function buildUnitIndex(units: readonly Unit[]): UnitIndex {
 }
 
 /** True when the index of `units` is also the index of `otherUnits`. */
-export function haveSameIndex(
+function haveSameIndex(
   units: readonly Unit[],
   otherUnits: readonly Unit[],
 ): boolean {
@@ -55,12 +55,26 @@ export function haveSameIndex(
     units.every((unit, index) => {
       const otherUnit = otherUnits[index];
       return (
-        unit.id === otherUnit?.id &&
-        unit.name === otherUnit.name &&
-        unit.driver?.displayName === otherUnit.driver?.displayName
+        unit === otherUnit ||
+        (unit.id === otherUnit?.id &&
+          unit.name === otherUnit.name &&
+          unit.driver?.displayName === otherUnit.driver?.displayName)
       );
     })
   );
+}
+
+/** Returns a function that indexes a list, and reuses the previous list's index while it is valid. */
+export function createUnitIndexer(): (units: readonly Unit[]) => UnitIndex {
+  let previousUnits: readonly Unit[] = [];
+  let index = buildUnitIndex(previousUnits);
+  return units => {
+    if (!haveSameIndex(units, previousUnits)) {
+      index = buildUnitIndex(units);
+    }
+    previousUnits = units;
+    return index;
+  };
 }
 
 /**

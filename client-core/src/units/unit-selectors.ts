@@ -2,7 +2,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { api, type Unit } from '../api/generated-api';
 import type { SharedState } from '../store/shared-store';
 import type { UnitFilter } from './unit-filter';
-import { buildUnitIndex, haveSameIndex, searchUnitIndex } from './unit-index';
+import { createUnitIndexer, searchUnitIndex } from './unit-index';
 import { countStatuses } from './unit-status';
 
 const NO_UNITS: Unit[] = [];
@@ -13,10 +13,10 @@ function selectUnits(state: SharedState): Unit[] {
   return selectUnitListQuery(state).data ?? NO_UNITS;
 }
 
-const selectUnitIndex = createSelector([selectUnits], buildUnitIndex, {
-  memoize: lruMemoize,
-  memoizeOptions: { equalityCheck: haveSameIndex },
-});
+export const selectUnitIndex = createSelector(
+  [selectUnits],
+  createUnitIndexer(),
+);
 
 export function selectUnit(
   state: SharedState,
@@ -51,9 +51,9 @@ export const selectFilteredUnits = createSelector(
     (_state: SharedState, filter: UnitFilter) => filter.statuses,
   ],
   (units, statuses) =>
-    units.filter(
-      ({ status }) => statuses.length === 0 || statuses.includes(status),
-    ),
+    statuses.length === 0
+      ? units
+      : units.filter(({ status }) => statuses.includes(status)),
 );
 
 export const selectFilteredUnitIds = createSelector(

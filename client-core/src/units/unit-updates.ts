@@ -1,32 +1,39 @@
+import { freeze } from '@reduxjs/toolkit';
 import { api, type Unit } from '../api/generated-api';
 import { SECOND_MS } from '../format/durations';
 import { selectClockOffsetMs } from '../realtime/connection-slice';
 import type { SharedThunk } from '../store/shared-store';
 import { expireUnits, mergeUnitUpdates } from './unit-cache';
-import { selectUnitListQuery } from './unit-selectors';
+import { selectUnitIndex, selectUnitListQuery } from './unit-selectors';
 
 /** Limits the store to five unit updates a second, however many events arrive. */
 export const FLUSH_DELAY_MS = 200;
 const EXPIRY_INTERVAL_MS = 2 * SECOND_MS;
+
+/** Replaces the cached list, if there is one, with the result of `getNextUnits`. */
+function updateCachedUnits(
+  getNextUnits: (units: Unit[], serverTimeMs: number) => Unit[],
+): SharedThunk<void> {
+  return (dispatch, getState) => {
+    const { data: units } = selectUnitListQuery(getState());
+    const serverTimeMs = Date.now() + selectClockOffsetMs(getState());
+    const nextUnits = units && getNextUnits(units, serverTimeMs);
+    if (nextUnits !== units) {
+      // Immer would visit every unit of a list that is not frozen.
+      dispatch(
+        api.util.updateQueryData('listUnits', undefined, () =>
+          freeze(nextUnits),
+        ),
+      );
+    }
+  };
+}
 
 /** Keeps the cached `listUnits` response current. Returns the function that stops it. */
 export function startUnitUpdates(): SharedThunk<() => void> {
   return (dispatch, getState, { socketClient }) => {
     const updatesById = new Map<string, Unit>();
     let flushTimer: ReturnType<typeof setTimeout> | undefined;
-
-    function updateCache(units: Unit[]) {
-      const serverTimeMs = Date.now() + selectClockOffsetMs(getState());
-      const nextUnits = expireUnits(
-        mergeUnitUpdates(units, updatesById),
-        serverTimeMs,
-      );
-      if (nextUnits !== units) {
-        dispatch(
-          api.util.updateQueryData('listUnits', undefined, () => nextUnits),
-        );
-      }
-    }
 
     function discardAppliedUpdates() {
       for (const { id, archivedAt } of updatesById.values()) {
@@ -39,13 +46,18 @@ export function startUnitUpdates(): SharedThunk<() => void> {
 
     function flushUpdates() {
       flushTimer = undefined;
-      const { data: units, isLoading: isRequestInFlight } =
-        selectUnitListQuery(getState());
-      if (units) {
-        updateCache(units);
-      }
-      if (isRequestInFlight) {
-        // The response can be older than these updates, so they are applied to it too.
+      const { unitIndexesById } = selectUnitIndex(getState());
+      dispatch(
+        updateCachedUnits((units, serverTimeMs) =>
+          mergeUnitUpdates(
+            units,
+            unitIndexesById,
+            expireUnits([...updatesById.values()], serverTimeMs),
+          ),
+        ),
+      );
+      if (selectUnitListQuery(getState()).isLoading) {
+        // The response in flight can be older than these updates, so they are applied to it too.
         scheduleFlush();
       } else {
         discardAppliedUpdates();
@@ -65,9 +77,12 @@ export function startUnitUpdates(): SharedThunk<() => void> {
       }
       scheduleFlush();
     });
-    const expiryTimer = setInterval(scheduleFlush, EXPIRY_INTERVAL_MS);
+    const expiryTimer = setInterval(
+      () => dispatch(updateCachedUnits(expireUnits)),
+      EXPIRY_INTERVAL_MS,
+    );
     // A list restored from storage can hold units that went offline since.
-    flushUpdates();
+    dispatch(updateCachedUnits(expireUnits));
 
     return () => {
       unsubscribe();

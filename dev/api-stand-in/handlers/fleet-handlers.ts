@@ -23,6 +23,7 @@ export function createFleetHandlers(data: StandInData): Handlers {
       nextCursor: null,
     }),
     getTrack: () => EMPTY_TRACK,
+    getMapStatus: () => ({ map: null }),
     reverseGeocode: () => ({
       formattedAddress: 'Markt 5, Veldmark',
       precision: 'house',

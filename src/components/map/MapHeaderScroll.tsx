@@ -1,25 +1,36 @@
-import { radii, spacing } from '@crewlight/client-core/theme/tokens';
+import { mapColors, radii, spacing } from '@crewlight/client-core/theme/tokens';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
+  clamp,
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../themes/theme';
+import { Text } from '../display/Text';
 import { useBottomInset } from '../layout/use-bottom-inset';
+import { usePanelMapInsets } from './MapTopBar';
 import { getPanelStyle } from './panel-style';
 
 const MAP_HEIGHT_FRACTION = 0.36;
+const TITLE_FADE_DISTANCE = 20;
 
 interface MapHeaderScrollProps {
   /** Its bottom `radii.sheet` points lie under the content. */
   map: ReactNode;
+  /** Fades in, on a bar behind the MapTopBar, as the content scrolls under it. */
+  title?: string;
   children: ReactNode;
 }
 
 /** A map across the top third of the screen, with cards that scroll over it. */
-export function MapHeaderScroll({ map, children }: MapHeaderScrollProps) {
+export function MapHeaderScroll({
+  map,
+  title,
+  children,
+}: MapHeaderScrollProps) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const mapHeight = Math.round(
@@ -34,25 +45,62 @@ export function MapHeaderScroll({ map, children }: MapHeaderScrollProps) {
     transform: [{ translateY: scrollOffset.get() }],
   }));
 
+  const safeAreaTop = useSafeAreaInsets().top;
+  const insets = usePanelMapInsets();
+  const coveringOffset = mapHeight - insets.bottom - insets.top;
+  const titleBarStyle = useAnimatedStyle(() => ({
+    opacity: clamp(
+      (scrollOffset.get() - coveringOffset) / TITLE_FADE_DISTANCE,
+      0,
+      1,
+    ),
+  }));
+
   return (
-    <Animated.ScrollView
-      onScroll={handleScroll}
-      contentContainerStyle={styles.container}
-    >
-      <Animated.View style={[{ height: mapHeight }, pinnedStyle]}>
-        {map}
-      </Animated.View>
-      <View
-        style={[styles.content, { paddingBottom: bottomInset + spacing.lg }]}
+    <>
+      <Animated.ScrollView
+        onScroll={handleScroll}
+        contentContainerStyle={styles.container}
       >
-        {children}
-      </View>
-    </Animated.ScrollView>
+        <Animated.View style={[{ height: mapHeight }, pinnedStyle]}>
+          {map}
+        </Animated.View>
+        <View
+          style={[styles.content, { paddingBottom: bottomInset + spacing.lg }]}
+        >
+          {children}
+        </View>
+      </Animated.ScrollView>
+      {title ? (
+        <Animated.View
+          aria-hidden
+          style={[
+            styles.titleBar,
+            { height: insets.top, paddingTop: safeAreaTop },
+            titleBarStyle,
+          ]}
+        >
+          <Text isStrong align="center" numberOfLines={1}>
+            {title}
+          </Text>
+        </Animated.View>
+      ) : null}
+    </>
   );
 }
 
 const useStyles = createThemedStyles((colors, colorScheme) => ({
   container: { flexGrow: 1 },
+  titleBar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    justifyContent: 'center',
+    paddingHorizontal: 120,
+    backgroundColor: mapColors[colorScheme].land,
+    pointerEvents: 'none',
+  },
   content: {
     ...getPanelStyle(colors, colorScheme),
     flexGrow: 1,

@@ -10,9 +10,10 @@ import {
   type MapCamera,
   type PixelSize,
 } from '@crewlight/client-core/map/camera';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { BaseMapHandle } from './map-services';
+import { useMapAreaPoints } from './use-map-area-points';
 
 /** Keeps a marker at the edge of the fitted points fully visible. */
 const FIT_PADDING = 44;
@@ -41,6 +42,7 @@ export function useMapCamera(
   visibleSize: PixelSize,
 ) {
   const baseMapRef = useRef<BaseMapHandle>(null);
+  const hasFittedRef = useRef(initialPoints.length > 0);
   const isMotionReduced = useReducedMotion();
   const [camera, setCamera] = useState(
     () => getFittingCamera(initialPoints, visibleSize) ?? WORLD_CAMERA,
@@ -65,6 +67,7 @@ export function useMapCamera(
       height: visibleSize.height - coveredHeight,
     });
     if (fittingCamera) {
+      hasFittedRef.current = true;
       moveCamera(shiftCameraDown(fittingCamera, coveredHeight / 2), isAnimated);
     }
   }
@@ -87,6 +90,16 @@ export function useMapCamera(
       );
     }
   }
+
+  // A map with nothing to show starts on the server's map area rather than on the whole world.
+  const areaPoints = useMapAreaPoints();
+  const hasArea = areaPoints.length > 0;
+  const fitArea = useEffectEvent(() => fitPoints(areaPoints, 0, false));
+  useEffect(() => {
+    if (hasArea && !hasFittedRef.current) {
+      fitArea();
+    }
+  }, [hasArea]);
 
   return { baseMapRef, camera, setCamera, fitPoints, revealPoint };
 }

@@ -40,15 +40,20 @@ export function UnitSummary({ unit, isCompact = false }: UnitSummaryProps) {
     <View style={styles.summary}>
       <UnitAvatar unit={unit} />
       <View style={styles.texts}>
-        <Text isStrong numberOfLines={1}>
+        <Text isStrong numberOfLines={2}>
           {unit.name}
         </Text>
-        <Text variant="label" color="textSecondary">
+        <View style={styles.status}>
           <Text variant="label" color={statusColor}>
             {statusLabel}
           </Text>
-          {` · ${ageLabel}`}
-        </Text>
+          <Text variant="label" color="textSecondary">
+            ·
+          </Text>
+          <Text variant="label" color="textSecondary">
+            {ageLabel}
+          </Text>
+        </View>
         <View style={styles.details}>
           <Text variant="caption" color="textSecondary">
             {joinDetails(
@@ -82,6 +87,7 @@ export function UnitSummary({ unit, isCompact = false }: UnitSummaryProps) {
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1, gap: 1, marginLeft: spacing.sm },
+  status: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -16,11 +16,13 @@ export function TrackTotals({ summary }: { summary: TrackSummary }) {
         label={t('history.summary.distance')}
         value={[getDistanceQuantity(summary.distanceM)]}
       />
-      <StatTile
-        isRaised
-        label={t('history.summary.movingTime')}
-        value={getDurationQuantities(summary.movingTimeS)}
-      />
+      <View style={styles.movingTime}>
+        <StatTile
+          isRaised
+          label={t('history.summary.movingTime')}
+          value={getDurationQuantities(summary.movingTimeS)}
+        />
+      </View>
       <View style={styles.stopCount}>
         <StatTile
           isRaised
@@ -34,6 +36,7 @@ export function TrackTotals({ summary }: { summary: TrackSummary }) {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: spacing.sm },
-  // The narrower tile leaves room for "12 h 45 min" on a 360 pt screen.
-  stopCount: { width: '24%', flexDirection: 'row' },
+  // Unequal widths leave room for "12 h 45 min" on a 360 pt screen.
+  movingTime: { width: '40%', flexDirection: 'row' },
+  stopCount: { width: '22%', flexDirection: 'row' },
 });

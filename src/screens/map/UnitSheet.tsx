@@ -3,7 +3,7 @@ import { BottomSheetFlatList, BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import { useEffect, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,8 +18,27 @@ import { UnitActionRow } from './UnitActionRow';
 
 /** The sheet opens at most this tall, so that the map stays visible. */
 export const SHEET_HEIGHT_FRACTION = 0.5;
-const EXPANDED_SNAP_POINTS = ['88%'];
-const MAX_COLLAPSED_ROW_COUNT = 3;
+const EXPANDED_HEIGHT_FRACTION = 0.88;
+/** At the default text size. Taller content scrolls. */
+const HEADER_HEIGHT = 80;
+const ROW_HEIGHT = 85;
+
+/** Returns the height of the content, or two heights when it does not fit the first. */
+function useSnapPoints(rowCount: number): number[] {
+  const { height, fontScale } = useWindowDimensions();
+  const contentHeight =
+    (HEADER_HEIGHT + rowCount * ROW_HEIGHT) * fontScale +
+    useSafeAreaInsets().bottom;
+  return useMemo(() => {
+    const collapsedHeight = height * SHEET_HEIGHT_FRACTION;
+    return contentHeight <= collapsedHeight
+      ? [contentHeight]
+      : [
+          collapsedHeight,
+          Math.min(contentHeight, height * EXPANDED_HEIGHT_FRACTION),
+        ];
+  }, [contentHeight, height]);
+}
 
 interface UnitSheetProps {
   title: string;
@@ -43,7 +62,7 @@ export function UnitSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
+  const snapPoints = useSnapPoints(unitIds.length);
   const modalRef = useRef<BottomSheetModal>(null);
   // The sheet is drawn above every screen, so it hides while another one covers the map.
   const isFocused = useIsFocused();
@@ -64,55 +83,47 @@ export function UnitSheet({
     }
   }
 
-  const header = (
-    <View style={styles.header}>
-      <View style={styles.titles}>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        <Text variant="label" color="textSecondary" style={styles.subtitle}>
-          {subtitle}
-        </Text>
-      </View>
-      {onZoom && (
-        <IconButton
-          icon={ZoomIn}
-          label={t('map.zoomToUnits')}
-          color="textSecondary"
-          onPress={onZoom}
-        />
-      )}
-      <IconButton
-        icon={X}
-        label={t('common.close')}
-        color="textSecondary"
-        onPress={onClose}
-      />
-    </View>
-  );
-
   return (
     <BottomSheetModal
       ref={modalRef}
       onDismiss={handleDismiss}
-      snapPoints={
-        unitIds.length > MAX_COLLAPSED_ROW_COUNT
-          ? EXPANDED_SNAP_POINTS
-          : undefined
-      }
-      maxDynamicContentSize={windowHeight * SHEET_HEIGHT_FRACTION}
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
       accessible={false}
       backgroundStyle={styles.background}
       handleComponent={PanelHandle}
     >
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          <Text variant="label" color="textSecondary" style={styles.subtitle}>
+            {subtitle}
+          </Text>
+        </View>
+        {onZoom && (
+          <IconButton
+            icon={ZoomIn}
+            label={t('map.zoomToUnits')}
+            color="textSecondary"
+            onPress={onZoom}
+          />
+        )}
+        <IconButton
+          icon={X}
+          label={t('common.close')}
+          color="textSecondary"
+          onPress={onClose}
+        />
+      </View>
       <BottomSheetFlatList
         data={unitIds}
         keyExtractor={(unitId: string) => unitId}
         renderItem={({ item }: { item: string }) => (
           <UnitActionRow unitId={item} />
         )}
-        ListHeaderComponent={header}
-        stickyHeaderIndices={[0]}
+
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       />
     </BottomSheetModal>
@@ -127,7 +138,6 @@ const useStyles = createThemedStyles((colors, colorScheme) => ({
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
     paddingBottom: spacing.md,
-    backgroundColor: getPanelStyle(colors, colorScheme).backgroundColor,
   },
   titles: { flex: 1 },
   // Reserves the line while the address loads.

@@ -75,6 +75,7 @@ export function UnitDetailScreen({
   return (
     <Screen isEdgeToEdge>
       <MapHeaderScroll
+        title={unit.name}
         map={<UnitMap mapRef={mapRef} unit={unit} lastFix={unit.lastFix} />}
       >
         <StaleDataNotice query={query} />

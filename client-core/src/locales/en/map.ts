@@ -4,8 +4,8 @@ export const map = {
   centerOnUnit: 'Centre on {{name}}',
   zoomToUnits: 'Zoom to these units',
   unitMarker: '{{name}}, {{status}}',
-  unitsHere_one: '{{count}} unit here',
-  unitsHere_other: '{{count}} units here',
+  unitsHere_one: '{{count, number}} unit here',
+  unitsHere_other: '{{count, number}} units here',
   nearAddress: 'Near {{address}}',
   loadingUnits: 'Loading units',
   notOnMap: {

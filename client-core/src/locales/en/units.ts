@@ -1,8 +1,8 @@
 export const units = {
   title: 'Units',
   detailTitle: 'Unit',
-  count_one: '{{count}} unit',
-  count_other: '{{count}} units',
+  count_one: '{{count, number}} unit',
+  count_other: '{{count, number}} units',
   searchPlaceholder: 'Search people and vehicles',
   kind: { employee: 'Employee', vehicle: 'Vehicle' },
   source: { app: 'Phone app', tracker: 'Tracker', network: 'Network' },

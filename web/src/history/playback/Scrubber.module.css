@@ -37,6 +37,8 @@
 }
 
 .time {
+  /* Leans inwards at both ends, clear of the axis labels. */
+  translate: calc((50% - var(--progress)) * 0.75);
   padding: 2px var(--mantine-spacing-sm);
   border-radius: 999px;
   background: var(--color-text-primary);

@@ -118,3 +118,22 @@ it('sends no request when the removal is cancelled', async () => {
   expect(screen.queryByText('Remove Van 04?')).toBeNull();
   expect(api.getRequestInputs('removeUnit')).toEqual([]);
 });
+
+it('files a deletion request for a removed basic phone', async () => {
+  const phone = buildUnit({
+    name: 'Otto Brandt',
+    source: 'network',
+    archivedAt: new Date().toISOString(),
+  });
+  const { api } = await openAdmin();
+  api.handlers.listArchivedUnits = () => [phone];
+
+  await pressButton('Removed units');
+  await pressButton('Otto Brandt');
+  await pressSheetButton('Add to the queue');
+
+  await screen.findByText('Added to the deletion queue');
+  expect(api.getRequestInputs('requestDeletion')).toEqual([
+    { unitId: phone.id },
+  ]);
+});

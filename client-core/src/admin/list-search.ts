@@ -1,4 +1,4 @@
-import type { Unit, User } from '../api/generated-api';
+import type { ArchivedUnit, Unit, User } from '../api/generated-api';
 import { normalizeSearchText } from '../format/text';
 
 /** Returns the items for which one of `getTexts` contains `query`, ignoring case and accents. */
@@ -31,7 +31,10 @@ export function searchUsers(users: readonly User[], query: string): User[] {
   ];
 }
 
-export function searchUnits(units: readonly Unit[], query: string): Unit[] {
+export function searchUnits<Item extends Unit | ArchivedUnit>(
+  units: readonly Item[],
+  query: string,
+): Item[] {
   return searchItems(units, query, unit => [
     unit.name,
     unit.deviceId,

@@ -1,3 +1,4 @@
+import type { ArchivedUnit } from '@crewlight/client-core/api/generated-api';
 import { DAY_MS } from '@crewlight/client-core/format/durations';
 import { getById, type Handlers } from '../handler';
 import {
@@ -11,6 +12,7 @@ export const ACTIVATION_CODE = 'K7QM-2XWD-9HTB';
 
 export function createAdminHandlers(data: StandInData): Handlers {
   const listUsers = () => data.accounts.map(({ user }) => user);
+  const archivedUnits: ArchivedUnit[] = [];
   const code = {
     activationCode: ACTIVATION_CODE,
     expiresAt: new Date(Date.now() + 7 * DAY_MS).toISOString(),
@@ -53,7 +55,13 @@ export function createAdminHandlers(data: StandInData): Handlers {
       return Object.assign(unit, unitChanges, { version: unit.version + 1 });
     },
 
+    listArchivedUnits: () => archivedUnits,
+
     removeUnit(unitId) {
+      archivedUnits.unshift({
+        ...getById(data.units, unitId),
+        archivedAt: new Date().toISOString(),
+      });
       data.units = data.units.filter(({ id }) => id !== unitId);
     },
 

@@ -7,7 +7,7 @@ import {
   reportConsent,
   uploadNetworkPositions,
 } from '../support/tracking-factories.ts';
-import { fetchFixes } from '../support/tracking-queries.ts';
+import { fetchFixes, fetchUnit } from '../support/tracking-queries.ts';
 
 const server = await startTestServer();
 let admin, manager, removedPhone;
@@ -27,6 +27,7 @@ async function fetchArchivedUnits(client) {
 describe('GET /archived-units', () => {
   it('lists only the removed units, without their positions', async () => {
     await createTracker(admin);
+    const { archivedAt } = await fetchUnit(admin, removedPhone.id);
 
     expect(await fetchArchivedUnits(admin)).toEqual([
       {
@@ -36,7 +37,7 @@ describe('GET /archived-units', () => {
         source: 'network',
         deviceId: null,
         phoneNumber: removedPhone.phoneNumber,
-        archivedAt: server.clock.now().toISOString(),
+        archivedAt,
       },
     ]);
   });

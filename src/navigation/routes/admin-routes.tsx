@@ -10,6 +10,7 @@ import { RejectDeletionScreen } from '../../screens/admin/deletion/RejectDeletio
 import { RenameScreen } from '../../screens/admin/RenameScreen';
 import { AddDeviceScreen } from '../../screens/admin/units/AddDeviceScreen';
 import { AddUnitScreen } from '../../screens/admin/units/AddUnitScreen';
+import { ArchivedUnitListScreen } from '../../screens/admin/units/ArchivedUnitListScreen';
 import { ManagedUnitListScreen } from '../../screens/admin/units/ManagedUnitListScreen';
 import { ManageUnitScreen } from '../../screens/admin/units/ManageUnitScreen';
 import { InvitationCodeScreen } from '../../screens/admin/users/InvitationCodeScreen';
@@ -25,6 +26,7 @@ export type AdminStackParams = {
   InvitationCode: Invitation;
   ManageUser: { userId: string };
   ManagedUnitList: undefined;
+  ArchivedUnitList: undefined;
   AddUnit: undefined;
   AddDevice: { source: DeviceSource };
   ManageUnit: { unitId: string };
@@ -44,6 +46,7 @@ export const adminScreens = (
     <Stack.Screen name="InvitationCode" component={InvitationCodeScreen} />
     <Stack.Screen name="ManageUser" component={ManageUserScreen} />
     <Stack.Screen name="ManagedUnitList" component={ManagedUnitListScreen} />
+    <Stack.Screen name="ArchivedUnitList" component={ArchivedUnitListScreen} />
     <Stack.Screen name="AddUnit" component={AddUnitScreen} />
     <Stack.Screen name="AddDevice" component={AddDeviceScreen} />
     <Stack.Screen name="ManageUnit" component={ManageUnitScreen} />

@@ -5,6 +5,7 @@ import {
 import { useFormatters } from '@crewlight/client-core/format/formatters';
 import { usePendingDeletionCount } from '@crewlight/client-core/privacy/use-deletion-requests';
 import { useUnitCountQuery } from '@crewlight/client-core/units/use-units';
+import Archive from 'lucide-react-native/icons/archive';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Trash from 'lucide-react-native/icons/trash';
@@ -50,6 +51,11 @@ export function AdminScreen({ navigation }: StackScreenProps<'Admin'>) {
                   unitCount === undefined ? undefined : formatInteger(unitCount)
                 }
                 onPress={() => navigation.navigate('ManagedUnitList')}
+              />
+              <Row
+                icon={Archive}
+                title={t('admin.units.archived.title')}
+                onPress={() => navigation.navigate('ArchivedUnitList')}
               />
               <Row
                 icon={Trash}

@@ -3,6 +3,7 @@ import {
   describeAccessEvent,
   getActorName,
 } from '@crewlight/client-core/privacy/audit-text';
+import { useAccessLogTitle } from '@crewlight/client-core/privacy/use-access-log-title';
 import { useSession } from '@crewlight/client-core/session/session-context';
 import Eye from 'lucide-react-native/icons/eye';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -14,7 +15,6 @@ import { QueryContent } from '../../components/feedback/QueryContent';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { AuditEventList } from './AuditEventList';
-import { useAccessLogTitle } from './use-access-log-title';
 
 export function AccessLogScreen() {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import { useCreateExportLinkMutation } from '@crewlight/client-core/api/generated-api';
+import { useAccessLogTitle } from '@crewlight/client-core/privacy/use-access-log-title';
 import { useOwnDeletionStatus } from '@crewlight/client-core/privacy/use-deletion-requests';
 import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
@@ -10,7 +11,6 @@ import { Row } from '../../components/display/Row';
 import { RowGroup } from '../../components/display/RowGroup';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import { useServices } from '../../hooks/use-runtime';
-import { useAccessLogTitle } from '../privacy/use-access-log-title';
 
 export function PrivacyGroup() {
   const { t } = useTranslation();

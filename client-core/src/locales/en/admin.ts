@@ -4,6 +4,18 @@ export const admin = {
   manage: 'Manage',
   name: 'Name',
   rename: 'Rename',
+  filter: 'Show',
+  actionsFor: 'Actions for {{name}}',
+  column: {
+    actions: 'Actions',
+    status: 'Status',
+    identifier: 'ID or number',
+    lastSeen: 'Last seen',
+    requestedAt: 'Requested',
+    time: 'When',
+    actor: 'Who',
+    event: 'What',
+  },
   noMatches: {
     title: 'No matches',
     description: 'Check the spelling, or try fewer letters.',
@@ -36,6 +48,9 @@ export const admin = {
     validUntil: 'Valid until',
     warning: 'The code works once, and is shown only now.',
     share: 'Share code',
+    copy: 'Copy invitation',
+    copied: 'Copied',
+    copyFailed: 'Could not copy. Select the code and copy it yourself.',
     message:
       'Join {{company}} on Crewlight. Open the app, tap “I have an invitation code” and enter {{code}}. Your login is {{login}}. The code works once, until {{date}}.',
   },
@@ -89,6 +104,14 @@ export const admin = {
     kind: 'Type',
     source: { app: 'Phone app', tracker: 'Tracker', network: 'Basic phone' },
     added: '{{name}} was added',
+    inService: 'In service',
+    archived: {
+      title: 'Removed units',
+      since: 'Removed {{date}}',
+      emptyTitle: 'No removed units',
+      description:
+        'A removed unit keeps its history. Choose it here to request the deletion of its data.',
+    },
     tracker: {
       identifier: 'Device ID',
       identifierHint:
@@ -118,6 +141,7 @@ export const admin = {
       askedAt: 'Last asked: {{time}}',
       notSent: 'The text could not be sent yet',
       resend: 'Ask for consent again',
+      resendTitle: 'Text {{name}} again?',
       resent: 'Consent text sent',
     },
     remove: {
@@ -126,8 +150,18 @@ export const admin = {
       done: '{{name}} was removed',
     },
   },
+  drivers: {
+    title: 'Drivers',
+    search: 'Search by vehicle or driver',
+    empty: {
+      title: 'No vehicles yet',
+      description: 'Add a vehicle’s tracker, then choose who drives it.',
+    },
+  },
   deletion: {
     title: 'Deletion requests',
+    pendingCount_one: '{{count}} pending request',
+    pendingCount_other: '{{count}} pending requests',
     empty: {
       title: 'No requests',
       description:
@@ -140,6 +174,7 @@ export const admin = {
     overdue: 'Overdue',
     file: {
       action: 'Request data deletion',
+      hint: 'For someone who has left or has no app, file the request from their row in Users, Units or Removed units.',
       title: 'Request deletion for {{name}}?',
       description:
         'The request joins the deletion queue. Nothing is deleted until an admin completes it there.',
@@ -204,6 +239,7 @@ export const admin = {
   },
   company: {
     title: 'Company',
+    timeAndHistory: 'Time and history',
     timeZone: {
       title: 'Time zone',
       search: 'Search by city',

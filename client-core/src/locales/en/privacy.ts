@@ -1,5 +1,6 @@
 export const privacy = {
   title: 'Privacy',
+  myData: 'My data',
   notice: {
     title: 'Tracking notice',
     heading: 'How {{company}} uses location',
@@ -33,6 +34,7 @@ export const privacy = {
   download: {
     action: 'Download my data',
     hint: 'Everything stored about you, in one file',
+    submit: 'Download',
   },
   deletion: {
     title: 'Delete my data',

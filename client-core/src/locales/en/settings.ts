@@ -1,6 +1,8 @@
 export const settings = {
   title: 'Settings',
+  general: 'General',
   account: 'Account',
+  passwordHint: 'The same for the console and the phone app',
   appearance: 'Appearance',
   rememberMeHint: 'Stay signed in on this phone',
   theme: {

@@ -1,36 +1,27 @@
-import {
-  useRequestDeletionMutation,
-  type DeletionRequestInput,
-} from '@crewlight/client-core/api/generated-api';
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmedRow } from '../../../components/overlays/ConfirmedRow';
-import { useToast } from '../../../components/overlays/toast-context';
+import { Row } from '../../../components/display/Row';
+import {
+  DeletionRequestSheet,
+  type DeletionTarget,
+} from './DeletionRequestSheet';
 
-interface DeletionRequestRowProps {
-  name: string;
-  subject: DeletionRequestInput;
-}
-
-/** Files a request for someone who cannot: a user who has left, or a unit without the app. */
-export function DeletionRequestRow({ name, subject }: DeletionRequestRowProps) {
+export function DeletionRequestRow(target: DeletionTarget) {
   const { t } = useTranslation();
-  const { showToast } = useToast();
-  const [requestDeletion] = useRequestDeletionMutation();
-
-  async function handleConfirm() {
-    await requestDeletion(subject).unwrap();
-    showToast(t('admin.deletion.file.done'));
-  }
-
+  const [isOpen, setIsOpen] = useState(false);
   return (
-    <ConfirmedRow
-      icon={Trash}
-      title={t('admin.deletion.file.action')}
-      question={t('admin.deletion.file.title', { name })}
-      description={t('admin.deletion.file.description')}
-      confirmLabel={t('admin.deletion.file.confirm')}
-      onConfirm={handleConfirm}
-    />
+    <>
+      <Row
+        icon={Trash}
+        title={t('admin.deletion.file.action')}
+        hasChevron={false}
+        onPress={() => setIsOpen(true)}
+      />
+      <DeletionRequestSheet
+        target={isOpen ? target : null}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
   );
 }

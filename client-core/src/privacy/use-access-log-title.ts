@@ -1,4 +1,4 @@
-import { useSession } from '@crewlight/client-core/session/session-context';
+import { useSession } from '../session/session-context';
 import { useTranslation } from 'react-i18next';
 
 /** A user without a unit has no location, so their log holds only password resets. */

@@ -1,3 +1,4 @@
+import { useUnreadTotal } from '@crewlight/client-core/chat/use-conversations';
 import { joinDetails } from '@crewlight/client-core/format/text';
 import { useSession } from '@crewlight/client-core/session/session-context';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +9,10 @@ export function DocumentTitle() {
   const { t } = useTranslation();
   const { user } = useSession();
   const { pathname } = useLocation();
+  const unreadTotal = useUnreadTotal();
   const activeItem = getRailItems(user.role).find(item =>
     pathname.startsWith(item.path),
   );
-  return (
-    <title>{joinDetails(activeItem?.getLabel(t), t('common.appName'))}</title>
-  );
+  const title = joinDetails(activeItem?.getLabel(t), t('common.appName'));
+  return <title>{unreadTotal > 0 ? `(${unreadTotal}) ${title}` : title}</title>;
 }

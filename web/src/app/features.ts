@@ -1,10 +1,21 @@
 import type { Role } from '@crewlight/client-core/api/generated-api';
+import { adminFeature } from '../admin/admin-feature';
+import { chatFeature } from '../chat/chat-feature';
 import { historyFeature } from '../history/history-feature';
 import { liveMapFeature } from '../live-map/live-map-feature';
+import { settingsFeature } from '../settings/settings-feature';
+import { tasksFeature } from '../tasks/tasks-feature';
 import type { ConsoleFeature, RailItem } from './feature';
 
 /** In the rail's order. A role's first rail item is its home page. */
-export const FEATURES: ConsoleFeature[] = [liveMapFeature, historyFeature];
+export const FEATURES: ConsoleFeature[] = [
+  liveMapFeature,
+  historyFeature,
+  tasksFeature,
+  chatFeature,
+  adminFeature,
+  settingsFeature,
+];
 
 export function getFeatures(role: Role): ConsoleFeature[] {
   return FEATURES.filter(feature => feature.roles.includes(role));

@@ -25,6 +25,7 @@ import { useFocusRestore } from '../hooks/use-focus-restore';
 import { fitBounds, getViewport, MAX_ZOOM } from '../map/map-camera';
 import { MapMarker } from '../map/MapMarker';
 import { PinMarker } from '../map/PinMarker';
+import { SendTaskHereButton } from '../tasks/SendTaskHereButton';
 import { NearestUnits } from './NearestUnits';
 import { UnitActionList } from './UnitActionList';
 import { useMapSelection } from './use-live-map-params';
@@ -120,6 +121,7 @@ export function PointPopover({
             ) : (
               <NearestUnits point={point} onSelect={selectUnit} />
             )}
+            <SendTaskHereButton point={point} />
           </Popover.Dropdown>
         </Popover>
       </MapMarker>

@@ -8,6 +8,7 @@ import { useMemo } from 'react';
 import { MapArea } from '../map/MapArea';
 import { MapLines } from '../map/MapLines';
 import { PinMarker } from '../map/PinMarker';
+import { UnitTaskMarkers } from '../tasks/UnitTaskMarkers';
 import { useMapSelection } from './use-live-map-params';
 import { useSelectionCamera } from './use-selection-camera';
 import { useTodayTrack } from './use-today-track';
@@ -56,6 +57,7 @@ export function SelectedUnitLayers() {
         />
       )}
       {status === 'moving' && <CurrentLeg unit={unit} />}
+      <UnitTaskMarkers unitId={unit.id} />
       {destination && <RoadRoute origin={lastFix} destination={destination} />}
     </>
   );

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ListPanel } from '../components/ListPanel';
 import { QueryView } from '../components/QueryView';
 import { SearchInput } from '../components/SearchInput';
+import { NewTaskButton } from '../tasks/NewTaskButton';
 import { NoUnitsState } from '../units/NoUnitsState';
 import { StatusChips } from './StatusChips';
 import { UnitList } from './UnitList';
@@ -40,6 +41,7 @@ export function UnitListPanel({ filter, onFilterChange }: UnitFilterProps) {
         company.name,
         unitCount !== undefined && t('units.count', { count: unitCount }),
       )}
+      actions={unitCount !== 0 && <NewTaskButton />}
       controls={unitCount !== 0 && controls}
     >
       <QueryView query={{ ...query, currentData: unitCount }}>

@@ -1,6 +1,8 @@
 import { useSession } from '@crewlight/client-core/session/session-context';
-import { UsersRound } from 'lucide-react';
+import { Button } from '@mantine/core';
+import { Plus, UsersRound } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
 import { EmptyState } from '../components/EmptyState';
 
 export function NoUnitsState() {
@@ -13,6 +15,17 @@ export function NoUnitsState() {
       description={t(
         isAdmin ? 'units.empty.adminHint' : 'units.empty.managerHint',
       )}
+      action={
+        isAdmin && (
+          <Button
+            component={Link}
+            to="/admin/units?dialog=add"
+            leftSection={<Plus size={18} />}
+          >
+            {t('common.add')}
+          </Button>
+        )
+      }
     />
   );
 }

@@ -6,6 +6,9 @@ export const chat = {
   call: 'Call',
   callFailed: 'This device cannot make calls.',
   draft: 'Draft',
+  people: 'People',
+  noSelection: 'Choose a conversation',
+  allRead: 'No unread messages',
   unreadCount_one: '{{count}} unread message',
   unreadCount_other: '{{count}} unread messages',
   empty: {
@@ -31,6 +34,7 @@ export const chat = {
   },
   conversation: {
     empty: 'Only you and {{name}} can read this conversation.',
+    messages: 'Messages',
     unreadDivider: 'New messages',
     scrollToLatest: 'Go to the latest message',
     olderFailed: 'Could not load earlier messages.',

@@ -8,7 +8,7 @@ import { HeaderCell } from './HeaderCell';
 import classes from './SortableTable.module.css';
 import { parseSort, sortRows, type TableColumn } from './table-columns';
 
-const PAGE_SIZE = 50;
+const DEFAULT_PAGE_SIZE = 50;
 
 interface SortableTableProps<Row> {
   label: string;
@@ -17,6 +17,7 @@ interface SortableTableProps<Row> {
   getRowKey: (row: Row) => string;
   /** A column id, with a leading minus sign for descending order. */
   defaultSort?: string;
+  pageSize?: number;
 }
 
 /** Keeps its order and page in the `sort` and `page` query parameters, so a page holds one table. */
@@ -26,21 +27,22 @@ export function SortableTable<Row>({
   rows,
   getRowKey,
   defaultSort = '',
+  pageSize = DEFAULT_PAGE_SIZE,
 }: SortableTableProps<Row>) {
   const { t, i18n } = useTranslation();
   const { formatInteger } = useFormatters();
   const [params, updateParams] = useUrlParams();
   const sort = parseSort(params.get('sort') ?? defaultSort);
-  const pageCount = Math.max(1, Math.ceil(rows.length / PAGE_SIZE));
+  const pageCount = Math.max(1, Math.ceil(rows.length / pageSize));
   const pageNumber = clamp(
     Math.trunc(Number(params.get('page'))) || 1,
     1,
     pageCount,
   );
-  const startIndex = (pageNumber - 1) * PAGE_SIZE;
+  const startIndex = (pageNumber - 1) * pageSize;
   const pageRows = sortRows(rows, columns, sort, i18n.language).slice(
     startIndex,
-    startIndex + PAGE_SIZE,
+    startIndex + pageSize,
   );
 
   return (

@@ -1,14 +1,25 @@
 import type { Unit } from '@crewlight/client-core/api/generated-api';
+import { getUnitRecipientId } from '@crewlight/client-core/chat/unit-recipient';
 import { Group } from '@mantine/core';
-import { History, Phone, Route } from 'lucide-react';
+import {
+  ClipboardPlus,
+  History,
+  MessageCircle,
+  Phone,
+  Route,
+} from 'lucide-react';
 import { useTranslation } from 'react-i18next';
+import { getConversationPath } from '../../chat/chat-route';
 import { RoundAction } from '../../components/RoundAction';
 import { getHistoryPath } from '../../history/history-path';
+import { useTaskParams } from '../../tasks/use-task-params';
 import { useMapSelection } from '../use-live-map-params';
 
 export function UnitActions({ unit }: { unit: Unit }) {
   const { t } = useTranslation();
   const { startRoute } = useMapSelection();
+  const { openEditor } = useTaskParams();
+  const recipientId = getUnitRecipientId(unit);
   return (
     <Group justify="center" align="flex-start" gap={0} wrap="nowrap">
       <RoundAction
@@ -16,13 +27,27 @@ export function UnitActions({ unit }: { unit: Unit }) {
         label={t('units.action.history')}
         to={getHistoryPath(unit.id)}
       />
-      {unit.phoneNumber && (
+      {unit.phoneNumber && !recipientId ? (
         <RoundAction
           icon={Phone}
           label={t('units.action.call')}
           to={`tel:${unit.phoneNumber}`}
         />
+      ) : (
+        <RoundAction
+          icon={MessageCircle}
+          label={t('units.action.message')}
+          isDisabled={!recipientId}
+          to={recipientId ? getConversationPath(recipientId) : undefined}
+        />
       )}
+      <RoundAction
+        icon={ClipboardPlus}
+        label={t('units.action.assignTask')}
+        isPrimary
+        isDisabled={!recipientId}
+        onClick={() => openEditor({ unitId: unit.id })}
+      />
       <RoundAction
         icon={Route}
         label={t('units.action.route')}

@@ -4,6 +4,7 @@ import { useHotkeys } from '@mantine/hooks';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/QueryView';
 import { useFocusRestore } from '../../hooks/use-focus-restore';
+import { UnitTaskSection } from '../../tasks/UnitTaskSection';
 import classes from '../LiveMapPage.module.css';
 import { useMapSelection } from '../use-live-map-params';
 import { LocateNowCard } from './LocateNowCard';
@@ -58,6 +59,8 @@ export function UnitDetailPanel({ unitId }: { unitId: string }) {
                 )}
                 <UnitActions unit={unit} />
                 {isRouting && <RouteCard unit={unit} />}
+                <Divider />
+                <UnitTaskSection unit={unit} />
                 <Divider />
                 <TodaySection unitId={unit.id} />
               </Stack>

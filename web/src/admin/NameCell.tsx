@@ -1,0 +1,20 @@
+import { Group } from '@mantine/core';
+import type { LucideIcon } from 'lucide-react';
+import { Avatar } from '../components/Avatar';
+import { TwoLineText } from '../components/TwoLineText';
+
+interface NameCellProps {
+  name: string;
+  detail?: string | null;
+  /** Shown instead of the initials of `name`. */
+  icon?: LucideIcon;
+}
+
+export function NameCell({ name, detail, icon }: NameCellProps) {
+  return (
+    <Group wrap="nowrap">
+      <Avatar name={name} icon={icon} size={36} />
+      <TwoLineText title={name} subtitle={detail} isWrapped />
+    </Group>
+  );
+}

@@ -1,0 +1,32 @@
+import { Box, Group } from '@mantine/core';
+import { SearchX } from 'lucide-react';
+import type { ComponentProps, PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../components/EmptyState';
+import { SearchInput } from '../components/SearchInput';
+
+/** The search box above a table. `children` are its filters and actions. */
+export function SearchToolbar({
+  children,
+  ...searchProps
+}: PropsWithChildren<ComponentProps<typeof SearchInput>>) {
+  return (
+    <Group gap="md">
+      <Box flex={1} miw={220} maw={360} mr="auto">
+        <SearchInput {...searchProps} />
+      </Box>
+      {children}
+    </Group>
+  );
+}
+
+export function NoMatchesState() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={SearchX}
+      title={t('admin.noMatches.title')}
+      description={t('admin.noMatches.description')}
+    />
+  );
+}

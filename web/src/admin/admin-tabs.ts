@@ -1,0 +1,46 @@
+import type { TFunction } from 'i18next';
+import type { ComponentType } from 'react';
+import { PendingDeletionBadge } from './deletion/PendingDeletionBadge';
+
+interface AdminTab {
+  path: string;
+  getLabel: (t: TFunction) => string;
+  Badge?: ComponentType;
+  /** The page's elements become children of the layout's column, below the tabs. */
+  loadPage: () => Promise<ComponentType>;
+}
+
+export const ADMIN_TABS: AdminTab[] = [
+  {
+    path: '/admin/users',
+    getLabel: t => t('admin.users.title'),
+    loadPage: async () => (await import('./users/UsersPage')).UsersPage,
+  },
+  {
+    path: '/admin/units',
+    getLabel: t => t('admin.units.title'),
+    loadPage: async () => (await import('./units/UnitsPage')).UnitsPage,
+  },
+  {
+    path: '/admin/drivers',
+    getLabel: t => t('admin.drivers.title'),
+    loadPage: async () => (await import('./drivers/DriversPage')).DriversPage,
+  },
+  {
+    path: '/admin/deletion-requests',
+    getLabel: t => t('admin.deletion.title'),
+    Badge: PendingDeletionBadge,
+    loadPage: async () =>
+      (await import('./deletion/DeletionQueuePage')).DeletionQueuePage,
+  },
+  {
+    path: '/admin/audit-log',
+    getLabel: t => t('admin.audit.title'),
+    loadPage: async () => (await import('./AuditLogPage')).AuditLogPage,
+  },
+  {
+    path: '/admin/company',
+    getLabel: t => t('admin.company.title'),
+    loadPage: async () => (await import('./company/CompanyPage')).CompanyPage,
+  },
+];

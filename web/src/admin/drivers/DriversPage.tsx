@@ -1,0 +1,102 @@
+import { searchItems } from '@crewlight/client-core/admin/list-search';
+import {
+  useListUnitsQuery,
+  type Unit,
+} from '@crewlight/client-core/api/generated-api';
+import { Button, Text } from '@mantine/core';
+import { Van } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryView } from '../../components/QueryView';
+import { SortableTable } from '../../components/table/SortableTable';
+import type { TableColumn } from '../../components/table/table-columns';
+import { useUrlDialog } from '../../hooks/use-url-dialog';
+import { useUrlText } from '../../hooks/use-url-text';
+import { createActionColumn } from '../action-column';
+import { NameCell } from '../NameCell';
+import { NoMatchesState, SearchToolbar } from '../SearchToolbar';
+import { AddButton } from '../units/AddDialogs';
+import { DriverDialog } from './DriverDialog';
+
+export function DriversPage() {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useUrlText('search');
+  const { dialogName, recordId, openDialog, closeDialog } =
+    useUrlDialog<'driver'>();
+  const query = useListUnitsQuery();
+  const vehicles = (query.data ?? []).filter(unit => unit.kind === 'vehicle');
+  const selectedVehicle = vehicles.find(({ id }) => id === recordId);
+
+  const columns: TableColumn<Unit>[] = [
+    {
+      id: 'vehicle',
+      header: t('units.kind.vehicle'),
+      renderCell: ({ name, deviceId, phoneNumber }) => (
+        <NameCell name={name} detail={deviceId ?? phoneNumber} icon={Van} />
+      ),
+      getSortValue: vehicle => vehicle.name,
+    },
+    {
+      id: 'driver',
+      header: t('tasks.driver.title'),
+      renderCell: ({ driver }) =>
+        driver?.displayName ?? (
+          <Text size="sm" c="dimmed">
+            {t('chat.unavailableShort.noDriver')}
+          </Text>
+        ),
+      getSortValue: ({ driver }) => driver?.displayName ?? null,
+    },
+    createActionColumn(t, ({ id, driver }) => (
+      <Button
+        size="xs"
+        variant={driver ? 'default' : 'light'}
+        onClick={() => openDialog('driver', id)}
+      >
+        {t(driver ? 'tasks.driver.change' : 'tasks.driver.assign')}
+      </Button>
+    )),
+  ];
+
+  function renderTable() {
+    if (vehicles.length === 0) {
+      return (
+        <EmptyState
+          icon={Van}
+          title={t('admin.drivers.empty.title')}
+          description={t('admin.drivers.empty.description')}
+          action={<AddButton source="tracker" />}
+        />
+      );
+    }
+    const rows = searchItems(vehicles, searchText, ({ name, driver }) => [
+      name,
+      driver?.displayName ?? null,
+    ]);
+    return rows.length === 0 ? (
+      <NoMatchesState />
+    ) : (
+      <SortableTable
+        label={t('admin.drivers.title')}
+        columns={columns}
+        rows={rows}
+        getRowKey={vehicle => vehicle.id}
+        defaultSort="vehicle"
+      />
+    );
+  }
+
+  return (
+    <>
+      <SearchToolbar
+        label={t('admin.drivers.search')}
+        value={searchText}
+        onChange={setSearchText}
+      />
+      <QueryView query={query}>{renderTable}</QueryView>
+      {dialogName === 'driver' && selectedVehicle && (
+        <DriverDialog vehicle={selectedVehicle} onClose={closeDialog} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import type { PositionSource } from '@crewlight/client-core/api/generated-api';
+import { Button, Stack, Text, ThemeIcon, UnstyledButton } from '@mantine/core';
+import { ChevronRight, Plus } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { Dialog } from '../../components/Dialog';
+import { TwoLineText } from '../../components/TwoLineText';
+import { useUrlDialog } from '../../hooks/use-url-dialog';
+import { SOURCE_ICONS } from '../../units/unit-icons';
+import classes from '../OptionCard.module.css';
+import { InviteDialog } from '../users/InviteDialog';
+import { DeviceDialog } from './DeviceDialog';
+
+/** `add` asks for the source, and a source opens its form. */
+type AddDialogName = 'add' | PositionSource;
+
+const SOURCES: PositionSource[] = ['app', 'tracker', 'network'];
+
+function SourceButton({ source }: { source: PositionSource }) {
+  const { t } = useTranslation();
+  const { openDialog } = useUrlDialog<AddDialogName>();
+  const Icon = SOURCE_ICONS[source];
+  return (
+    <UnstyledButton
+      className={classes.card}
+      py="md"
+      onClick={() => openDialog(source)}
+    >
+      <ThemeIcon variant="light" size={40} radius="50%">
+        <Icon size={20} />
+      </ThemeIcon>
+      <TwoLineText
+        title={t(`admin.add.${source}.title`)}
+        subtitle={t(`admin.add.${source}.description`)}
+        isWrapped
+      />
+      <ChevronRight size={18} />
+    </UnstyledButton>
+  );
+}
+
+/** Opens one of the AddDialogs, which are mounted on every Admin page. */
+export function AddButton({ source }: { source?: PositionSource }) {
+  const { t } = useTranslation();
+  const { openDialog } = useUrlDialog<AddDialogName>();
+  return (
+    <Button
+      leftSection={<Plus size={18} />}
+      onClick={() => openDialog(source ?? 'add')}
+    >
+      {source ? t(`admin.add.${source}.title`) : t('admin.add.title')}
+    </Button>
+  );
+}
+
+export function AddDialogs() {
+  const { t } = useTranslation();
+  const { dialogName, closeDialog } = useUrlDialog<AddDialogName>();
+  switch (dialogName) {
+    case 'add':
+      return (
+        <Dialog title={t('admin.add.title')} onClose={closeDialog}>
+          <Stack gap="sm">
+            <Text size="sm" c="dimmed" mb="sm">
+              {t('admin.add.description')}
+            </Text>
+            {SOURCES.map(source => (
+              <SourceButton key={source} source={source} />
+            ))}
+          </Stack>
+        </Dialog>
+      );
+    case 'app':
+      return <InviteDialog onClose={closeDialog} />;
+    case 'tracker':
+    case 'network':
+      return <DeviceDialog source={dialogName} onClose={closeDialog} />;
+    default:
+      return null;
+  }
+}

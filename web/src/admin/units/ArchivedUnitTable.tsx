@@ -1,0 +1,89 @@
+import { searchUnits } from '@crewlight/client-core/admin/list-search';
+import {
+  useListArchivedUnitsQuery,
+  type ArchivedUnit,
+} from '@crewlight/client-core/api/generated-api';
+import { useFormatters } from '@crewlight/client-core/format/formatters';
+import { Archive, Trash } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryView } from '../../components/QueryView';
+import { RowMenu } from '../../components/table/RowMenu';
+import { SortableTable } from '../../components/table/SortableTable';
+import type { TableColumn } from '../../components/table/table-columns';
+import { useUrlDialog } from '../../hooks/use-url-dialog';
+import { createActionColumn } from '../action-column';
+import { RequestDeletionDialog } from '../deletion/RequestDeletionDialog';
+import { NoMatchesState } from '../SearchToolbar';
+import { createUnitColumns } from './unit-columns';
+
+export function ArchivedUnitTable({ searchText }: { searchText: string }) {
+  const { t } = useTranslation();
+  const { formatShortDate } = useFormatters();
+  const { dialogName, recordId, openDialog, closeDialog } =
+    useUrlDialog<'requestDeletion'>();
+  const query = useListArchivedUnitsQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
+  const subject = query.data?.find(({ id }) => id === recordId);
+
+  const columns: TableColumn<ArchivedUnit>[] = [
+    ...createUnitColumns(t),
+    {
+      id: 'archivedAt',
+      header: t('units.removed'),
+      renderCell: unit => formatShortDate(unit.archivedAt),
+      getSortValue: unit => Date.parse(unit.archivedAt),
+    },
+    createActionColumn(t, ({ id, name }) => (
+      <RowMenu
+        rowName={name}
+        items={[
+          {
+            action: 'requestDeletion',
+            icon: Trash,
+            label: t('admin.deletion.file.action'),
+          },
+        ]}
+        onSelect={action => openDialog(action, id)}
+      />
+    )),
+  ];
+
+  function renderTable(units: ArchivedUnit[]) {
+    if (units.length === 0) {
+      return (
+        <EmptyState
+          icon={Archive}
+          title={t('admin.units.archived.emptyTitle')}
+          description={t('admin.units.archived.description')}
+        />
+      );
+    }
+    const rows = searchUnits(units, searchText);
+    return rows.length === 0 ? (
+      <NoMatchesState />
+    ) : (
+      <SortableTable
+        label={t('admin.units.archived.title')}
+        columns={columns}
+        rows={rows}
+        getRowKey={unit => unit.id}
+        defaultSort="-archivedAt"
+      />
+    );
+  }
+
+  return (
+    <>
+      <QueryView query={query}>{renderTable}</QueryView>
+      {dialogName === 'requestDeletion' && subject && (
+        <RequestDeletionDialog
+          name={subject.name}
+          subject={{ unitId: subject.id }}
+          onClose={closeDialog}
+        />
+      )}
+    </>
+  );
+}

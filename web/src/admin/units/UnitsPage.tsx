@@ -1,0 +1,42 @@
+import { SegmentedControl } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import { useUrlParams } from '../../hooks/use-url-params';
+import { useUrlText } from '../../hooks/use-url-text';
+import { SearchToolbar } from '../SearchToolbar';
+import { ActiveUnitTable } from './ActiveUnitTable';
+import { AddButton } from './AddDialogs';
+import { ArchivedUnitTable } from './ArchivedUnitTable';
+
+export function UnitsPage() {
+  const { t } = useTranslation();
+  const [params, updateParams] = useUrlParams();
+  const [searchText, setSearchText] = useUrlText('search');
+  const filter = params.get('filter') === 'archived' ? 'archived' : 'active';
+  return (
+    <>
+      <SearchToolbar
+        label={t('admin.units.search')}
+        value={searchText}
+        onChange={setSearchText}
+      >
+        <SegmentedControl
+          aria-label={t('admin.filter')}
+          data={[
+            { value: 'active', label: t('admin.units.inService') },
+            { value: 'archived', label: t('units.removed') },
+          ]}
+          value={filter}
+          onChange={value =>
+            updateParams({ filter: value, sort: null, page: null })
+          }
+        />
+        <AddButton />
+      </SearchToolbar>
+      {filter === 'active' ? (
+        <ActiveUnitTable searchText={searchText} />
+      ) : (
+        <ArchivedUnitTable searchText={searchText} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { searchUsers } from '@crewlight/client-core/admin/list-search';
+import {
+  useListUsersQuery,
+  type User,
+} from '@crewlight/client-core/api/generated-api';
+import { joinDetails } from '@crewlight/client-core/format/text';
+import { useSession } from '@crewlight/client-core/session/session-context';
+import { Badge } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import { QueryView } from '../../components/QueryView';
+import { SortableTable } from '../../components/table/SortableTable';
+import type { TableColumn } from '../../components/table/table-columns';
+import { useUrlText } from '../../hooks/use-url-text';
+import { createActionColumn } from '../action-column';
+import { NameCell } from '../NameCell';
+import { NoMatchesState, SearchToolbar } from '../SearchToolbar';
+import { AddButton } from '../units/AddDialogs';
+import { UserDialogs } from './UserDialogs';
+import { UserMenu } from './UserMenu';
+
+const STATE_COLORS = {
+  active: 'accent',
+  invited: 'warning',
+  deactivated: 'gray',
+};
+
+export function UsersPage() {
+  const { t } = useTranslation();
+  const ownUserId = useSession().user.id;
+  const [searchText, setSearchText] = useUrlText('search');
+  const query = useListUsersQuery();
+  const users = searchUsers(query.data ?? [], searchText);
+  const getRoleLabel = ({ role }: User) => t(`common.role.${role}`);
+  const getStateLabel = ({ state }: User) => t(`admin.users.state.${state}`);
+
+  const columns: TableColumn<User>[] = [
+    {
+      id: 'name',
+      header: t('admin.name'),
+      renderCell: ({ id, displayName, login }) => (
+        <NameCell
+          name={displayName}
+          detail={joinDetails(login, id === ownUserId && t('admin.users.you'))}
+        />
+      ),
+      getSortValue: user => user.displayName,
+    },
+    {
+      id: 'role',
+      header: t('admin.users.role'),
+      renderCell: getRoleLabel,
+      getSortValue: getRoleLabel,
+    },
+    {
+      id: 'status',
+      header: t('admin.column.status'),
+      width: 180,
+      renderCell: user => (
+        <Badge color={STATE_COLORS[user.state]}>{getStateLabel(user)}</Badge>
+      ),
+      getSortValue: getStateLabel,
+    },
+    createActionColumn(t, user => <UserMenu user={user} />),
+  ];
+
+  return (
+    <>
+      <SearchToolbar
+        label={t('admin.users.search')}
+        value={searchText}
+        onChange={setSearchText}
+      >
+        <AddButton source="app" />
+      </SearchToolbar>
+      <QueryView query={query}>
+        {() =>
+          users.length === 0 ? (
+            <NoMatchesState />
+          ) : (
+            <SortableTable
+              label={t('admin.users.title')}
+              columns={columns}
+              rows={users}
+              getRowKey={user => user.id}
+              defaultSort="name"
+            />
+          )
+        }
+      </QueryView>
+      <UserDialogs users={query.data ?? []} />
+    </>
+  );
+}

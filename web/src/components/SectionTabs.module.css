@@ -1,0 +1,28 @@
+.tabs {
+  display: flex;
+  flex: none;
+  gap: var(--mantine-spacing-xl);
+  overflow-x: auto;
+  box-shadow: inset 0 -1px var(--color-border);
+}
+
+.tab {
+  display: flex;
+  gap: 6px;
+  align-items: center;
+  min-height: 44px;
+  border-bottom: 2px solid transparent;
+  color: var(--color-text-secondary);
+  font-weight: 500;
+  text-decoration: none;
+  white-space: nowrap;
+  outline-offset: -2px;
+}
+
+.tab:is(:hover, [aria-current]) {
+  color: var(--color-text-primary);
+}
+
+.tab[aria-current] {
+  border-color: var(--color-accent-text);
+}

@@ -1,0 +1,22 @@
+import { ClipboardList } from 'lucide-react';
+import { MANAGER_ROLES, type ConsoleFeature } from '../app/feature';
+import { TaskBackground } from './TaskBackground';
+
+export const tasksFeature: ConsoleFeature = {
+  roles: MANAGER_ROLES,
+  routes: [
+    {
+      path: '/tasks',
+      lazy: {
+        Component: async () =>
+          (await import('./board/TaskBoardPage')).TaskBoardPage,
+      },
+    },
+  ],
+  railItem: {
+    path: '/tasks',
+    icon: ClipboardList,
+    getLabel: t => t('tasks.title'),
+  },
+  Background: TaskBackground,
+};

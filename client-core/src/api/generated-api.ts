@@ -1,6 +1,8 @@
 // Generated from server/openapi.json by "npm run generate".
 import { baseApi as api } from './base-api';
 export const addTagTypes = [
+  'Alerts',
+  'AlertSettings',
   'Audit',
   'Session',
   'Company',
@@ -11,6 +13,8 @@ export const addTagTypes = [
   'Drivers',
   'Tracks',
   'Geo',
+  'Geofences',
+  'Visits',
   'DeletionRequests',
   'Shifts',
   'Tasks',
@@ -22,6 +26,52 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: build => ({
+      listAlerts: build.query<ListAlertsApiResponse, ListAlertsApiArg>({
+        query: queryArg => ({
+          url: `/alerts`,
+          params: {
+            filter: queryArg.filter,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['Alerts'],
+      }),
+      countUnreadAlerts: build.query<
+        CountUnreadAlertsApiResponse,
+        CountUnreadAlertsApiArg
+      >({
+        query: () => ({ url: `/alerts/unread-count` }),
+        providesTags: ['Alerts'],
+      }),
+      markAlertsRead: build.mutation<
+        MarkAlertsReadApiResponse,
+        MarkAlertsReadApiArg
+      >({
+        query: queryArg => ({
+          url: `/alerts/read-marks`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: ['Alerts'],
+      }),
+      getAlertSettings: build.query<
+        GetAlertSettingsApiResponse,
+        GetAlertSettingsApiArg
+      >({
+        query: () => ({ url: `/alert-settings` }),
+        providesTags: ['AlertSettings'],
+      }),
+      changeAlertSettings: build.mutation<
+        ChangeAlertSettingsApiResponse,
+        ChangeAlertSettingsApiArg
+      >({
+        query: queryArg => ({
+          url: `/alert-settings`,
+          method: 'PATCH',
+          body: queryArg,
+        }),
+        invalidatesTags: ['AlertSettings'],
+      }),
       listAuditEvents: build.query<
         ListAuditEventsApiResponse,
         ListAuditEventsApiArg
@@ -316,6 +366,60 @@ const injectedRtkApi = api
         }),
         providesTags: ['Geo'],
       }),
+      listGeofences: build.query<ListGeofencesApiResponse, ListGeofencesApiArg>(
+        {
+          query: () => ({ url: `/geofences` }),
+          providesTags: ['Geofences'],
+        },
+      ),
+      createGeofence: build.mutation<
+        CreateGeofenceApiResponse,
+        CreateGeofenceApiArg
+      >({
+        query: queryArg => ({
+          url: `/geofences`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: ['Geofences'],
+      }),
+      replaceGeofence: build.mutation<
+        ReplaceGeofenceApiResponse,
+        ReplaceGeofenceApiArg
+      >({
+        query: queryArg => ({
+          url: `/geofences/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
+          body: queryArg.geofenceInput,
+        }),
+        invalidatesTags: ['Geofences'],
+      }),
+      removeGeofence: build.mutation<
+        RemoveGeofenceApiResponse,
+        RemoveGeofenceApiArg
+      >({
+        query: queryArg => ({
+          url: `/geofences/${encodeURIComponent(String(queryArg))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Geofences'],
+      }),
+      listGeofenceVisits: build.query<
+        ListGeofenceVisitsApiResponse,
+        ListGeofenceVisitsApiArg
+      >({
+        query: queryArg => ({
+          url: `/geofences/${encodeURIComponent(String(queryArg))}/visits`,
+        }),
+        providesTags: ['Visits'],
+      }),
+      listGeofenceOccupancy: build.query<
+        ListGeofenceOccupancyApiResponse,
+        ListGeofenceOccupancyApiArg
+      >({
+        query: () => ({ url: `/geofence-occupancy` }),
+        providesTags: ['Visits'],
+      }),
       checkHealth: build.query<CheckHealthApiResponse, CheckHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: [],
@@ -570,6 +674,23 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type ListAlertsApiResponse = /** status 200 Success. */ AlertPage;
+export type ListAlertsApiArg = {
+  filter?: 'all' | 'unread';
+  cursor?: string;
+};
+export type CountUnreadAlertsApiResponse = /** status 200 Success. */ {
+  unreadCount: number;
+};
+export type CountUnreadAlertsApiArg = void;
+export type MarkAlertsReadApiResponse = unknown;
+export type MarkAlertsReadApiArg = AlertReadInput;
+export type GetAlertSettingsApiResponse =
+  /** status 200 Success. */ AlertSettings;
+export type GetAlertSettingsApiArg = void;
+export type ChangeAlertSettingsApiResponse =
+  /** status 200 Success. */ AlertSettings;
+export type ChangeAlertSettingsApiArg = AlertSettingsChanges;
 export type ListAuditEventsApiResponse =
   /** status 200 Success. */ AuditEventPage;
 export type ListAuditEventsApiArg = {
@@ -679,6 +800,22 @@ export type GetRoadRouteApiArg = {
   toLat: number;
   toLon: number;
 };
+export type ListGeofencesApiResponse = /** status 200 Success. */ Geofence[];
+export type ListGeofencesApiArg = void;
+export type CreateGeofenceApiResponse = /** status 201 Success. */ Geofence;
+export type CreateGeofenceApiArg = GeofenceInput;
+export type ReplaceGeofenceApiResponse = /** status 200 Success. */ Geofence;
+export type ReplaceGeofenceApiArg = {
+  id: string;
+  geofenceInput: GeofenceInput;
+};
+export type RemoveGeofenceApiResponse = unknown;
+export type RemoveGeofenceApiArg = string;
+export type ListGeofenceVisitsApiResponse = /** status 200 Success. */ Visit[];
+export type ListGeofenceVisitsApiArg = string;
+export type ListGeofenceOccupancyApiResponse =
+  /** status 200 Success. */ GeofenceOccupancy[];
+export type ListGeofenceOccupancyApiArg = void;
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
 export type GetServerTimeApiResponse = /** status 200 Success. */ {
@@ -785,6 +922,54 @@ export type UpdateUserApiArg = {
 };
 export type ResetPasswordApiResponse = /** status 201 Success. */ Invitation;
 export type ResetPasswordApiArg = string;
+export type AlertKind =
+  | 'geofenceEntered'
+  | 'geofenceLeft'
+  | 'unitOffline'
+  | 'lowBattery'
+  | 'taskOverdue';
+export type Alert = {
+  id: string;
+  kind: AlertKind;
+  occurredAt: string;
+  isRead: boolean;
+  unitId: string;
+  unitName: string;
+  geofenceName: string | null;
+  taskId: string | null;
+  taskTitle: string | null;
+  batteryPct: number | null;
+};
+export type AlertPage = {
+  alerts: Alert[];
+  nextCursor: string | null;
+};
+export type ErrorBody = {
+  code: string;
+  message: string;
+  /** Path of the request field that caused the error. */
+  field?: string;
+  /** Same value as the Retry-After header. */
+  retryAfterS?: number;
+};
+export type AlertReadInput = {
+  alertId: string;
+  includesEarlier?: boolean;
+};
+export type AlertSettings = {
+  geofenceEntered: boolean;
+  geofenceLeft: boolean;
+  unitOffline: boolean;
+  lowBattery: boolean;
+  taskOverdue: boolean;
+};
+export type AlertSettingsChanges = {
+  geofenceEntered?: boolean;
+  geofenceLeft?: boolean;
+  unitOffline?: boolean;
+  lowBattery?: boolean;
+  taskOverdue?: boolean;
+};
 export type AuditAction =
   | 'detailViewed'
   | 'historyViewed'
@@ -792,6 +977,7 @@ export type AuditAction =
   | 'reportViewed'
   | 'reportExported'
   | 'presenceSearched'
+  | 'visitsViewed'
   | 'positionRequested'
   | 'userInvited'
   | 'userRenamed'
@@ -823,14 +1009,6 @@ export type AuditEvent = {
 export type AuditEventPage = {
   events: AuditEvent[];
   nextCursor: string | null;
-};
-export type ErrorBody = {
-  code: string;
-  message: string;
-  /** Path of the request field that caused the error. */
-  field?: string;
-  /** Same value as the Retry-After header. */
-  retryAfterS?: number;
 };
 export type Role = 'admin' | 'manager' | 'employee';
 export type UserState = 'invited' | 'active' | 'deactivated';
@@ -1176,6 +1354,54 @@ export type RoadRoute = {
   /** Encoded polyline with 5 decimal places. */
   polyline: string;
 };
+export type Coordinates = {
+  lat: number;
+  lon: number;
+};
+export type GeofenceCircle = {
+  type: 'circle';
+  center: Coordinates;
+  radiusM: number;
+};
+export type GeofencePolygon = {
+  type: 'polygon';
+  /** The vertices in order. The last one connects to the first. */
+  points: Coordinates[];
+};
+export type GeofenceShape =
+  | ({
+      type: 'circle';
+    } & GeofenceCircle)
+  | ({
+      type: 'polygon';
+    } & GeofencePolygon);
+export type Geofence = {
+  id: string;
+  name: string;
+  address: string | null;
+  shape: GeofenceShape;
+  hasAlerts: boolean;
+};
+export type GeofenceInput = {
+  name: string;
+  address?: string | null;
+  shape: GeofenceShape;
+  hasAlerts?: boolean;
+};
+export type Visit = {
+  id: string;
+  unitId: string;
+  unitName: string;
+  unitKind: UnitKind;
+  arrivedAt: string;
+  lastSeenAt: string;
+  /** Null while the visit is open, then equal to lastSeenAt. */
+  departedAt: string | null;
+};
+export type GeofenceOccupancy = {
+  geofenceId: string;
+  unitCount: number;
+};
 export type DeletionRequestState = 'pending' | 'done' | 'rejected';
 export type DeletionRequest = {
   id: string;
@@ -1422,6 +1648,11 @@ export type UserChanges = {
   isActive?: boolean;
 };
 export const {
+  useListAlertsQuery,
+  useCountUnreadAlertsQuery,
+  useMarkAlertsReadMutation,
+  useGetAlertSettingsQuery,
+  useChangeAlertSettingsMutation,
   useListAuditEventsQuery,
   useListAccessEventsQuery,
   useActivateAccountMutation,
@@ -1454,6 +1685,12 @@ export const {
   useReverseGeocodeQuery,
   useGeocodeQuery,
   useGetRoadRouteQuery,
+  useListGeofencesQuery,
+  useCreateGeofenceMutation,
+  useReplaceGeofenceMutation,
+  useRemoveGeofenceMutation,
+  useListGeofenceVisitsQuery,
+  useListGeofenceOccupancyQuery,
   useCheckHealthQuery,
   useGetServerTimeQuery,
   useRequestDeletionMutation,

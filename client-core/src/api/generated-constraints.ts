@@ -1,5 +1,7 @@
 // Generated from server/openapi.json by "npm run generate".
 export const constraints = {
+  AlertReadInput: { alertId: { pattern: '^\\d{1,18}$' } },
+  AlertSettingsChanges: {},
   ActivationInput: {
     activationCode: { minLength: 1, maxLength: 40 },
     password: { minLength: 8, maxLength: 200 },
@@ -30,6 +32,10 @@ export const constraints = {
     lat: { minimum: -90, maximum: 90 },
     lon: { minimum: -180, maximum: 180 },
     accuracyM: { minimum: 0, maximum: 1000000 },
+  },
+  GeofenceInput: {
+    name: { minLength: 1, maxLength: 80 },
+    address: { minLength: 0, maxLength: 200 },
   },
   DeletionRequestInput: {},
   DeletionDecisionInput: { note: { minLength: 0, maxLength: 1000 } },

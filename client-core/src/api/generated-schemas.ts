@@ -3,6 +3,18 @@ export type paths = Record<string, never>;
 export type webhooks = Record<string, never>;
 export interface components {
   schemas: {
+    AlertReadInput: {
+      alertId: string;
+      /** @default false */
+      includesEarlier?: boolean;
+    };
+    AlertSettingsChanges: {
+      geofenceEntered?: boolean;
+      geofenceLeft?: boolean;
+      unitOffline?: boolean;
+      lowBattery?: boolean;
+      taskOverdue?: boolean;
+    };
     ActivationInput: {
       activationCode: string;
       password: string;
@@ -86,6 +98,38 @@ export interface components {
       companyId: string;
       /** @enum {string} */
       state: 'granted' | 'withdrawn';
+    };
+    GeofenceInput: {
+      name: string;
+      address?: string | null;
+      shape: components['schemas']['GeofenceShape'];
+      /** @default true */
+      hasAlerts?: boolean;
+    };
+    GeofenceShape:
+      | components['schemas']['GeofenceCircle']
+      | components['schemas']['GeofencePolygon'];
+    GeofenceCircle: {
+      /**
+       * @description discriminator enum property added by openapi-typescript
+       * @enum {string}
+       */
+      type: 'circle';
+      center: components['schemas']['Coordinates'];
+      radiusM: number;
+    };
+    Coordinates: {
+      lat: number;
+      lon: number;
+    };
+    GeofencePolygon: {
+      /**
+       * @description discriminator enum property added by openapi-typescript
+       * @enum {string}
+       */
+      type: 'polygon';
+      /** @description The vertices in order. The last one connects to the first. */
+      points: components['schemas']['Coordinates'][];
     };
     /** @description Empty for the caller's own data. An admin can name a user or a unit. */
     DeletionRequestInput: {
@@ -404,6 +448,46 @@ export interface components {
       conversationId: string;
       sequence: number;
     };
+    AlertPage: {
+      alerts: components['schemas']['Alert'][];
+      nextCursor: string | null;
+    };
+    Alert: {
+      id: string;
+      kind: components['schemas']['AlertKind'];
+      /** Format: date-time */
+      occurredAt: string;
+      isRead: boolean;
+      /** Format: uuid */
+      unitId: string;
+      unitName: string;
+      geofenceName: string | null;
+      taskId: string | null;
+      taskTitle: string | null;
+      batteryPct: number | null;
+    };
+    /** @enum {string} */
+    AlertKind:
+      | 'geofenceEntered'
+      | 'geofenceLeft'
+      | 'unitOffline'
+      | 'lowBattery'
+      | 'taskOverdue';
+    ErrorBody: {
+      code: string;
+      message: string;
+      /** @description Path of the request field that caused the error. */
+      field?: string;
+      /** @description Same value as the Retry-After header. */
+      retryAfterS?: number;
+    };
+    AlertSettings: {
+      geofenceEntered: boolean;
+      geofenceLeft: boolean;
+      unitOffline: boolean;
+      lowBattery: boolean;
+      taskOverdue: boolean;
+    };
     AuditEventPage: {
       events: components['schemas']['AuditEvent'][];
       nextCursor: string | null;
@@ -426,6 +510,7 @@ export interface components {
       | 'reportViewed'
       | 'reportExported'
       | 'presenceSearched'
+      | 'visitsViewed'
       | 'positionRequested'
       | 'userInvited'
       | 'userRenamed'
@@ -445,14 +530,6 @@ export interface components {
       | 'timeZoneChanged'
       | 'noticeChanged'
       | 'retentionChanged';
-    ErrorBody: {
-      code: string;
-      message: string;
-      /** @description Path of the request field that caused the error. */
-      field?: string;
-      /** @description Same value as the Retry-After header. */
-      retryAfterS?: number;
-    };
     Session: {
       user: components['schemas']['User'];
       company: components['schemas']['Company'];
@@ -604,6 +681,33 @@ export interface components {
       durationS: number;
       /** @description Encoded polyline with 5 decimal places. */
       polyline: string;
+    };
+    Geofence: {
+      /** Format: uuid */
+      id: string;
+      name: string;
+      address: string | null;
+      shape: components['schemas']['GeofenceShape'];
+      hasAlerts: boolean;
+    };
+    Visit: {
+      /** Format: uuid */
+      id: string;
+      /** Format: uuid */
+      unitId: string;
+      unitName: string;
+      unitKind: components['schemas']['UnitKind'];
+      /** Format: date-time */
+      arrivedAt: string;
+      /** Format: date-time */
+      lastSeenAt: string;
+      /** @description Null while the visit is open, then equal to lastSeenAt. */
+      departedAt: string | null;
+    };
+    GeofenceOccupancy: {
+      /** Format: uuid */
+      geofenceId: string;
+      unitCount: number;
     };
     DeletionRequest: {
       /** Format: uuid */

@@ -1,3 +1,5 @@
+// Must load first, because socket.io-client reads the WebSocket global when it loads.
+import './services/preview-network';
 import './app.css';
 import { createPortal } from 'react-dom';
 import { createRoot } from 'react-dom/client';

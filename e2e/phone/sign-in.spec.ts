@@ -2,6 +2,7 @@ import { createCompany, runOperatorCommand } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import {
   openPhoneApp,
+  setPhoneOnline,
   signInOnPhone,
   submitSignInForm,
 } from '../support/phone-app';
@@ -52,12 +53,19 @@ test('acceptance check 3: sign-out without Remember me leaves blank fields', asy
   await expect(page.getByLabel('Password', { exact: true })).toHaveValue('');
 });
 
-test('a password reset signs the open app out', async ({ page }) => {
+test('a password reset signs an offline phone out when it reconnects', async ({
+  page,
+}) => {
   const company = await createCompany();
   const employee = await company.addEmployee();
   await signInOnPhone(page, employee);
-
+  await setPhoneOnline(page, false);
   await company.admin.api.post(`/users/${employee.user.id}/password-resets`);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Who viewed my location' }).click();
+  await expect(page.getByText('Could not load this').last()).toBeVisible();
+
+  await setPhoneOnline(page, true);
 
   await expect(
     page.getByText('You were signed out. Sign in again.'),

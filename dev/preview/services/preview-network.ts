@@ -7,7 +7,7 @@ import {
  * Returns a connectivity service that follows the browser's state. While it is
  * offline, the app's requests and sockets fail as they do on a phone.
  */
-export function createPreviewNetwork(): FakeConnectivity {
+function createPreviewNetwork(): FakeConnectivity {
   const connectivity = createFakeConnectivity();
   connectivity.setOnline(navigator.onLine);
   addEventListener('online', () => connectivity.setOnline(true));
@@ -46,3 +46,5 @@ export function createPreviewNetwork(): FakeConnectivity {
 
   return connectivity;
 }
+
+export const previewNetwork = createPreviewNetwork();

@@ -6,7 +6,7 @@ import { createFakeSecureStorage } from '../../fakes/fake-storage';
 import { previewMapServices } from '../map/preview-map-services';
 import { previewOptions } from '../preview-options';
 import { createPreviewSharingServices } from '../sharing/preview-sharing-services';
-import { createPreviewNetwork } from './preview-network';
+import { previewNetwork } from './preview-network';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 
 /** Survives a page reload, which stands in for killing and reopening the app. */
@@ -25,7 +25,7 @@ export function createPreviewServices() {
     serverUrl: location.origin,
     secureStorage: createFakeSecureStorage(createBrowserStorage('secure')),
     keyValueStorage: createBrowserStorage('app'),
-    connectivity: createPreviewNetwork(),
+    connectivity: previewNetwork,
     crashReporter: { recordError: error => reportError(error) },
     locale: {
       getLanguageTags: () => [...navigator.languages],

@@ -15,10 +15,10 @@ export const addTagTypes = [
   'Geo',
   'Geofences',
   'Visits',
+  'Teams',
   'DeletionRequests',
   'Shifts',
   'Tasks',
-  'Teams',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -430,6 +430,54 @@ const injectedRtkApi = api
           providesTags: [],
         },
       ),
+      downloadImportTemplate: build.query<
+        DownloadImportTemplateApiResponse,
+        DownloadImportTemplateApiArg
+      >({
+        query: queryArg => ({
+          url: `/import-template`,
+          params: {
+            format: queryArg,
+          },
+        }),
+        providesTags: [],
+      }),
+      previewImport: build.mutation<
+        PreviewImportApiResponse,
+        PreviewImportApiArg
+      >({
+        query: queryArg => ({
+          url: `/import-previews`,
+          method: 'POST',
+          body: queryArg.body,
+          params: {
+            missingPlus: queryArg.missingPlus,
+          },
+        }),
+        invalidatesTags: [],
+      }),
+      importFile: build.mutation<ImportFileApiResponse, ImportFileApiArg>({
+        query: queryArg => ({
+          url: `/imports`,
+          method: 'POST',
+          body: queryArg.body,
+          params: {
+            missingPlus: queryArg.missingPlus,
+          },
+        }),
+        invalidatesTags: ['Users', 'Units', 'Teams'],
+      }),
+      downloadActivationSheet: build.mutation<
+        DownloadActivationSheetApiResponse,
+        DownloadActivationSheetApiArg
+      >({
+        query: queryArg => ({
+          url: `/activation-sheets`,
+          method: 'POST',
+          body: queryArg,
+        }),
+        invalidatesTags: [],
+      }),
       requestDeletion: build.mutation<
         RequestDeletionApiResponse,
         RequestDeletionApiArg
@@ -822,6 +870,23 @@ export type GetServerTimeApiResponse = /** status 200 Success. */ {
   now: string;
 };
 export type GetServerTimeApiArg = void;
+export type DownloadImportTemplateApiResponse = /** status 200 Success. */ Blob;
+export type DownloadImportTemplateApiArg = SpreadsheetFormat;
+export type PreviewImportApiResponse = /** status 200 Success. */ ImportPreview;
+export type PreviewImportApiArg = {
+  /** restore asserts that every phone number without a + starts with its country code. */
+  missingPlus?: 'reject' | 'restore';
+  body: Blob;
+};
+export type ImportFileApiResponse = /** status 201 Success. */ ImportResult;
+export type ImportFileApiArg = {
+  /** restore asserts that every phone number without a + starts with its country code. */
+  missingPlus?: 'reject' | 'restore';
+  body: Blob;
+};
+export type DownloadActivationSheetApiResponse =
+  /** status 200 Success. */ Blob;
+export type DownloadActivationSheetApiArg = ActivationSheetInput;
 export type RequestDeletionApiResponse =
   /** status 201 Success. */ DeletionRequest;
 export type RequestDeletionApiArg = DeletionRequestInput;
@@ -1402,6 +1467,70 @@ export type GeofenceOccupancy = {
   geofenceId: string;
   unitCount: number;
 };
+export type SpreadsheetFormat = 'xlsx' | 'csv';
+export type ImportRow = {
+  rowNumber: number;
+  name: string;
+  source: PositionSource;
+  /** The login, device id or E.164 phone number, by source. */
+  identifier: string;
+  role: Role | null;
+  kind: UnitKind;
+  teamName: string | null;
+};
+export type ImportColumn =
+  'name' | 'login' | 'deviceId' | 'phoneNumber' | 'role' | 'kind' | 'team';
+export type ImportErrorCode =
+  | 'required'
+  | 'tooShort'
+  | 'tooLong'
+  | 'invalidValue'
+  | 'dateCell'
+  | 'roundedNumber'
+  | 'formattedNumber'
+  | 'plusMissing'
+  | 'identifierMissing'
+  | 'multipleIdentifiers'
+  | 'roleWithoutLogin'
+  | 'vehicleWithLogin'
+  | 'duplicate'
+  | 'taken'
+  | 'cellWithoutHeader'
+  | 'unclosedQuote';
+export type ImportError = {
+  /** As a spreadsheet program shows it. */
+  rowNumber: number;
+  column: ImportColumn | null;
+  /** The cell's text, truncated when long. */
+  value: string;
+  code: ImportErrorCode;
+  /** For tooShort and tooLong. */
+  lengthLimit: number | null;
+  /** For duplicate: the first row with this value. */
+  firstRowNumber: number | null;
+};
+export type ImportPreview = {
+  validRows: ImportRow[];
+  errors: ImportError[];
+  newTeamNames: string[];
+  ignoredColumnNames: string[];
+  ignoredSheetNames: string[];
+};
+export type Invitation = {
+  user: User;
+  activationCode: string;
+  expiresAt: string;
+};
+export type ImportResult = {
+  invitations: Invitation[];
+  trackerCount: number;
+  basicPhoneCount: number;
+  newTeamCount: number;
+};
+export type ActivationSheetInput = {
+  format: SpreadsheetFormat;
+  activationCodes: string[];
+};
 export type DeletionRequestState = 'pending' | 'done' | 'rejected';
 export type DeletionRequest = {
   id: string;
@@ -1632,11 +1761,6 @@ export type ArchivedUnit = {
 export type UnitChanges = {
   name: string;
 };
-export type Invitation = {
-  user: User;
-  activationCode: string;
-  expiresAt: string;
-};
 export type InvitationInput = {
   login: string;
   displayName: string;
@@ -1693,6 +1817,10 @@ export const {
   useListGeofenceOccupancyQuery,
   useCheckHealthQuery,
   useGetServerTimeQuery,
+  useDownloadImportTemplateQuery,
+  usePreviewImportMutation,
+  useImportFileMutation,
+  useDownloadActivationSheetMutation,
   useRequestDeletionMutation,
   useListDeletionRequestsQuery,
   useResolveDeletionRequestMutation,

@@ -37,6 +37,7 @@ export const constraints = {
     name: { minLength: 1, maxLength: 80 },
     address: { minLength: 0, maxLength: 200 },
   },
+  ActivationSheetInput: { activationCodes: { maxItems: 10000 } },
   DeletionRequestInput: {},
   DeletionDecisionInput: { note: { minLength: 0, maxLength: 1000 } },
   ShiftInput: { pauses: { maxItems: 1000 } },

@@ -131,6 +131,12 @@ export interface components {
       /** @description The vertices in order. The last one connects to the first. */
       points: components['schemas']['Coordinates'][];
     };
+    /** @enum {string} */
+    SpreadsheetFormat: 'xlsx' | 'csv';
+    ActivationSheetInput: {
+      format: components['schemas']['SpreadsheetFormat'];
+      activationCodes: string[];
+    };
     /** @description Empty for the caller's own data. An admin can name a user or a unit. */
     DeletionRequestInput: {
       /** Format: uuid */
@@ -709,6 +715,69 @@ export interface components {
       geofenceId: string;
       unitCount: number;
     };
+    ImportPreview: {
+      validRows: components['schemas']['ImportRow'][];
+      errors: components['schemas']['ImportError'][];
+      newTeamNames: string[];
+      ignoredColumnNames: string[];
+      ignoredSheetNames: string[];
+    };
+    /** @description A row with the source app is an invitation, and only it has a role. */
+    ImportRow: {
+      rowNumber: number;
+      name: string;
+      source: components['schemas']['PositionSource'];
+      /** @description The login, device id or E.164 phone number, by source. */
+      identifier: string;
+      role: components['schemas']['Role'] | null;
+      kind: components['schemas']['UnitKind'];
+      teamName: string | null;
+    };
+    ImportError: {
+      /** @description As a spreadsheet program shows it. */
+      rowNumber: number;
+      column: components['schemas']['ImportColumn'] | null;
+      /** @description The cell's text, truncated when long. */
+      value: string;
+      code: components['schemas']['ImportErrorCode'];
+      /** @description For tooShort and tooLong. */
+      lengthLimit: number | null;
+      /** @description For duplicate: the first row with this value. */
+      firstRowNumber: number | null;
+    };
+    /** @enum {string} */
+    ImportColumn:
+      'name' | 'login' | 'deviceId' | 'phoneNumber' | 'role' | 'kind' | 'team';
+    /** @enum {string} */
+    ImportErrorCode:
+      | 'required'
+      | 'tooShort'
+      | 'tooLong'
+      | 'invalidValue'
+      | 'dateCell'
+      | 'roundedNumber'
+      | 'formattedNumber'
+      | 'plusMissing'
+      | 'identifierMissing'
+      | 'multipleIdentifiers'
+      | 'roleWithoutLogin'
+      | 'vehicleWithLogin'
+      | 'duplicate'
+      | 'taken'
+      | 'cellWithoutHeader'
+      | 'unclosedQuote';
+    ImportResult: {
+      invitations: components['schemas']['Invitation'][];
+      trackerCount: number;
+      basicPhoneCount: number;
+      newTeamCount: number;
+    };
+    Invitation: {
+      user: components['schemas']['User'];
+      activationCode: string;
+      /** Format: date-time */
+      expiresAt: string;
+    };
     DeletionRequest: {
       /** Format: uuid */
       id: string;
@@ -913,12 +982,6 @@ export interface components {
       phoneNumber: string | null;
       /** Format: date-time */
       archivedAt: string;
-    };
-    Invitation: {
-      user: components['schemas']['User'];
-      activationCode: string;
-      /** Format: date-time */
-      expiresAt: string;
     };
     /** @description Socket.IO events that the server emits. */
     ServerEvents: {

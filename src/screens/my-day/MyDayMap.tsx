@@ -3,6 +3,7 @@ import type { Point } from '@crewlight/client-core/geo/points';
 import { useSession } from '@crewlight/client-core/session/session-context';
 import { getTargetPoint } from '@crewlight/client-core/tasks/task-target';
 import { useAssignedTasks } from '@crewlight/client-core/tasks/use-task-list';
+import { spacing } from '@crewlight/client-core/theme/tokens';
 import {
   useUnit,
   useUnitCountQuery,
@@ -60,7 +61,7 @@ export function MyDayMap() {
     <MapCanvas
       initialPoints={cameraPoints}
       fitKey={cameraPoints.map(({ lat, lon }) => `${lat},${lon}`).join(';')}
-      insets={insets}
+      insets={{ ...insets, top: insets.top + spacing.md }}
       isInteractive={false}
     >
       <MapLine points={readings} color={colors.accent} width={4} />

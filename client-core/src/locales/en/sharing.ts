@@ -144,7 +144,7 @@ export const sharing = {
   },
   disclosure: {
     title: 'Before you start',
-    changedTitle: 'The tracking notice has changed',
+    changedTitle: 'New tracking notice',
     what: {
       title: 'Your managers see where you are',
       description:
@@ -188,7 +188,7 @@ export const sharing = {
     description: 'Your managers see the same tracks as you do.',
     emptyTitle: 'No shifts yet',
     emptyDescription:
-      'Each day that you work appears here, with the track your managers see.',
+      'Start a shift, and its track appears here just as your managers see it.',
     sharingTime: 'Shared',
     distance: 'Distance',
     stops: 'Stops',

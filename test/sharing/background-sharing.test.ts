@@ -1,0 +1,128 @@
+import { MINUTE_MS } from '@crewlight/client-core/format/durations';
+import {
+  createPhoneOnShift,
+  createSimulatedPhone,
+} from './support/simulated-phone';
+
+async function createLockedPhone(permissions = {}) {
+  const phone = await createPhoneOnShift({ permissions });
+  phone.services.appState.setForeground(false);
+  await phone.advanceTime();
+  return phone;
+}
+
+it('keeps uploading in the background, under the notice', async () => {
+  const phone = await createLockedPhone();
+
+  phone.emitPosition();
+  await phone.advanceTime();
+
+  expect(phone.server.fixes).toHaveLength(1);
+  expect(phone.getNotifications().sharingNotice.title).toBe(
+    'Sharing your location',
+  );
+});
+
+it.each([{ location: 'whileInUse' }, { canShowSharingNotice: false }])(
+  'turns location updates off in the background with %j',
+  async permissions => {
+    const phone = await createLockedPhone(permissions);
+
+    expect(phone.services.location.isWatching()).toBe(false);
+  },
+);
+
+it('resumes foreground-only sharing when the app opens', async () => {
+  const phone = await createLockedPhone({ location: 'whileInUse' });
+
+  phone.services.appState.setForeground(true);
+
+  expect(phone.services.location.isWatching()).toBe(true);
+});
+
+it('turns location updates off in the background when the system refuses the notice', async () => {
+  const phone = createSimulatedPhone();
+  const refusal = new Error('Foreground service not allowed');
+  jest
+    .spyOn(phone.services.notifications, 'showSharingNotice')
+    .mockRejectedValue(refusal);
+  phone.signIn();
+  await phone.getSession().startShift();
+  await phone.advanceTime();
+
+  phone.services.appState.setForeground(false);
+
+  expect(phone.services.location.isWatching()).toBe(false);
+  expect(phone.takeReportedErrors()).toEqual([refusal]);
+});
+
+it('ends the shift from the Stop action of the notice', async () => {
+  const phone = await createLockedPhone();
+
+  phone.services.notifications.pressSharingNoticeStop();
+
+  expect(phone.getSnapshot().state).toBe('offShift');
+});
+
+it('ends the shift from a Stop action that launched the app', async () => {
+  const phone = await createLockedPhone();
+  phone.userId = null;
+  phone.restartApp({ isForeground: false });
+
+  phone.services.notifications.pressSharingNoticeStop();
+  phone.signIn();
+
+  expect(phone.getSnapshot()).toMatchObject({
+    state: 'offShift',
+    shifts: [{ endedAt: expect.any(String) }],
+  });
+});
+
+it('alerts instead of locating when a killed app starts in the background', async () => {
+  const phone = await createLockedPhone();
+
+  phone.restartApp({ isForeground: false });
+  await phone.advanceTime();
+
+  expect(phone.services.location.isWatching()).toBe(false);
+  expect(phone.getNotifications().alerts).toMatchObject([
+    { title: 'Sharing has stopped' },
+  ]);
+});
+
+it('replaces the notice with an alert when the permission is withdrawn', async () => {
+  const phone = await createLockedPhone();
+
+  phone.services.permissions.setStatus({ location: 'denied' });
+  phone.services.location.emitError();
+  await phone.advanceTime();
+
+  expect(phone.getNotifications()).toMatchObject({
+    sharingNotice: null,
+    alerts: [{ title: 'Sharing has stopped' }],
+  });
+});
+
+describe('when location services are turned off', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await createLockedPhone();
+    phone.services.permissions.setStatus({ isLocationServiceEnabled: false });
+    phone.services.location.emitError();
+    await phone.advanceTime();
+  });
+
+  it('says in the notice that nothing is shared', () => {
+    expect(phone.getNotifications().sharingNotice.title).toBe(
+      'Not sharing: location is off',
+    );
+  });
+
+  it('resumes by itself once they are on again', async () => {
+    phone.services.permissions.setStatus({ isLocationServiceEnabled: true });
+    await phone.advanceTime(MINUTE_MS);
+
+    expect(phone.services.location.isWatching()).toBe(true);
+  });
+});

@@ -13,8 +13,7 @@ export const admin = {
     lastSeen: 'Last seen',
     requestedAt: 'Requested',
     time: 'When',
-    actor: 'Who',
-    event: 'What',
+    event: 'Who and what',
   },
   noMatches: {
     title: 'No matches',
@@ -216,6 +215,7 @@ export const admin = {
       reportViewed: '{{actor}} viewed a report on {{subject}}',
       reportExported: '{{actor}} exported a report on {{subject}}',
       presenceSearched: '{{actor}} found {{subject}} with “Who was here?”',
+      visitsViewed: '{{actor}} viewed the site visits of {{subject}}',
       positionRequested: '{{actor}} located {{subject}}',
       userInvited: '{{actor}} invited {{subject}}',
       userRenamed: '{{actor}} renamed {{subject}}',

@@ -27,6 +27,7 @@ export const privacy = {
       reportViewed: 'Viewed a report that includes you',
       reportExported: 'Exported a report that includes you',
       presenceSearched: 'Found you with “Who was here?”',
+      visitsViewed: 'Viewed your visits to a site',
       positionRequested: 'Located your phone',
       passwordReset: 'Reset your password',
     },

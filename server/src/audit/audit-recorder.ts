@@ -21,15 +21,23 @@ interface AuditEventInput {
   subjectUnitId?: string | null;
 }
 
-export async function recordAuditEvent(
+export async function recordAuditEvents(
   database: Database,
   { companyId, userId }: Actor,
-  event: AuditEventInput,
+  events: AuditEventInput[],
 ): Promise<void> {
   await database
     .insertInto('auditEvents')
-    .values({ companyId, actorId: userId, ...event })
+    .values(events.map(event => ({ companyId, actorId: userId, ...event })))
     .execute();
+}
+
+export function recordAuditEvent(
+  database: Database,
+  actor: Actor,
+  event: AuditEventInput,
+): Promise<void> {
+  return recordAuditEvents(database, actor, [event]);
 }
 
 /** Records that a manager read the location of `unitIds`. An employee's own reads are not views. */

@@ -4,10 +4,11 @@ import { assertServiceActive } from '../companies/service-status.ts';
 import type { Database } from '../database/connection.ts';
 import { ApiError } from '../http/api-error.ts';
 import { getManagerRoom } from '../realtime/rooms.ts';
+import type { Invitation } from '../users/user-schemas.ts';
 import type { ActivationInput, Session } from './auth-schemas.ts';
 import {
   consumeActivationCode,
-  replaceActivationCode,
+  replaceActivationCodes,
   updatePasswordHash,
 } from './credential-repository.ts';
 import { hashPassword } from './passwords.ts';
@@ -16,20 +17,25 @@ import { getSession } from './session-service.ts';
 
 const ACTIVATION_CODE_LIFETIME_MS = 7 * DAY_MS;
 
-/** Replaces the user's activation code. Only its hash is stored. */
-export async function issueActivationCode(
+export function createActivationCode(now: Date): Omit<Invitation, 'user'> {
+  return {
+    activationCode: generateActivationCode(),
+    expiresAt: addMilliseconds(now, ACTIVATION_CODE_LIFETIME_MS),
+  };
+}
+
+/** Replaces each user's activation code. Only its hash is stored. */
+export function saveActivationCodes(
   database: Database,
   companyId: string,
-  userId: string,
-  now: Date,
-): Promise<{ activationCode: string; expiresAt: Date }> {
-  const activationCode = generateActivationCode();
-  const expiresAt = addMilliseconds(now, ACTIVATION_CODE_LIFETIME_MS);
-  await replaceActivationCode(database, companyId, userId, {
+  invitations: Invitation[],
+): Promise<void> {
+  const codes = invitations.map(({ user, activationCode, expiresAt }) => ({
+    userId: user.id,
     codeHash: hashActivationCode(activationCode),
     expiresAt,
-  });
-  return { activationCode, expiresAt };
+  }));
+  return replaceActivationCodes(database, companyId, codes);
 }
 
 export async function activateAccount(

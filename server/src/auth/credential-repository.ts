@@ -39,17 +39,19 @@ export async function updatePasswordHash(
     .execute();
 }
 
-export async function replaceActivationCode(
+export async function replaceActivationCodes(
   database: Database,
   companyId: string,
-  userId: string,
-  code: { codeHash: string; expiresAt: Date },
+  codes: { userId: string; codeHash: string; expiresAt: Date }[],
 ): Promise<void> {
   await database
     .insertInto('activationCodes')
-    .values({ companyId, userId, ...code })
+    .values(codes.map(code => ({ companyId, ...code })))
     .onConflict(conflict =>
-      conflict.columns(['companyId', 'userId']).doUpdateSet(code),
+      conflict.columns(['companyId', 'userId']).doUpdateSet(builder => ({
+        codeHash: builder.ref('excluded.codeHash'),
+        expiresAt: builder.ref('excluded.expiresAt'),
+      })),
     )
     .execute();
 }

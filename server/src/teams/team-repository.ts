@@ -14,7 +14,7 @@ export function listTeams(
   companyId: string,
 ): Promise<Team[]> {
   return selectTeams(database, companyId)
-    .orderBy(({ fn }) => fn('lower', ['name']))
+    .orderBy(builder => builder.fn('lower', ['name']))
     .execute();
 }
 

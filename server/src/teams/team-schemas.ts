@@ -5,12 +5,10 @@ const MAX_MEMBER_COUNT = 20_000;
 
 export const teamNameSchema = createTextSchema(1, 40);
 
-export const teamSchema = z
-  .object({ id: idSchema, name: z.string() })
-  .meta({
-    id: 'Team',
-    description: 'Its members are the units with its id as teamId.',
-  });
+export const teamSchema = z.object({ id: idSchema, name: z.string() }).meta({
+  id: 'Team',
+  description: 'Its members are the units with its id as teamId.',
+});
 
 export const teamInputSchema = z
   .object({

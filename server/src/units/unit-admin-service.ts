@@ -1,5 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../app-context.ts';
-import { recordAuditEvent, type Actor } from '../audit/audit-recorder.ts';
+import {
+  recordAuditEvent,
+  recordAuditEvents,
+  type Actor,
+} from '../audit/audit-recorder.ts';
 import { requestInitialConsent } from '../basic-phones/basic-phone-service.ts';
 import type { Database } from '../database/connection.ts';
 import { endVehicleAssignment } from '../drivers/driver-repository.ts';
@@ -12,9 +17,11 @@ import {
 import { endOpenShift } from '../shifts/shift-service.ts';
 import {
   findArchivedTracker,
-  insertUnit,
+  insertUnits,
   lockUnit,
+  releaseOwnDeviceIds,
   updateUnit,
+  type NewUnit,
 } from './unit-repository.ts';
 import type { Unit, UnitChanges, UnitInput, UnitKey } from './unit-schemas.ts';
 import { scheduleUnitUpdate } from './unit-updates.ts';
@@ -45,35 +52,32 @@ function publishAdminChange(
   context.publisher.invalidateTags([getManagerRoom(companyId)], ['Audit']);
 }
 
-/** Inserts a tracker or basic phone in the caller's transaction. A company can reuse a device id that it has reserved. */
-export async function registerUnit(
+/** Inserts one or more trackers and basic phones in the caller's transaction. A company can reuse a device id that it has reserved. */
+export async function registerUnits(
   transaction: Database,
   actor: Actor,
-  input: UnitInput,
+  units: NewUnit[],
   now: Date,
-): Promise<string> {
+): Promise<void> {
   const { companyId } = actor;
-  if (input.source === 'tracker') {
-    const archivedTracker = await findArchivedTracker(
-      transaction,
-      input.deviceId,
-    );
-    if (archivedTracker?.companyId === companyId) {
-      await updateUnit(transaction, companyId, archivedTracker.unitId, {
-        deviceId: null,
-      });
-    }
+  const deviceIds = units
+    .filter(unit => unit.source === 'tracker')
+    .map(({ deviceId }) => deviceId);
+  await releaseOwnDeviceIds(transaction, companyId, deviceIds);
+  const insertedIds = await insertUnits(transaction, companyId, units);
+  const skippedUnit = units.find(({ id }) => !insertedIds.has(id));
+  if (skippedUnit) {
+    throw createIdentifierTakenError(skippedUnit);
   }
-  const unitId = await insertUnit(transaction, companyId, input);
-  if (!unitId) {
-    throw createIdentifierTakenError(input);
-  }
-  await recordAuditEvent(transaction, actor, {
-    action: 'unitAdded',
-    occurredAt: now,
-    subjectUnitId: unitId,
-  });
-  return unitId;
+  await recordAuditEvents(
+    transaction,
+    actor,
+    units.map(({ id }) => ({
+      action: 'unitAdded',
+      occurredAt: now,
+      subjectUnitId: id,
+    })),
+  );
 }
 
 export async function addUnit(
@@ -82,10 +86,16 @@ export async function addUnit(
   input: UnitInput,
 ): Promise<Unit> {
   const { database, clock } = context;
-  const unitId = await database
+  const unitId = randomUUID();
+  await database
     .transaction()
     .execute(transaction =>
-      registerUnit(transaction, actor, input, clock.now()),
+      registerUnits(
+        transaction,
+        actor,
+        [{ ...input, id: unitId }],
+        clock.now(),
+      ),
     );
   publishAdminChange(context, actor.companyId, unitId);
   if (input.source === 'network') {

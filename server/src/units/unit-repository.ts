@@ -5,6 +5,7 @@ import { createNotFoundError } from '../http/api-error.ts';
 import type { ArchivedUnit, UnitInput, UnitKey } from './unit-schemas.ts';
 
 export type StoredUnit = Selectable<Units>;
+export type NewUnit = UnitInput & { id: string; teamId?: string };
 
 /** Waits for the unit's running ingest, and blocks further ingest until `transaction` ends. */
 export function lockUnit(
@@ -21,20 +22,34 @@ export function lockUnit(
     .executeTakeFirstOrThrow(() => createNotFoundError('Unit', unitId));
 }
 
-/** Returns the new unit's id, or undefined when its device id or phone number is taken. */
-export async function insertUnit(
+/** Skips a unit whose device id or phone number is taken. Returns the ids of the inserted ones. */
+export async function insertUnits(
   database: Database,
   companyId: string,
-  input: UnitInput,
-): Promise<string | undefined> {
-  const consentState = input.source === 'network' ? 'pending' : null;
-  const unit = await database
+  units: NewUnit[],
+): Promise<Set<string>> {
+  const insertedUnits = await database
     .insertInto('units')
-    .values({ companyId, consentState, ...input })
+    .values(
+      units.map(unit => ({
+        companyId,
+        id: unit.id,
+        name: unit.name,
+        kind: unit.kind,
+        source: unit.source,
+        teamId: unit.teamId,
+        ...(unit.source === 'tracker'
+          ? { deviceId: unit.deviceId }
+          : {
+              phoneNumber: unit.phoneNumber,
+              consentState: 'pending' as const,
+            }),
+      })),
+    )
     .onConflict(conflict => conflict.doNothing())
     .returning('id')
-    .executeTakeFirst();
-  return unit?.id;
+    .execute();
+  return new Set(insertedUnits.map(({ id }) => id));
 }
 
 /** Also increments the version. */
@@ -104,6 +119,21 @@ export function listArchivedUnits(
     .$narrowType<{ archivedAt: NotNull }>()
     .orderBy('archivedAt', 'desc')
     .orderBy('id')
+    .execute();
+}
+
+/** Frees those of `deviceIds` that the company's own archived trackers reserve. */
+export async function releaseOwnDeviceIds(
+  database: Database,
+  companyId: string,
+  deviceIds: string[],
+): Promise<void> {
+  await database
+    .updateTable('units')
+    .set(builder => ({ deviceId: null, version: builder('version', '+', 1) }))
+    .where('companyId', '=', companyId)
+    .where('deviceId', '=', builder => builder.fn.any(builder.val(deviceIds)))
+    .where('archivedAt', 'is not', null)
     .execute();
 }
 

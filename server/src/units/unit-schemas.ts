@@ -32,7 +32,9 @@ export const phoneNumberSchema = z
     return String(phoneNumber.number);
   });
 
-const unitKindSchema = z.enum(['employee', 'vehicle']).meta({ id: 'UnitKind' });
+export const unitKindSchema = z
+  .enum(['employee', 'vehicle'])
+  .meta({ id: 'UnitKind' });
 
 const unitStatusSchema = z
   .enum(['moving', 'stopped', 'offline', 'noFix'])

@@ -1,39 +1,89 @@
+import assert from 'node:assert';
+import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../app-context.ts';
-import { recordAuditEvent, type Actor } from '../audit/audit-recorder.ts';
-import { issueActivationCode } from '../auth/activation-service.ts';
+import { recordAuditEvents, type Actor } from '../audit/audit-recorder.ts';
+import {
+  createActivationCode,
+  saveActivationCodes,
+} from '../auth/activation-service.ts';
 import type { Database } from '../database/connection.ts';
 import { ApiError } from '../http/api-error.ts';
 import { getManagerRoom } from '../realtime/rooms.ts';
-import { getUser, insertEmployeeUnit, insertUser } from './user-repository.ts';
-import type { Invitation, InvitationInput } from './user-schemas.ts';
+import { insertEmployeeUnits, insertUsers } from './user-repository.ts';
+import type { Invitation, InvitationInput, User } from './user-schemas.ts';
 
-/** Inserts the user, an employee's unit and the activation code in the caller's transaction. */
+function createInvitedUser(
+  companyId: string,
+  { login, displayName, role }: InvitationInput,
+): User {
+  const unitId = role === 'employee' ? randomUUID() : null;
+  return {
+    id: randomUUID(),
+    companyId,
+    login,
+    role,
+    displayName,
+    unitId,
+    state: 'invited',
+  };
+}
+
+/** Inserts one or more users, the employees' units and the activation codes in the caller's transaction. */
+export async function insertInvitedUsers(
+  transaction: Database,
+  actor: Actor,
+  inputs: (InvitationInput & { teamId?: string })[],
+  now: Date,
+): Promise<Invitation[]> {
+  const { companyId } = actor;
+  const users = inputs.map(input => createInvitedUser(companyId, input));
+  const units = users.flatMap(({ unitId, displayName }, index) =>
+    unitId
+      ? { id: unitId, name: displayName, teamId: inputs[index]?.teamId }
+      : [],
+  );
+  await insertEmployeeUnits(transaction, companyId, units);
+  const insertedIds = await insertUsers(transaction, companyId, users);
+  const skippedUser = users.find(({ id }) => !insertedIds.has(id));
+  if (skippedUser) {
+    throw new ApiError(
+      409,
+      'loginTaken',
+      `login ${skippedUser.login} is taken`,
+      { field: 'login' },
+    );
+  }
+  await recordAuditEvents(
+    transaction,
+    actor,
+    users.map(({ id }) => ({
+      action: 'userInvited',
+      occurredAt: now,
+      subjectUserId: id,
+    })),
+  );
+  const invitations = users.map(user => ({
+    user,
+    ...createActivationCode(now),
+  }));
+  await saveActivationCodes(transaction, companyId, invitations);
+  return invitations;
+}
+
 export async function insertInvitedUser(
   transaction: Database,
   actor: Actor,
   input: InvitationInput,
   now: Date,
 ): Promise<Invitation> {
-  const { companyId } = actor;
-  const unitId =
-    input.role === 'employee'
-      ? await insertEmployeeUnit(transaction, companyId, input.displayName)
-      : null;
-  const userId = await insertUser(transaction, companyId, { ...input, unitId });
-  if (!userId) {
-    throw new ApiError(409, 'loginTaken', `login ${input.login} is taken`, {
-      field: 'login',
-    });
-  }
-  await recordAuditEvent(transaction, actor, {
-    action: 'userInvited',
-    occurredAt: now,
-    subjectUserId: userId,
-  });
-  return {
-    user: await getUser(transaction, companyId, userId),
-    ...(await issueActivationCode(transaction, companyId, userId, now)),
-  };
+  const [invitation] = await insertInvitedUsers(
+    transaction,
+    actor,
+    [input],
+    now,
+  );
+  assert(invitation);
+  return invitation;
 }
 
 export async function inviteUser(

@@ -1,5 +1,8 @@
 import { recordAuditEvent, type Actor } from '../audit/audit-recorder.ts';
-import { issueActivationCode } from '../auth/activation-service.ts';
+import {
+  createActivationCode,
+  saveActivationCodes,
+} from '../auth/activation-service.ts';
 import { updatePasswordHash } from '../auth/credential-repository.ts';
 import { deleteUserSessions } from '../auth/session-repository.ts';
 import type { CommandContext } from '../cli/command-context.ts';
@@ -32,10 +35,9 @@ export async function resetPassword(
       occurredAt: now,
       subjectUserId: userId,
     });
-    return {
-      user,
-      ...(await issueActivationCode(transaction, companyId, userId, now)),
-    };
+    const newInvitation = { user, ...createActivationCode(now) };
+    await saveActivationCodes(transaction, companyId, [newInvitation]);
+    return newInvitation;
   });
   await publisher.disconnectRoom(getUserRoom(userId));
   publisher.invalidateTags([getManagerRoom(companyId)], ['Users', 'Audit']);

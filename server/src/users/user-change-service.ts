@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../app-context.ts';
 import type { AuditAction } from '../audit/audit-actions.ts';
 import { recordAuditEvent } from '../audit/audit-recorder.ts';
@@ -15,7 +16,7 @@ import { scheduleUnitUpdate } from '../units/unit-updates.ts';
 import {
   countActiveAdmins,
   getUser,
-  insertEmployeeUnit,
+  insertEmployeeUnits,
   updateUser,
 } from './user-repository.ts';
 import type { User, UserChanges } from './user-schemas.ts';
@@ -49,7 +50,10 @@ async function syncUserUnit(
     if (!isTracked(updated)) {
       return [];
     }
-    const newUnitId = await insertEmployeeUnit(transaction, companyId, name);
+    const newUnitId = randomUUID();
+    await insertEmployeeUnits(transaction, companyId, [
+      { id: newUnitId, name },
+    ]);
     await updateUser(transaction, companyId, userId, { unitId: newUnitId });
     return [newUnitId];
   }

@@ -2,7 +2,7 @@ import { sql, type Updateable } from 'kysely';
 import type { Database } from '../database/connection.ts';
 import type { Users } from '../database/generated-tables.ts';
 import { createNotFoundError } from '../http/api-error.ts';
-import type { InvitationInput, User } from './user-schemas.ts';
+import type { User } from './user-schemas.ts';
 
 function selectUsers(database: Database, companyId: string) {
   return database
@@ -61,19 +61,28 @@ export async function countActiveAdmins(
   return admins.filter(admin => admin.state === 'active').length;
 }
 
-/** Returns the new user's id, or undefined when `login` is taken. */
-export async function insertUser(
+/** Skips a user whose login is taken. Returns the ids of the inserted ones. */
+export async function insertUsers(
   database: Database,
   companyId: string,
-  user: InvitationInput & { unitId: string | null },
-): Promise<string | undefined> {
-  const insertedUser = await database
+  users: User[],
+): Promise<Set<string>> {
+  const insertedUsers = await database
     .insertInto('users')
-    .values({ companyId, ...user })
+    .values(
+      users.map(({ id, login, displayName, role, unitId }) => ({
+        companyId,
+        id,
+        login,
+        displayName,
+        role,
+        unitId,
+      })),
+    )
     .onConflict(conflict => conflict.column('login').doNothing())
     .returning('id')
-    .executeTakeFirst();
-  return insertedUser?.id;
+    .execute();
+  return new Set(insertedUsers.map(({ id }) => id));
 }
 
 export async function updateUser(
@@ -90,15 +99,22 @@ export async function updateUser(
     .execute();
 }
 
-export async function insertEmployeeUnit(
+export async function insertEmployeeUnits(
   database: Database,
   companyId: string,
-  name: string,
-): Promise<string> {
-  const unit = await database
-    .insertInto('units')
-    .values({ companyId, name, kind: 'employee', source: 'app' })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return unit.id;
+  units: { id: string; name: string; teamId?: string }[],
+): Promise<void> {
+  if (units.length > 0) {
+    await database
+      .insertInto('units')
+      .values(
+        units.map(unit => ({
+          companyId,
+          kind: 'employee',
+          source: 'app',
+          ...unit,
+        })),
+      )
+      .execute();
+  }
 }

@@ -1,0 +1,62 @@
+import { parse } from 'csv-parse/sync';
+import { ApiError } from '../http/api-error.ts';
+import type { HeaderPredicate, SheetContent } from './sheet-content.ts';
+import { createContentSizeError } from './spreadsheet-errors.ts';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_LINE_COUNT = 100;
+/** Includes empty rows. It bounds the time for which the parser blocks the process. */
+const MAX_RECORD_COUNT = 50_000;
+
+function decodeUtf8(content: Buffer): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(content);
+  } catch {
+    throw new ApiError(
+      422,
+      'spreadsheetNotUtf8',
+      'The file is not UTF-8 text. Save it as "CSV UTF-8" or XLSX',
+    );
+  }
+}
+
+/** Only the header identifies the delimiter: a title row or a name can contain any of them. */
+function findDelimiter(
+  text: string,
+  isHeader: HeaderPredicate,
+): string | undefined {
+  const lines = text.split(/[\r\n]+/, HEADER_SEARCH_LINE_COUNT);
+  return DELIMITERS.find(delimiter =>
+    lines.some(line => isHeader(line.split(delimiter))),
+  );
+}
+
+export function readCsv(
+  content: Buffer,
+  isHeader: HeaderPredicate,
+): SheetContent {
+  const text = decodeUtf8(content);
+  let hasUnclosedQuote = false;
+  const records = parse(text, {
+    delimiter: findDelimiter(text, isHeader),
+    record_delimiter: ['\r\n', '\n', '\r'],
+    to: MAX_RECORD_COUNT + 1,
+    relax_column_count: true,
+    relax_quotes: true,
+    // With both rules relaxed, an unclosed quote is the only remaining error.
+    skip_records_with_error: true,
+    on_skip: () => {
+      hasUnclosedQuote = true;
+    },
+  });
+  if (records.length > MAX_RECORD_COUNT) {
+    throw createContentSizeError(
+      `${MAX_RECORD_COUNT} rows, including empty ones`,
+    );
+  }
+  return {
+    name: '',
+    rows: records.map((cells, index) => ({ rowNumber: index + 1, cells })),
+    unclosedQuoteRowNumber: hasUnclosedQuote ? records.length + 1 : undefined,
+  };
+}

@@ -33,7 +33,7 @@ export function AuditLogPage() {
       <AuditEventTable
         label={t('admin.audit.title')}
         query={query}
-        describeEvent={describeAuditEvent}
+        renderEvent={event => describeAuditEvent(t, event)}
         emptyState={
           <EmptyState
             icon={ScrollText}

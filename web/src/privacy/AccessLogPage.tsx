@@ -1,11 +1,15 @@
 import { useListAccessPagesInfiniteQuery } from '@crewlight/client-core/privacy/audit-pages-api';
-import { describeAccessEvent } from '@crewlight/client-core/privacy/audit-text';
+import {
+  describeAccessEvent,
+  getActorName,
+} from '@crewlight/client-core/privacy/audit-text';
 import { useAccessLogTitle } from '@crewlight/client-core/privacy/use-access-log-title';
 import { useSession } from '@crewlight/client-core/session/session-context';
 import { Eye, MapIcon } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/EmptyState';
 import { Notice } from '../components/Notice';
+import { TwoLineText } from '../components/TwoLineText';
 import { AuditEventTable } from './AuditEventTable';
 
 export function AccessLogPage() {
@@ -27,7 +31,12 @@ export function AccessLogPage() {
       <AuditEventTable
         label={title}
         query={query}
-        describeEvent={describeAccessEvent}
+        renderEvent={event => (
+          <TwoLineText
+            title={getActorName(t, event)}
+            subtitle={describeAccessEvent(t, event)}
+          />
+        )}
         emptyState={
           <EmptyState
             icon={Eye}

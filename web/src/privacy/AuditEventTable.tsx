@@ -3,9 +3,11 @@ import type {
   AuditEventPage,
 } from '@crewlight/client-core/api/generated-api';
 import { useFormatters } from '@crewlight/client-core/format/formatters';
-import { getActorName } from '@crewlight/client-core/privacy/audit-text';
+import {
+  describeAuditEvent,
+  getActorName,
+} from '@crewlight/client-core/privacy/audit-text';
 import { Button, Group } from '@mantine/core';
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../components/Avatar';
@@ -24,7 +26,7 @@ interface AuditEventTableProps {
     fetchNextPage: () => unknown;
     refetch: () => unknown;
   };
-  describeEvent: (t: TFunction, event: AuditEvent) => string;
+  renderEvent: (event: AuditEvent) => ReactNode;
   emptyState: ReactNode;
 }
 
@@ -32,7 +34,7 @@ interface AuditEventTableProps {
 export function AuditEventTable({
   label,
   query,
-  describeEvent,
+  renderEvent,
   emptyState,
 }: AuditEventTableProps) {
   const { t } = useTranslation();
@@ -40,28 +42,22 @@ export function AuditEventTable({
 
   const columns: TableColumn<AuditEvent>[] = [
     {
-      id: 'time',
-      header: t('admin.column.time'),
-      width: 170,
-      renderCell: event => formatDayAndTime(event.occurredAt),
-      getSortValue: event => Date.parse(event.occurredAt),
-    },
-    {
-      id: 'actor',
-      header: t('admin.column.actor'),
+      id: 'event',
+      header: t('admin.column.event'),
       renderCell: event => (
-        <Group gap="sm" wrap="nowrap" fw={500}>
-          <Avatar name={getActorName(t, event)} size={28} />
-          {getActorName(t, event)}
+        <Group wrap="nowrap">
+          <Avatar name={getActorName(t, event)} size={32} />
+          {renderEvent(event)}
         </Group>
       ),
-      getSortValue: event => getActorName(t, event),
+      getSortValue: event => describeAuditEvent(t, event),
     },
     {
-      id: 'action',
-      header: t('admin.column.event'),
-      renderCell: event => describeEvent(t, event),
-      getSortValue: event => event.action,
+      id: 'time',
+      header: t('admin.column.time'),
+      width: 190,
+      renderCell: event => formatDayAndTime(event.occurredAt),
+      getSortValue: event => Date.parse(event.occurredAt),
     },
   ];
 

@@ -4,7 +4,16 @@ import { Check, X } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import classes from './TaskProgressLine.module.css';
 
-export function TaskProgressLine({ task }: { task: Task }) {
+interface TaskProgressLineProps {
+  task: Task;
+  /** Shows when each step was reached. */
+  hasTimes?: boolean;
+}
+
+export function TaskProgressLine({
+  task,
+  hasTimes = false,
+}: TaskProgressLineProps) {
   const { t } = useTranslation();
   const steps = useTaskSteps(task);
   return (
@@ -28,8 +37,8 @@ export function TaskProgressLine({ task }: { task: Task }) {
               {occurredAt && <Icon size={12} strokeWidth={3} />}
             </span>
             <span className={classes.label}>{label}</span>
-            <span>{timeText}</span>
-            <span>{dateText}</span>
+            {hasTimes && <span>{timeText}</span>}
+            {hasTimes && <span>{dateText}</span>}
           </li>
         );
       })}

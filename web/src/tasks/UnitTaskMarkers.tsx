@@ -20,5 +20,8 @@ function TaskMarker({ task }: { task: Task }) {
 /** Marks the targets of a unit's open tasks on the surrounding map. */
 export function UnitTaskMarkers({ unitId }: { unitId: string }) {
   const { tasks } = useTaskList({ filter: 'open', unitId });
-  return tasks.map(task => <TaskMarker key={task.id} task={task} />);
+  // After the arrival, the pin would cover the unit's own marker.
+  return tasks
+    .filter(task => task.state !== 'arrived')
+    .map(task => <TaskMarker key={task.id} task={task} />);
 }

@@ -1,3 +1,4 @@
+import { useListContactsQuery } from '@crewlight/client-core/api/generated-api';
 import {
   useConversation,
   type ConversationViewModel,
@@ -10,6 +11,7 @@ import { Skeleton, Stack } from '@mantine/core';
 import { useDocumentVisibility } from '@mantine/hooks';
 import { MessageCircle } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
+import { NotFoundPage } from '../../app/NotFoundPage';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { UnitTaskSection } from '../../tasks/UnitTaskSection';
@@ -68,9 +70,21 @@ export function ConversationPane({ peerId }: { peerId: string }) {
   const { t } = useTranslation();
   const isVisible = useDocumentVisibility() === 'visible';
   const conversation = useConversation(peerId, isVisible);
-  const { peer } = conversation;
+  const { peer, isLoading, failure } = conversation;
+  const contactsQuery = useListContactsQuery(undefined, {
+    skip: peer !== undefined,
+  });
   const unit = useUnit(peer?.unitId);
   useUnitCountQuery();
+
+  const isPeerLookupComplete =
+    contactsQuery.isSuccess &&
+    !contactsQuery.isFetching &&
+    !isLoading &&
+    !failure;
+  if (!peer && isPeerLookupComplete) {
+    return <NotFoundPage />;
+  }
   return (
     <>
       <section className={classes.pane} aria-label={peer?.displayName}>

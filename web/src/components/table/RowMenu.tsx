@@ -50,7 +50,7 @@ export function RowMenu<Action extends string>({
           .map(({ action, icon: Icon, label, isDestructive }) => (
             <Menu.Item
               key={action}
-              color={isDestructive ? 'danger' : undefined}
+              c={isDestructive ? 'danger' : undefined}
               leftSection={<Icon size={16} />}
               onClick={() => handleSelect(action)}
             >

@@ -68,7 +68,7 @@ export function TaskDetail({
         </Card>
       )}
       <Card py="md">
-        <TaskProgressLine task={task} />
+        <TaskProgressLine task={task} hasTimes />
       </Card>
       <Participant
         userId={task.assigneeId}

@@ -41,7 +41,8 @@ export function DueTimeField({
         onChange={value => setDueAt(value && toTimestamp(value))}
         valueFormat={value => formatDayAndTime(toTimestamp(value))}
         minDate={toDateField(nowMs, timeZone)}
-        defaultTimeValue="12:00"
+        // The picker would show this default instead of the chosen time.
+        defaultTimeValue={dueAt ? undefined : '12:00'}
         locale={i18n.language}
         weekendDays={[]}
         maxLevel="month"

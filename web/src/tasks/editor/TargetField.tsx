@@ -58,6 +58,7 @@ export function TargetField({ taskForm }: { taskForm: TaskForm }) {
         data={[...resultsByAddress.keys()]}
         // The server's matches tolerate typos, which the default filter would drop.
         filter={({ options }) => options}
+        comboboxProps={{ offset: 2, shadow: 'md' }}
         clearable
         clearButtonProps={{ 'aria-label': t('tasks.editor.clearTarget') }}
         onChange={address =>

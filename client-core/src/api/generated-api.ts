@@ -621,7 +621,7 @@ const injectedRtkApi = api
           method: 'POST',
           body: queryArg,
         }),
-        invalidatesTags: ['Teams'],
+        invalidatesTags: ['Teams', 'Units'],
       }),
       updateTeam: build.mutation<UpdateTeamApiResponse, UpdateTeamApiArg>({
         query: queryArg => ({
@@ -629,14 +629,14 @@ const injectedRtkApi = api
           method: 'PATCH',
           body: queryArg.teamChanges,
         }),
-        invalidatesTags: ['Teams'],
+        invalidatesTags: ['Teams', 'Units'],
       }),
       removeTeam: build.mutation<RemoveTeamApiResponse, RemoveTeamApiArg>({
         query: queryArg => ({
           url: `/teams/${encodeURIComponent(String(queryArg))}`,
           method: 'DELETE',
         }),
-        invalidatesTags: ['Teams'],
+        invalidatesTags: ['Teams', 'Units'],
       }),
       getTrack: build.query<GetTrackApiResponse, GetTrackApiArg>({
         query: queryArg => ({
@@ -1423,12 +1423,12 @@ export type Coordinates = {
   lat: number;
   lon: number;
 };
-export type GeofenceCircle = {
+export type GeofenceCircleInput = {
   type: 'circle';
   center: Coordinates;
   radiusM: number;
 };
-export type GeofencePolygon = {
+export type GeofencePolygonInput = {
   type: 'polygon';
   /** The vertices in order. The last one connects to the first. */
   points: Coordinates[];
@@ -1436,10 +1436,10 @@ export type GeofencePolygon = {
 export type GeofenceShape =
   | ({
       type: 'circle';
-    } & GeofenceCircle)
+    } & GeofenceCircleInput)
   | ({
       type: 'polygon';
-    } & GeofencePolygon);
+    } & GeofencePolygonInput);
 export type Geofence = {
   id: string;
   name: string;

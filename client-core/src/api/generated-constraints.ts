@@ -37,6 +37,8 @@ export const constraints = {
     name: { minLength: 1, maxLength: 80 },
     address: { minLength: 0, maxLength: 200 },
   },
+  GeofenceCircleInput: { radiusM: { minimum: 25, maximum: 10000 } },
+  GeofencePolygonInput: { points: { maxItems: 100 } },
   ActivationSheetInput: { activationCodes: { maxItems: 10000 } },
   DeletionRequestInput: {},
   DeletionDecisionInput: { note: { minLength: 0, maxLength: 1000 } },

@@ -107,9 +107,9 @@ export interface components {
       hasAlerts?: boolean;
     };
     GeofenceShape:
-      | components['schemas']['GeofenceCircle']
-      | components['schemas']['GeofencePolygon'];
-    GeofenceCircle: {
+      | components['schemas']['GeofenceCircleInput']
+      | components['schemas']['GeofencePolygonInput'];
+    GeofenceCircleInput: {
       /**
        * @description discriminator enum property added by openapi-typescript
        * @enum {string}
@@ -122,7 +122,7 @@ export interface components {
       lat: number;
       lon: number;
     };
-    GeofencePolygon: {
+    GeofencePolygonInput: {
       /**
        * @description discriminator enum property added by openapi-typescript
        * @enum {string}

@@ -2,21 +2,15 @@ import type { GeocodeResult } from '@crewlight/client-core/api/generated-api';
 import { useAddressSearch } from '@crewlight/client-core/geo/use-address-search';
 import { Combobox, Loader, Text, TextInput, useCombobox } from '@mantine/core';
 import { Search } from 'lucide-react';
-import { useEffect, useState, type KeyboardEvent } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { preventSubmitOnEnter } from '../components/form/prevent-submit';
 
 interface AddressSearchProps {
   label: string;
   error?: string;
   autoFocus?: boolean;
   onSelect: (result: GeocodeResult) => void;
-}
-
-/** Enter chooses a result here, so it must not submit a surrounding form. */
-function preventSubmit(event: KeyboardEvent) {
-  if (event.key === 'Enter') {
-    event.preventDefault();
-  }
 }
 
 export function AddressSearch({ onSelect, ...inputProps }: AddressSearchProps) {
@@ -53,7 +47,7 @@ export function AddressSearch({ onSelect, ...inputProps }: AddressSearchProps) {
             setText(event.currentTarget.value);
             combobox.openDropdown();
           }}
-          onKeyDown={preventSubmit}
+          onKeyDown={preventSubmitOnEnter}
           onBlur={() => combobox.closeDropdown()}
         />
       </Combobox.Target>

@@ -11,6 +11,14 @@
   --button-height-md: 3rem;
 }
 
+.buttonIcon[data-position='left'] {
+  margin-inline-end: 6px;
+}
+
+.choiceInput:not(:checked, :disabled, [data-indeterminate]) {
+  border-color: var(--color-status-offline);
+}
+
 .input {
   --input-height-sm: 2.5rem;
   --input-height-md: 3rem;
@@ -39,6 +47,10 @@
 .menuItem {
   padding: var(--mantine-spacing-sm) var(--mantine-spacing-md);
   border-radius: var(--mantine-radius-md);
+}
+
+.menuIcon[data-position='left'] {
+  margin-inline-end: 10px;
 }
 
 .backdrop {

@@ -98,7 +98,7 @@ export const mantineTheme = createTheme({
     },
     Button: {
       defaultProps: { radius: radii.full },
-      classNames: { root: classes.button },
+      classNames: { root: classes.button, section: classes.buttonIcon },
     },
     Card: {
       defaultProps: {
@@ -107,7 +107,10 @@ export const mantineTheme = createTheme({
         bg: getColorVariable('surface'),
       },
     },
-    Checkbox: { defaultProps: { iconColor: dark.onAccent } },
+    Checkbox: {
+      defaultProps: { iconColor: dark.onAccent },
+      classNames: { input: classes.choiceInput },
+    },
     Input: {
       defaultProps: { variant: 'filled' },
       classNames: { wrapper: classes.input },
@@ -116,7 +119,11 @@ export const mantineTheme = createTheme({
     Kbd: { classNames: { root: classes.key } },
     Menu: {
       defaultProps: { radius: 'lg', shadow: 'lg' },
-      classNames: { dropdown: classes.menu, item: classes.menuItem },
+      classNames: {
+        dropdown: classes.menu,
+        item: classes.menuItem,
+        itemSection: classes.menuIcon,
+      },
     },
     Modal: {
       defaultProps: { centered: true, radius: 'xl', padding: 'xl' },
@@ -130,6 +137,10 @@ export const mantineTheme = createTheme({
     Notification: { defaultProps: { radius: 'lg', withBorder: true, p: 'md' } },
     Pagination: { defaultProps: { radius: radii.full, autoContrast: true } },
     Popover: { defaultProps: { radius: 'lg', shadow: 'lg' } },
+    Radio: {
+      defaultProps: { iconColor: dark.onAccent },
+      classNames: { radio: classes.choiceInput },
+    },
     SegmentedControl: {
       defaultProps: { radius: radii.full, withItemsBorders: false },
       classNames: {

@@ -46,8 +46,6 @@ export const webConsole = {
     zoomOut: 'Zoom out',
     keyboardHint: 'Arrows move, Enter picks',
     notLoaded: 'No street map loaded',
-    pickHint: 'Search above, or click the map',
-    clearPoint: 'Remove this place',
   },
   liveMap: {
     title: 'Live map',

@@ -9,7 +9,8 @@ CREATE TABLE geofences (
   id uuid NOT NULL DEFAULT gen_random_uuid(),
   name text NOT NULL,
   address text,
-  has_alerts boolean NOT NULL,
+  -- Arrivals and departures from this time on raise alerts. NULL turns them off.
+  alerts_enabled_at timestamptz,
   version integer NOT NULL DEFAULT 1,
   created_at timestamptz NOT NULL,
   archived_at timestamptz,
@@ -46,3 +47,4 @@ CREATE TABLE visits (
 ) WITH (fillfactor = 80);
 CREATE INDEX ON visits (company_id, unit_id, coalesce(departed_at, 'infinity'));
 CREATE INDEX ON visits (company_id, geofence_id, coalesce(departed_at, 'infinity'));
+CREATE INDEX ON visits (company_id, geofence_id) WHERE departed_at IS NULL;

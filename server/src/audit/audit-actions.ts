@@ -8,6 +8,7 @@ export const LOCATION_VIEW_ACTIONS = [
   'reportViewed',
   'reportExported',
   'presenceSearched',
+  'visitsViewed',
   'positionRequested',
 ] as const;
 

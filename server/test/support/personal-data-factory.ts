@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { applyTaskStates, createTask, emitMessage } from './chat-factories.ts';
+import { createGeofence } from './geofence-factories.ts';
 import {
   createShift,
   getTimeMinutesAgo,
@@ -13,6 +14,7 @@ export async function createPersonalData(server, { manager, employee }) {
     startedAt: getTimeMinutesAgo(server, 60),
     endedAt: getTimeMinutesAgo(server, 50),
   };
+  await createGeofence(server, manager);
   await createShift(server, employee, { pauses: [pause] });
   await uploadFixes(
     server,
@@ -21,6 +23,7 @@ export async function createPersonalData(server, { manager, employee }) {
       recordedAt: getTimeMinutesAgo(server, minuteCount),
     })),
   );
+  await server.runJob('evaluate-visits');
   const task = await createTask({ manager, employee }, { title: text });
   await applyTaskStates(employee, task, ['accepted']);
   await emitMessage(await employee.connectSocket(), manager, { text });

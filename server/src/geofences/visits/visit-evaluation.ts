@@ -1,0 +1,126 @@
+import { LRUCache } from 'lru-cache';
+import { insertAlerts } from '../../alerts/alert-repository.ts';
+import { publishInboxChange } from '../../alerts/alert-service.ts';
+import { defineSingleton, type AppContext } from '../../app-context.ts';
+import type { Database } from '../../database/connection.ts';
+import {
+  clearStaleMarks,
+  listStaleMarks,
+} from '../../fixes/stale-mark-repository.ts';
+import { getManagerRoom } from '../../realtime/rooms.ts';
+import { GeofenceIndex } from '../geofence-index.ts';
+import {
+  getGeofenceStatistics,
+  listBoundaries,
+  tryLockGeofences,
+} from '../geofence-repository.ts';
+import { listStaleCompanies, type StaleCompany } from './replay-repository.ts';
+import { getVisitChanges } from './visit-changes.ts';
+import { replayUnits } from './visit-replay.ts';
+import { deleteVisits, upsertVisits } from './visit-repository.ts';
+
+/** Per company and run. In a larger fleet, a unit's fixes accumulate for a few runs. */
+const MAX_BATCH_UNIT_COUNT = 500;
+const MAX_CACHED_INDEX_COUNT = 500;
+
+const getIndexCache = defineSingleton(
+  () =>
+    new LRUCache<string, { revision: number; index: GeofenceIndex }>({
+      max: MAX_CACHED_INDEX_COUNT,
+    }),
+);
+
+async function getGeofenceIndex(
+  context: AppContext,
+  transaction: Database,
+  companyId: string,
+): Promise<GeofenceIndex> {
+  const cache = getIndexCache(context);
+  const { revision } = await getGeofenceStatistics(transaction, companyId);
+  const cached = cache.get(companyId);
+  if (cached?.revision === revision) {
+    return cached.index;
+  }
+  const index = new GeofenceIndex(await listBoundaries(transaction, companyId));
+  cache.set(companyId, { revision, index });
+  return index;
+}
+
+/** Writes the visits and their alerts and clears the marks, so that a crash loses or repeats none of them. */
+async function updateVisits(
+  context: AppContext,
+  transaction: Database,
+  { companyId, unitIds }: StaleCompany,
+) {
+  const index = await getGeofenceIndex(context, transaction, companyId);
+  const marks = await listStaleMarks(
+    transaction,
+    companyId,
+    'visitsStaleFrom',
+    unitIds,
+  );
+  const replays = await replayUnits(context, transaction, {
+    companyId,
+    index,
+    marks,
+  });
+  const changes = replays.map(replay => getVisitChanges(index, replay));
+  await deleteVisits(
+    transaction,
+    companyId,
+    changes.flatMap(change => change.obsoleteVisitIds),
+  );
+  await upsertVisits(
+    transaction,
+    companyId,
+    changes.flatMap(change => change.changedVisits),
+  );
+  const recipientIds = await insertAlerts(
+    transaction,
+    companyId,
+    changes.flatMap(change => change.alerts),
+    context.clock.now(),
+  );
+  await clearStaleMarks(transaction, companyId, 'visitsStaleFrom', marks);
+  return {
+    recipientIds,
+    hasArrivalOrDeparture: changes.some(change => change.hasArrivalOrDeparture),
+  };
+}
+
+/** Does nothing while another process evaluates the company. */
+async function evaluateCompany(
+  context: AppContext,
+  company: StaleCompany,
+): Promise<void> {
+  const { companyId } = company;
+  const result = await context.database
+    .transaction()
+    .execute(async transaction =>
+      (await tryLockGeofences(transaction, companyId))
+        ? updateVisits(context, transaction, company)
+        : undefined,
+    );
+  publishInboxChange(context, result?.recipientIds ?? []);
+  if (result?.hasArrivalOrDeparture) {
+    context.publisher.invalidateTags([getManagerRoom(companyId)], ['Visits']);
+  }
+}
+
+export async function evaluateVisits(context: AppContext): Promise<void> {
+  const { database, logger } = context;
+  for (const company of await listStaleCompanies(
+    database,
+    MAX_BATCH_UNIT_COUNT,
+  )) {
+    try {
+      await evaluateCompany(context, company);
+    } catch (error) {
+      // The marks stay for the next run, and the other companies still get this one.
+      logger.error(
+        { err: error, companyId: company.companyId },
+        'visit evaluation failed',
+      );
+    }
+  }
+}

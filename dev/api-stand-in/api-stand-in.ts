@@ -12,6 +12,7 @@ import {
 import { createChatHandlers } from './handlers/chat-handlers';
 import { createFleetHandlers } from './handlers/fleet-handlers';
 import { createSharingHandlers } from './handlers/sharing-handlers';
+import { createTeamHandlers } from './handlers/team-handlers';
 import { createStandInData, type StandInData } from './stand-in-data';
 
 type UntypedHandler = (input: unknown, getCaller: () => User) => unknown;
@@ -39,6 +40,7 @@ export async function startApiStandIn() {
     ...createFleetHandlers(data),
     ...createChatHandlers(data),
     ...createSharingHandlers(data),
+    ...createTeamHandlers(data),
   };
   const requests: { operationId: OperationId; input: unknown }[] = [];
   const contractViolations: string[] = [];

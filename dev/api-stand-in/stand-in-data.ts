@@ -6,6 +6,7 @@ import type {
   Fix,
   Shift,
   Task,
+  Team,
   TrackingNotice,
   Unit,
   User,
@@ -52,6 +53,7 @@ export function createStandInData() {
     shifts: new Array<Shift>(),
     deletionRequests: new Array<DeletionRequest>(),
     tasks: new Array<Task>(),
+    teams: new Array<Team>(),
   };
 }
 

@@ -17,6 +17,8 @@ const CREDENTIAL_PATHS = [
   '/auth/activate',
 ];
 
+const FILE_TRANSFER_TIMEOUT_MS = 120_000;
+
 export interface HttpRequest {
   url: string;
   method?: string;
@@ -53,7 +55,6 @@ export function createHttpClient({
 }: ConnectionOptions): HttpClient {
   const client = axios.create({
     baseURL: serverUrl,
-    timeout: timeoutMs,
     transitional: { clarifyTimeoutError: true },
     paramsSerializer: { indexes: null },
   });
@@ -61,10 +62,13 @@ export function createHttpClient({
   return {
     async sendRequest<Result>({ body, ...request }: HttpRequest) {
       const token = getToken();
+      const isFileTransfer =
+        body instanceof Blob || request.responseType === 'blob';
       try {
         const response = await client.request<Result>({
           ...request,
           data: body,
+          timeout: isFileTransfer ? FILE_TRANSFER_TIMEOUT_MS : timeoutMs,
           headers: token ? { Authorization: `Bearer ${token}` } : {},
         });
         return response.data;

@@ -4,9 +4,15 @@ export interface UnitFilter {
   query: string;
   /** Empty means every status. */
   statuses: readonly UnitStatus[];
+  /** Null means every unit, with or without a team. */
+  teamId: string | null;
 }
 
-export const EMPTY_UNIT_FILTER: UnitFilter = { query: '', statuses: [] };
+export const EMPTY_UNIT_FILTER: UnitFilter = {
+  query: '',
+  statuses: [],
+  teamId: null,
+};
 
 export function toggleStatus(
   filter: UnitFilter,

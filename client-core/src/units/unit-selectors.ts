@@ -1,6 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { api, type Unit } from '../api/generated-api';
 import type { SharedState } from '../store/shared-store';
+import { matchesTeam } from '../teams/team-members';
 import type { UnitFilter } from './unit-filter';
 import { createUnitIndexer, searchUnitIndex } from './unit-index';
 import { countStatuses } from './unit-status';
@@ -39,9 +40,17 @@ const selectMatchingIndexes = createSelector(
 
 /** Applies every part of the filter except the statuses. */
 const selectMatchingUnits = createSelector(
-  [selectUnits, selectMatchingIndexes],
-  (units, unitIndexes) =>
-    unitIndexes.map(index => units[index]).filter(unit => unit !== undefined),
+  [
+    selectUnits,
+    selectMatchingIndexes,
+    (_state: SharedState, filter: UnitFilter) => filter.teamId,
+  ],
+  (units, unitIndexes, teamId) =>
+    unitIndexes
+      .map(index => units[index])
+      .filter(
+        (unit): unit is Unit => unit !== undefined && matchesTeam(unit, teamId),
+      ),
 );
 
 /** Returns the units that match the filter, in name order. */

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../buttons/Chip';
 import { StatusBadge } from './StatusBadge';
+import { TeamFilterChip } from './TeamFilterChip';
 
 interface StatusFilterChipsProps {
   filter: UnitFilter;
@@ -17,6 +18,7 @@ interface StatusFilterChipsProps {
   isFloating?: boolean;
 }
 
+/** A chip per status with its count, after the chip that limits them to a team. */
 export function StatusFilterChips({
   filter,
   onFilterChange,
@@ -33,6 +35,11 @@ export function StatusFilterChips({
       style={styles.scroller}
       contentContainerStyle={styles.chips}
     >
+      <TeamFilterChip
+        value={filter.teamId}
+        onChange={teamId => onFilterChange({ ...filter, teamId })}
+        isFloating={isFloating}
+      />
       {UNIT_STATUSES.map(status => (
         <Chip
           key={status}

@@ -1,6 +1,7 @@
 import type { DeviceSource } from '@crewlight/client-core/admin/use-device-form';
 import type { RenameTarget } from '@crewlight/client-core/admin/use-rename-form';
 import type { Invitation } from '@crewlight/client-core/api/generated-api';
+import type { EditedTeam } from '@crewlight/client-core/teams/use-team-form';
 import { AdminScreen } from '../../screens/admin/AdminScreen';
 import { AuditLogScreen } from '../../screens/admin/AuditLogScreen';
 import { NoticeEditorScreen } from '../../screens/admin/company/NoticeEditorScreen';
@@ -17,6 +18,8 @@ import { InvitationCodeScreen } from '../../screens/admin/users/InvitationCodeSc
 import { InviteUserScreen } from '../../screens/admin/users/InviteUserScreen';
 import { ManageUserScreen } from '../../screens/admin/users/ManageUserScreen';
 import { UserListScreen } from '../../screens/admin/users/UserListScreen';
+import { TeamEditorScreen } from '../../screens/teams/TeamEditorScreen';
+import { TeamListScreen } from '../../screens/teams/TeamListScreen';
 import { Stack } from '../navigators';
 
 export type AdminStackParams = {
@@ -31,6 +34,8 @@ export type AdminStackParams = {
   AddDevice: { source: DeviceSource };
   ManageUnit: { unitId: string };
   Rename: RenameTarget;
+  TeamList: undefined;
+  TeamEditor: { team?: EditedTeam };
   DeletionQueue: undefined;
   RejectDeletion: { requestId: string; subjectName: string };
   AuditLog: undefined;
@@ -51,6 +56,8 @@ export const adminScreens = (
     <Stack.Screen name="AddDevice" component={AddDeviceScreen} />
     <Stack.Screen name="ManageUnit" component={ManageUnitScreen} />
     <Stack.Screen name="Rename" component={RenameScreen} />
+    <Stack.Screen name="TeamList" component={TeamListScreen} />
+    <Stack.Screen name="TeamEditor" component={TeamEditorScreen} />
     <Stack.Screen name="DeletionQueue" component={DeletionQueueScreen} />
     <Stack.Screen name="RejectDeletion" component={RejectDeletionScreen} />
     <Stack.Screen name="AuditLog" component={AuditLogScreen} />

@@ -1,5 +1,6 @@
 import {
   useGetCompanySettingsQuery,
+  useListTeamsQuery,
   useListUsersQuery,
 } from '@crewlight/client-core/api/generated-api';
 import { useFormatters } from '@crewlight/client-core/format/formatters';
@@ -9,7 +10,8 @@ import Archive from 'lucide-react-native/icons/archive';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Trash from 'lucide-react-native/icons/trash';
-import Users from 'lucide-react-native/icons/users';
+import UserRound from 'lucide-react-native/icons/user-round';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { CountBadge } from '../../components/display/CountBadge';
 import { Row } from '../../components/display/Row';
@@ -29,6 +31,7 @@ export function AdminScreen({ navigation }: StackScreenProps<'Admin'>) {
   const settingsQuery = useGetCompanySettingsQuery();
   const { data: users } = useListUsersQuery();
   const { data: unitCount } = useUnitCountQuery();
+  const { data: teams } = useListTeamsQuery();
   const pendingDeletionCount = usePendingDeletionCount();
   return (
     <Screen>
@@ -39,7 +42,7 @@ export function AdminScreen({ navigation }: StackScreenProps<'Admin'>) {
             <AddUnitGroup />
             <RowGroup title={t('admin.manage')}>
               <Row
-                icon={Users}
+                icon={UserRound}
                 title={t('admin.users.title')}
                 value={users && formatInteger(users.length)}
                 onPress={() => navigation.navigate('UserList')}
@@ -51,6 +54,12 @@ export function AdminScreen({ navigation }: StackScreenProps<'Admin'>) {
                   unitCount === undefined ? undefined : formatInteger(unitCount)
                 }
                 onPress={() => navigation.navigate('ManagedUnitList')}
+              />
+              <Row
+                icon={UsersRound}
+                title={t('teams.title')}
+                value={teams && formatInteger(teams.length)}
+                onPress={() => navigation.navigate('TeamList')}
               />
               <Row
                 icon={Archive}

@@ -22,9 +22,19 @@ export const ADMIN_TABS: AdminTab[] = [
     loadPage: async () => (await import('./units/UnitsPage')).UnitsPage,
   },
   {
+    path: '/admin/teams',
+    getLabel: t => t('teams.title'),
+    loadPage: async () => (await import('../teams/TeamsPage')).TeamsPage,
+  },
+  {
     path: '/admin/drivers',
     getLabel: t => t('admin.drivers.title'),
     loadPage: async () => (await import('./drivers/DriversPage')).DriversPage,
+  },
+  {
+    path: '/admin/import',
+    getLabel: t => t('imports.title'),
+    loadPage: async () => (await import('../imports/ImportPage')).ImportPage,
   },
   {
     path: '/admin/deletion-requests',

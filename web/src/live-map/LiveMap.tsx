@@ -6,6 +6,7 @@ import { memo } from 'react';
 import { BaseMap } from '../map/BaseMap';
 import { formatPointParam } from '../map/point-params';
 import { useUrlCamera } from '../map/use-url-camera';
+import { TeamCamera } from '../teams/TeamCamera';
 import { MapStatusBar } from './MapStatusBar';
 import { PointPopover } from './PointPopover';
 import { SelectedUnitLayers } from './SelectedUnitLayers';
@@ -34,6 +35,7 @@ export const LiveMap = memo(function LiveMap({
     >
       <SelectedUnitLayers />
       <UnitMarkers filter={filter} />
+      <TeamCamera filter={filter} />
       {point && (
         <PointPopover
           key={formatPointParam(point)}

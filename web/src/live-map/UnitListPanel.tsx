@@ -7,6 +7,7 @@ import { ListPanel } from '../components/ListPanel';
 import { QueryView } from '../components/QueryView';
 import { SearchInput } from '../components/SearchInput';
 import { NewTaskButton } from '../tasks/NewTaskButton';
+import { TeamPicker } from '../teams/TeamPicker';
 import { NoUnitsState } from '../units/NoUnitsState';
 import { StatusChips } from './StatusChips';
 import { UnitList } from './UnitList';
@@ -27,6 +28,11 @@ export function UnitListPanel({ filter, onFilterChange }: UnitFilterProps) {
         label={t('units.searchPlaceholder')}
         value={filter.query}
         onChange={text => onFilterChange({ ...filter, query: text })}
+      />
+      <TeamPicker
+        isFullWidth
+        value={filter.teamId}
+        onChange={teamId => onFilterChange({ ...filter, teamId })}
       />
       {unitCount !== undefined && (
         <StatusChips filter={filter} onFilterChange={onFilterChange} />

@@ -1,8 +1,5 @@
 import type { Point } from '@crewlight/client-core/geo/points';
-import {
-  EMPTY_UNIT_FILTER,
-  type UnitFilter,
-} from '@crewlight/client-core/units/unit-filter';
+import type { UnitFilter } from '@crewlight/client-core/units/unit-filter';
 import { UNIT_STATUSES } from '@crewlight/client-core/units/unit-status';
 import { useMemo } from 'react';
 import { useUrlParams } from '../hooks/use-url-params';
@@ -16,23 +13,30 @@ export function useUrlUnitFilter() {
   const [params, updateParams] = useUrlParams();
   const [query, setQuery] = useUrlText('search');
   const statusParam = params.get('status') ?? '';
+  const teamId = params.get('team') || null;
   const filter = useMemo<UnitFilter>(
     () => ({
-      ...EMPTY_UNIT_FILTER,
       query,
+      teamId,
       statuses: UNIT_STATUSES.filter(status =>
         statusParam.split(' ').includes(status),
       ),
     }),
-    [query, statusParam],
+    [query, statusParam, teamId],
   );
 
   function setFilter(nextFilter: UnitFilter) {
     if (nextFilter.query !== filter.query) {
       setQuery(nextFilter.query);
     }
-    if (nextFilter.statuses !== filter.statuses) {
-      updateParams({ status: nextFilter.statuses.join(' ') });
+    if (
+      nextFilter.statuses !== filter.statuses ||
+      nextFilter.teamId !== filter.teamId
+    ) {
+      updateParams({
+        status: nextFilter.statuses.join(' '),
+        team: nextFilter.teamId,
+      });
     }
   }
 

@@ -7,10 +7,16 @@ interface TeamPickerProps extends Pick<ButtonProps, 'size'> {
   /** A team id, or null for every unit. */
   value: string | null;
   onChange: (teamId: string | null) => void;
+  isFullWidth?: boolean;
 }
 
 /** Renders nothing in a company without teams. */
-export function TeamPicker({ value, onChange, size }: TeamPickerProps) {
+export function TeamPicker({
+  value,
+  onChange,
+  size,
+  isFullWidth = false,
+}: TeamPickerProps) {
   const { t } = useTranslation();
   const { isVisible, options, selectedValue, selectedLabel, selectValue } =
     useTeamFilter(value, onChange);
@@ -19,13 +25,19 @@ export function TeamPicker({ value, onChange, size }: TeamPickerProps) {
   }
 
   return (
-    <Menu position="bottom-start" withInitialFocusPlaceholder={false}>
+    <Menu
+      position="bottom-start"
+      width={isFullWidth ? 'target' : undefined}
+      withInitialFocusPlaceholder={false}
+    >
       <Menu.Target>
         <Button
           variant={value ? 'light' : 'default'}
           size={size}
           fw={500}
-          maw="min(100%, 16rem)"
+          fullWidth={isFullWidth}
+          maw={isFullWidth ? undefined : '16rem'}
+          styles={{ label: { flex: 1 } }}
           aria-label={t('teams.filter.selection', { name: selectedLabel })}
           leftSection={<UsersRound size={16} />}
           rightSection={<ChevronDown size={16} />}

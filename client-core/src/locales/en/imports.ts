@@ -1,3 +1,177 @@
-export const imports = {} as const;
+export const imports = {
+  title: 'Import',
+  upload: {
+    title: 'Add people, trackers and basic phones at once',
+    description:
+      'Drop a CSV or XLSX file here. You review every row before anything is saved.',
+    choose: 'Choose a file',
+    limits: 'Up to 10,000 rows and 5 MB',
+    tooLarge:
+      'This file is larger than 5 MB. Split it, or remove the sheets and pictures that you don’t need.',
+    unreadable: 'This file can’t be opened. Choose a CSV or XLSX file.',
+    checking: 'Checking the rows…',
+    replace: 'Choose another file',
+    nothingSaved: 'Nothing has been saved',
+  },
+  guide: {
+    title: 'What goes in the file',
+    description:
+      'One row for each person or vehicle, with a name and one of: login, device ID or phone number.',
+    template: { xlsx: 'Excel template', csv: 'CSV template' },
+    content: 'What to enter',
+    example: 'Example',
+    name: {
+      content: 'The name that managers see. Required.',
+      example: 'Luca Moretti',
+    },
+    login: {
+      content: 'Invites the person to the app.',
+      example: 'luca.moretti',
+    },
+    deviceId: { content: 'Adds a tracker.', example: '356938035643809' },
+    phoneNumber: {
+      content: 'Adds a basic phone, and asks its owner for consent by text.',
+      example: '+44 7700 900461',
+    },
+    role: {
+      content:
+        'With a login: Employee, Manager or Admin. Empty means Employee.',
+      example: 'Manager',
+    },
+    kind: {
+      content:
+        'Employee or Vehicle. Empty means Vehicle for a tracker, and otherwise Employee.',
+      example: 'Vehicle',
+    },
+    team: {
+      content:
+        'Optional. A new name creates the team. Managers and admins join none.',
+      example: 'Installations',
+    },
+  },
+  column: {
+    name: 'Name',
+    login: 'Login',
+    deviceId: 'Device ID',
+    phoneNumber: 'Phone number',
+    role: 'Role',
+    kind: 'Type',
+    team: 'Team',
+  },
+  table: {
+    rowNumber: 'Row',
+    column: 'Column',
+    value: 'Value',
+    cause: 'What to fix',
+    source: 'Added as',
+    identifier: 'Login, ID or number',
+    emptyCell: 'Empty',
+    wholeRow: 'Whole row',
+  },
+  source: { app: 'Invitation', tracker: 'Tracker', network: 'Basic phone' },
+  count: {
+    app_one: '{{count, number}} invitation',
+    app_other: '{{count, number}} invitations',
+    tracker_one: '{{count, number}} tracker',
+    tracker_other: '{{count, number}} trackers',
+    network_one: '{{count, number}} basic phone',
+    network_other: '{{count, number}} basic phones',
+    newTeam_one: '{{count, number}} new team',
+    newTeam_other: '{{count, number}} new teams',
+  },
+  preview: {
+    invalidRows_one: '{{count, number}} row to fix',
+    invalidRows_other: '{{count, number}} rows to fix',
+    validRows_one: '{{count, number}} row ready',
+    validRows_other: '{{count, number}} rows ready',
+    fixHint:
+      'Nothing has been saved. Fix these rows in your spreadsheet, then choose the file again.',
+    restorePlus: 'Add the missing + to phone numbers',
+    restorePlusHint:
+      'Only if each of them starts with its country code. Otherwise a stranger could get the consent text.',
+    newTeams_one: 'New team: {{names}}',
+    newTeams_other: 'New teams: {{names}}',
+    ignoredColumns_one: 'Column not imported: {{names}}',
+    ignoredColumns_other: 'Columns not imported: {{names}}',
+    ignoredSheets_one: 'Sheet not imported: {{names}}',
+    ignoredSheets_other: 'Sheets not imported: {{names}}',
+    submit_one: 'Import {{count, number}} row',
+    submit_other: 'Import {{count, number}} rows',
+  },
+  cause: {
+    required: 'This cell needs a value.',
+    tooShort: 'Too short. Use at least {{lengthLimit}} characters.',
+    tooLong: 'Too long. Use at most {{lengthLimit}} characters.',
+    dateCell:
+      'The spreadsheet turned this into a date. Format the column as Text and type it again.',
+    roundedNumber:
+      'The spreadsheet rounded this number, and its last digits are lost. Format the column as Text and type it again.',
+    formattedNumber:
+      'The spreadsheet added decimals or separators. Format the column as Text and type it again.',
+    plusMissing:
+      'The + before the country code is missing. Spreadsheets drop it from number cells.',
+    identifierMissing: 'Add a login, a device ID or a phone number.',
+    multipleIdentifiers:
+      'A row takes only one of login, device ID and phone number. Clear the others.',
+    roleWithoutLogin: 'Only someone with a login can be a manager or an admin.',
+    vehicleWithLogin: 'A vehicle can’t have a login. Give it a device ID.',
+    duplicate: 'Row {{firstRowNumber}} has the same value.',
+    taken:
+      'Already in use. Delete the row if you added it before, or enter another value.',
+    cellWithoutHeader:
+      'This value is in a column without a heading. In a CSV file, put quotes around a name that contains a comma.',
+    unclosedQuote:
+      'A quote mark opens here and never closes, so the rows below can’t be read.',
+  },
+  invalidValue: {
+    name: 'This name has a character that can’t be saved. Type it again.',
+    login: 'A login can’t contain spaces or hidden characters.',
+    deviceId: 'Use only letters, digits and . : _ -',
+    phoneNumber:
+      'Enter the whole number with + and its country code, like +44 7700 900461.',
+    role: 'Use Employee, Manager or Admin.',
+    kind: 'Use Employee or Vehicle.',
+    team: 'This name has a character that can’t be saved. Type it again.',
+  },
+  result: {
+    title: 'Import complete',
+    codesTitle: 'Download the invitation codes now',
+    codesDescription:
+      'They are available only here. Each person needs their code to set a password within 7 days.',
+    download: { xlsx: 'Download for Excel', csv: 'Download CSV' },
+    consentTitle: 'Consent texts are on their way',
+    consentDescription:
+      'Each basic phone shows “Waiting for consent” until its owner agrees.',
+    viewUnits: 'View units',
+    restart: 'Import another file',
+  },
+  leave: {
+    title: 'Leave without the invitation codes?',
+    description:
+      'You would have to create a new code for each person under Users.',
+    confirm: 'Leave',
+    cancel: 'Stay',
+  },
+} as const;
 
-export const importsErrors = {} as const;
+export const importsErrors = {
+  importColumnDuplicated:
+    'Two headings stand for the same column, such as Phone and Mobile. Remove or rename one of them.',
+  importEmpty: 'This file has no rows to import.',
+  importHeaderMissing:
+    'No heading row was found. It needs Name, and at least one of Login, Device ID and Phone number.',
+  importRowsInvalid:
+    'Some of these rows have been added since the file was checked. Choose the file again to see which.',
+  importTooManyRows:
+    'This file has more than 10,000 rows. Split it into smaller files.',
+  spreadsheetContentTooLarge:
+    'This file is too large once opened. Copy only your rows into the template.',
+  spreadsheetDamaged:
+    'This file is damaged. Open it in your spreadsheet program and save it again.',
+  spreadsheetLegacyOrEncrypted:
+    'This is an old XLS file, or it has a password. Save it as XLSX without a password.',
+  spreadsheetNotUtf8:
+    'This file isn’t UTF-8 text, so names could come out wrong. Save it as “CSV UTF-8” or as XLSX.',
+  spreadsheetTypeUnsupported:
+    'This type of file can’t be imported. Save it as XLSX or CSV.',
+} as const;

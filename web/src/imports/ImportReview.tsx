@@ -1,0 +1,86 @@
+import { listPreviewNotes } from '@crewlight/client-core/imports/import-text';
+import { Button, Card, Switch } from '@mantine/core';
+import { CircleAlert, Info, Phone } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { ListSkeleton } from '../components/ListSkeleton';
+import { Notice } from '../components/Notice';
+import { SettingsRow } from '../components/SettingsSection';
+import { ColumnGuide } from './ColumnGuide';
+import { ErrorTable } from './ErrorTable';
+import { FileCard } from './FileCard';
+import { RowTable } from './RowTable';
+import type { ImportState } from './use-import';
+
+function RestorePlusCard({ state }: { state: ImportState }) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <SettingsRow
+        icon={Phone}
+        title={t('imports.preview.restorePlus')}
+        description={t('imports.preview.restorePlusHint')}
+      >
+        <Switch
+          aria-label={t('imports.preview.restorePlus')}
+          checked={state.isPlusRestored}
+          disabled={state.isSaving}
+          onChange={({ currentTarget }) =>
+            state.repeatPreview({
+              missingPlus: currentTarget.checked ? 'restore' : 'reject',
+            })
+          }
+        />
+      </SettingsRow>
+    </Card>
+  );
+}
+
+export function ImportReview({ state }: { state: ImportState }) {
+  const { t } = useTranslation();
+  const { preview, errorMessage } = state;
+  const errors = preview?.errors ?? [];
+  const alertMessage =
+    errors.length > 0 ? t('imports.preview.fixHint') : errorMessage;
+  const retryButton = (
+    <Button variant="default" size="xs" onClick={() => state.repeatPreview()}>
+      {t('common.retry')}
+    </Button>
+  );
+
+  function renderContent() {
+    if (!preview) {
+      return errorMessage ? <ColumnGuide /> : <ListSkeleton />;
+    }
+    return (
+      <>
+        {listPreviewNotes(t, preview).map(note => (
+          <Notice key={note} icon={Info} color="gray" message={note} />
+        ))}
+        {errors.length > 0 ? (
+          <ErrorTable errors={errors} />
+        ) : (
+          <RowTable rows={preview.validRows} />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <>
+      <FileCard state={state} />
+      {alertMessage && (
+        <Notice
+          icon={CircleAlert}
+          color="danger"
+          message={alertMessage}
+          action={state.canRetryPreview && retryButton}
+        />
+      )}
+      {(state.isPlusRestored ||
+        errors.some(({ code }) => code === 'plusMissing')) && (
+        <RestorePlusCard state={state} />
+      )}
+      {renderContent()}
+    </>
+  );
+}

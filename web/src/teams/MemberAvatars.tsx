@@ -1,0 +1,32 @@
+import type { Unit } from '@crewlight/client-core/api/generated-api';
+import { Box, Group, Text, Tooltip } from '@mantine/core';
+import { Van } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../components/Avatar';
+
+const MAX_AVATAR_COUNT = 8;
+
+export function MemberAvatars({ members }: { members: Unit[] }) {
+  const { t } = useTranslation();
+  const omittedCount = members.length - MAX_AVATAR_COUNT;
+  return (
+    <Group gap="xs" wrap="nowrap">
+      {members.slice(0, MAX_AVATAR_COUNT).map(({ id, name, kind }) => (
+        <Tooltip key={id} label={name}>
+          <Box display="flex" role="img" aria-label={name}>
+            <Avatar
+              name={name}
+              icon={kind === 'vehicle' ? Van : undefined}
+              size={32}
+            />
+          </Box>
+        </Tooltip>
+      ))}
+      {omittedCount > 0 && (
+        <Text size="sm" c="dimmed" ml="xs">
+          {t('teams.omittedCount', { count: omittedCount })}
+        </Text>
+      )}
+    </Group>
+  );
+}

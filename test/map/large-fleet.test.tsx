@@ -15,11 +15,11 @@ const movedUnit = {
   status: 'moving',
 };
 
-/** At this zoom the units are 51 pixels apart, so each could have its own marker. */
-function showGridAround(center) {
+/** From zoom 13 the units are over 50 pixels apart, so only the marker limit can cluster them. */
+function moveCamera(center, zoom) {
   return fireEventAsync(screen.getByTestId('base-map'), 'cameraChange', {
     center,
-    zoom: 13,
+    zoom,
   });
 }
 
@@ -34,14 +34,14 @@ afterEach(() => Date.now.mockRestore());
 it('mounts at most 300 markers for 2,000 units', async () => {
   await renderFleet(units);
 
-  await showGridAround(getOffsetPoint(6_600, 6_600));
+  await moveCamera(getOffsetPoint(6_600, 6_600), 13);
 
   expect(screen.getAllByTestId('map-marker').length).toBeLessThanOrEqual(300);
 });
 
 it("renders only a unit's own marker for its update", async () => {
   const { map, publishUnit } = await renderFleet(units);
-  await showGridAround(ORIGIN);
+  await moveCamera(ORIGIN, 14);
   map.renderedMarkerLabels = [];
 
   publishUnit(movedUnit);

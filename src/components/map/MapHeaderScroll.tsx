@@ -47,10 +47,11 @@ export function MapHeaderScroll({
 
   const safeAreaTop = useSafeAreaInsets().top;
   const insets = usePanelMapInsets();
-  const coveringOffset = mapHeight - insets.bottom - insets.top;
+  const fadeStartOffset =
+    mapHeight - insets.bottom - insets.top - TITLE_FADE_DISTANCE;
   const titleBarStyle = useAnimatedStyle(() => ({
     opacity: clamp(
-      (scrollOffset.get() - coveringOffset) / TITLE_FADE_DISTANCE,
+      (scrollOffset.get() - fadeStartOffset) / TITLE_FADE_DISTANCE,
       0,
       1,
     ),

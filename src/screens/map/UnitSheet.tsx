@@ -18,7 +18,7 @@ import { UnitActionRow } from './UnitActionRow';
 
 /** The sheet opens at most this tall, so that the map stays visible. */
 export const SHEET_HEIGHT_FRACTION = 0.5;
-const EXPANDED_HEIGHT_FRACTION = 0.88;
+
 /** At the default text size. Taller content scrolls. */
 const HEADER_HEIGHT = 80;
 const ROW_HEIGHT = 85;
@@ -26,18 +26,15 @@ const ROW_HEIGHT = 85;
 /** Returns the height of the content, or two heights when it does not fit the first. */
 function useSnapPoints(rowCount: number): number[] {
   const { height, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const contentHeight =
-    (HEADER_HEIGHT + rowCount * ROW_HEIGHT) * fontScale +
-    useSafeAreaInsets().bottom;
+    (HEADER_HEIGHT + rowCount * ROW_HEIGHT) * fontScale + insets.bottom;
   return useMemo(() => {
     const collapsedHeight = height * SHEET_HEIGHT_FRACTION;
     return contentHeight <= collapsedHeight
       ? [contentHeight]
-      : [
-          collapsedHeight,
-          Math.min(contentHeight, height * EXPANDED_HEIGHT_FRACTION),
-        ];
-  }, [contentHeight, height]);
+      : [collapsedHeight, Math.min(contentHeight, height - insets.top)];
+  }, [contentHeight, height, insets.top]);
 }
 
 interface UnitSheetProps {

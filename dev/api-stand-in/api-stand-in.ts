@@ -5,6 +5,7 @@ import express, { type Request } from 'express';
 import { listOperations, type Operation } from './api-contract';
 import { StandInError, type Handlers, type OperationId } from './handler';
 import { createAdminHandlers } from './handlers/admin-handlers';
+import { createAlertHandlers } from './handlers/alert-handlers';
 import {
   assertCompanyActive,
   createAuthHandlers,
@@ -40,6 +41,7 @@ export async function startApiStandIn() {
     ...createFleetHandlers(data),
     ...createChatHandlers(data),
     ...createSharingHandlers(data),
+    ...createAlertHandlers(data),
     ...createTeamHandlers(data),
   };
   const requests: { operationId: OperationId; input: unknown }[] = [];

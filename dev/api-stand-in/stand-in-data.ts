@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type {
+  Alert,
+  AlertSettings,
   Company,
   CompanySettings,
   DeletionRequest,
   Fix,
+  Geofence,
   Shift,
   Task,
   Team,
@@ -42,10 +45,18 @@ export function createStandInData() {
     noticeVersion: 1,
     retentionDays: null,
   };
+  const alertSettings: AlertSettings = {
+    geofenceEntered: true,
+    geofenceLeft: false,
+    unitOffline: true,
+    lowBattery: true,
+    taskOverdue: true,
+  };
   return {
     company,
     settings,
     trackingNotice,
+    alertSettings,
     accounts: new Array<Account>(),
     usersByToken: new Map<string, User>(),
     units: new Array<Unit>(),
@@ -53,6 +64,8 @@ export function createStandInData() {
     shifts: new Array<Shift>(),
     deletionRequests: new Array<DeletionRequest>(),
     tasks: new Array<Task>(),
+    geofences: new Array<Geofence>(),
+    alerts: new Array<Alert>(),
     teams: new Array<Team>(),
   };
 }

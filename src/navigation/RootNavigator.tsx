@@ -7,6 +7,7 @@ import { useAlertNavigation } from '../screens/chat/use-alert-navigation';
 import { Stack } from './navigators';
 import { accountScreens, signedOutScreens } from './routes/account-routes';
 import { adminScreens } from './routes/admin-routes';
+import { alertScreens } from './routes/alert-routes';
 import { chatScreens } from './routes/chat-routes';
 import { fleetScreens } from './routes/fleet-routes';
 import { SharingLayout, sharingScreens } from './routes/sharing-routes';
@@ -26,6 +27,7 @@ function SignedInStack() {
       {fleetScreens}
       {chatScreens}
       {accountScreens}
+      {role !== 'employee' && alertScreens}
       {role === 'admin' && adminScreens}
       {role === 'employee' && sharingScreens}
     </Stack.Navigator>

@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native-stack';
 import type { AccountStackParams } from './routes/account-routes';
 import type { AdminStackParams } from './routes/admin-routes';
+import type { AlertStackParams } from './routes/alert-routes';
 import type { ChatStackParams } from './routes/chat-routes';
 import type { FleetStackParams } from './routes/fleet-routes';
 import type { SharingStackParams } from './routes/sharing-routes';
@@ -22,6 +23,7 @@ export type TabParams = {
 
 export type StackParams = AccountStackParams &
   AdminStackParams &
+  AlertStackParams &
   ChatStackParams &
   FleetStackParams &
   SharingStackParams & {

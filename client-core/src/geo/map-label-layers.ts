@@ -4,7 +4,7 @@ import { MAJOR_ROAD_CLASSES, selectFeatures } from './map-layer-source';
 
 const REGULAR_FONT = ['Noto Sans'];
 /** MapLibre takes the weight from the first name; the browser then falls back to the second. */
-const SEMIBOLD_FONT = ['Noto Sans SemiBold', 'Noto Sans'];
+export const SEMIBOLD_FONT = ['Noto Sans SemiBold', 'Noto Sans'];
 
 type LabelLayer = Omit<SymbolLayerSpecification, 'type' | 'paint'>;
 

@@ -2,8 +2,10 @@ import type { DemoState } from '../demo-state.ts';
 import { replayEvents, type SeedContext } from './seed-context.ts';
 import { seedDeletionRequests } from './seed-deletion-requests.ts';
 import { seedDrivers } from './seed-drivers.ts';
+import { seedGeofences } from './seed-geofences.ts';
 import { listMessageEvents } from './seed-messages.ts';
 import { listTaskEvents } from './seed-tasks.ts';
+import { seedTeams } from './seed-teams.ts';
 import { seedUnits } from './seed-units.ts';
 
 /** Task cards and messages share conversations, so they are replayed as one sequence. */
@@ -21,8 +23,10 @@ function seedConversations(seed: SeedContext): Promise<void> {
 const SEED_STEPS: Record<string, (seed: SeedContext) => Promise<void>> = {
   seedUnits,
   seedDrivers,
+  seedTeams,
   seedConversations,
   seedDeletionRequests,
+  seedGeofences,
 };
 
 /** Runs the steps that have not completed on this database. */

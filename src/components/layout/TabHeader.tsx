@@ -2,13 +2,14 @@ import { spacing } from '@crewlight/client-core/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AccountButton } from '../buttons/AccountButton';
+import { AlertsButton } from '../buttons/AlertsButton';
 import { Text } from '../display/Text';
 
 interface TabHeaderProps {
   title: string;
   /** Small text beside the title, such as a count. */
   detail?: string;
-  /** Precedes the account button. */
+  /** Precedes the alerts and account buttons. */
   trailing?: ReactNode;
 }
 
@@ -28,6 +29,7 @@ export function TabHeader({ title, detail, trailing }: TabHeaderProps) {
         {detail ? <Text color="textSecondary">{detail}</Text> : null}
       </View>
       {trailing}
+      <AlertsButton />
       <AccountButton />
     </View>
   );

@@ -23,6 +23,7 @@ import {
   type MapCanvasHandle,
 } from '../../components/map/MapCanvas';
 import { StatusBarScrim } from '../../components/map/StatusBarScrim';
+import { GeofenceLayer } from '../geofences/GeofenceLayer';
 import { MapControls } from './MapControls';
 import { MapListFallback } from './MapListFallback';
 import { MapOverlay } from './MapOverlay';
@@ -119,6 +120,7 @@ export function MapScreen() {
           />
         )}
       >
+        {viewport && <GeofenceLayer viewport={viewport} />}
         {viewport && (
           <UnitMarkerLayer
             filter={filter}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AccountButton } from '../../components/buttons/AccountButton';
+import { AlertsButton } from '../../components/buttons/AlertsButton';
 import { SearchField } from '../../components/inputs/SearchField';
 import { StatusFilterChips } from '../../components/units/StatusFilterChips';
 
@@ -30,7 +31,12 @@ export function MapSearchBar({
         onChangeText={query => onFilterChange({ ...filter, query })}
         placeholder={t('units.searchPlaceholder')}
         isFloating
-        trailing={<AccountButton />}
+        trailing={
+          <View style={styles.buttons}>
+            <AlertsButton />
+            <AccountButton />
+          </View>
+        }
         style={styles.search}
       />
       {hasUnits && (
@@ -46,5 +52,6 @@ export function MapSearchBar({
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  buttons: { flexDirection: 'row' },
   search: { marginHorizontal: spacing.lg, marginTop: spacing.xs },
 });

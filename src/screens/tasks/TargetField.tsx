@@ -1,5 +1,6 @@
 import { formatCoordinates } from '@crewlight/client-core/format/text';
 import { useAddressSearch } from '@crewlight/client-core/geo/use-address-search';
+import { useGeofenceTargets } from '@crewlight/client-core/geofences/use-geofence-targets';
 import type { TaskForm } from '@crewlight/client-core/tasks/use-task-form';
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import Flag from 'lucide-react-native/icons/flag';
@@ -18,6 +19,7 @@ import { Text } from '../../components/display/Text';
 import { TextField } from '../../components/inputs/TextField';
 import type { PickedPoint } from '../../components/map/PointPicker';
 import { PointPickerModal } from '../../components/map/PointPickerModal';
+import { GeofenceTargetChips } from '../geofences/GeofenceTargetChips';
 import { TargetMap } from './TargetMap';
 
 const MAX_RESULT_COUNT = 4;
@@ -34,8 +36,10 @@ export function TargetField({ taskForm }: { taskForm: TaskForm }) {
   const { results, isSearching } = useAddressSearch(
     targetPoint ? '' : field.value,
   );
+  const geofenceTargets = useGeofenceTargets(field.value);
   const [isPicking, setIsPicking] = useState(false);
   const isTextOnly = field.value.trim() !== '' && !targetPoint;
+  const hasSuggestions = geofenceTargets.length + results.length > 0;
 
   function selectTarget({ address, ...point }: PickedPoint) {
     Keyboard.dismiss();
@@ -75,6 +79,12 @@ export function TargetField({ taskForm }: { taskForm: TaskForm }) {
           </View>
         }
       />
+      {!targetPoint && geofenceTargets.length > 0 && (
+        <GeofenceTargetChips
+          targets={geofenceTargets}
+          onSelect={selectTarget}
+        />
+      )}
       {results.length > 0 && (
         <RowGroup>
           {results
@@ -93,7 +103,7 @@ export function TargetField({ taskForm }: { taskForm: TaskForm }) {
             ))}
         </RowGroup>
       )}
-      {isTextOnly && !isSearching && results.length === 0 && (
+      {isTextOnly && !isSearching && !hasSuggestions && (
         <Text variant="caption" color="textSecondary" style={styles.hint}>
           {t('tasks.editor.addressOnly')}
         </Text>

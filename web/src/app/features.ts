@@ -1,6 +1,8 @@
 import type { Role } from '@crewlight/client-core/api/generated-api';
 import { adminFeature } from '../admin/admin-feature';
+import { alertsFeature } from '../alerts/alerts-feature';
 import { chatFeature } from '../chat/chat-feature';
+import { geofencesFeature } from '../geofences/geofences-feature';
 import { historyFeature } from '../history/history-feature';
 import { liveMapFeature } from '../live-map/live-map-feature';
 import { settingsFeature } from '../settings/settings-feature';
@@ -13,6 +15,8 @@ export const FEATURES: ConsoleFeature[] = [
   historyFeature,
   tasksFeature,
   chatFeature,
+  alertsFeature,
+  geofencesFeature,
   adminFeature,
   settingsFeature,
 ];

@@ -2,6 +2,7 @@ import type { DecodedTrack } from '@crewlight/client-core/history/decoded-track'
 import { useTimelineRows } from '@crewlight/client-core/history/use-timeline-rows';
 import { getBounds } from '@crewlight/client-core/map/camera';
 import { Box } from '@mantine/core';
+import { GeofenceLayer } from '../geofences/GeofenceLayer';
 import { BaseMap } from '../map/BaseMap';
 import { useUrlCamera } from '../map/use-url-camera';
 import { HistoryLayout } from './HistoryLayout';
@@ -32,6 +33,7 @@ export function TrackView({ unitId, track, isOngoing }: TrackViewProps) {
         {...cameraProps}
         getContentBounds={() => getBounds(track.points)}
       >
+        <GeofenceLayer />
         <TrackLines track={track} cursor={cursor} />
         <TrackMarkers
           track={track}

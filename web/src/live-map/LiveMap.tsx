@@ -3,6 +3,7 @@ import { getUnitPoints } from '@crewlight/client-core/map/unit-clusters';
 import type { UnitFilter } from '@crewlight/client-core/units/unit-filter';
 import { useFilteredUnitsReader } from '@crewlight/client-core/units/use-units';
 import { memo } from 'react';
+import { GeofenceLayer } from '../geofences/GeofenceLayer';
 import { BaseMap } from '../map/BaseMap';
 import { formatPointParam } from '../map/point-params';
 import { useUrlCamera } from '../map/use-url-camera';
@@ -33,6 +34,7 @@ export const LiveMap = memo(function LiveMap({
       getContentBounds={() => getBounds(getUnitPoints(readUnits(filter)))}
       renderFallback={retry => <UnitTable filter={filter} onRetry={retry} />}
     >
+      <GeofenceLayer />
       <SelectedUnitLayers />
       <UnitMarkers filter={filter} />
       <TeamCamera filter={filter} />

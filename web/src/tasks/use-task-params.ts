@@ -13,11 +13,13 @@ export function useTaskParams() {
   function openEditor({
     unitId,
     targetPoint,
-  }: { unitId?: string; targetPoint?: Point } = {}) {
+    targetAddress,
+  }: { unitId?: string; targetPoint?: Point; targetAddress?: string } = {}) {
     updateParams({
       task: NEW_TASK,
       assignee: unitId ?? null,
       target: targetPoint ? formatPointParam(targetPoint) : null,
+      address: targetAddress ?? null,
       // Closes the live map's popover, which would cover the editor.
       point: null,
     });
@@ -34,10 +36,12 @@ export function useTaskParams() {
     initialValues: {
       unitId: params.get('assignee'),
       targetPoint: parsePointParam(params.get('target')),
+      targetAddress: params.get('address') ?? '',
     },
     detailTaskId: taskParam === NEW_TASK ? null : taskParam,
     openEditor,
     getDetailLink,
-    closeTask: () => updateParams({ task: null, assignee: null, target: null }),
+    closeTask: () =>
+      updateParams({ task: null, assignee: null, target: null, address: null }),
   };
 }

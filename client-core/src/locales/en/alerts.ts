@@ -1,1 +1,42 @@
-export const alerts = {} as const;
+export const alerts = {
+  title: 'Alerts',
+  unread: 'Unread',
+  unreadCount_one: '{{count, number}} unread',
+  unreadCount_other: '{{count, number}} unread',
+  buttonLabel_one: 'Alerts, {{count, number}} unread',
+  buttonLabel_other: 'Alerts, {{count, number}} unread',
+  noneUnread: 'Nothing unread',
+  markAllRead: 'Mark all as read',
+  filter: { all: 'All', unread: 'Unread' },
+  message: {
+    geofenceEntered: 'Arrived at {{geofenceName}}',
+    geofenceLeft: 'Left {{geofenceName}}',
+    unitOffline: 'Went offline during a shift',
+    lowBattery: 'Phone battery is down to {{batteryPct}}%',
+    taskOverdue: 'Task overdue: {{taskTitle}}',
+  },
+  emptyTitle: { all: 'No alerts yet', unread: 'You are all caught up' },
+  empty: {
+    all: 'Arrivals, silent phones, low batteries and overdue tasks appear here as they happen.',
+    unread: 'New alerts appear here as they happen.',
+  },
+  settings: {
+    title: 'Alert settings',
+    heading: 'Tell me when',
+    footnote: 'These choices are yours alone and apply to new alerts.',
+    kind: {
+      geofenceEntered: 'Someone arrives at a site',
+      geofenceLeft: 'Someone leaves a site',
+      unitOffline: 'A phone goes offline',
+      lowBattery: 'A battery runs low',
+      taskOverdue: 'A task is overdue',
+    },
+    hint: {
+      geofenceEntered: 'After one minute on site',
+      geofenceLeft: 'After two minutes away',
+      unitOffline: 'No location for 10 minutes on shift',
+      lowBattery: 'Below 20% on shift',
+      taskOverdue: 'Not done by its due time',
+    },
+  },
+} as const;

@@ -1,5 +1,6 @@
 import { formatCoordinates } from '@crewlight/client-core/format/text';
 import { useAddressSearch } from '@crewlight/client-core/geo/use-address-search';
+import { useGeofenceTargets } from '@crewlight/client-core/geofences/use-geofence-targets';
 import { getBounds } from '@crewlight/client-core/map/camera';
 import type { TaskForm } from '@crewlight/client-core/tasks/use-task-form';
 import { Autocomplete, Card, Loader, Stack } from '@mantine/core';
@@ -7,9 +8,12 @@ import { Flag } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { preventSubmitOnEnter } from '../../components/form/prevent-submit';
 import { useFieldProps } from '../../components/form/use-field-props';
+import { GeofenceLayer } from '../../geofences/GeofenceLayer';
+import { useOverviewBounds } from '../../geofences/use-overview-bounds';
 import { BaseMap } from '../../map/BaseMap';
 import { CameraTarget } from '../../map/CameraTarget';
 import { PinMarker } from '../../map/PinMarker';
+import { TargetOption } from './TargetOption';
 import classes from './TaskEditor.module.css';
 import { usePinAddress } from './use-pin-address';
 
@@ -28,14 +32,19 @@ export function TargetField({ taskForm }: { taskForm: TaskForm }) {
   const { results, isSearching } = useAddressSearch(
     targetPoint ? '' : fieldProps.value,
   );
+  const geofenceTargets = useGeofenceTargets(fieldProps.value);
   const resultsByAddress = new Map(
-    results.map(result => [result.formattedAddress, result]),
+    [...geofenceTargets, ...results].map(result => [
+      result.formattedAddress,
+      result,
+    ]),
   );
   const isUnknownAddress =
     !targetPoint &&
     fieldProps.value.trim() !== '' &&
     !isSearching &&
-    results.length === 0;
+    resultsByAddress.size === 0;
+  const getOverviewBounds = useOverviewBounds();
   usePinAddress(taskForm);
 
   return (
@@ -58,6 +67,14 @@ export function TargetField({ taskForm }: { taskForm: TaskForm }) {
         data={[...resultsByAddress.keys()]}
         // The server's matches tolerate typos, which the default filter would drop.
         filter={({ options }) => options}
+        renderOption={({ option: { value } }) => (
+          <TargetOption
+            text={value}
+            isGeofence={geofenceTargets.some(
+              target => target.formattedAddress === value,
+            )}
+          />
+        )}
         comboboxProps={{ offset: 2, shadow: 'md' }}
         clearable
         clearButtonProps={{ 'aria-label': t('tasks.editor.clearTarget') }}
@@ -69,9 +86,12 @@ export function TargetField({ taskForm }: { taskForm: TaskForm }) {
       <Card flex={1} padding={0} withBorder>
         <BaseMap
           cursor="crosshair"
-          getContentBounds={() => targetPoint && getBounds([targetPoint])}
+          getContentBounds={() =>
+            targetPoint ? getBounds([targetPoint]) : getOverviewBounds()
+          }
           onClick={point => setTarget(formatCoordinates(point), point)}
         >
+          <GeofenceLayer />
           {targetPoint && <PinMarker point={targetPoint} />}
           {targetPoint && (
             <CameraTarget point={targetPoint} minZoom={MIN_TARGET_ZOOM} />

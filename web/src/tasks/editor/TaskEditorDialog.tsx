@@ -15,7 +15,10 @@ import { TargetField } from './TargetField';
 import classes from './TaskEditor.module.css';
 
 interface TaskEditorDialogProps {
-  initialValues: Pick<TaskFormValues, 'unitId' | 'targetPoint'>;
+  initialValues: Pick<
+    TaskFormValues,
+    'unitId' | 'targetPoint' | 'targetAddress'
+  >;
   onClose: () => void;
 }
 
@@ -25,7 +28,9 @@ export function TaskEditorDialog({
 }: TaskEditorDialogProps) {
   const { t } = useTranslation();
   const { targetPoint } = initialValues;
-  const targetAddress = targetPoint ? formatCoordinates(targetPoint) : '';
+  const targetAddress =
+    initialValues.targetAddress ||
+    (targetPoint ? formatCoordinates(targetPoint) : '');
   const taskForm = useTaskForm({ ...initialValues, targetAddress }, task => {
     showSuccessToast(t('tasks.editor.sent', { name: task.assigneeName }));
     onClose();

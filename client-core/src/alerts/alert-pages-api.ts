@@ -1,0 +1,26 @@
+import {
+  api,
+  type AlertPage,
+  type ListAlertsApiArg,
+} from '../api/generated-api';
+
+export type AlertFilter = NonNullable<ListAlertsApiArg['filter']>;
+
+export const ALERT_FILTERS: AlertFilter[] = ['all', 'unread'];
+
+/** The generated endpoint reads one page; this accumulates them. */
+export const { useListAlertPagesInfiniteQuery } = api.injectEndpoints({
+  endpoints: build => ({
+    listAlertPages: build.infiniteQuery<AlertPage, AlertFilter, string | null>({
+      query: ({ queryArg: filter, pageParam }) => ({
+        url: '/alerts',
+        params: { filter, cursor: pageParam ?? undefined },
+      }),
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: page => page.nextCursor,
+      },
+      providesTags: ['Alerts'],
+    }),
+  }),
+});

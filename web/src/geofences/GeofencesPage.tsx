@@ -1,0 +1,39 @@
+import { useListGeofencesQuery } from '@crewlight/client-core/api/generated-api';
+import { useUnitCountQuery } from '@crewlight/client-core/units/use-units';
+import { Flex } from '@mantine/core';
+import { MapSkeleton } from '../map/MapSkeleton';
+import { GeofenceEditor } from './editor/GeofenceEditor';
+import { GeofenceDetailPanel } from './GeofenceDetailPanel';
+import { GeofenceListPanel } from './GeofenceListPanel';
+import { GeofenceMap } from './GeofenceMap';
+import { useGeofenceParams } from './use-geofence-params';
+
+export function GeofencesPage() {
+  const { data: geofences, error } = useListGeofencesQuery();
+  const { isLoading: isLoadingUnits } = useUnitCountQuery();
+  const { selectedId, isEditing } = useGeofenceParams();
+  const selectedGeofence = geofences?.find(({ id }) => id === selectedId);
+  // The first camera fits the geofences or the units, so the map waits for both.
+  const isLoaded = geofences !== undefined && !isLoadingUnits;
+
+  if (isEditing && isLoaded) {
+    return (
+      <Flex pos="relative" flex={1} miw={0}>
+        <GeofenceEditor key={selectedId} geofence={selectedGeofence} />
+      </Flex>
+    );
+  }
+  return (
+    <Flex pos="relative" flex={1} miw={0}>
+      <GeofenceListPanel />
+      {selectedGeofence && (
+        <GeofenceDetailPanel key={selectedId} geofence={selectedGeofence} />
+      )}
+      {isLoaded ? (
+        <GeofenceMap selectedGeofence={selectedGeofence} />
+      ) : (
+        <MapSkeleton isAnimated={!error} />
+      )}
+    </Flex>
+  );
+}

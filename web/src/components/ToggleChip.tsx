@@ -10,6 +10,7 @@ export function ToggleChip({ label, isPressed, onClick }: ToggleChipProps) {
   return (
     <Button
       size="xs"
+      px={10}
       fw={500}
       variant={isPressed ? 'filled' : 'default'}
       aria-pressed={isPressed}

@@ -42,12 +42,7 @@ export const tasks = {
     unitFilter: 'Filter by person or vehicle',
     allUnits: 'All people and vehicles',
     partialList: 'Showing the {{shown}} due first, of {{total}}',
-    emptyColumn: {
-      sent: 'No task is waiting for an answer',
-      accepted: 'Nobody is on the way',
-      arrived: 'Nobody is on site',
-      done: 'Nothing is done yet',
-    },
+    emptyColumn: 'No tasks',
   },
   emptyTitle: {
     open: 'No open tasks',

@@ -60,7 +60,7 @@ export function Composer({ recipientId, recipientName }: ComposerProps) {
         <Textarea
           flex={1}
           radius={22}
-          styles={{ input: { padding: '10px 16px' } }}
+          classNames={{ input: classes.composerInput }}
           autosize
           maxRows={8}
           autoFocus

@@ -21,6 +21,11 @@
   padding: var(--mantine-spacing-sm) var(--mantine-spacing-lg);
 }
 
+.composerInput {
+  padding: 10px var(--mantine-spacing-lg);
+  color: var(--color-text-primary);
+}
+
 .taskPanel {
   flex: none;
   width: 20rem;

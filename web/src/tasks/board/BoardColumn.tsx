@@ -74,7 +74,7 @@ export function BoardColumn({ state, tasks, children }: BoardColumnProps) {
         ))}
         {tasks.length === 0 && (
           <div className={classes.emptyColumn}>
-            {t(`tasks.board.emptyColumn.${state}`)}
+            {t('tasks.board.emptyColumn')}
           </div>
         )}
         {children}

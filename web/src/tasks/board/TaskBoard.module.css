@@ -10,7 +10,7 @@
 .board {
   display: grid;
   flex: 1;
-  grid-template: minmax(0, 1fr) / repeat(4, minmax(10rem, 1fr));
+  grid: minmax(0, 1fr) / auto-flow minmax(10rem, 1fr);
   gap: var(--mantine-spacing-lg);
   min-height: 0;
   overflow-x: auto;

@@ -17,6 +17,7 @@ export const addTagTypes = [
   'Visits',
   'Teams',
   'DeletionRequests',
+  'Reports',
   'Shifts',
   'Tasks',
 ] as const;
@@ -535,6 +536,163 @@ const injectedRtkApi = api
         }),
         providesTags: [],
       }),
+      getMileageReport: build.query<
+        GetMileageReportApiResponse,
+        GetMileageReportApiArg
+      >({
+        query: queryArg => ({
+          url: `/reports/mileage`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+            unitId: queryArg.unitId,
+            teamId: queryArg.teamId,
+          },
+        }),
+        providesTags: ['Reports'],
+      }),
+      exportMileageReport: build.query<
+        ExportMileageReportApiResponse,
+        ExportMileageReportApiArg
+      >({
+        query: queryArg => ({
+          url: `/reports/mileage/export`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+            unitId: queryArg.unitId,
+            teamId: queryArg.teamId,
+            format: queryArg.format,
+            view: queryArg.view,
+            distanceUnit: queryArg.distanceUnit,
+          },
+        }),
+        providesTags: [],
+      }),
+      getTimesheetReport: build.query<
+        GetTimesheetReportApiResponse,
+        GetTimesheetReportApiArg
+      >({
+        query: queryArg => ({
+          url: `/reports/timesheet`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+            unitId: queryArg.unitId,
+            teamId: queryArg.teamId,
+          },
+        }),
+        providesTags: ['Reports'],
+      }),
+      exportTimesheetReport: build.query<
+        ExportTimesheetReportApiResponse,
+        ExportTimesheetReportApiArg
+      >({
+        query: queryArg => ({
+          url: `/reports/timesheet/export`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+            unitId: queryArg.unitId,
+            teamId: queryArg.teamId,
+            format: queryArg.format,
+            view: queryArg.view,
+            distanceUnit: queryArg.distanceUnit,
+          },
+        }),
+        providesTags: [],
+      }),
+      getVisitReport: build.query<
+        GetVisitReportApiResponse,
+        GetVisitReportApiArg
+      >({
+        query: queryArg => ({
+          url: `/reports/visits`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+            unitId: queryArg.unitId,
+            teamId: queryArg.teamId,
+          },
+        }),
+        providesTags: ['Reports'],
+      }),
+      exportVisitReport: build.query<
+        ExportVisitReportApiResponse,
+        ExportVisitReportApiArg
+      >({
+        query: queryArg => ({
+          url: `/reports/visits/export`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+            unitId: queryArg.unitId,
+            teamId: queryArg.teamId,
+            format: queryArg.format,
+            view: queryArg.view,
+            distanceUnit: queryArg.distanceUnit,
+          },
+        }),
+        providesTags: [],
+      }),
+      getTaskReport: build.query<GetTaskReportApiResponse, GetTaskReportApiArg>(
+        {
+          query: queryArg => ({
+            url: `/reports/tasks`,
+            params: {
+              from: queryArg['from'],
+              to: queryArg.to,
+              unitId: queryArg.unitId,
+              teamId: queryArg.teamId,
+            },
+          }),
+          providesTags: ['Reports'],
+        },
+      ),
+      exportTaskReport: build.query<
+        ExportTaskReportApiResponse,
+        ExportTaskReportApiArg
+      >({
+        query: queryArg => ({
+          url: `/reports/tasks/export`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+            unitId: queryArg.unitId,
+            teamId: queryArg.teamId,
+            format: queryArg.format,
+            view: queryArg.view,
+            distanceUnit: queryArg.distanceUnit,
+          },
+        }),
+        providesTags: [],
+      }),
+      searchPresence: build.query<
+        SearchPresenceApiResponse,
+        SearchPresenceApiArg
+      >({
+        query: queryArg => ({
+          url: `/reports/presence`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+            lat: queryArg.lat,
+            lon: queryArg.lon,
+            radiusM: queryArg.radiusM,
+          },
+        }),
+        providesTags: ['Reports'],
+      }),
+      exportTrack: build.query<ExportTrackApiResponse, ExportTrackApiArg>({
+        query: queryArg => ({
+          url: `/units/${encodeURIComponent(String(queryArg.id))}/track/export`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+          },
+        }),
+        providesTags: [],
+      }),
       saveShift: build.mutation<SaveShiftApiResponse, SaveShiftApiArg>({
         query: queryArg => ({
           url: `/shifts/${encodeURIComponent(String(queryArg.id))}`,
@@ -906,6 +1064,110 @@ export type DownloadPersonalDataApiArg = string;
 export type PreviewRetentionApiResponse =
   /** status 200 Success. */ RetentionPreview;
 export type PreviewRetentionApiArg = number;
+export type GetMileageReportApiResponse =
+  /** status 200 Success. */ MileageReport;
+export type GetMileageReportApiArg = {
+  /** Inclusive. */
+  from: string;
+  /** Exclusive. */
+  to: string;
+  unitId?: string;
+  teamId?: string;
+};
+export type ExportMileageReportApiResponse = /** status 200 Success. */ Blob;
+export type ExportMileageReportApiArg = {
+  /** Inclusive. */
+  from: string;
+  /** Exclusive. */
+  to: string;
+  unitId?: string;
+  teamId?: string;
+  format: SpreadsheetFormat;
+  view?: 'rows' | 'unitTotals';
+  distanceUnit?: 'kilometers' | 'miles';
+};
+export type GetTimesheetReportApiResponse =
+  /** status 200 Success. */ TimesheetReport;
+export type GetTimesheetReportApiArg = {
+  /** Inclusive. */
+  from: string;
+  /** Exclusive. */
+  to: string;
+  unitId?: string;
+  teamId?: string;
+};
+export type ExportTimesheetReportApiResponse = /** status 200 Success. */ Blob;
+export type ExportTimesheetReportApiArg = {
+  /** Inclusive. */
+  from: string;
+  /** Exclusive. */
+  to: string;
+  unitId?: string;
+  teamId?: string;
+  format: SpreadsheetFormat;
+  view?: 'rows' | 'unitTotals';
+  distanceUnit?: 'kilometers' | 'miles';
+};
+export type GetVisitReportApiResponse = /** status 200 Success. */ VisitReport;
+export type GetVisitReportApiArg = {
+  /** Inclusive. */
+  from: string;
+  /** Exclusive. */
+  to: string;
+  unitId?: string;
+  teamId?: string;
+};
+export type ExportVisitReportApiResponse = /** status 200 Success. */ Blob;
+export type ExportVisitReportApiArg = {
+  /** Inclusive. */
+  from: string;
+  /** Exclusive. */
+  to: string;
+  unitId?: string;
+  teamId?: string;
+  format: SpreadsheetFormat;
+  view?: 'rows' | 'unitTotals';
+  distanceUnit?: 'kilometers' | 'miles';
+};
+export type GetTaskReportApiResponse = /** status 200 Success. */ TaskReport;
+export type GetTaskReportApiArg = {
+  /** Inclusive. */
+  from: string;
+  /** Exclusive. */
+  to: string;
+  unitId?: string;
+  teamId?: string;
+};
+export type ExportTaskReportApiResponse = /** status 200 Success. */ Blob;
+export type ExportTaskReportApiArg = {
+  /** Inclusive. */
+  from: string;
+  /** Exclusive. */
+  to: string;
+  unitId?: string;
+  teamId?: string;
+  format: SpreadsheetFormat;
+  view?: 'rows' | 'unitTotals';
+  distanceUnit?: 'kilometers' | 'miles';
+};
+export type SearchPresenceApiResponse = /** status 200 Success. */ Presence[];
+export type SearchPresenceApiArg = {
+  /** Inclusive. */
+  from: string;
+  /** Exclusive. */
+  to: string;
+  lat: number;
+  lon: number;
+  radiusM: number;
+};
+export type ExportTrackApiResponse = /** status 200 Success. */ Blob;
+export type ExportTrackApiArg = {
+  id: string;
+  /** Inclusive. */
+  from: string;
+  /** Exclusive. */
+  to: string;
+};
 export type SaveShiftApiResponse = /** status 200 Success. */ Shift;
 export type SaveShiftApiArg = {
   id: string;
@@ -1561,6 +1823,151 @@ export type RetentionPreview = {
   fixCount: number;
   shiftCount: number;
 };
+export type ReportUnit = {
+  id: string;
+  name: string;
+  kind: UnitKind;
+  source: PositionSource;
+  teamName: string | null;
+  isArchived: boolean;
+};
+export type MileageRow = {
+  unit: ReportUnit;
+  /** The start of a day in the company's time zone. */
+  dayStart: string;
+  distanceM: number;
+  movingTimeS: number;
+  stopCount: number;
+};
+export type MileageTotals = {
+  dayCount: number;
+  distanceM: number;
+  movingTimeS: number;
+  stopCount: number;
+};
+export type MileageReport = {
+  rows: MileageRow[];
+  unitTotals: {
+    unit: ReportUnit;
+    totals: MileageTotals;
+  }[];
+  dayTotals: {
+    /** The start of a day in the company's time zone. */
+    dayStart: string;
+    totals: MileageTotals;
+  }[];
+  totals: MileageTotals;
+};
+export type TimesheetRow = {
+  unit: ReportUnit;
+  /** The start of a day in the company's time zone. */
+  dayStart: string;
+  startedAt: string;
+  /** Null while a shift is running. */
+  endedAt: string | null;
+  pausedTimeS: number;
+  workedTimeS: number;
+  /** True when the day has a part of a shift that the employee did not end. */
+  hasAutomaticEnd: boolean;
+};
+export type TimesheetTotals = {
+  dayCount: number;
+  pausedTimeS: number;
+  workedTimeS: number;
+  automaticEndDayCount: number;
+};
+export type TimesheetReport = {
+  rows: TimesheetRow[];
+  unitTotals: {
+    unit: ReportUnit;
+    totals: TimesheetTotals;
+  }[];
+  dayTotals: {
+    /** The start of a day in the company's time zone. */
+    dayStart: string;
+    totals: TimesheetTotals;
+  }[];
+  totals: TimesheetTotals;
+};
+export type VisitReportRow = {
+  unit: ReportUnit;
+  /** The start of a day in the company's time zone. */
+  dayStart: string;
+  id: string;
+  geofenceId: string;
+  geofenceName: string;
+  arrivedAt: string;
+  departedAt: string | null;
+  /** The part of the visit that is inside the range. */
+  durationS: number;
+};
+export type VisitTotals = {
+  visitCount: number;
+  geofenceCount: number;
+  durationS: number;
+};
+export type VisitReport = {
+  rows: VisitReportRow[];
+  unitTotals: {
+    unit: ReportUnit;
+    totals: VisitTotals;
+  }[];
+  dayTotals: {
+    /** The start of a day in the company's time zone. */
+    dayStart: string;
+    totals: VisitTotals;
+  }[];
+  totals: VisitTotals;
+};
+export type TaskOutcome =
+  'onTime' | 'late' | 'done' | 'overdue' | 'open' | 'cancelled';
+export type TaskReportRow = {
+  unit: ReportUnit;
+  /** The start of a day in the company's time zone. */
+  dayStart: string;
+  id: string;
+  title: string;
+  outcome: TaskOutcome;
+  createdAt: string;
+  dueAt: string | null;
+  arrivedAt: string | null;
+  doneAt: string | null;
+  /** From createdAt to arrivedAt. */
+  timeToArriveS: number | null;
+};
+export type TaskTotals = {
+  taskCount: number;
+  doneCount: number;
+  onTimeCount: number;
+  /** Late and overdue tasks. */
+  lateCount: number;
+  averageTimeToArriveS: number | null;
+};
+export type TaskReport = {
+  rows: TaskReportRow[];
+  unitTotals: {
+    unit: ReportUnit;
+    totals: TaskTotals;
+  }[];
+  dayTotals: {
+    /** The start of a day in the company's time zone. */
+    dayStart: string;
+    totals: TaskTotals;
+  }[];
+  totals: TaskTotals;
+};
+export type Passage = {
+  startedAt: string;
+  endedAt: string;
+  durationS: number;
+  minDistanceM: number;
+  /** False when the unit passed through. */
+  hasStop: boolean;
+};
+export type Presence = {
+  unit: ReportUnit;
+  passages: Passage[];
+};
 export type Pause = {
   startedAt: string;
   endedAt: string | null;
@@ -1827,6 +2234,16 @@ export const {
   useCreateExportLinkMutation,
   useDownloadPersonalDataQuery,
   usePreviewRetentionQuery,
+  useGetMileageReportQuery,
+  useExportMileageReportQuery,
+  useGetTimesheetReportQuery,
+  useExportTimesheetReportQuery,
+  useGetVisitReportQuery,
+  useExportVisitReportQuery,
+  useGetTaskReportQuery,
+  useExportTaskReportQuery,
+  useSearchPresenceQuery,
+  useExportTrackQuery,
   useSaveShiftMutation,
   useListShiftsQuery,
   useListTasksQuery,

@@ -806,6 +806,187 @@ export interface components {
       fixCount: number;
       shiftCount: number;
     };
+    MileageReport: {
+      rows: components['schemas']['MileageRow'][];
+      unitTotals: {
+        unit: components['schemas']['ReportUnit'];
+        totals: components['schemas']['MileageTotals'];
+      }[];
+      dayTotals: {
+        /**
+         * Format: date-time
+         * @description The start of a day in the company's time zone.
+         */
+        dayStart: string;
+        totals: components['schemas']['MileageTotals'];
+      }[];
+      totals: components['schemas']['MileageTotals'];
+    };
+    MileageRow: {
+      unit: components['schemas']['ReportUnit'];
+      /**
+       * Format: date-time
+       * @description The start of a day in the company's time zone.
+       */
+      dayStart: string;
+      distanceM: number;
+      movingTimeS: number;
+      stopCount: number;
+    };
+    ReportUnit: {
+      /** Format: uuid */
+      id: string;
+      name: string;
+      kind: components['schemas']['UnitKind'];
+      source: components['schemas']['PositionSource'];
+      teamName: string | null;
+      isArchived: boolean;
+    };
+    MileageTotals: {
+      dayCount: number;
+      distanceM: number;
+      movingTimeS: number;
+      stopCount: number;
+    };
+    TimesheetReport: {
+      rows: components['schemas']['TimesheetRow'][];
+      unitTotals: {
+        unit: components['schemas']['ReportUnit'];
+        totals: components['schemas']['TimesheetTotals'];
+      }[];
+      dayTotals: {
+        /**
+         * Format: date-time
+         * @description The start of a day in the company's time zone.
+         */
+        dayStart: string;
+        totals: components['schemas']['TimesheetTotals'];
+      }[];
+      totals: components['schemas']['TimesheetTotals'];
+    };
+    TimesheetRow: {
+      unit: components['schemas']['ReportUnit'];
+      /**
+       * Format: date-time
+       * @description The start of a day in the company's time zone.
+       */
+      dayStart: string;
+      /** Format: date-time */
+      startedAt: string;
+      /** @description Null while a shift is running. */
+      endedAt: string | null;
+      pausedTimeS: number;
+      workedTimeS: number;
+      /** @description True when the day has a part of a shift that the employee did not end. */
+      hasAutomaticEnd: boolean;
+    };
+    TimesheetTotals: {
+      dayCount: number;
+      pausedTimeS: number;
+      workedTimeS: number;
+      automaticEndDayCount: number;
+    };
+    VisitReport: {
+      rows: components['schemas']['VisitReportRow'][];
+      unitTotals: {
+        unit: components['schemas']['ReportUnit'];
+        totals: components['schemas']['VisitTotals'];
+      }[];
+      dayTotals: {
+        /**
+         * Format: date-time
+         * @description The start of a day in the company's time zone.
+         */
+        dayStart: string;
+        totals: components['schemas']['VisitTotals'];
+      }[];
+      totals: components['schemas']['VisitTotals'];
+    };
+    VisitReportRow: {
+      unit: components['schemas']['ReportUnit'];
+      /**
+       * Format: date-time
+       * @description The start of a day in the company's time zone.
+       */
+      dayStart: string;
+      /** Format: uuid */
+      id: string;
+      /** Format: uuid */
+      geofenceId: string;
+      geofenceName: string;
+      /** Format: date-time */
+      arrivedAt: string;
+      departedAt: string | null;
+      /** @description The part of the visit that is inside the range. */
+      durationS: number;
+    };
+    VisitTotals: {
+      visitCount: number;
+      geofenceCount: number;
+      durationS: number;
+    };
+    TaskReport: {
+      rows: components['schemas']['TaskReportRow'][];
+      unitTotals: {
+        unit: components['schemas']['ReportUnit'];
+        totals: components['schemas']['TaskTotals'];
+      }[];
+      dayTotals: {
+        /**
+         * Format: date-time
+         * @description The start of a day in the company's time zone.
+         */
+        dayStart: string;
+        totals: components['schemas']['TaskTotals'];
+      }[];
+      totals: components['schemas']['TaskTotals'];
+    };
+    TaskReportRow: {
+      unit: components['schemas']['ReportUnit'];
+      /**
+       * Format: date-time
+       * @description The start of a day in the company's time zone.
+       */
+      dayStart: string;
+      /** Format: uuid */
+      id: string;
+      title: string;
+      outcome: components['schemas']['TaskOutcome'];
+      /** Format: date-time */
+      createdAt: string;
+      dueAt: string | null;
+      arrivedAt: string | null;
+      doneAt: string | null;
+      /** @description From createdAt to arrivedAt. */
+      timeToArriveS: number | null;
+    };
+    /**
+     * @description `done` is a finished task that had no due time.
+     * @enum {string}
+     */
+    TaskOutcome: 'onTime' | 'late' | 'done' | 'overdue' | 'open' | 'cancelled';
+    TaskTotals: {
+      taskCount: number;
+      doneCount: number;
+      onTimeCount: number;
+      /** @description Late and overdue tasks. */
+      lateCount: number;
+      averageTimeToArriveS: number | null;
+    };
+    Presence: {
+      unit: components['schemas']['ReportUnit'];
+      passages: components['schemas']['Passage'][];
+    };
+    Passage: {
+      /** Format: date-time */
+      startedAt: string;
+      /** Format: date-time */
+      endedAt: string;
+      durationS: number;
+      minDistanceM: number;
+      /** @description False when the unit passed through. */
+      hasStop: boolean;
+    };
     Shift: {
       /** Format: uuid */
       id: string;

@@ -23,6 +23,7 @@ export function startMovementSimulator(
 ) {
   let mode: MovementMode = 'still';
   let waypoints: Point[] | null = null;
+  let lastReportAtMs = Date.now();
 
   /** Returns the heading, or null at the end of the route. */
   function advancePosition(distanceM: number): number | null {
@@ -47,11 +48,14 @@ export function startMovementSimulator(
   }
 
   setInterval(() => {
+    // A browser slows the timers of a hidden tab.
+    const elapsedMs = Date.now() - lastReportAtMs;
+    lastReportAtMs += elapsedMs;
     if (mode === 'noSignal') {
       return;
     }
     const speedKmh = SPEEDS_KMH[mode];
-    const distanceM = (speedKmh * 1_000 * REPORT_INTERVAL_MS) / HOUR_MS;
+    const distanceM = (speedKmh * 1_000 * elapsedMs) / HOUR_MS;
     const headingDeg = distanceM > 0 ? advancePosition(distanceM) : null;
     location.emitPosition({
       ...position.read(),

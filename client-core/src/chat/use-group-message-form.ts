@@ -7,6 +7,7 @@ import {
 } from '../api/generated-api';
 import { constraints } from '../api/generated-constraints';
 import { createTextRules } from '../forms/field-rules';
+import { updateSelection } from '../forms/selection';
 import { createSubmitHandler } from '../forms/submit-handler';
 import { useRequestId } from './use-request-id';
 
@@ -35,9 +36,7 @@ export function useGroupMessageForm(
   });
 
   function setUnitsSelected(unitIds: string[], isSelected: boolean): void {
-    const changedIds = new Set(unitIds);
-    const otherIds = field.value.filter(unitId => !changedIds.has(unitId));
-    field.onChange(isSelected ? [...otherIds, ...changedIds] : otherIds);
+    field.onChange(updateSelection(field.value, unitIds, isSelected));
   }
 
   const submit = createSubmitHandler(form, t, async values => {

@@ -59,7 +59,10 @@ export function describeErrorCause(
 ): string {
   return code === 'invalidValue'
     ? t(`imports.invalidValue.${column ?? 'name'}`)
-    : t(`imports.cause.${code}`, { lengthLimit, firstRowNumber });
+    : t(`imports.cause.${code}`, {
+        lengthLimit: lengthLimit ?? '',
+        firstRowNumber: firstRowNumber ?? '',
+      });
 }
 
 function joinNames(names: string[]): string {

@@ -5,10 +5,9 @@ import { useMatchingUnitIds } from '../chat/use-matching-unit-ids';
 import { matchesTeam } from './team-members';
 
 /** Narrows the people that a group message offers by name and team. */
-export function useRecipientFilter() {
+export function useRecipientFilter(teamId: string | null) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const [teamId, setTeamId] = useState<string | null>(null);
   const unitIds = useMatchingUnitIds(
     searchText,
     unit => hasAppUser(unit) && matchesTeam(unit, teamId),
@@ -20,8 +19,6 @@ export function useRecipientFilter() {
   return {
     searchText,
     setSearchText,
-    teamId,
-    setTeamId,
     unitIds,
     onShiftUnitIds,
     selectAllLabel: t(

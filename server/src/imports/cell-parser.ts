@@ -1,4 +1,5 @@
 import type { SheetCell } from '../spreadsheets/sheet-content.ts';
+import { normalizeKeyword } from './import-columns.ts';
 import type {
   ImportColumn,
   ImportError,
@@ -11,17 +12,21 @@ type ParsedCell = { text: string } | { errorCode: ImportError['code'] };
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+E\+?|E\+)\d+$/i;
 /** `3.56938E+14` after its cell was given a number format. */
 const ZERO_FILLED_IMEI_PATTERN = /^[1-9]\d{5}0{9}$/;
-/** Decimals, as in `356938035643809.00`, or digit groups, as in `356.938.035.643.809`. */
-const FORMATTED_NUMBER_PATTERN =
-  /^(\d+[.,]0+|\d{1,3}([.,' ]\d{3}){2,}([.,]0+)?)$/;
+/** Digit groups, as in `356.938.035.643.809`. A device id can contain dots, so removing them would be a guess. */
+const GROUPED_NUMBER_PATTERN = /^\d{1,3}([.,' ]\d{3}){2,}([.,]0+)?$/;
 const NUMBER_WITHOUT_PLUS_PATTERN = /^[1-9]\d{6,14}$/;
 
-/** Removes the `'0123` and `="0123"` wrappers that keep digits as text, and invisible formatting characters. */
-function unwrapIdentifier(text: string): string {
-  return text
-    .replaceAll(/\p{Format}/gu, '')
+/** Pasted text can have full-width or invisible characters, which nobody would type again. */
+function normalizeIdentifier(text: string): string {
+  return text.normalize('NFKC').replaceAll(/\p{Format}/gu, '');
+}
+
+/** Returns `0123` for `'0123` and `="0123"`, which keep digits as text, and `123` for `123.00`. */
+function unwrapDigits(text: string): string {
+  return normalizeIdentifier(text)
     .replace(/^'/, '')
-    .replace(/^="(.*)"$/, '$1');
+    .replace(/^="(.*)"$/, '$1')
+    .replace(/^(\d{1,15})[.,]00?$/, '$1');
 }
 
 function parseDeviceId(text: string): ParsedCell {
@@ -31,7 +36,7 @@ function parseDeviceId(text: string): ParsedCell {
   ) {
     return { errorCode: 'roundedNumber' };
   }
-  return FORMATTED_NUMBER_PATTERN.test(text)
+  return GROUPED_NUMBER_PATTERN.test(text)
     ? { errorCode: 'formattedNumber' }
     : { text };
 }
@@ -64,14 +69,15 @@ export function parseCell(
   }
   switch (column) {
     case 'deviceId':
-      return parseDeviceId(unwrapIdentifier(cell));
+      return parseDeviceId(unwrapDigits(cell));
     case 'phoneNumber':
-      return parsePhoneNumber(unwrapIdentifier(cell), options);
+      return parsePhoneNumber(unwrapDigits(cell), options);
     case 'role':
     case 'kind':
-      return { text: cell.toLowerCase() };
-    case 'name':
+      return { text: normalizeKeyword(cell) };
     case 'login':
+      return { text: normalizeIdentifier(cell) };
+    case 'name':
     case 'team':
       return { text: cell };
   }

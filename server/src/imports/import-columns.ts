@@ -16,9 +16,10 @@ export const COLUMN_HEADERS = {
   team: ['Team', 'Team name'],
 } as const satisfies Record<ImportColumn, string[]>;
 
-/** Ignores case, spaces and punctuation: `device_id` is `Device ID`. */
-function normalizeHeader(header: SheetCell): string {
-  return String(header)
+/** For headers, roles and types. Ignores case, width, spaces and punctuation: `device_id` is `Device ID`. */
+export function normalizeKeyword(keyword: SheetCell): string {
+  return String(keyword)
+    .normalize('NFKC')
     .toLowerCase()
     .replaceAll(/[^\p{Letter}\p{Number}]/gu, '');
 }
@@ -26,13 +27,13 @@ function normalizeHeader(header: SheetCell): string {
 const COLUMNS_BY_HEADER = new Map(
   IMPORT_COLUMNS.flatMap(column =>
     COLUMN_HEADERS[column].map(
-      header => [normalizeHeader(header), column] as const,
+      header => [normalizeKeyword(header), column] as const,
     ),
   ),
 );
 
 export function findColumn(header: SheetCell): ImportColumn | undefined {
-  return COLUMNS_BY_HEADER.get(normalizeHeader(header));
+  return COLUMNS_BY_HEADER.get(normalizeKeyword(header));
 }
 
 export function isHeader(cells: SheetCell[]): boolean {

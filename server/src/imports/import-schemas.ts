@@ -76,11 +76,9 @@ const importRowSchema = z
     rowNumber: z.int(),
     name: z.string(),
     source: positionSourceSchema,
-    identifier: z
-      .string()
-      .meta({
-        description: 'The login, device id or E.164 phone number, by source.',
-      }),
+    identifier: z.string().meta({
+      description: 'The login, device id or E.164 phone number, by source.',
+    }),
     role: roleSchema.nullable(),
     kind: unitKindSchema,
     teamName: z.string().nullable(),

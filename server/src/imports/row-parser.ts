@@ -69,7 +69,7 @@ function getIssueCode(
   column: ImportColumn,
   text: string | undefined,
 ): ImportError['code'] {
-  if (!text) {
+  if (text === undefined) {
     return 'required';
   }
   if (issue.code === 'too_small' || issue.code === 'too_big') {

@@ -49,6 +49,7 @@ describe('files as spreadsheets save them', () => {
       ['Name,Device ID', `Kühlwagen,="${IMEI}"`],
       2,
     ],
+    ['an id with a zero decimal', ['Name,Device ID', `Kühlwagen,${IMEI}.0`], 2],
     ['an id in a number cell', numberCellXlsx, 2],
     [
       'an id stored with an exponent',

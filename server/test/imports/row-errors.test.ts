@@ -43,7 +43,6 @@ describe('invalid rows', () => {
     ],
     ['Van,,3.56938E14', { code: 'roundedNumber', column: 'deviceId' }],
     ['Van,,356938000000000', { code: 'roundedNumber', column: 'deviceId' }],
-    ['Van,,356938035643809.0', { code: 'formattedNumber', column: 'deviceId' }],
     [
       'Van,,356.938.035.643.809',
       { code: 'formattedNumber', column: 'deviceId' },
@@ -91,6 +90,26 @@ describe('invalid rows', () => {
       { code, column: 'deviceId' },
     ]);
   });
+});
+
+describe('corrected values', () => {
+  it('removes an invisible character from a login', async () => {
+    const preview = await previewFile(admin, [HEADER, 'Anna,anna\u200b.berg']);
+
+    expect(preview.validRows).toMatchObject([{ identifier: 'anna.berg' }]);
+  });
+
+  it.each(['MANAGER', 'Manager.', 'Ｍａｎａｇｅｒ'])(
+    'reads the role %s',
+    async roleText => {
+      const preview = await previewFile(admin, [
+        HEADER,
+        `Anna,anna,,,${roleText}`,
+      ]);
+
+      expect(preview.validRows).toMatchObject([{ role: 'manager' }]);
+    },
+  );
 
   it('restores a dropped + on request', async () => {
     const content = await buildXlsx([

@@ -4,6 +4,7 @@ import {
   spacing,
 } from '@crewlight/client-core/theme/tokens';
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { getFloatingStyle } from '../../themes/surfaces';
@@ -20,6 +21,8 @@ interface ChipProps {
   leading?: ReactNode;
   /** Makes the chip a toggle. Omit it for a chip that performs an action. */
   isSelected?: boolean;
+  /** For a chip that opens a list of options. `isSelected` then only highlights it. */
+  hasOptions?: boolean;
   /** For a chip over the map. */
   isFloating?: boolean;
 }
@@ -30,14 +33,16 @@ export function Chip({
   icon,
   leading,
   isSelected,
+  hasOptions = false,
   isFloating = false,
 }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'accentText' : 'textPrimary';
+  const isToggle = isSelected !== undefined && !hasOptions;
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
-      aria-checked={isSelected}
+      role={isToggle ? 'checkbox' : 'button'}
+      aria-checked={isToggle ? isSelected : undefined}
       onPress={() => onPress()}
       hasRipple={false}
       style={styles.touchTarget}
@@ -51,16 +56,27 @@ export function Chip({
       >
         {leading ? <View style={styles.leading}>{leading}</View> : null}
         {icon && <Icon icon={icon} size={16} color={color} />}
-        <Text variant="caption" color={color} isStrong numberOfLines={1}>
+        <Text
+          variant="caption"
+          color={color}
+          isStrong
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </Text>
+        {hasOptions && <Icon icon={ChevronDown} size={14} color={color} />}
       </View>
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles((colors, colorScheme) => ({
-  touchTarget: { minHeight: MIN_TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  touchTarget: {
+    maxWidth: '100%',
+    minHeight: MIN_TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+  },
   chip: {
     minWidth: MIN_TOUCH_TARGET_SIZE,
     minHeight: 36,
@@ -74,6 +90,7 @@ const useStyles = createThemedStyles((colors, colorScheme) => ({
     borderColor: colors.surfaceRaised,
     backgroundColor: colors.surfaceRaised,
   },
+  label: { flexShrink: 1 },
   leading: { marginLeft: -2 },
   floating: getFloatingStyle(colors, colorScheme),
   selected: {

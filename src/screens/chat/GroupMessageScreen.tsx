@@ -1,12 +1,9 @@
-import {
-  hasAppUser,
-  isOnShift,
-} from '@crewlight/client-core/chat/unit-recipient';
 import { useMessageCounter } from '@crewlight/client-core/chat/use-composer';
 import { useGroupMessageForm } from '@crewlight/client-core/chat/use-group-message-form';
-import { useMatchingUnitIds } from '@crewlight/client-core/chat/use-matching-unit-ids';
+import { useRecipientFilter } from '@crewlight/client-core/teams/use-recipient-filter';
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { Chip } from '../../components/buttons/Chip';
 import { Divider } from '../../components/display/Divider';
+import { EmptyState } from '../../components/feedback/EmptyState';
 import { ErrorLine } from '../../components/feedback/ErrorLine';
 import { FormTextField } from '../../components/inputs/FormTextField';
 import { Screen } from '../../components/layout/Screen';
@@ -21,6 +19,7 @@ import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { DiscardGuard } from '../../components/overlays/DiscardGuard';
 import { useToast } from '../../components/overlays/toast-context';
+import { TeamFilterChip } from '../../components/units/TeamFilterChip';
 import type { StackScreenProps } from '../../navigation/navigators';
 import { UnitChoiceList } from './UnitChoiceList';
 
@@ -29,9 +28,8 @@ export function GroupMessageScreen({
 }: StackScreenProps<'GroupMessage'>) {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const [searchText, setSearchText] = useState('');
-  const unitIds = useMatchingUnitIds(searchText, hasAppUser);
-  const onShiftUnitIds = useMatchingUnitIds(searchText, isOnShift);
+  const [teamId, setTeamId] = useState<string | null>(null);
+  const filter = useRecipientFilter(teamId);
   const {
     form,
     textRules,
@@ -66,21 +64,26 @@ export function GroupMessageScreen({
       <ScreenHeader title={t('chat.group.title')} />
       <UnitChoiceList
         role="checkbox"
-        unitIds={unitIds}
+        unitIds={filter.unitIds}
         selectedUnitIds={selectedUnitIds}
         onPress={({ id }) => setUnitsSelected([id], !selection.has(id))}
-        searchText={searchText}
+        searchText={filter.searchText}
         searchPlaceholder={t('chat.search')}
-        onSearchTextChange={setSearchText}
+        onSearchTextChange={filter.setSearchText}
+        emptyState={
+          filter.isTeamEmpty ? (
+            <EmptyState icon={UsersRound} title={t('teams.recipients.empty')} />
+          ) : undefined
+        }
       >
         <View style={styles.chips}>
+          <TeamFilterChip value={teamId} onChange={setTeamId} />
+          {renderSelectionChip(filter.selectAllLabel, filter.unitIds)}
           {renderSelectionChip(
-            t('chat.group.selectAll', { total: unitIds.length }),
-            unitIds,
-          )}
-          {renderSelectionChip(
-            t('chat.group.selectOnShift', { total: onShiftUnitIds.length }),
-            onShiftUnitIds,
+            t('chat.group.selectOnShift', {
+              total: filter.onShiftUnitIds.length,
+            }),
+            filter.onShiftUnitIds,
           )}
         </View>
       </UnitChoiceList>

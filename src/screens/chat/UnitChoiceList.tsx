@@ -2,7 +2,7 @@ import type { Unit } from '@crewlight/client-core/api/generated-api';
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import { useUnitCountQuery } from '@crewlight/client-core/units/use-units';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { SearchField } from '../../components/inputs/SearchField';
@@ -18,6 +18,7 @@ interface UnitChoiceListProps {
   searchText: string;
   searchPlaceholder: string;
   onSearchTextChange: (searchText: string) => void;
+  emptyState?: ReactElement;
   /** Between the search field and the list. */
   children?: ReactNode;
 }
@@ -30,6 +31,7 @@ export function UnitChoiceList({
   searchText,
   searchPlaceholder,
   onSearchTextChange,
+  emptyState = <NoMatches searchText={searchText} />,
   children,
 }: UnitChoiceListProps) {
   const bottomInset = useBottomInset();
@@ -57,7 +59,7 @@ export function UnitChoiceList({
                 onPress={onPress}
               />
             )}
-            ListEmptyComponent={<NoMatches searchText={searchText} />}
+            ListEmptyComponent={emptyState}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             maintainVisibleContentPosition={{ disabled: true }}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/EmptyState';
 import { ToggleChip } from '../components/ToggleChip';
 import { TeamPicker } from '../teams/TeamPicker';
+import { useUrlTeamId } from '../teams/use-url-team-id';
 import {
   ChecklistSearch,
   UnitChecklist,
@@ -45,7 +46,8 @@ export function RecipientChecklist({
   onSelectionChange,
 }: RecipientChecklistProps) {
   const { t } = useTranslation();
-  const filter = useRecipientFilter();
+  const [teamId, setTeamId] = useUrlTeamId();
+  const filter = useRecipientFilter(teamId);
   const selection = new Set(selectedUnitIds);
 
   function renderChip(label: string, chipUnitIds: string[]) {
@@ -69,7 +71,7 @@ export function RecipientChecklist({
           value={filter.searchText}
           onChange={filter.setSearchText}
         />
-        <TeamPicker value={filter.teamId} onChange={filter.setTeamId} />
+        <TeamPicker value={teamId} onChange={setTeamId} />
       </Group>
       <Group gap="sm">
         {renderChip(filter.selectAllLabel, filter.unitIds)}

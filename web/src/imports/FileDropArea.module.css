@@ -5,7 +5,7 @@
   gap: var(--mantine-spacing-xs);
   align-items: center;
   padding: var(--mantine-spacing-xxl);
-  border: 1.5px dashed var(--color-border);
+  border: 1px dashed var(--color-status-offline);
   border-radius: var(--mantine-radius-lg);
   background: var(--color-surface);
   text-align: center;

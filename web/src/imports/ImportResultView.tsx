@@ -4,13 +4,20 @@ import type {
   SpreadsheetFormat,
 } from '@crewlight/client-core/api/generated-api';
 import { describeResult } from '@crewlight/client-core/imports/import-text';
-import { Button, Card, Group, Stack } from '@mantine/core';
+import {
+  Button,
+  Card,
+  Group,
+  Stack,
+  Text,
+  ThemeIcon,
+  Title,
+} from '@mantine/core';
 import { Check, KeyRound, MessageSquareText } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { DownloadButton } from '../components/DownloadButton';
-import { EmptyState } from '../components/EmptyState';
 import { SettingsRow } from '../components/SettingsSection';
 import { UnsavedCodesGuard } from './UnsavedCodesGuard';
 
@@ -44,14 +51,23 @@ export function ImportResultView({ result, onRestart }: ImportResultViewProps) {
 
   return (
     <Stack gap="md" w="100%" maw={560} mx="auto">
-      <div role="status">
-        <EmptyState
-          icon={Check}
+      <Stack role="status" align="center" gap="xs" mt="xxl" mb="lg" ta="center">
+        <ThemeIcon
+          variant="light"
           color="accent"
-          title={t('imports.result.title')}
-          description={describeResult(t, result)}
-        />
-      </div>
+          size={56}
+          radius="50%"
+          mb="md"
+        >
+          <Check size={26} />
+        </ThemeIcon>
+        <Title order={2} size="h1">
+          {t('imports.result.title')}
+        </Title>
+        <Text size="sm" c="dimmed">
+          {describeResult(t, result)}
+        </Text>
+      </Stack>
       {activationCodes.length > 0 && (
         <Card>
           <SettingsRow

@@ -1,5 +1,5 @@
 import { listPreviewNotes } from '@crewlight/client-core/imports/import-text';
-import { Button, Card, Switch } from '@mantine/core';
+import { Button, Card, Group, Switch, Text } from '@mantine/core';
 import { CircleAlert, Info, Phone } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { ListSkeleton } from '../components/ListSkeleton';
@@ -9,6 +9,7 @@ import { ColumnGuide } from './ColumnGuide';
 import { ErrorTable } from './ErrorTable';
 import { FileCard } from './FileCard';
 import { RowTable } from './RowTable';
+import { UnsavedCodesGuard } from './UnsavedCodesGuard';
 import type { ImportState } from './use-import';
 
 function RestorePlusCard({ state }: { state: ImportState }) {
@@ -39,6 +40,7 @@ export function ImportReview({ state }: { state: ImportState }) {
   const { t } = useTranslation();
   const { preview, errorMessage } = state;
   const errors = preview?.errors ?? [];
+  const hasInvitations = preview?.validRows.some(row => row.source === 'app');
   const alertMessage =
     errors.length > 0 ? t('imports.preview.fixHint') : errorMessage;
   const retryButton = (
@@ -54,7 +56,12 @@ export function ImportReview({ state }: { state: ImportState }) {
     return (
       <>
         {listPreviewNotes(t, preview).map(note => (
-          <Notice key={note} icon={Info} color="gray" message={note} />
+          <Group key={note} gap="sm" px="lg" c="dimmed" wrap="nowrap">
+            <Info size={16} />
+            <Text size="sm" flex={1}>
+              {note}
+            </Text>
+          </Group>
         ))}
         {errors.length > 0 ? (
           <ErrorTable errors={errors} />
@@ -81,6 +88,7 @@ export function ImportReview({ state }: { state: ImportState }) {
         <RestorePlusCard state={state} />
       )}
       {renderContent()}
+      {state.isSaving && hasInvitations && <UnsavedCodesGuard />}
     </>
   );
 }

@@ -10,6 +10,7 @@ import {
 } from '@crewlight/client-core/api/generated-api';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUrlParams } from '../hooks/use-url-params';
 
 /** The server's limit. Checking it first avoids loading a huge file into memory. */
 const MAX_FILE_SIZE_BYTES = 5 * 1024 * 1024;
@@ -19,6 +20,7 @@ export function useImport() {
   const { t } = useTranslation();
   const [previewImport, previewRequest] = usePreviewImportMutation();
   const [importFile, saveRequest] = useImportFileMutation();
+  const [, updateParams] = useUrlParams();
   const [fileName, setFileName] = useState<string>();
   const [readErrorMessage, setReadErrorMessage] = useState<string>();
   const upload = previewRequest.originalArgs;
@@ -28,6 +30,7 @@ export function useImport() {
     saveRequest.reset();
     setFileName(undefined);
     setReadErrorMessage(undefined);
+    updateParams({ sort: null, page: null });
   }
 
   async function chooseFile(file: File) {

@@ -51,6 +51,7 @@ export function TeamPicker({
         {options.map(option => (
           <Menu.Item
             key={option.value}
+            data-autofocus={option.value === selectedValue || undefined}
             aria-current={option.value === selectedValue}
             rightSection={option.value === selectedValue && <Check size={16} />}
             onClick={() => selectValue(option.value)}

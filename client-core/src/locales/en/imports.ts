@@ -107,7 +107,7 @@ export const imports = {
     roundedNumber:
       'The spreadsheet rounded this number, and its last digits are lost. Format the column as Text and type it again.',
     formattedNumber:
-      'The spreadsheet added decimals or separators. Format the column as Text and type it again.',
+      'The spreadsheet added separators to this number. Format the column as Text and type it again.',
     plusMissing:
       'The + before the country code is missing. Spreadsheets drop it from number cells.',
     identifierMissing: 'Add a login, a device ID or a phone number.',
@@ -137,7 +137,7 @@ export const imports = {
     title: 'Import complete',
     codesTitle: 'Download the invitation codes now',
     codesDescription:
-      'They are available only here. Each person needs their code to set a password within 7 days.',
+      'You can’t get them later. Each code sets one password and lasts 7 days.',
     download: { xlsx: 'Download for Excel', csv: 'Download CSV' },
     consentTitle: 'Consent texts are on their way',
     consentDescription:

@@ -1,9 +1,11 @@
 import { searchUnits } from '@crewlight/client-core/admin/list-search';
 import {
+  useListTeamsQuery,
   useListUnitsQuery,
   useListUsersQuery,
   type Unit,
 } from '@crewlight/client-core/api/generated-api';
+import { matchesTeam } from '@crewlight/client-core/teams/team-members';
 import { useUnitDescription } from '@crewlight/client-core/units/use-unit-description';
 import { Text } from '@mantine/core';
 import { UsersRound } from 'lucide-react';
@@ -33,10 +35,18 @@ function LastSeenCell({ unit }: { unit: Unit }) {
   );
 }
 
-export function ActiveUnitTable({ searchText }: { searchText: string }) {
+interface ActiveUnitTableProps {
+  searchText: string;
+  teamId: string | null;
+}
+
+export function ActiveUnitTable({ searchText, teamId }: ActiveUnitTableProps) {
   const { t } = useTranslation();
   const query = useListUnitsQuery();
   const { data: users = [] } = useListUsersQuery();
+  const { data: teams = [] } = useListTeamsQuery();
+  const getTeamName = (unit: Unit) =>
+    teams.find(({ id }) => id === unit.teamId)?.name ?? null;
 
   /** A phone-app unit is renamed and removed together with its user. */
   function renderMenu(unit: Unit) {
@@ -49,6 +59,12 @@ export function ActiveUnitTable({ searchText }: { searchText: string }) {
 
   const columns: TableColumn<Unit>[] = [
     ...createUnitColumns(t),
+    {
+      id: 'team',
+      header: t('teams.filter.label'),
+      renderCell: unit => getTeamName(unit) ?? t('units.reading.unknown'),
+      getSortValue: getTeamName,
+    },
     {
       id: 'lastSeen',
       header: t('admin.column.lastSeen'),
@@ -69,7 +85,9 @@ export function ActiveUnitTable({ searchText }: { searchText: string }) {
         />
       );
     }
-    const rows = searchUnits(units, searchText);
+    const rows = searchUnits(units, searchText).filter(unit =>
+      matchesTeam(unit, teamId),
+    );
     return rows.length === 0 ? (
       <NoMatchesState />
     ) : (

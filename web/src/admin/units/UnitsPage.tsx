@@ -2,6 +2,8 @@ import { SegmentedControl } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useUrlParams } from '../../hooks/use-url-params';
 import { useUrlText } from '../../hooks/use-url-text';
+import { TeamPicker } from '../../teams/TeamPicker';
+import { useUrlTeamId } from '../../teams/use-url-team-id';
 import { SearchToolbar } from '../SearchToolbar';
 import { ActiveUnitTable } from './ActiveUnitTable';
 import { AddButton } from './AddDialogs';
@@ -11,6 +13,7 @@ export function UnitsPage() {
   const { t } = useTranslation();
   const [params, updateParams] = useUrlParams();
   const [searchText, setSearchText] = useUrlText('search');
+  const [teamId, setTeamId] = useUrlTeamId();
   const filter = params.get('filter') === 'archived' ? 'archived' : 'active';
   return (
     <>
@@ -19,6 +22,9 @@ export function UnitsPage() {
         value={searchText}
         onChange={setSearchText}
       >
+        {filter === 'active' && (
+          <TeamPicker value={teamId} onChange={setTeamId} />
+        )}
         <SegmentedControl
           aria-label={t('admin.filter')}
           data={[
@@ -33,7 +39,7 @@ export function UnitsPage() {
         <AddButton />
       </SearchToolbar>
       {filter === 'active' ? (
-        <ActiveUnitTable searchText={searchText} />
+        <ActiveUnitTable searchText={searchText} teamId={teamId} />
       ) : (
         <ArchivedUnitTable searchText={searchText} />
       )}

@@ -1,0 +1,32 @@
+import { createCompany } from '../support/accounts';
+import { findSeriousViolations, signInToConsole } from '../support/console-app';
+import { expect, getConsoleUrl, test } from '../support/fixtures';
+
+test('filters the live map by a new team, and keeps the filter in the URL', async ({
+  page,
+}) => {
+  const company = await createCompany();
+  await company.addTracker('Van 01');
+  await company.addTracker('Van 02');
+  await signInToConsole(page, company.admin, '/admin/teams');
+
+  await page.getByRole('button', { name: 'New team' }).click();
+  await page.getByLabel('Team name').fill('North');
+  await page.getByRole('checkbox', { name: 'Van 02' }).check();
+  expect(await findSeriousViolations(page)).toEqual([]);
+  await page.getByRole('button', { name: 'Create team' }).click();
+  await expect(page.getByRole('row', { name: 'North' })).toContainText(
+    '1 vehicle',
+  );
+
+  await page.goto(getConsoleUrl('/map'));
+  await page.getByRole('button', { name: 'Team: All teams' }).click();
+  await page.getByRole('menuitem', { name: 'North' }).click();
+  await expect(page).toHaveURL(/team=/);
+  await page.reload();
+
+  await expect(page.getByRole('button', { name: 'Team: North' })).toBeVisible();
+  await expect(
+    page.getByRole('listbox', { name: 'Units' }).getByRole('option'),
+  ).toHaveText([/Van 02/]);
+});

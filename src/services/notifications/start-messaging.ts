@@ -32,9 +32,8 @@ export function startMessaging(runtime: CoreRuntime): void {
         return;
       }
       nextCheckTimeMs = Date.now() + CONNECTED_CHECK_INTERVAL_MS;
-      await chatSync.run();
+      await Promise.all([chatSync.run(), openTasks?.refetch()]);
       await messageAlerts.run();
-      await openTasks?.refetch();
     }
 
     return [

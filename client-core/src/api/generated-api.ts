@@ -128,6 +128,24 @@ const injectedRtkApi = api
         }),
         invalidatesTags: [],
       }),
+      getConsoleSession: build.query<
+        GetConsoleSessionApiResponse,
+        GetConsoleSessionApiArg
+      >({
+        query: () => ({ url: `/auth/console-session` }),
+        providesTags: ['Session'],
+      }),
+      updateConsoleSession: build.mutation<
+        UpdateConsoleSessionApiResponse,
+        UpdateConsoleSessionApiArg
+      >({
+        query: queryArg => ({
+          url: `/auth/console-session`,
+          method: 'PUT',
+          body: queryArg,
+        }),
+        invalidatesTags: ['Session'],
+      }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
         query: () => ({ url: `/auth/logout`, method: 'POST' }),
         invalidatesTags: [],
@@ -912,6 +930,14 @@ export type SignInApiResponse = /** status 200 Success. */ TokenSession;
 export type SignInApiArg = Credentials;
 export type SignInToConsoleApiResponse = /** status 200 Success. */ Session;
 export type SignInToConsoleApiArg = ConsoleCredentials;
+export type GetConsoleSessionApiResponse = /** status 200 Success. */ {
+  remember: boolean;
+};
+export type GetConsoleSessionApiArg = void;
+export type UpdateConsoleSessionApiResponse = unknown;
+export type UpdateConsoleSessionApiArg = {
+  remember: boolean;
+};
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
 export type GetSessionApiResponse = /** status 200 Success. */ Session;
@@ -2189,6 +2215,8 @@ export const {
   useActivateAccountMutation,
   useSignInMutation,
   useSignInToConsoleMutation,
+  useGetConsoleSessionQuery,
+  useUpdateConsoleSessionMutation,
   useSignOutMutation,
   useGetSessionQuery,
   useChangePasswordMutation,

@@ -12,7 +12,7 @@ import {
 export const MAX_TILE_ZOOM = 16;
 
 /** Unlike z.coerce, rejects an empty parameter instead of reading it as 0. */
-function createNumericParameter(schema: z.ZodNumber) {
+export function createNumericParameter(schema: z.ZodNumber) {
   return z
     .string()
     .transform(text => (text.trim() ? Number(text) : NaN))
@@ -20,8 +20,8 @@ function createNumericParameter(schema: z.ZodNumber) {
     .meta({ type: 'number' });
 }
 
-const latitudeParameter = createNumericParameter(latitudeSchema);
-const longitudeParameter = createNumericParameter(longitudeSchema);
+export const latitudeParameter = createNumericParameter(latitudeSchema);
+export const longitudeParameter = createNumericParameter(longitudeSchema);
 
 const mapBoundsSchema = z
   .object({

@@ -15,4 +15,6 @@ export const LOCATION_TABLES = [
   { table: 'shifts', timeColumn: 'endedAt' },
   { table: 'visits', timeColumn: 'lastSeenAt' },
   { table: 'alerts', timeColumn: 'occurredAt' },
+  // By its start, so that a day is dropped as soon as any of its fixes can be.
+  { table: 'dailyTotals', timeColumn: 'startedAt' },
 ] as const satisfies LocationTable[];

@@ -56,6 +56,12 @@ export function selectPersonalRecords(database: Database, user: User) {
       .where('geofences.companyId', '=', companyId)
       .where('unitId', '=', unitId)
       .orderBy('arrivedAt'),
+    dailyTotals: database
+      .selectFrom('dailyTotals')
+      .selectAll()
+      .where('companyId', '=', companyId)
+      .where('unitId', '=', unitId)
+      .orderBy('startedAt'),
     alerts: database
       .selectFrom('alerts')
       .selectAll()

@@ -1,4 +1,5 @@
 import type { AppContext } from '../app-context.ts';
+import type { LocationViewAction } from '../audit/audit-actions.ts';
 import { recordLocationViews } from '../audit/audit-recorder.ts';
 import type { Caller } from '../auth/caller.ts';
 import type { Database } from '../database/connection.ts';
@@ -40,9 +41,10 @@ export async function authorizeHistoryView(
   caller: Caller,
   unitId: string,
   range: TimeRange,
+  action: LocationViewAction = 'historyViewed',
 ): Promise<HistoryScope> {
   const unit = await getAccessibleUnit(context, caller, unitId);
   assertValidRange(range, caller.timeZone);
-  await recordLocationViews(context, caller, 'historyViewed', [unitId]);
+  await recordLocationViews(context, caller, action, [unitId]);
   return getHistoryScope(context.database, unit, range);
 }

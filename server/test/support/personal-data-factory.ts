@@ -24,6 +24,13 @@ export async function createPersonalData(server, { manager, employee }) {
     })),
   );
   await server.runJob('evaluate-visits');
+  // Fills the cache of daily totals.
+  await manager
+    .get('/reports/mileage', {
+      from: getTimeMinutesAgo(server, 20),
+      to: getTimeMinutesAgo(server, 0),
+    })
+    .expect(200);
   const task = await createTask({ manager, employee }, { title: text });
   await applyTaskStates(employee, task, ['accepted']);
   await emitMessage(await employee.connectSocket(), manager, { text });

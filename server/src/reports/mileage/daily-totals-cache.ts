@@ -1,0 +1,131 @@
+import type { AppContext } from '../../app-context.ts';
+import { addMilliseconds, DAY_MS } from '../../clock.ts';
+import type { Database } from '../../database/connection.ts';
+import {
+  clearStaleMarks,
+  listStaleMarks,
+} from '../../fixes/stale-mark-repository.ts';
+import { getHistoryScope } from '../../tracks/history-access.ts';
+import { analyzeTrack } from '../../tracks/track-service.ts';
+import {
+  groupBy,
+  mapConcurrently,
+  splitIntoBatches,
+} from '../../collections.ts';
+import { getDay, listDays } from '../company-days.ts';
+import type { ReportScope } from '../report-definition.ts';
+import type { ReportUnit } from '../report-schemas.ts';
+import { listReportUnits } from '../report-unit-repository.ts';
+import {
+  completeLeases,
+  deleteStaleTotals,
+  insertLeases,
+  listActiveCompanies,
+  listStoredTotals,
+  lockDailyTotals,
+  type StoredTotals,
+} from './daily-totals-repository.ts';
+
+/** Shift changes wait for the units of a running transaction, so it covers few enough to be short. */
+const TRANSACTION_UNIT_COUNT = 100;
+const PRECOMPUTED_PERIOD_MS = 31 * DAY_MS;
+
+type CacheScope = Pick<ReportScope, 'companyId' | 'units' | 'days'>;
+
+/**
+ * Drops the stale days and leases the missing ones. They are computed afterwards,
+ * with no lock held: whatever invalidates a day meanwhile deletes its lease too.
+ */
+function readCache(
+  database: Database,
+  { companyId, units, days }: CacheScope,
+): Promise<StoredTotals[]> {
+  const unitIds = units.map(unit => unit.id);
+  return database.transaction().execute(async transaction => {
+    await lockDailyTotals(transaction, companyId);
+    const marks = await listStaleMarks(
+      transaction,
+      companyId,
+      'totalsStaleFrom',
+      unitIds,
+    );
+    await deleteStaleTotals(transaction, companyId, marks);
+    await insertLeases(transaction, companyId, unitIds, days);
+    const storedTotals = await listStoredTotals(
+      transaction,
+      companyId,
+      unitIds,
+      days,
+    );
+    await clearStaleMarks(transaction, companyId, 'totalsStaleFrom', marks);
+    return storedTotals;
+  });
+}
+
+/** Returns `storedTotals` with its leased days computed, each exactly as History computes that day. */
+async function computeLeasedDays(
+  { database, pool }: AppContext,
+  unit: ReportUnit & { companyId: string },
+  storedTotals: StoredTotals[],
+): Promise<StoredTotals[]> {
+  const leasedDays = storedTotals.filter(day => day.leaseId !== null);
+  const from = leasedDays[0]?.startedAt;
+  const to = leasedDays.at(-1)?.endedAt;
+  if (!from || !to) {
+    return storedTotals;
+  }
+  const scope = await getHistoryScope(database, unit, { from, to });
+  const results = new Map<StoredTotals, StoredTotals>();
+  for (const day of leasedDays) {
+    const { summary, firstWaypoint } = await analyzeTrack(pool, {
+      ...scope,
+      from: day.startedAt,
+      to: day.endedAt,
+    });
+    results.set(day, {
+      ...day,
+      ...summary,
+      hasTrack: firstWaypoint !== undefined,
+    });
+  }
+  await completeLeases(database, unit.companyId, unit.id, [
+    ...results.values(),
+  ]);
+  return storedTotals.map(day => results.get(day) ?? day);
+}
+
+/** Returns the totals of each unit's days that have a fix, oldest first. */
+export async function getDailyTotals(context: AppContext, scope: CacheScope) {
+  const { companyId } = scope;
+  const results: { unit: ReportUnit; days: StoredTotals[] }[] = [];
+  for (const units of splitIntoBatches(scope.units, TRANSACTION_UNIT_COUNT)) {
+    const storedTotals = await readCache(context.database, { ...scope, units });
+    const totalsByUnitId = groupBy(storedTotals, day => day.unitId);
+    const batchResults = await mapConcurrently(units, async unit => ({
+      unit,
+      days: await computeLeasedDays(
+        context,
+        { ...unit, companyId },
+        totalsByUnitId.get(unit.id) ?? [],
+      ),
+    }));
+    results.push(...batchResults);
+  }
+  return results;
+}
+
+/** Fills the cache for the finished days of the last month, so that a report has only today to compute. */
+export async function precomputeDailyTotals(
+  context: AppContext,
+): Promise<void> {
+  const { database, clock } = context;
+  for (const { companyId, timeZone } of await listActiveCompanies(database)) {
+    const to = getDay(clock.now(), timeZone).from;
+    const from = addMilliseconds(to, -PRECOMPUTED_PERIOD_MS);
+    await getDailyTotals(context, {
+      companyId,
+      units: await listReportUnits(database, companyId),
+      days: listDays({ from, to }, timeZone),
+    });
+  }
+}

@@ -8,6 +8,7 @@ import { limitFailedAttempts } from './attempt-limiter.ts';
 import {
   activationInputSchema,
   consoleCredentialsSchema,
+  consoleSessionSchema,
   credentialsSchema,
   passwordChangeInputSchema,
   sessionSchema,
@@ -19,6 +20,8 @@ import { ALL_ROLES } from './caller.ts';
 import {
   assertSameOrigin,
   clearSessionCookie,
+  isSessionRemembered,
+  renewSessionCookie,
   setSessionCookie,
 } from './session-cookie.ts';
 import { deleteSessionsUnusedSince } from './session-repository.ts';
@@ -100,6 +103,29 @@ export const authModule: ServerModule = {
         setSessionCookie(response, token, body.remember);
         return session;
       },
+    }),
+    defineRoute({
+      operationId: 'getConsoleSession',
+      method: 'get',
+      path: '/auth/console-session',
+      summary: 'Get whether the session cookie outlives the browser session',
+      tags: ['Session'],
+      access: ALL_ROLES,
+      response: { status: 200, schema: consoleSessionSchema },
+      handler: ({ request }) => ({ remember: isSessionRemembered(request) }),
+    }),
+    defineRoute({
+      operationId: 'updateConsoleSession',
+      method: 'put',
+      path: '/auth/console-session',
+      summary: 'Set whether the session cookie outlives the browser session',
+      tags: ['Session'],
+      access: ALL_ROLES,
+      body: consoleSessionSchema,
+      response: { status: 204 },
+      errors: { 403: 'The request has no session cookie.' },
+      handler: ({ request, response, body }) =>
+        renewSessionCookie(request, response, body.remember),
     }),
     defineRoute({
       operationId: 'signOut',

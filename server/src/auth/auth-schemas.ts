@@ -19,8 +19,10 @@ export const credentialsSchema = z
   })
   .meta({ id: 'Credentials' });
 
+export const consoleSessionSchema = z.object({ remember: z.boolean() });
+
 export const consoleCredentialsSchema = credentialsSchema
-  .extend({ remember: z.boolean() })
+  .extend(consoleSessionSchema.shape)
   .meta({ id: 'ConsoleCredentials' });
 
 export const activationInputSchema = z

@@ -2,9 +2,12 @@ import type { IncomingMessage } from 'node:http';
 import { parse as parseCookies } from 'cookie';
 import type { CookieOptions, Response } from 'express';
 import { DAY_MS } from '../clock.ts';
-import { ApiError } from '../http/api-error.ts';
+import { ApiError, createForbiddenError } from '../http/api-error.ts';
 
 export const SESSION_COOKIE_NAME = 'crewlight_session';
+
+/** Browsers do not send a cookie's expiry, so this cookie records whether the session cookie has one. */
+const REMEMBER_COOKIE_NAME = 'crewlight_remember';
 
 /** Longer than the session's idle timeout, which the server enforces. */
 const REMEMBERED_COOKIE_LIFETIME_MS = 365 * DAY_MS;
@@ -41,17 +44,39 @@ export function readSessionCookie(
   return token;
 }
 
+export function isSessionRemembered({ headers }: IncomingMessage): boolean {
+  return parseCookies(headers.cookie ?? '')[REMEMBER_COOKIE_NAME] === 'true';
+}
+
 export function setSessionCookie(
   response: Response,
   token: string,
   isRemembered: boolean,
 ): void {
-  response.cookie(SESSION_COOKIE_NAME, token, {
+  const options = {
     ...COOKIE_OPTIONS,
     maxAge: isRemembered ? REMEMBERED_COOKIE_LIFETIME_MS : undefined,
-  });
+  };
+  response.cookie(SESSION_COOKIE_NAME, token, options);
+  response.cookie(REMEMBER_COOKIE_NAME, String(isRemembered), options);
+}
+
+/** Sets the request's own session cookie again, with the lifetime that `isRemembered` selects. */
+export function renewSessionCookie(
+  request: IncomingMessage,
+  response: Response,
+  isRemembered: boolean,
+): void {
+  const token = readSessionCookie(request);
+  if (token === undefined) {
+    throw createForbiddenError(
+      `The request has no ${SESSION_COOKIE_NAME} cookie`,
+    );
+  }
+  setSessionCookie(response, token, isRemembered);
 }
 
 export function clearSessionCookie(response: Response): void {
   response.clearCookie(SESSION_COOKIE_NAME, COOKIE_OPTIONS);
+  response.clearCookie(REMEMBER_COOKIE_NAME, COOKIE_OPTIONS);
 }

@@ -8,6 +8,7 @@ import { SettingsRow, SettingsSection } from '../components/SettingsSection';
 import { useUrlDialog } from '../hooks/use-url-dialog';
 import { AppearanceSection } from './AppearanceSection';
 import { PasswordDialog } from './PasswordDialog';
+import { RememberMeRow } from './RememberMeRow';
 
 export function GeneralPage() {
   const { t } = useTranslation();
@@ -30,6 +31,7 @@ export function GeneralPage() {
             {t('settings.signOut.action')}
           </Button>
         </SettingsRow>
+        <RememberMeRow />
         <SettingsRow
           icon={LockKeyhole}
           title={t('auth.password')}

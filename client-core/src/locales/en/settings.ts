@@ -5,6 +5,7 @@ export const settings = {
   passwordHint: 'The same for the console and the phone app',
   appearance: 'Appearance',
   rememberMeHint: 'Stay signed in on this phone',
+  rememberBrowserHint: 'Stay signed in after this browser closes',
   theme: {
     title: 'Theme',
     dark: 'Dark',

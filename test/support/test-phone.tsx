@@ -32,6 +32,15 @@ async function stopRuntime({ sessionService, store, persistor }: AppRuntime) {
   await persistor.flush();
 }
 
+/** redux-persist has no way to stop its throttle interval, which outlives a flush by one period. */
+function clearIntervalsAfterTest() {
+  const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
+  addCleanup(() => {
+    setIntervalSpy.mock.results.forEach(({ value }) => clearInterval(value));
+    setIntervalSpy.mockRestore();
+  });
+}
+
 /** Starts the app's runtime on fake services. Nothing is rendered until `render`. */
 export async function startPhone(
   api: ApiStandIn,
@@ -44,6 +53,7 @@ export async function startPhone(
     secureStorage: createFakeSecureStorage(secureMemory),
   };
   services.connectivity.setOnline(isOnline);
+  clearIntervalsAfterTest();
   const runtime = createAppRuntime(services);
   addCleanup(() => stopRuntime(runtime));
   await runtime.ready;

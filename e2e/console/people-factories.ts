@@ -1,0 +1,38 @@
+import { randomInt } from 'node:crypto';
+
+const MINUTES_PER_DAY = 24 * 60;
+
+const getPastTime = minuteCount =>
+  new Date(Date.now() - minuteCount * 60_000).toISOString();
+
+/** The last digit is fixed, because the fake gateway withholds consent for numbers that end in 000. */
+export const generatePhoneNumber = () => `+49151${randomInt(1e6, 1e7)}1`;
+
+export async function addEmployeeWithFix(company, { ageDays = 0 } = {}) {
+  const employee = await company.addEmployee('Jonas Weber');
+  const ageMinutes = ageDays * MINUTES_PER_DAY;
+  await employee.api.put(`/shifts/${crypto.randomUUID()}`, {
+    startedAt: getPastTime(ageMinutes + 30),
+    endedAt: getPastTime(ageMinutes + 10),
+  });
+  await employee.api.post('/fixes', {
+    fixes: [
+      {
+        lat: 52.05,
+        lon: 7.35,
+        accuracyM: 8,
+        recordedAt: getPastTime(ageMinutes + 20),
+      },
+    ],
+  });
+  return employee;
+}
+
+/** Counts the employee's fixes of the last hour. */
+export async function countFixes(company, employee) {
+  const { fixes } = await company.admin.api.get(
+    `/units/${employee.user.unitId}/fixes`,
+    { from: getPastTime(60), to: getPastTime(0) },
+  );
+  return fixes.length;
+}

@@ -1,0 +1,69 @@
+import { readFile } from 'node:fs/promises';
+import { createCompany, PASSWORD } from '../support/accounts';
+import { createApiClient } from '../support/api-client';
+import { signInToConsole } from '../support/console-app';
+import { expect, test } from '../support/fixtures';
+import { clickButton, fillField, submitDialog } from './console-actions';
+import { addEmployeeWithFix } from './people-factories';
+
+let company, employee;
+
+test.beforeEach(async () => {
+  company = await createCompany();
+  employee = await addEmployeeWithFix(company);
+});
+
+test('shows an employee who viewed their location', async ({ page }) => {
+  await company.admin.api.get(`/units/${employee.user.unitId}`);
+
+  await signInToConsole(page, employee, '/settings/access-log');
+
+  await expect(page.getByRole('row', { name: 'Ines Vogel' })).toContainText(
+    'Viewed your position',
+  );
+});
+
+test("downloads an employee's data", async ({ page }) => {
+  await signInToConsole(page, employee, '/settings/my-data');
+  const downloadPromise = page.waitForEvent('download');
+
+  await clickButton(page, 'Download');
+
+  const download = await downloadPromise;
+  expect(await readFile(await download.path(), 'utf8')).toContain(
+    employee.login,
+  );
+});
+
+test('changes the password', async ({ page }) => {
+  const password = 'staple battery horse';
+  await signInToConsole(page, employee, '/settings');
+  await clickButton(page, 'Change password');
+
+  await fillField(page, 'Current password', PASSWORD);
+  await fillField(page, 'New password', password);
+  await submitDialog(page, 'Save password');
+
+  const { user } = await createApiClient().post('/auth/login', {
+    login: employee.login,
+    password,
+  });
+  expect(user.id).toBe(employee.user.id);
+});
+
+test('leaves no persistent cookie once Remember me is turned off', async ({
+  page,
+  context,
+}) => {
+  await signInToConsole(page, employee, '/settings');
+  const rememberSwitch = page.getByRole('switch', { name: 'Remember me' });
+  await expect(rememberSwitch).toBeChecked();
+
+  await rememberSwitch.press('Space');
+
+  await expect(rememberSwitch).not.toBeChecked();
+  expect(await context.cookies()).toMatchObject([
+    { expires: -1 },
+    { expires: -1 },
+  ]);
+});

@@ -17,6 +17,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedOptions = {
+  setupFiles: ['<rootDir>/test/support/unref-long-timers.js'],
   transform: { '\\.(js|mjs|ts|tsx)$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
@@ -46,6 +47,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: '<rootDir>/test/support/resolver.js',
       setupFiles: [
+        ...sharedOptions.setupFiles,
         '@shopify/flash-list/jestSetup',
         'react-native-gesture-handler/jestSetup',
       ],

@@ -1,5 +1,6 @@
 import { encode } from '@googlemaps/polyline-codec';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { buildSampleTrack } from '../../client-core/test/history/track-factories';
 import {
   applyFix,
   buildLocatedUnit,
@@ -45,6 +46,19 @@ describe('Unit detail', () => {
     await waitFor(() =>
       expect(api.getRequestInputs('getUnit')).toEqual([van.id]),
     );
+  });
+
+  it("shows today's distance and moving time", async () => {
+    await openUnitDetail(van, { getTrack: () => buildSampleTrack() });
+
+    expect(await screen.findByText('3.5 km')).toBeOnTheScreen();
+    expect(screen.getByText('3 min')).toBeOnTheScreen();
+  });
+
+  it('says that today has no movement when the track is empty', async () => {
+    await openUnitDetail(van);
+
+    expect(await screen.findByText('No movement recorded')).toBeOnTheScreen();
   });
 
   it('follows live updates', async () => {

@@ -58,7 +58,7 @@ export function TrackDetails({
     return (
       <>
         <View style={styles.summary}>
-          <TrackTotals summary={track.summary} />
+          <TrackTotals summary={track.summary} isRaised />
           {track.endMs > track.startMs && (
             <PlaybackControls track={track} playback={playback} />
           )}

@@ -5,27 +5,33 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { StatTile } from '../../components/display/StatTile';
 
-export function TrackTotals({ summary }: { summary: TrackSummary }) {
+interface TrackTotalsProps {
+  summary: TrackSummary;
+  /** For tiles on a card or a sheet. */
+  isRaised?: boolean;
+}
+
+export function TrackTotals({ summary, isRaised }: TrackTotalsProps) {
   const { t } = useTranslation();
   const { getDistanceQuantity, getDurationQuantities, formatInteger } =
     useFormatters();
   return (
     <View testID="track-totals" style={styles.tiles}>
       <StatTile
-        isRaised
+        isRaised={isRaised}
         label={t('history.summary.distance')}
         value={[getDistanceQuantity(summary.distanceM)]}
       />
       <View style={styles.movingTime}>
         <StatTile
-          isRaised
+          isRaised={isRaised}
           label={t('history.summary.movingTime')}
           value={getDurationQuantities(summary.movingTimeS)}
         />
       </View>
       <View style={styles.stopCount}>
         <StatTile
-          isRaised
+          isRaised={isRaised}
           label={t('history.summary.stops')}
           value={formatInteger(summary.stopCount)}
         />

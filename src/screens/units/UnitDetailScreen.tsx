@@ -20,6 +20,7 @@ import type { StackScreenProps } from '../../navigation/navigators';
 import { UnitDriverSection } from '../tasks/UnitDriverSection';
 import { UnitTaskSection } from '../tasks/UnitTaskSection';
 import { LocateNowCard } from './LocateNowCard';
+import { TodaySection } from './TodaySection';
 import { UnitActions } from './UnitActions';
 import { getUnitAreaPoints, UnitMap } from './UnitMap';
 import { UnitOverview } from './UnitOverview';
@@ -31,6 +32,7 @@ function UnitSections({ unit }: { unit: Unit }) {
       <UnitOverview unit={unit} />
       {isActive && unit.source === 'network' && <LocateNowCard unit={unit} />}
       <UnitActions unit={unit} />
+      {unit.lastFix && <TodaySection unitId={unit.id} />}
       <UnitTaskSection unit={unit} />
       {isActive && <UnitDriverSection unit={unit} />}
     </>

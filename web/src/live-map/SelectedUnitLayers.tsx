@@ -1,6 +1,7 @@
 import type { Unit } from '@crewlight/client-core/api/generated-api';
 import type { Point } from '@crewlight/client-core/geo/points';
 import { useRoadRoute } from '@crewlight/client-core/geo/use-road-route';
+import { useTodayTrack } from '@crewlight/client-core/history/use-today-track';
 import { getCirclePoints } from '@crewlight/client-core/map/shapes';
 import { STATUS_COLORS } from '@crewlight/client-core/units/unit-status';
 import { useUnit } from '@crewlight/client-core/units/use-units';
@@ -11,7 +12,6 @@ import { PinMarker } from '../map/PinMarker';
 import { UnitTaskMarkers } from '../tasks/UnitTaskMarkers';
 import { useMapSelection } from './use-live-map-params';
 import { useSelectionCamera } from './use-selection-camera';
-import { useTodayTrack } from './use-today-track';
 
 /** Draws the unit's way since its last stop. */
 function CurrentLeg({ unit: { id, position } }: { unit: Unit }) {

@@ -8,6 +8,7 @@ import type {
   DecodedTrack,
   StopPeriod,
 } from '@crewlight/client-core/history/decoded-track';
+import { useTodayTrack } from '@crewlight/client-core/history/use-today-track';
 import { Anchor, Group, Skeleton, Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -18,7 +19,6 @@ import { getHistoryPath } from '../../history/history-path';
 import { StopNumber } from '../../history/TrackSymbols';
 import { TrackTotals } from '../../history/TrackTotals';
 import { getColorVariable } from '../../theme/css-variables';
-import { useTodayTrack } from '../use-today-track';
 
 function LastStop({ period: { stop, stopNumber } }: { period: StopPeriod }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-const METERS_PER_MILE = 1_609.344;
-const METERS_PER_FOOT = 0.3048;
+export const METERS_PER_MILE = 1_609.344;
+export const METERS_PER_FOOT = 0.3048;
 
 export type DistanceUnit = 'kilometers' | 'miles';
 
@@ -11,7 +11,7 @@ export interface Quantity {
   unit: string;
 }
 
-function joinQuantities(...quantities: Quantity[]): string {
+export function joinQuantities(...quantities: Quantity[]): string {
   return quantities.map(({ value, unit }) => `${value} ${unit}`).join(' ');
 }
 

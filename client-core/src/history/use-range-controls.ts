@@ -17,15 +17,16 @@ import {
   type RangePreset,
 } from './history-range';
 
-/** Describes `selectedRange`, or today without one, in the company's time zone. */
+/** Describes `selectedRange`, or `defaultPreset` without one, in the company's time zone. */
 export function useRangeControls(
   selectedRange: HistoryRange | null | undefined,
+  defaultPreset: RangePreset = 'today',
 ) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { timeZone } = useSession().company;
   const nowMs = useServerTimeMs(MINUTE_MS);
-  const range = selectedRange ?? getPresetRange('today', nowMs, timeZone);
+  const range = selectedRange ?? getPresetRange(defaultPreset, nowMs, timeZone);
   const isSingleDay = countRangeDays(range, timeZone) === 1;
 
   function formatDate(time: string | number): string {

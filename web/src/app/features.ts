@@ -5,6 +5,7 @@ import { chatFeature } from '../chat/chat-feature';
 import { geofencesFeature } from '../geofences/geofences-feature';
 import { historyFeature } from '../history/history-feature';
 import { liveMapFeature } from '../live-map/live-map-feature';
+import { reportsFeature } from '../reports/reports-feature';
 import { settingsFeature } from '../settings/settings-feature';
 import { tasksFeature } from '../tasks/tasks-feature';
 import type { ConsoleFeature, RailItem } from './feature';
@@ -17,6 +18,7 @@ export const FEATURES: ConsoleFeature[] = [
   chatFeature,
   alertsFeature,
   geofencesFeature,
+  reportsFeature,
   adminFeature,
   settingsFeature,
 ];

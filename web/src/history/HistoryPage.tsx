@@ -7,6 +7,7 @@ import { DateRangePicker } from '../components/date-range/DateRangePicker';
 import { useUrlRange } from '../components/date-range/use-url-range';
 import { PageHeader } from '../components/PageHeader';
 import { useUrlParams, type UrlParamChanges } from '../hooks/use-url-params';
+import { GpxButton } from '../reports/GpxButton';
 import classes from './HistoryPage.module.css';
 import { HistoryResult } from './HistoryResult';
 import { HistoryUnitPicker } from './HistoryUnitPicker';
@@ -36,6 +37,7 @@ export function HistoryPage() {
             company.name,
             t('history.range.limit', { limit: MAX_RANGE_DAY_COUNT }),
           )}
+          actions={unitId && <GpxButton unitId={unitId} range={range} />}
         />
         <Stack gap="sm">
           {!isOwnHistory && (

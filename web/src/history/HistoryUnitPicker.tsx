@@ -1,11 +1,6 @@
-import { useGetUnitQuery } from '@crewlight/client-core/api/generated-api';
-import {
-  useUnit,
-  useUnitCountQuery,
-} from '@crewlight/client-core/units/use-units';
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 import { UnitPicker } from '../units/UnitPicker';
+import { useSelectedUnit } from '../units/use-selected-unit';
 
 interface HistoryUnitPickerProps {
   unitId: string | null;
@@ -17,17 +12,12 @@ export function HistoryUnitPicker({
   onChange,
 }: HistoryUnitPickerProps) {
   const { t } = useTranslation();
-  const isListLoaded = useUnitCountQuery().data !== undefined;
-  const listedUnit = useUnit(unitId);
-  // A removed unit keeps its history but is not in the list.
-  const { currentData: removedUnit } = useGetUnitQuery(
-    unitId && isListLoaded && !listedUnit ? unitId : skipToken,
-  );
+  const unit = useSelectedUnit(unitId);
   return (
     <UnitPicker
       label={t('webConsole.history.unit')}
       isLabelHidden
-      value={listedUnit ?? removedUnit}
+      value={unit}
       onChange={onChange}
     />
   );

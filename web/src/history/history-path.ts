@@ -1,6 +1,11 @@
 import type { HistoryRange } from '@crewlight/client-core/history/history-range';
 
-/** Without `range`, the page shows today. */
-export function getHistoryPath(unitId: string, range?: HistoryRange): string {
-  return `/history?${new URLSearchParams({ unit: unitId, ...range })}`;
+/** Without `range`, the page shows today. `time` is the playback position. */
+export function getHistoryPath(
+  unitId: string,
+  range?: HistoryRange,
+  time?: string,
+): string {
+  const params = { unit: unitId, ...range, ...(time && { time }) };
+  return `/history?${new URLSearchParams(params)}`;
 }

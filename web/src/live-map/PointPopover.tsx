@@ -10,6 +10,7 @@ import type { UnitFilter } from '@crewlight/client-core/units/unit-filter';
 import { useFilteredUnitsReader } from '@crewlight/client-core/units/use-units';
 import {
   ActionIcon,
+  Box,
   CloseButton,
   FocusTrap,
   Group,
@@ -25,6 +26,7 @@ import { useFocusRestore } from '../hooks/use-focus-restore';
 import { fitBounds, getViewport, MAX_ZOOM } from '../map/map-camera';
 import { MapMarker } from '../map/MapMarker';
 import { PinMarker } from '../map/PinMarker';
+import { PresenceButton } from '../reports/presence/PresenceButton';
 import { SendTaskHereButton } from '../tasks/SendTaskHereButton';
 import { NearestUnits } from './NearestUnits';
 import { UnitActionList } from './UnitActionList';
@@ -122,6 +124,9 @@ export function PointPopover({
               <NearestUnits point={point} onSelect={selectUnit} />
             )}
             <SendTaskHereButton point={point} />
+            <Box px="sm" pb="sm">
+              <PresenceButton point={point} fullWidth />
+            </Box>
           </Popover.Dropdown>
         </Popover>
       </MapMarker>

@@ -12,10 +12,15 @@ const TIME_FIELD_NAMES = ['startTime', 'endTime'] as const;
 
 interface CustomRangeFormProps {
   controls: RangeControls;
+  hasTimeFields: boolean;
   onApply: (range: HistoryRange) => void;
 }
 
-export function CustomRangeForm({ controls, onApply }: CustomRangeFormProps) {
+export function CustomRangeForm({
+  controls,
+  hasTimeFields,
+  onApply,
+}: CustomRangeFormProps) {
   const { t, i18n } = useTranslation();
   const { timeZone } = useSession().company;
   const [fields, setFields] = useState(() =>
@@ -48,18 +53,20 @@ export function CustomRangeForm({ controls, onApply }: CustomRangeFormProps) {
           nextMonth: t('webConsole.range.nextMonth'),
         }}
       />
-      <Group grow gap="sm">
-        {TIME_FIELD_NAMES.map(name => (
-          <TimePicker
-            key={name}
-            label={t(`webConsole.range.${name}.label`)}
-            hoursInputLabel={t(`webConsole.range.${name}.hour`)}
-            minutesInputLabel={t(`webConsole.range.${name}.minute`)}
-            value={fields[name]}
-            onChange={time => setFields({ ...fields, [name]: time })}
-          />
-        ))}
-      </Group>
+      {hasTimeFields && (
+        <Group grow gap="sm">
+          {TIME_FIELD_NAMES.map(name => (
+            <TimePicker
+              key={name}
+              label={t(`webConsole.range.${name}.label`)}
+              hoursInputLabel={t(`webConsole.range.${name}.hour`)}
+              minutesInputLabel={t(`webConsole.range.${name}.minute`)}
+              value={fields[name]}
+              onChange={time => setFields({ ...fields, [name]: time })}
+            />
+          ))}
+        </Group>
+      )}
       <FormError message={problemMessage} />
       <Button disabled={problemMessage !== null} onClick={() => onApply(range)}>
         {t('webConsole.range.apply')}

@@ -18,11 +18,17 @@ import { CustomRangeForm } from './CustomRangeForm';
 interface DateRangePickerProps {
   /** From useUrlRange or useRangeControls. */
   controls: RangeControls;
+  /** False limits a custom range to whole days. */
+  hasTimeFields?: boolean;
   onChange: (range: HistoryRange) => void;
 }
 
 /** Takes one row where it fits, and otherwise two. */
-export function DateRangePicker({ controls, onChange }: DateRangePickerProps) {
+export function DateRangePicker({
+  controls,
+  hasTimeFields = true,
+  onChange,
+}: DateRangePickerProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const { label, preset, previousRange, nextRange } = controls;
@@ -57,7 +63,11 @@ export function DateRangePicker({ controls, onChange }: DateRangePickerProps) {
             </Button>
           </Popover.Target>
           <Popover.Dropdown p="lg">
-            <CustomRangeForm controls={controls} onApply={handleApply} />
+            <CustomRangeForm
+              controls={controls}
+              hasTimeFields={hasTimeFields}
+              onApply={handleApply}
+            />
           </Popover.Dropdown>
         </Popover>
         <ActionIcon

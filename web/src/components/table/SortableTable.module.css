@@ -27,3 +27,10 @@
 .header:not([aria-sort='none']) .sortButton {
   color: var(--color-text-primary);
 }
+
+.footer {
+  border-top: 1px solid var(--color-border);
+  background: var(--color-surface);
+  font-weight: 600;
+  white-space: nowrap;
+}

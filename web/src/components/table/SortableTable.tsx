@@ -18,6 +18,8 @@ interface SortableTableProps<Row> {
   /** A column id, with a leading minus sign for descending order. */
   defaultSort?: string;
   pageSize?: number;
+  /** The texts of a totals row, by column id. */
+  footerTexts?: Partial<Record<string, string>>;
 }
 
 /** Keeps its order and page in the `sort` and `page` query parameters, so a page holds one table. */
@@ -28,6 +30,7 @@ export function SortableTable<Row>({
   getRowKey,
   defaultSort = '',
   pageSize = DEFAULT_PAGE_SIZE,
+  footerTexts,
 }: SortableTableProps<Row>) {
   const { t, i18n } = useTranslation();
   const { formatInteger } = useFormatters();
@@ -84,6 +87,17 @@ export function SortableTable<Row>({
               </Table.Tr>
             ))}
           </Table.Tbody>
+          {footerTexts && (
+            <Table.Tfoot className={classes.footer}>
+              <Table.Tr>
+                {columns.map(({ id, align }) => (
+                  <Table.Td key={id} ta={align}>
+                    {footerTexts[id]}
+                  </Table.Td>
+                ))}
+              </Table.Tr>
+            </Table.Tfoot>
+          )}
         </Table>
       </div>
       {pageCount > 1 && (

@@ -1,9 +1,4 @@
-.totals {
-  display: flex;
-  gap: var(--mantine-spacing-sm);
-}
-
-.total {
+.tile {
   flex: 1;
   padding: var(--mantine-spacing-sm) var(--mantine-spacing-md) 11px;
   border-radius: var(--mantine-radius-lg);
@@ -16,4 +11,13 @@
 .value {
   color: var(--color-text-primary);
   font-size: var(--mantine-font-size-lg);
+}
+
+.tile[data-large='true'] {
+  padding: 10px var(--mantine-spacing-lg) var(--mantine-spacing-md);
+  font-size: var(--mantine-font-size-sm);
+}
+
+.tile[data-large='true'] .value {
+  font-size: var(--mantine-font-size-xl);
 }

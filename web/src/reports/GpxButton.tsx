@@ -1,0 +1,33 @@
+import type { HistoryRange } from '@crewlight/client-core/history/history-range';
+import { useGetTrackQuery } from '@crewlight/client-core/api/generated-api';
+import { getExportBaseName } from '@crewlight/client-core/reports/export-file-name';
+import { useSession } from '@crewlight/client-core/session/session-context';
+import { useUnit } from '@crewlight/client-core/units/use-units';
+import { useTranslation } from 'react-i18next';
+import { DownloadButton } from '../components/DownloadButton';
+
+export function GpxButton({
+  unitId,
+  range,
+}: {
+  unitId: string;
+  range: HistoryRange;
+}) {
+  const { t } = useTranslation();
+  const { timeZone } = useSession().company;
+  // Shares the cache entry of the track on screen.
+  const { currentData: track } = useGetTrackQuery({ id: unitId, ...range });
+  const title = useUnit(unitId)?.name ?? t('history.title');
+  return (
+    <DownloadButton
+      variant="default"
+      size="xs"
+      aria-label={t('reports.export.gpxDescription')}
+      disabled={!track?.firstPosition}
+      request={{ url: `/units/${unitId}/track/export`, params: { ...range } }}
+      fileName={`${getExportBaseName(title, range, timeZone)}.gpx`}
+    >
+      {t('reports.export.gpx')}
+    </DownloadButton>
+  );
+}

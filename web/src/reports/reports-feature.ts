@@ -1,0 +1,28 @@
+import { ChartColumn } from 'lucide-react';
+import { redirect } from 'react-router';
+import { MANAGER_ROLES, type ConsoleFeature } from '../app/feature';
+
+export const reportsFeature: ConsoleFeature = {
+  roles: MANAGER_ROLES,
+  routes: [
+    { path: '/reports', loader: () => redirect('/reports/mileage') },
+    {
+      path: '/reports/presence',
+      lazy: {
+        Component: async () =>
+          (await import('./presence/PresencePage')).PresencePage,
+      },
+    },
+    {
+      path: '/reports/:reportName',
+      lazy: {
+        Component: async () => (await import('./ReportsPage')).ReportsPage,
+      },
+    },
+  ],
+  railItem: {
+    path: '/reports',
+    icon: ChartColumn,
+    getLabel: t => t('reports.title'),
+  },
+};

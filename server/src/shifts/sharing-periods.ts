@@ -1,4 +1,6 @@
-import { getExpiryTime } from './shift-rules.ts';
+import { sumBy } from '../collections.ts';
+import type { Unit } from '../units/unit-schemas.ts';
+import { getEndTime } from './shift-rules.ts';
 import type { Shift } from './shift-schemas.ts';
 
 /** A part of a shift between pauses. Both ends are inclusive. */
@@ -27,9 +29,21 @@ export function getSharingPeriods(shift: Shift): SharingPeriod[] {
     });
     startMs = Math.max(startMs, pause.endedAt?.getTime() ?? Infinity);
   }
-  const shiftEnd = shift.endedAt ?? getExpiryTime(shift.startedAt);
-  periods.push({ shiftId: shift.id, startMs, endMs: shiftEnd.getTime() });
+  periods.push({
+    shiftId: shift.id,
+    startMs,
+    endMs: getEndTime(shift).getTime(),
+  });
   return periods.filter(period => period.startMs < period.endMs);
+}
+
+export function getUnitSharingPeriods(
+  source: Unit['source'],
+  unitShifts: Shift[],
+): SharingPeriod[] {
+  return source === 'app'
+    ? unitShifts.flatMap(getSharingPeriods)
+    : [UNBOUNDED_PERIOD];
 }
 
 export function isInPeriod(period: SharingPeriod, timeMs: number): boolean {
@@ -45,7 +59,7 @@ export function findSharingPeriod(
 
 /** Returns the shift's duration up to `now`, less its pauses. */
 export function getSharingTimeMs(shift: Shift, now: Date): number {
-  return getSharingPeriods(shift)
-    .map(({ startMs, endMs }) => Math.min(endMs, now.getTime()) - startMs)
-    .reduce((totalMs, durationMs) => totalMs + Math.max(durationMs, 0), 0);
+  return sumBy(getSharingPeriods(shift), ({ startMs, endMs }) =>
+    Math.max(Math.min(endMs, now.getTime()) - startMs, 0),
+  );
 }

@@ -5,7 +5,7 @@ import { analyzeTrack } from '../tracks/track-service.ts';
 import { getOwnUnitId } from '../units/unit-service.ts';
 import { getSharingPeriods, getSharingTimeMs } from './sharing-periods.ts';
 import { listShifts } from './shift-repository.ts';
-import { getExpiryTime } from './shift-rules.ts';
+import { getEndTime } from './shift-rules.ts';
 import type {
   Shift,
   ShiftPage,
@@ -18,13 +18,12 @@ async function summarizeShift(
   companyId: string,
   shift: Shift,
 ): Promise<SummarizedShift> {
-  const shiftEnd = shift.endedAt ?? getExpiryTime(shift.startedAt);
   const { summary } = await analyzeTrack(pool, {
     companyId,
     unitId: shift.unitId,
     from: shift.startedAt,
     // A shift includes its end, and a range does not.
-    to: addMilliseconds(shiftEnd, 1),
+    to: addMilliseconds(getEndTime(shift), 1),
     periods: getSharingPeriods(shift),
   });
   const sharingTimeMs = getSharingTimeMs(shift, clock.now());

@@ -116,23 +116,23 @@ export async function listShifts(
   return rows.map(toShift);
 }
 
-/** Returns, oldest first, the shifts that can overlap each range. Ingest passes many units at once. */
+/** Returns, oldest first, the shifts that can overlap each range. `ranges` has at most one range per unit. */
 export async function listShiftsInRanges(
   database: Database,
   ranges: UnitRange[],
 ): Promise<Shift[]> {
+  const rangeRows = sql`unnest(
+    ${ranges.map(range => range.companyId)}::uuid[],
+    ${ranges.map(range => range.unitId)}::uuid[],
+    ${ranges.map(range => getExpiryCutoff(range.from))}::timestamptz[],
+    ${ranges.map(range => range.to)}::timestamptz[]
+  )`.as<'ranges'>(sql`ranges (company_id, unit_id, min_start, max_start)`);
   const rows = await selectShifts(database)
-    .where(
-      sql<boolean>`EXISTS (
-        SELECT FROM unnest(
-          ${ranges.map(range => range.companyId)}::uuid[],
-          ${ranges.map(range => range.unitId)}::uuid[],
-          ${ranges.map(range => getExpiryCutoff(range.from))}::timestamptz[],
-          ${ranges.map(range => range.to)}::timestamptz[]
-        ) AS ranges (company_id, unit_id, min_start, max_start)
-        WHERE ranges.company_id = shifts.company_id AND ranges.unit_id = shifts.unit_id
-          AND shifts.started_at BETWEEN min_start AND max_start
-      )`,
+    // A join uses the index. With EXISTS, PostgreSQL scans every company's shifts.
+    .innerJoin(rangeRows, join =>
+      join.on(sql<boolean>`
+        ranges.company_id = shifts.company_id AND ranges.unit_id = shifts.unit_id
+        AND shifts.started_at BETWEEN min_start AND max_start`),
     )
     .orderBy('startedAt')
     .execute();

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { AppContext } from '../app-context.ts';
 import type { Caller } from '../auth/caller.ts';
 import type { Database } from '../database/connection.ts';
@@ -25,6 +24,7 @@ import {
 import {
   getAutomaticEnd,
   getExpiryTime,
+  isRepeatOfOpenShift,
   mergeShiftEnd,
   type ShiftEnd,
 } from './shift-rules.ts';
@@ -122,7 +122,7 @@ async function mergeShift(
   unit: StoredUnit,
   input: ShiftInput & { id: string },
   now: Date,
-): Promise<{ shift: Shift; isChanged: boolean }> {
+): Promise<Shift> {
   const { companyId, id: unitId } = unit;
   const storedShift = await findShift(transaction, companyId, input.id);
   if (storedShift && storedShift.unitId !== unitId) {
@@ -140,11 +140,8 @@ async function mergeShift(
   });
   await mergePauses(transaction, companyId, input.id, input.pauses);
   const shift = await getShift(transaction, companyId, input.id);
-  const isChanged = !isDeepStrictEqual(shift, storedShift);
-  if (isChanged) {
-    await recordShiftChange(transaction, companyId, shift);
-  }
-  return { shift, isChanged };
+  await recordShiftChange(transaction, companyId, shift);
+  return shift;
 }
 
 export async function saveShift(
@@ -158,18 +155,21 @@ export async function saveShift(
   const unitId = getOwnUnitId(caller);
   const now = clock.now();
   assertNoFutureTime(input, now);
-  const { shift, isChanged } = await database
-    .transaction()
-    .execute(async transaction => {
-      const unit = await lockUnit(transaction, companyId, unitId);
-      assertNotArchived(unit);
-      assertNotDeleted(unit, input.startedAt);
-      return mergeShift(transaction, unit, { ...input, id: shiftId }, now);
-    });
-  // A phone repeats its open shift every minute, to learn whether the server ended it.
-  if (isChanged) {
-    publishShiftChange(context, companyId, unitId);
+  const storedShift = await findShift(database, companyId, shiftId);
+  // The most frequent upload changes nothing, so it must not block the unit's ingest.
+  if (
+    storedShift?.unitId === unitId &&
+    isRepeatOfOpenShift(storedShift, input)
+  ) {
+    return storedShift;
   }
+  const shift = await database.transaction().execute(async transaction => {
+    const unit = await lockUnit(transaction, companyId, unitId);
+    assertNotArchived(unit);
+    assertNotDeleted(unit, input.startedAt);
+    return mergeShift(transaction, unit, { ...input, id: shiftId }, now);
+  });
+  publishShiftChange(context, companyId, unitId);
   return shift;
 }
 

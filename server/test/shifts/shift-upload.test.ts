@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { updateUnit } from '../../src/units/unit-repository.ts';
+import { lockUnit, updateUnit } from '../../src/units/unit-repository.ts';
 import { createCompany, createUser } from '../support/account-factories.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { buildPeriod, toTimestamp } from '../support/test-times.ts';
@@ -45,6 +45,28 @@ describe('PUT /shifts/:id', () => {
     await putShift(buildPeriod('08:00'));
 
     expect((await fetchUnit(employee, unitId)).version).toBe(version);
+  });
+
+  it('answers a repeated open shift while its unit is locked', async () => {
+    const pauses = [buildPeriod('09:00')];
+    const shift = await putShift(buildPeriod('08:00'), pauses);
+
+    const repeatedShift = await server.database
+      .transaction()
+      .execute(async transaction => {
+        await lockUnit(transaction, companyId, shift.unitId);
+        return putShift(buildPeriod('08:00'), pauses);
+      });
+
+    expect(repeatedShift).toEqual(shift);
+  });
+
+  it('never ends a shift before its stored start', async () => {
+    await putShift(buildPeriod('10:00'));
+
+    const shift = await putShift(buildPeriod('08:00', '09:00'));
+
+    expect(shift).toMatchObject(buildPeriod('10:00', '10:00'));
   });
 
   it('never clears endedAt', async () => {

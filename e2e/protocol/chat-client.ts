@@ -1,10 +1,8 @@
-import { api } from '@crewlight/client-core/api/generated-api';
 import { startChatSync } from '@crewlight/client-core/chat/chat-sync';
 import { messageQueued } from '@crewlight/client-core/chat/outbox-slice';
 import { startLiveUpdates } from '@crewlight/client-core/realtime/live-updates';
 import { createServerConnection } from '@crewlight/client-core/store/server-connection';
-import { sharedReducers } from '@crewlight/client-core/store/shared-reducers';
-import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { createTestStore } from '../../client-core/test/support/test-store';
 
 /** Runs the store, socket client and chat sync of the phone and the console, without views. */
 export function startChatClient(serverUrl, { token }) {
@@ -15,17 +13,7 @@ export function startChatClient(serverUrl, { token }) {
       throw new Error(`The server ended the session: ${failure.code}`);
     },
   });
-  const store = configureStore({
-    reducer: sharedReducers,
-    middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({
-        thunk: { extraArgument: connection },
-        immutableCheck: false,
-        serializableCheck: false,
-      })
-        .prepend(createListenerMiddleware().middleware)
-        .concat(api.middleware),
-  });
+  const store = createTestStore(connection);
   const chatSync = store.dispatch(startChatSync());
   const stopLiveUpdates = store.dispatch(startLiveUpdates());
 

@@ -1,5 +1,4 @@
 import { RequestError } from '@crewlight/client-core/api/api-failure';
-import { api } from '@crewlight/client-core/api/generated-api';
 import {
   createFormatters,
   FormattersContext,
@@ -8,10 +7,10 @@ import { useAddress } from '@crewlight/client-core/geo/use-address';
 import { useAddressSearch } from '@crewlight/client-core/geo/use-address-search';
 import { useRoadRoute } from '@crewlight/client-core/geo/use-road-route';
 import { createI18n } from '@crewlight/client-core/locales/i18n';
-import { configureStore } from '@reduxjs/toolkit';
 import { act, renderHook } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { Provider } from 'react-redux';
+import { createTestStore } from '../../client-core/test/support/test-store';
 
 const FROM = { lat: 38.5, lon: -120.2 };
 const TO = { lat: 40.7, lon: -120.95 };
@@ -47,13 +46,7 @@ function failRequests(status, code) {
 }
 
 async function renderGeoHook(useHook, initialProps) {
-  const store = configureStore({
-    reducer: { [api.reducerPath]: api.reducer },
-    middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({
-        thunk: { extraArgument: { httpClient: { sendRequest } } },
-      }).concat(api.middleware),
-  });
+  const store = createTestStore({ httpClient: { sendRequest } });
   const wrapper = ({ children }) => (
     <Provider store={store}>
       <I18nextProvider i18n={i18n}>

@@ -72,6 +72,7 @@ it('keeps the units of every selected status', () => {
 
 it('counts the search results of unselected statuses too', () => {
   const counts = selectStatusCounts(store.getState(), {
+    ...EMPTY_UNIT_FILTER,
     query: 'van',
     statuses: ['moving'],
   });

@@ -1,21 +1,12 @@
-import { configureStore } from '@reduxjs/toolkit';
 import { api, type Unit } from '../../src/api/generated-api';
-import { sharedReducers } from '../../src/store/shared-reducers';
 import { FLUSH_DELAY_MS, startUnitUpdates } from '../../src/units/unit-updates';
+import { createTestStore } from '../support/test-store';
 
 /** Returns a store that has loaded `units` and receives their updates. Requires fake timers. */
 export async function createUnitStore(units: Unit[]) {
   const httpClient = { sendRequest: jest.fn().mockResolvedValue(units) };
   const socketClient = { onEvent: jest.fn().mockReturnValue(jest.fn()) };
-  const store = configureStore({
-    reducer: sharedReducers,
-    middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({
-        thunk: { extraArgument: { httpClient, socketClient } },
-        immutableCheck: false,
-        serializableCheck: false,
-      }).concat(api.middleware),
-  });
+  const store = createTestStore({ httpClient, socketClient });
   const subscription = store.dispatch(api.endpoints.listUnits.initiate());
   await subscription;
   store.dispatch(startUnitUpdates());

@@ -33,8 +33,22 @@ export interface HttpClient {
   sendRequest<Result>(request: HttpRequest): Promise<Result>;
 }
 
-function getFailure(error: unknown): ApiFailure {
-  if (!isAxiosError<Partial<ApiFailure> | string | null>(error)) {
+type ErrorResponseData = Partial<ApiFailure> | Blob | string | null;
+
+/** Returns null for a body that is not JSON, such as a proxy's error page. */
+async function readErrorBody(
+  data: ErrorResponseData,
+): Promise<Partial<ApiFailure> | null> {
+  if (data instanceof Blob) {
+    // `responseType: 'blob'` applies to error responses too.
+    const body: unknown = await new Response(data).json().catch(() => null);
+    return typeof body === 'object' ? body : null;
+  }
+  return typeof data === 'object' ? data : null;
+}
+
+async function readFailure(error: unknown): Promise<ApiFailure> {
+  if (!isAxiosError<ErrorResponseData>(error)) {
     return toApiFailure(error);
   }
   const { response, message } = error;
@@ -42,8 +56,7 @@ function getFailure(error: unknown): ApiFailure {
     const code = error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable';
     return { status: null, code, message };
   }
-  // A proxy's error page is not JSON.
-  const body = typeof response.data === 'object' ? response.data : null;
+  const body = await readErrorBody(response.data);
   return { code: 'unknown', message, ...body, status: response.status };
 }
 
@@ -73,7 +86,7 @@ export function createHttpClient({
         });
         return response.data;
       } catch (error) {
-        const failure = getFailure(error);
+        const failure = await readFailure(error);
         // A late response to an earlier session must not end the current one.
         if (
           isSessionFailure(failure) &&

@@ -17,7 +17,11 @@ export function SessionGuard({ children }: PropsWithChildren) {
     return <Navigate to={getSignInPath(returnPath)} replace />;
   }
   if (session) {
-    return <SessionContext value={session}>{children}</SessionContext>;
+    return (
+      <SessionContext key={session.user.id} value={session}>
+        {children}
+      </SessionContext>
+    );
   }
   if (error) {
     return (

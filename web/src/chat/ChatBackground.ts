@@ -2,7 +2,7 @@ import { startChatSync } from '@crewlight/client-core/chat/chat-sync';
 import { useWindowEvent } from '@mantine/hooks';
 import { useEffect } from 'react';
 import { useConsoleDispatch, useConsoleSelector } from '../store/hooks';
-import type { ConsoleState } from '../store/store';
+import type { ConsoleState } from '../store/root-reducer';
 
 function selectHasUnsentText({ outbox }: ConsoleState): boolean {
   return (

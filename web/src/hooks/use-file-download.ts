@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showFailureToast } from '../components/toasts';
 import { useConsoleDispatch } from '../store/hooks';
-import type { ConsoleThunk } from '../store/store';
+import type { ConsoleThunk } from '../store/root-reducer';
 
 /** Safari reads the object URL only after its download prompt. */
 const OBJECT_URL_LIFETIME_MS = 60_000;

@@ -1,7 +1,7 @@
 import { resolveLanguage } from '@crewlight/client-core/locales/i18n';
 import { selectPreferences } from '@crewlight/client-core/settings/preferences-slice';
 import { useDispatch, useSelector } from 'react-redux';
-import type { ConsoleDispatch, ConsoleState } from './store';
+import type { ConsoleDispatch, ConsoleState } from './root-reducer';
 
 export const useConsoleDispatch = useDispatch.withTypes<ConsoleDispatch>();
 export const useConsoleSelector = useSelector.withTypes<ConsoleState>();

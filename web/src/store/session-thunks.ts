@@ -3,12 +3,12 @@ import {
   api,
   type ConsoleCredentials,
 } from '@crewlight/client-core/api/generated-api';
+import type { ConsoleThunk } from './root-reducer';
 import {
   sessionEnded,
   sessionStarted,
   type SessionState,
 } from './session-slice';
-import type { ConsoleThunk } from './store';
 
 function endSession(sessionState: SessionState): ConsoleThunk<void> {
   return dispatch => {

@@ -21,7 +21,7 @@ const MISSING_EXTENSIONS_MESSAGE = [
 
 type ImportContext = Pick<AppContext, 'pool' | 'clock'>;
 
-export interface DemoMap {
+interface DemoMap {
   entities: OsmEntity[];
   checksum: string;
   runImport(context: ImportContext): Promise<unknown>;

@@ -24,7 +24,7 @@ interface DemoServerOptions extends Pick<
   historyDayCount: number;
 }
 
-export interface DemoServer {
+interface DemoServer {
   url: string;
   /** The caller then closes the pool. */
   close(): Promise<void>;

@@ -21,30 +21,30 @@ interface FakeGatewayOptions extends Pick<AppContext, 'clock' | 'logger'> {
 
 /** Answers consent and position requests by calling the server's gateway routes, as the operator's gateway does. */
 export class FakeGateway implements Gateway {
-  readonly #options: FakeGatewayOptions;
-  readonly #timers = new Set<NodeJS.Timeout>();
-  #client: ApiClient | undefined;
+  private readonly options: FakeGatewayOptions;
+  private readonly timers = new Set<NodeJS.Timeout>();
+  private client: ApiClient | undefined;
 
   constructor(options: FakeGatewayOptions) {
-    this.#options = options;
+    this.options = options;
   }
 
   /** Sets the target of the callbacks, which is known only once the server listens. */
   connect(serverUrl: string): void {
-    this.#client = createApiClient(serverUrl, this.#options.gatewayToken);
+    this.client = createApiClient(serverUrl, this.options.gatewayToken);
   }
 
   /** Cancels the pending callbacks. */
   close(): void {
-    this.#timers.forEach(timer => clearTimeout(timer));
-    this.#timers.clear();
+    this.timers.forEach(timer => clearTimeout(timer));
+    this.timers.clear();
   }
 
   requestConsent({ phoneNumber, companyId }: ConsentRequest): Promise<void> {
     if (phoneNumber.endsWith(UNRESPONSIVE_NUMBER_SUFFIX)) {
       return Promise.resolve();
     }
-    return this.#scheduleCallback('/gateway/consents', () => ({
+    return this.scheduleCallback('/gateway/consents', () => ({
       phoneNumber,
       companyId,
       state: 'granted',
@@ -52,27 +52,30 @@ export class FakeGateway implements Gateway {
   }
 
   requestPosition({ phoneNumber }: { phoneNumber: string }): Promise<void> {
-    const { clock, locatePhone } = this.#options;
-    return this.#scheduleCallback('/gateway/network-positions', () => ({
+    const { clock, locatePhone } = this.options;
+    return this.scheduleCallback('/gateway/network-positions', () => ({
       phoneNumber,
       ...(locatePhone?.(phoneNumber) ?? DEFAULT_POSITION),
       ts: clock.now(),
     }));
   }
 
-  #scheduleCallback(path: string, createBody: () => object): Promise<void> {
-    const client = this.#client;
+  private scheduleCallback(
+    path: string,
+    createBody: () => object,
+  ): Promise<void> {
+    const client = this.client;
     if (!client) {
       return Promise.reject(new Error('Call FakeGateway.connect() first'));
     }
-    const { logger, responseDelayMs = 0 } = this.#options;
+    const { logger, responseDelayMs = 0 } = this.options;
     const timer = setTimeout(() => {
-      this.#timers.delete(timer);
+      this.timers.delete(timer);
       client.request('POST', path, createBody()).catch((error: unknown) => {
         logger.warn({ err: error }, 'fake gateway callback failed');
       });
     }, responseDelayMs);
-    this.#timers.add(timer);
+    this.timers.add(timer);
     return Promise.resolve();
   }
 }

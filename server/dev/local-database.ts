@@ -14,7 +14,7 @@ export const LOCAL_DATABASE_URL =
 
 const silentLogger = createLogger('silent');
 
-export interface TemporaryDatabase extends DatabaseConnection {
+interface TemporaryDatabase extends DatabaseConnection {
   url: string;
   drop(): Promise<void>;
 }

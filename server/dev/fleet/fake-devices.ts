@@ -1,4 +1,6 @@
 import type { TokenSession } from '../../src/auth/auth-schemas.ts';
+import { splitIntoBatches } from '../../src/collections.ts';
+import { MAX_RECORD_COUNT } from '../../src/fixes/ingest-schemas.ts';
 import { createApiClient, type ApiClient } from '../api-client.ts';
 import { DEMO_PASSWORD, getDemoLogin } from '../demo-accounts.ts';
 import { createSeededUuid } from '../seeded-random.ts';
@@ -15,7 +17,6 @@ import {
   type Period,
 } from './workdays.ts';
 
-const BATCH_SIZE = 5_000;
 const SATELLITE_COUNT = 11;
 
 export interface FakeDevice {
@@ -25,10 +26,7 @@ export interface FakeDevice {
 
 function listFixBatches(plan: UnitPlan, period: Period): PlannedFix[][] {
   const fixes = plan.fixes.filter(fix => containsTime(period, fix.timeMs));
-  return Array.from(
-    { length: Math.ceil(fixes.length / BATCH_SIZE) },
-    (_, index) => fixes.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
-  );
+  return splitIntoBatches(fixes, MAX_RECORD_COUNT);
 }
 
 function hasShiftChanged(plan: UnitPlan, period: Period): boolean {

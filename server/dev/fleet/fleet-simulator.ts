@@ -39,30 +39,30 @@ interface FleetSimulatorOptions extends Pick<AppContext, 'clock' | 'logger'> {
  * restart and live movement are all the same operation, and repeating it is harmless.
  */
 export class FleetSimulator {
-  readonly #options: FleetSimulatorOptions;
-  readonly #devices = new Map<DemoUnit, FakeDevice>();
-  #livePlans: UnitPlan[] | undefined;
+  private readonly options: FleetSimulatorOptions;
+  private readonly devices = new Map<DemoUnit, FakeDevice>();
+  private livePlans: UnitPlan[] | undefined;
 
   constructor(options: FleetSimulatorOptions) {
-    this.#options = options;
+    this.options = options;
   }
 
   connect(serverUrl: string, gatewayToken: string): void {
     for (const unit of DEMO_UNITS) {
-      this.#devices.set(unit, createFakeDevice(unit, serverUrl, gatewayToken));
+      this.devices.set(unit, createFakeDevice(unit, serverUrl, gatewayToken));
     }
   }
 
   async advanceToNow(): Promise<void> {
-    const nowMs = this.#options.clock.now().getTime();
+    const nowMs = this.options.clock.now().getTime();
     const { liveStartMs, uploadedUntilMs } =
-      await this.#prepareLiveWorkday(nowMs);
-    this.#livePlans ??= this.#planWorkday(createLiveWorkday(liveStartMs));
-    await this.#uploadPlans(this.#livePlans, {
+      await this.prepareLiveWorkday(nowMs);
+    this.livePlans ??= this.planWorkday(createLiveWorkday(liveStartMs));
+    await this.uploadPlans(this.livePlans, {
       startMs: uploadedUntilMs,
       endMs: nowMs,
     });
-    await this.#options.state.writeValue(CHECKPOINT_KEY, {
+    await this.options.state.writeValue(CHECKPOINT_KEY, {
       liveStartMs,
       uploadedUntilMs: nowMs,
     });
@@ -70,9 +70,9 @@ export class FleetSimulator {
 
   /** A basic phone that an admin added has no plan, and stays at one customer. */
   locatePhone(phoneNumber: string): NetworkPosition {
-    const { clock, serviceArea } = this.#options;
+    const { clock, serviceArea } = this.options;
     const nowMs = clock.now().getTime();
-    const lastFix = this.#livePlans
+    const lastFix = this.livePlans
       ?.find(
         ({ unit }) =>
           unit.source === 'network' && unit.phoneNumber === phoneNumber,
@@ -89,33 +89,33 @@ export class FleetSimulator {
   }
 
   /** Returns the checkpoint of the live workday, after replacing one that has expired. */
-  async #prepareLiveWorkday(nowMs: number): Promise<Checkpoint> {
-    const { state, seedTimeMs } = this.#options;
+  private async prepareLiveWorkday(nowMs: number): Promise<Checkpoint> {
+    const { state, seedTimeMs } = this.options;
     const checkpoint =
       (await state.readValue<Checkpoint>(CHECKPOINT_KEY)) ??
-      (await this.#startLiveWorkday(seedTimeMs, -Infinity));
+      (await this.startLiveWorkday(seedTimeMs, -Infinity));
     const { liveStartMs, uploadedUntilMs } = checkpoint;
     const workday = createLiveWorkday(liveStartMs);
     if (nowMs < workday.endMs && nowMs - uploadedUntilMs < MAX_CATCH_UP_MS) {
       return checkpoint;
     }
-    const truncatedPlans = this.#planWorkday({
+    const truncatedPlans = this.planWorkday({
       ...workday,
       endMs: uploadedUntilMs,
     });
-    await this.#uploadPlans(truncatedPlans, {
+    await this.uploadPlans(truncatedPlans, {
       startMs: uploadedUntilMs,
       endMs: Infinity,
     });
-    return this.#startLiveWorkday(nowMs, uploadedUntilMs);
+    return this.startLiveWorkday(nowMs, uploadedUntilMs);
   }
 
   /** Also uploads the regular workdays between `previousEndMs` and the new live workday. */
-  async #startLiveWorkday(
+  private async startLiveWorkday(
     nowMs: number,
     previousEndMs: number,
   ): Promise<Checkpoint> {
-    const { state, historyDayCount } = this.#options;
+    const { state, historyDayCount } = this.options;
     const liveStartMs = Math.max(previousEndMs, nowMs - LIVE_WORKDAY_OFFSET_MS);
     const historyStartMs = Math.max(
       previousEndMs,
@@ -125,39 +125,39 @@ export class FleetSimulator {
       startMs: historyStartMs,
       endMs: liveStartMs,
     })) {
-      await this.#uploadPlans(this.#planWorkday(workday), {
+      await this.uploadPlans(this.planWorkday(workday), {
         startMs: workday.startMs,
         endMs: Infinity,
       });
     }
     const checkpoint = { liveStartMs, uploadedUntilMs: liveStartMs };
     await state.writeValue(CHECKPOINT_KEY, checkpoint);
-    this.#livePlans = undefined;
+    this.livePlans = undefined;
     return checkpoint;
   }
 
-  #planWorkday(workday: Workday): UnitPlan[] {
-    const { serviceArea, seedTimeMs } = this.#options;
+  private planWorkday(workday: Workday): UnitPlan[] {
+    const { serviceArea, seedTimeMs } = this.options;
     const plans = planWorkday(workday, serviceArea);
     return workday.startMs < seedTimeMs
       ? plans
       : plans.filter(({ unit }) => !(unit.source === 'app' && unit.isReserved));
   }
 
-  async #uploadPlans(plans: UnitPlan[], period: Period): Promise<void> {
-    await Promise.all(plans.map(plan => this.#uploadPlan(plan, period)));
+  private async uploadPlans(plans: UnitPlan[], period: Period): Promise<void> {
+    await Promise.all(plans.map(plan => this.uploadPlan(plan, period)));
   }
 
   /** A 4xx follows a developer's action, such as a password reset, and stops only that device. */
-  async #uploadPlan(plan: UnitPlan, period: Period): Promise<void> {
+  private async uploadPlan(plan: UnitPlan, period: Period): Promise<void> {
     try {
-      await this.#devices.get(plan.unit)?.uploadPeriod(plan, period);
+      await this.devices.get(plan.unit)?.uploadPeriod(plan, period);
     } catch (error) {
       if (!(error instanceof ApiResponseError) || error.status >= 500) {
         throw error;
       }
-      this.#devices.delete(plan.unit);
-      this.#options.logger.warn(
+      this.devices.delete(plan.unit);
+      this.options.logger.warn(
         { unitName: plan.unit.name, reason: error.message },
         'fake device stopped until the next restart',
       );

@@ -14,7 +14,7 @@ const SHORT_VISIT_MIN: NumberRange = [14, 34];
 /** Short, so that most driving units are moving at any moment. */
 const LIVE_VISIT_MIN: NumberRange = [0.5, 6.5];
 
-export interface ItineraryContext {
+interface ItineraryContext {
   track: TrackBuilder;
   workday: Workday;
   serviceArea: ServiceArea;

@@ -1,3 +1,4 @@
+import { sumBy } from '../../src/collections.ts';
 import type { OsmEntity } from '../../src/geo/import/osm-entities.ts';
 import { getDistanceM } from '../../src/geometry/distance.ts';
 import type { Coordinates } from '../../src/http/common-schemas.ts';
@@ -31,8 +32,8 @@ export interface ServiceArea {
 
 function getMeanCoordinates(points: Coordinates[]): Coordinates {
   return {
-    lat: points.reduce((sum, point) => sum + point.lat, 0) / points.length,
-    lon: points.reduce((sum, point) => sum + point.lon, 0) / points.length,
+    lat: sumBy(points, point => point.lat) / points.length,
+    lon: sumBy(points, point => point.lon) / points.length,
   };
 }
 

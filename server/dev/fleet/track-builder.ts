@@ -39,15 +39,15 @@ export class TrackBuilder {
   readonly startMs: number;
   site: Site;
   timeMs: number;
-  readonly #intervals: SamplingIntervals;
-  #nextSampleMs: number;
+  private readonly intervals: SamplingIntervals;
+  private nextSampleMs: number;
 
   constructor(site: Site, startMs: number, intervals: SamplingIntervals) {
     this.site = site;
     this.startMs = startMs;
     this.timeMs = startMs;
-    this.#intervals = intervals;
-    this.#nextSampleMs = startMs;
+    this.intervals = intervals;
+    this.nextSampleMs = startMs;
   }
 
   stayUntil(departureMs: number): void {
@@ -56,7 +56,7 @@ export class TrackBuilder {
     }
     const { site } = this;
     this.visits.push({ site, arrivalMs: this.timeMs, departureMs });
-    this.#sampleUntil(departureMs, this.#intervals.stationaryMs, () => ({
+    this.sampleUntil(departureMs, this.intervals.stationaryMs, () => ({
       lat: site.lat,
       lon: site.lon,
       speedKmh: 0,
@@ -65,26 +65,26 @@ export class TrackBuilder {
   }
 
   driveTo(site: Site): void {
-    this.#nextSampleMs = Math.min(
-      this.#nextSampleMs,
-      Math.ceil(this.timeMs) + this.#intervals.drivingMs,
+    this.nextSampleMs = Math.min(
+      this.nextSampleMs,
+      Math.ceil(this.timeMs) + this.intervals.drivingMs,
     );
     for (const edge of traceRoute(this.site.routeTree, site.roadNode)) {
-      this.#driveEdge(edge);
+      this.driveEdge(edge);
     }
     this.site = site;
   }
 
-  #driveEdge(edge: RoadEdge): void {
+  private driveEdge(edge: RoadEdge): void {
     const { from, to } = edge;
     const trafficPhase =
       (2 * Math.PI * this.timeMs) / TRAFFIC_PERIOD_MS +
       this.site.roadNode.index;
     const durationMs =
       edge.durationMs * (1 + TRAFFIC_AMPLITUDE * Math.sin(trafficPhase));
-    this.#sampleUntil(
+    this.sampleUntil(
       this.timeMs + durationMs,
-      this.#intervals.drivingMs,
+      this.intervals.drivingMs,
       fraction => ({
         lat: from.lat + (to.lat - from.lat) * fraction,
         lon: from.lon + (to.lon - from.lon) * fraction,
@@ -95,16 +95,16 @@ export class TrackBuilder {
   }
 
   /** `getMotion` receives the elapsed fraction of the period from `timeMs` to `endMs`. */
-  #sampleUntil(
+  private sampleUntil(
     endMs: number,
     intervalMs: number,
     getMotion: (fraction: number) => Omit<TrackSample, 'timeMs'>,
   ): void {
-    while (this.#nextSampleMs < endMs) {
+    while (this.nextSampleMs < endMs) {
       const fraction =
-        (this.#nextSampleMs - this.timeMs) / (endMs - this.timeMs);
-      this.samples.push({ timeMs: this.#nextSampleMs, ...getMotion(fraction) });
-      this.#nextSampleMs += intervalMs;
+        (this.nextSampleMs - this.timeMs) / (endMs - this.timeMs);
+      this.samples.push({ timeMs: this.nextSampleMs, ...getMotion(fraction) });
+      this.nextSampleMs += intervalMs;
     }
     this.timeMs = endMs;
   }

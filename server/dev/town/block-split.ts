@@ -29,7 +29,7 @@ interface SplitEndpoint {
   costFactor: number;
 }
 
-export interface BlockSplit {
+interface BlockSplit {
   start: SplitEndpoint;
   end: SplitEndpoint;
   innerPoints: Vector[];

@@ -30,7 +30,7 @@ interface Lot extends Frontage {
   footprint: Vector[];
 }
 
-export interface Building {
+interface Building {
   footprint: Vector[];
   streetName: string;
   houseNumber: number;

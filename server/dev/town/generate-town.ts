@@ -30,11 +30,11 @@ const LAND_USE_TAGS: Record<Block['landUse'], OsmTags> = {
 
 class OsmEntityWriter {
   readonly entities: OsmEntity[] = [];
-  readonly #nodeIds = new Map<Vector, number>();
+  private readonly nodeIds = new Map<Vector, number>();
 
   /** Returns the node's id. Ways that contain the same `point` object share its node. */
   addNode(point: Vector, tags?: OsmTags): number {
-    const existingId = this.#nodeIds.get(point);
+    const existingId = this.nodeIds.get(point);
     if (existingId) {
       return existingId;
     }
@@ -44,7 +44,7 @@ class OsmEntityWriter {
       northM: point.y,
     });
     this.entities.push({ type: 'node', id, lat, lon, tags });
-    this.#nodeIds.set(point, id);
+    this.nodeIds.set(point, id);
     return id;
   }
 

@@ -1,3 +1,4 @@
+import { sumBy } from '../../src/collections.ts';
 import {
   getCrossProduct,
   getDirection,
@@ -29,8 +30,8 @@ export function getSignedArea(ring: Vector[]): number {
 
 export function getMeanPoint(points: Vector[]): Vector {
   return {
-    x: points.reduce((sum, point) => sum + point.x, 0) / points.length,
-    y: points.reduce((sum, point) => sum + point.y, 0) / points.length,
+    x: sumBy(points, point => point.x) / points.length,
+    y: sumBy(points, point => point.y) / points.length,
   };
 }
 

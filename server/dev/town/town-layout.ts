@@ -12,7 +12,7 @@ export type RoadClass =
   | 'unclassified';
 export type Zoning = 'oldTown' | 'urban' | 'suburban' | 'industrial';
 
-export interface District extends Vector {
+interface District extends Vector {
   name: string;
   radiusM: number;
   zoning: Zoning;

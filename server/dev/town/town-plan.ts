@@ -41,7 +41,7 @@ export interface Block {
   landUse: Zoning | 'park' | 'meadow' | 'farmland';
 }
 
-export interface TownPlan {
+interface TownPlan {
   streets: Street[];
   blocks: Block[];
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ApiError } from '../http/api-error.ts';
 
-const MAX_RECORD_COUNT = 5_000;
+export const MAX_RECORD_COUNT = 5_000;
 
 const rejectionCodeSchema = z
   .enum([

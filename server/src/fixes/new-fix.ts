@@ -12,7 +12,7 @@ export type IngestItem = NewFix | RejectionCode;
 export type IngestOutcome = 'accepted' | 'duplicate' | RejectionCode;
 
 /** One unit's fixes in time order, with the inclusive range that they cover. */
-export interface UnitFixes extends UnitRange {
+interface UnitFixes extends UnitRange {
   fixes: NewFix[];
 }
 

@@ -2,7 +2,7 @@ import type { Pool } from 'pg';
 import type { ServiceStatus } from '../database/generated-tables.ts';
 import type { UnitKey } from '../units/unit-schemas.ts';
 
-export interface GatewayUnit extends UnitKey {
+interface GatewayUnit extends UnitKey {
   /** The device id or phone number. */
   identifier: string;
   serviceStatus: ServiceStatus;

@@ -27,7 +27,7 @@ export interface SearchNames {
   searchSettlement: string;
 }
 
-export interface NameMatch<Candidate> {
+interface NameMatch<Candidate> {
   candidate: Candidate;
   houseNumber: string | null;
   /** 0 for an exact match. */

@@ -12,11 +12,11 @@ const CANDIDATES_PER_INDEX_SCAN = 30;
 export type AddressRow = Omit<Address, 'formattedAddress'>;
 
 /** A street or a settlement. */
-export interface ToponymRow extends AddressRow, Coordinates, SearchNames {
+interface ToponymRow extends AddressRow, Coordinates, SearchNames {
   id: number;
 }
 
-export interface HouseRow extends Coordinates {
+interface HouseRow extends Coordinates {
   toponymId: number;
   name: string;
   searchNumbers: string[];

@@ -59,12 +59,3 @@ export function selectPoints(points: readonly Coordinates[]) {
     ) WITH ORDINALITY AS input (lon, lat)
   )`;
 }
-
-/** All companies share the map. */
-export async function listCompanyIds(database: Database): Promise<string[]> {
-  const companies = await database
-    .selectFrom('companies')
-    .select('id')
-    .execute();
-  return companies.map(company => company.id);
-}

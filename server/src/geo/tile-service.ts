@@ -12,7 +12,7 @@ const MAX_CACHED_TILE_COUNT = 10_000;
 
 const compressData = promisify(gzip);
 
-export interface Tile {
+interface Tile {
   /** The version of the map that the tile shows. */
   version: string;
   data: Buffer;

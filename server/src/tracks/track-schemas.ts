@@ -105,7 +105,6 @@ export const trackSchema = z
   .meta({ id: 'Track' });
 
 export type TrackSummary = z.output<typeof trackSummarySchema>;
-export type TrackStop = z.output<typeof trackStopSchema>;
 export type TrackPosition = z.output<typeof trackPositionSchema>;
 export type TimelineLeg = z.output<typeof timelineLegSchema>;
 export type TimelineBreak = z.output<typeof timelineBreakSchema>;

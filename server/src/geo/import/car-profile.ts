@@ -53,7 +53,7 @@ const FIXED_BARRIERS = [
 
 type CarAccess = 'public' | 'local' | 'none';
 
-export interface DrivingRules {
+interface DrivingRules {
   speedKmh: number;
   costFactor: number;
   allowsForward: boolean;

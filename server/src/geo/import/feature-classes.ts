@@ -1,7 +1,7 @@
 import { hasTag, type OsmTags } from './osm-entities.ts';
 
 /** The tile layer and `class` property of a feature, and the first zoom level that includes it. */
-export interface FeatureClass {
+interface FeatureClass {
   layer: string;
   class: string;
   minZoom: number;

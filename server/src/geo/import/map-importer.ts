@@ -43,12 +43,12 @@ const BUILD_STEPS = [
 
 type Context = Pick<AppContext, 'pool' | 'clock'>;
 
-export interface ImportOptions extends AddressFormat {
+interface ImportOptions extends AddressFormat {
   /** `fraction` is the finished share of the whole import, from 0 to 1. */
   onProgress?: (fraction: number, stepName: string) => void;
 }
 
-export interface MapSource {
+interface MapSource {
   entities: OsmStream;
   attribution: string;
 }

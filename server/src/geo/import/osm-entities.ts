@@ -18,7 +18,7 @@ export interface OsmWay {
   tags?: OsmTags;
 }
 
-export interface OsmRelation {
+interface OsmRelation {
   type: 'relation';
   id: number;
   members: { type: OsmEntity['type']; ref: number; role: string }[];

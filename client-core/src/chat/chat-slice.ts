@@ -121,7 +121,11 @@ export const chatSlice = createSlice({
       }
     },
   },
-  extraReducers: builder => builder.addCase(cachePurged, () => initialState),
+  extraReducers: builder =>
+    builder.addCase(cachePurged, ({ visiblePeerId }) => ({
+      ...initialState,
+      visiblePeerId,
+    })),
 });
 
 export const {

@@ -3,6 +3,7 @@ import {
   conversationReceived,
   messagePageReceived,
   messageReceived,
+  visiblePeerChanged,
 } from '../../src/chat/chat-slice';
 import { selectUnreadTotal } from '../../src/chat/conversation-selectors';
 import {
@@ -121,4 +122,10 @@ describe('the outbox', () => {
 
     expect(state.outbox.readMarks).toMatchObject([{ sequence: 5 }]);
   });
+});
+
+it('keeps the visible conversation across a purge, so that it raises no alert', () => {
+  const state = reduceActions(visiblePeerChanged(PEER_ID), cachePurged());
+
+  expect(state.chat.visiblePeerId).toBe(PEER_ID);
 });

@@ -1,11 +1,8 @@
 import assert from 'node:assert';
 import type { AppContext } from '../../src/app-context.ts';
 import { DAY_MS, MINUTE_MS } from '../../src/clock.ts';
-import {
-  changeTaskState,
-  createTask,
-  getVisibleTask,
-} from '../../src/tasks/task-service.ts';
+import { getVisibleTask } from '../../src/tasks/task-query-service.ts';
+import { changeTaskState, createTask } from '../../src/tasks/task-service.ts';
 import { MANAGER_NAME } from '../demo-accounts.ts';
 import { pickDurationMs } from '../fleet/itineraries.ts';
 import type { Site } from '../fleet/service-area.ts';

@@ -1,9 +1,14 @@
-import { sql } from 'kysely';
 import type { AppContext } from '../app-context.ts';
 import { isManager, type Caller } from '../auth/caller.ts';
 import { addMilliseconds, MINUTE_MS } from '../clock.ts';
 import type { Database } from '../database/connection.ts';
-import type { AuditAction, LocationViewAction } from './audit-actions.ts';
+import type { LocationViewAction } from './audit-actions.ts';
+import {
+  insertAuditEvents,
+  insertMissingViews,
+  lockActorViews,
+  type NewAuditEvent,
+} from './audit-repository.ts';
 
 /** Refetches and further pages of one screen within this window count as one view. */
 const VIEW_DEDUPLICATION_WINDOW_MS = 5 * MINUTE_MS;
@@ -14,22 +19,18 @@ export interface Actor {
   userId: string | null;
 }
 
-interface AuditEventInput {
-  action: AuditAction;
-  occurredAt: Date;
-  subjectUserId?: string | null;
-  subjectUnitId?: string | null;
-}
+type AuditEventInput = Omit<NewAuditEvent, 'actorId'>;
 
-export async function recordAuditEvents(
+export function recordAuditEvents(
   database: Database,
   { companyId, userId }: Actor,
   events: AuditEventInput[],
 ): Promise<void> {
-  await database
-    .insertInto('auditEvents')
-    .values(events.map(event => ({ companyId, actorId: userId, ...event })))
-    .execute();
+  return insertAuditEvents(
+    database,
+    companyId,
+    events.map(event => ({ actorId: userId, ...event })),
+  );
 }
 
 export function recordAuditEvent(
@@ -52,14 +53,15 @@ export async function recordLocationViews(
   }
   const { companyId, userId } = caller;
   const now = clock.now();
-  const windowStart = addMilliseconds(now, -VIEW_DEDUPLICATION_WINDOW_MS);
-  await sql`
-    INSERT INTO audit_events (company_id, actor_id, action, occurred_at, subject_unit_id)
-    SELECT ${companyId}, ${userId}, ${action}, ${now}, unit_id
-    FROM unnest(${unitIds}::uuid[]) AS unit_id
-    WHERE NOT EXISTS (
-      SELECT FROM audit_events
-      WHERE company_id = ${companyId} AND subject_unit_id = unit_id
-        AND occurred_at > ${windowStart} AND actor_id = ${userId} AND action = ${action}
-    )`.execute(database);
+  await database.transaction().execute(async transaction => {
+    // One screen sends several requests at once.
+    await lockActorViews(transaction, userId);
+    await insertMissingViews(transaction, companyId, {
+      actorId: userId,
+      action,
+      unitIds,
+      occurredAt: now,
+      windowStart: addMilliseconds(now, -VIEW_DEDUPLICATION_WINDOW_MS),
+    });
+  });
 }

@@ -1,8 +1,67 @@
+import { sql } from 'kysely';
 import type { Database } from '../database/connection.ts';
-import { LOCATION_VIEW_ACTIONS, type AuditAction } from './audit-actions.ts';
+import {
+  LOCATION_VIEW_ACTIONS,
+  type AuditAction,
+  type LocationViewAction,
+} from './audit-actions.ts';
 import type { AuditEventPage, AuditQuery } from './audit-schemas.ts';
 
 const PAGE_SIZE = 100;
+
+export interface NewAuditEvent {
+  actorId: string | null;
+  action: AuditAction;
+  occurredAt: Date;
+  subjectUserId?: string | null;
+  subjectUnitId?: string | null;
+}
+
+interface NewViews {
+  actorId: string;
+  action: LocationViewAction;
+  unitIds: string[];
+  occurredAt: Date;
+  windowStart: Date;
+}
+
+export async function insertAuditEvents(
+  database: Database,
+  companyId: string,
+  events: NewAuditEvent[],
+): Promise<void> {
+  await database
+    .insertInto('auditEvents')
+    .values(events.map(event => ({ companyId, ...event })))
+    .execute();
+}
+
+/** Serializes one actor's `insertMissingViews` until `transaction` ends. */
+export async function lockActorViews(
+  transaction: Database,
+  actorId: string,
+): Promise<void> {
+  await sql`SELECT pg_advisory_xact_lock(hashtext('location_views'), hashtext(${actorId}))`.execute(
+    transaction,
+  );
+}
+
+/** Skips each unit for which the actor has an event with `action` after `windowStart`. */
+export async function insertMissingViews(
+  transaction: Database,
+  companyId: string,
+  { actorId, action, unitIds, occurredAt, windowStart }: NewViews,
+): Promise<void> {
+  await sql`
+    INSERT INTO audit_events (company_id, actor_id, action, occurred_at, subject_unit_id)
+    SELECT ${companyId}, ${actorId}, ${action}, ${occurredAt}, unit_id
+    FROM unnest(${unitIds}::uuid[]) AS unit_id
+    WHERE NOT EXISTS (
+      SELECT FROM audit_events
+      WHERE company_id = ${companyId} AND subject_unit_id = unit_id
+        AND occurred_at > ${windowStart} AND actor_id = ${actorId} AND action = ${action}
+    )`.execute(transaction);
+}
 
 function selectEvents(database: Database, companyId: string) {
   return database

@@ -1,7 +1,7 @@
 import { Presets, SingleBar } from 'cli-progress';
 import type { Command } from 'commander';
+import { listActiveCompanies } from '../companies/company-repository.ts';
 import { importMapFile } from '../geo/import/map-importer.ts';
-import { listCompanyIds } from '../geo/map-repository.ts';
 import { getCompanyRoom } from '../realtime/rooms.ts';
 import { runCommand, type CommandContext } from './command-context.ts';
 
@@ -25,8 +25,9 @@ async function runMapImport(
       onProgress: (fraction, stepName) =>
         progressBar.update(fraction, { stepName }),
     });
-    const companyIds = await listCompanyIds(context.database);
-    context.publisher.invalidateTags(companyIds.map(getCompanyRoom), ['Geo']);
+    const companies = await listActiveCompanies(context.database);
+    const rooms = companies.map(({ id }) => getCompanyRoom(id));
+    context.publisher.invalidateTags(rooms, ['Geo']);
     return summary;
   } finally {
     progressBar.stop();

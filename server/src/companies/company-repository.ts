@@ -23,6 +23,15 @@ export function getCompany(
     .executeTakeFirstOrThrow(() => createNotFoundError('Company', companyId));
 }
 
+/** For the jobs and commands that span companies. */
+export function listActiveCompanies(database: Database): Promise<Company[]> {
+  return database
+    .selectFrom('companies')
+    .select(COMPANY_COLUMNS)
+    .where('serviceStatus', '=', 'active')
+    .execute();
+}
+
 export function getCompanySettings(
   database: Database,
   companyId: string,

@@ -8,7 +8,7 @@ import {
 } from '../http/common-schemas.ts';
 import { loginSchema } from '../users/user-schemas.ts';
 
-export const timeZoneSchema = z
+const timeZoneSchema = z
   .string()
   .refine(
     name => moment.tz.names().includes(name),

@@ -1,6 +1,6 @@
+import type { AppContext } from '../app-context.ts';
 import { findActiveLogin } from '../auth/credential-repository.ts';
 import { deleteCompanySessions } from '../auth/session-repository.ts';
-import type { CommandContext } from '../cli/command-context.ts';
 import { createNotFoundError } from '../http/api-error.ts';
 import { getCompanyRoom } from '../realtime/rooms.ts';
 import { insertInvitedUser } from '../users/invitation-service.ts';
@@ -12,13 +12,15 @@ import {
 } from './company-repository.ts';
 import type { CompanyInput } from './company-schemas.ts';
 
+type OperatorContext = Pick<AppContext, 'database' | 'clock' | 'publisher'>;
+
 interface CompanyActivation {
   companyId: string;
   activationCode: string;
 }
 
 export function createCompany(
-  { database, clock }: CommandContext,
+  { database, clock }: OperatorContext,
   { name, timeZone, adminLogin, adminName = adminLogin }: CompanyInput,
 ): Promise<CompanyActivation> {
   return database.transaction().execute(async transaction => {
@@ -35,7 +37,7 @@ export function createCompany(
 
 /** The company's tokens remain stored but are refused, so that clients can show the reason. */
 export async function suspendCompany(
-  { database, publisher }: CommandContext,
+  { database, publisher }: OperatorContext,
   companyId: string,
 ): Promise<void> {
   await updateCompany(database, companyId, { serviceStatus: 'suspended' });
@@ -44,7 +46,7 @@ export async function suspendCompany(
 
 /** Tokens issued before the suspension do not become valid again. */
 export async function activateCompany(
-  { database }: CommandContext,
+  { database }: OperatorContext,
   companyId: string,
 ): Promise<void> {
   const company = await getCompany(database, companyId);
@@ -55,7 +57,7 @@ export async function activateCompany(
 }
 
 export async function resetPasswordByLogin(
-  context: CommandContext,
+  context: OperatorContext,
   login: string,
 ): Promise<CompanyActivation> {
   const account = await findActiveLogin(context.database, login);

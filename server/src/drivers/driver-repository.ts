@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { Database } from '../database/connection.ts';
 import type { DriverAssignment } from './driver-schemas.ts';
 
@@ -47,16 +46,6 @@ export async function findDriverAssignment(
     .where('assignment.endedAt', 'is', null)
     .executeTakeFirst();
   return assignment ?? null;
-}
-
-/** Serializes the company's assignment changes, each of which can affect two vehicles and two drivers. */
-export async function lockAssignments(
-  transaction: Database,
-  companyId: string,
-): Promise<void> {
-  await sql`SELECT pg_advisory_xact_lock(hashtext('driver_assignments'), hashtext(${companyId}))`.execute(
-    transaction,
-  );
 }
 
 export async function insertAssignment(

@@ -1,12 +1,14 @@
 import type { AppContext } from '../app-context.ts';
 import { recordAuditEvent } from '../audit/audit-recorder.ts';
 import type { Caller } from '../auth/caller.ts';
+import { lockCompany } from '../companies/company-repository.ts';
 import type { Database } from '../database/connection.ts';
 import { ApiError } from '../http/api-error.ts';
 import { getManagerRoom, getUserRoom } from '../realtime/rooms.ts';
 import { incrementUnitVersion } from '../units/unit-repository.ts';
 import { assertNotArchived, getAccessibleUnit } from '../units/unit-service.ts';
 import { scheduleUnitUpdate } from '../units/unit-updates.ts';
+import { getUnit } from '../units/unit-view-repository.ts';
 import { getUser } from '../users/user-repository.ts';
 import {
   endDriverAssignment,
@@ -14,7 +16,6 @@ import {
   findDriverAssignment,
   insertAssignment,
   listVehicleAssignments,
-  lockAssignments,
   type AssignmentParties,
 } from './driver-repository.ts';
 import type { DriverAssignment } from './driver-schemas.ts';
@@ -44,7 +45,8 @@ async function commitAssignmentChanges(
   const changes = await context.database
     .transaction()
     .execute(async transaction => {
-      await lockAssignments(transaction, companyId);
+      // Excludes other assignments, the removal of a vehicle and the deactivation of a driver.
+      await lockCompany(transaction, companyId);
       const now = context.clock.now();
       const writtenChanges = await writeChanges(transaction, now);
       for (const { action, unitId, userId } of writtenChanges) {
@@ -68,24 +70,23 @@ async function commitAssignmentChanges(
 }
 
 async function assertAssignable(
-  context: AppContext,
-  caller: Caller,
+  transaction: Database,
+  companyId: string,
   { unitId, userId }: AssignmentParties,
+  now: Date,
 ): Promise<void> {
-  const unit = await getAccessibleUnit(context, caller, unitId);
+  const unit = await getUnit(transaction, companyId, unitId, now);
   assertNotArchived(unit);
   if (unit.kind !== 'vehicle') {
     throw new ApiError(409, 'notVehicle', `Unit ${unitId} is not a vehicle`);
   }
-  const user = await getUser(context.database, caller.companyId, userId);
+  const user = await getUser(transaction, companyId, userId);
   if (user.role !== 'employee' || user.state === 'deactivated') {
     throw new ApiError(
       409,
       'notEmployee',
       `User ${userId} is not an active employee`,
-      {
-        field: 'userId',
-      },
+      { field: 'userId' },
     );
   }
 }
@@ -98,8 +99,8 @@ export async function assignDriver(
   userId: string,
 ): Promise<void> {
   const { companyId } = caller;
-  await assertAssignable(context, caller, { unitId, userId });
   await commitAssignmentChanges(context, caller, async (transaction, now) => {
+    await assertAssignable(transaction, companyId, { unitId, userId }, now);
     const assignment = await findDriverAssignment(
       transaction,
       companyId,

@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/connection.ts';
+import { lockUnitsForShare } from '../units/unit-repository.ts';
 import type { Unit } from '../units/unit-schemas.ts';
 
 /**
- * Ingest and shift changes lower these columns of latest_positions to the earliest
- * time they affect. In one transaction, a consumer takes a lock that excludes its
- * other runs, lists its marks, recomputes from `staleFrom` and clears the marks.
+ * Ingest and shift changes lower visits_stale_from and totals_stale_from in latest_positions to
+ * the earliest time they affect. A consumer handles its marks under a lock that excludes its other runs.
  */
-export type StaleColumn = 'visitsStaleFrom' | 'totalsStaleFrom';
+export type StaleColumn = 'visitsReplayFrom' | 'totalsStaleFrom';
 
 export interface StaleMark {
   unitId: string;
@@ -24,9 +24,7 @@ export async function listStaleMarks(
   unitIds: string[],
 ): Promise<StaleMark[]> {
   // A separate statement, so that the marks are read after any wait for the locks.
-  await sql`
-    SELECT FROM units WHERE company_id = ${companyId} AND id = ANY (${unitIds}::uuid[])
-    ORDER BY id FOR KEY SHARE`.execute(transaction);
+  await lockUnitsForShare(transaction, companyId, unitIds);
   const { rows } = await sql<StaleMark>`
     SELECT unit_id, source, ${sql.ref(column)} AS stale_from, latest.version
     FROM latest_positions AS latest

@@ -3,6 +3,8 @@ import type { Database } from '../database/connection.ts';
 import { createNotFoundError } from '../http/api-error.ts';
 import type { DeletionRequest, DeletionSubject } from './deletion-schemas.ts';
 
+const RESPONSE_PERIOD_DAYS = 30;
+
 function selectRequests(database: Database, companyId: string) {
   return database
     .selectFrom('deletionRequests as request')
@@ -22,7 +24,9 @@ function selectRequests(database: Database, companyId: string) {
       'request.unitId',
       sql<string>`coalesce(users.display_name, units.name)`.as('subjectName'),
       'request.requestedAt',
-      sql<Date>`request.requested_at + 30 * interval '24 hours'`.as('dueAt'),
+      sql<Date>`request.requested_at + ${RESPONSE_PERIOD_DAYS} * interval '24 hours'`.as(
+        'dueAt',
+      ),
       'request.state',
       'request.note',
       'request.resolvedAt',

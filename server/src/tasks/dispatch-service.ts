@@ -7,8 +7,8 @@ import type { Coordinates } from '../http/common-schemas.ts';
 import type { Unit } from '../units/unit-schemas.ts';
 import { getUnit, listUnits } from '../units/unit-view-repository.ts';
 import { countOpenTasksByAssignee } from './task-list-repository.ts';
+import { getVisibleTask } from './task-query-service.ts';
 import type { ArrivalEstimate, AssigneeSuggestion } from './task-schemas.ts';
-import { getVisibleTask } from './task-service.ts';
 
 const SUGGESTION_COUNT = 4;
 /** Only the employees nearest in a straight line are routed. */

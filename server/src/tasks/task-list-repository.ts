@@ -8,7 +8,7 @@ const IS_TASK_CLOSED = sql<boolean>`tasks.state IN ('done', 'cancelled')`;
 const OPEN_SORT_KEY = sql`coalesce(due_at, 'infinity'), created_at, id`;
 const CLOSED_SORT_KEY = sql`updated_at, id`;
 
-export interface TaskScope {
+interface TaskScope {
   assigneeId?: string;
   /** For an employee's unit, includes the tasks that they received as a driver. */
   unitId?: string;

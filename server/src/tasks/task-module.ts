@@ -6,6 +6,7 @@ import { defineRoute } from '../http/route.ts';
 import type { ServerModule } from '../server-module.ts';
 import { estimateArrival, suggestAssignees } from './dispatch-service.ts';
 import { taskUpdateEvent } from './task-events.ts';
+import { getVisibleTask, listTasks } from './task-query-service.ts';
 import {
   arrivalEstimateSchema,
   assigneeSuggestionSchema,
@@ -15,12 +16,7 @@ import {
   taskQuerySchema,
   taskSchema,
 } from './task-schemas.ts';
-import {
-  changeTaskState,
-  createTask,
-  getVisibleTask,
-  listTasks,
-} from './task-service.ts';
+import { changeTaskState, createTask } from './task-service.ts';
 
 export const taskModule: ServerModule = {
   routes: [

@@ -66,7 +66,7 @@ export const taskInputSchema = z
       (typeof targetLat === 'number') === (typeof targetLon === 'number'),
     {
       path: ['targetLat'],
-      message: 'targetLat and targetLon must be given together',
+      error: 'must be given together with targetLon',
     },
   )
   .meta({ id: 'TaskInput' });

@@ -1,80 +1,32 @@
 import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../app-context.ts';
-import { isManager, type Caller } from '../auth/caller.ts';
+import type { Caller } from '../auth/caller.ts';
 import type { MessageDelivery } from '../chat/chat-schemas.ts';
 import { getUnitRecipientId } from '../chat/contact-service.ts';
 import { upsertConversation } from '../chat/conversation-repository.ts';
 import { appendMessage, publishDeliveries } from '../chat/message-service.ts';
 import type { Database } from '../database/connection.ts';
-import { ApiError, createNotFoundError } from '../http/api-error.ts';
+import { ApiError } from '../http/api-error.ts';
 import { getManagerRoom, getUserRoom } from '../realtime/rooms.ts';
+import { lockUnitsForShare } from '../units/unit-repository.ts';
 import { taskUpdateEvent } from './task-events.ts';
-import { countOpenTasks, listTaskIds } from './task-list-repository.ts';
 import {
   getTask,
   insertTask,
   insertTransition,
-  listTasksByIds,
   lockTask,
   updateTaskState,
 } from './task-repository.ts';
-import type {
-  Task,
-  TaskChanges,
-  TaskInput,
-  TaskPage,
-  TaskQuery,
-} from './task-schemas.ts';
+import type { Task, TaskChanges, TaskInput } from './task-schemas.ts';
 import {
   assertTransitionActor,
   assertTransitionOrder,
   getTransitionTime,
 } from './task-transitions.ts';
 
-const PAGE_SIZE = 50;
-
 interface TaskWrite {
   task: Task;
   deliveries: MessageDelivery[];
-}
-
-export async function listTasks(
-  { database, clock }: AppContext,
-  caller: Caller,
-  { unitId, ...query }: TaskQuery,
-): Promise<TaskPage> {
-  const { companyId } = caller;
-  const now = clock.now();
-  const scope = {
-    unitId,
-    assigneeId: isManager(caller) ? undefined : caller.userId,
-  };
-  const taskIds = await listTaskIds(database, companyId, {
-    ...query,
-    ...scope,
-    now,
-    limit: PAGE_SIZE + 1,
-  });
-  const pageTaskIds = taskIds.slice(0, PAGE_SIZE);
-  const hasNextPage = taskIds.length > PAGE_SIZE;
-  return {
-    tasks: await listTasksByIds(database, companyId, pageTaskIds),
-    nextCursor: hasNextPage ? (pageTaskIds.at(-1) ?? null) : null,
-    ...(await countOpenTasks(database, companyId, scope, now)),
-  };
-}
-
-/** An employee gets a 404 for a task that is assigned to someone else. */
-export async function getVisibleTask(
-  { database }: AppContext,
-  caller: Caller,
-  taskId: string,
-): Promise<Task> {
-  const task = await getTask(database, caller.companyId, taskId);
-  if (!isManager(caller) && task.assigneeId !== caller.userId) {
-    throw createNotFoundError('Task', taskId);
-  }
-  return task;
 }
 
 function appendTaskMessage(
@@ -118,6 +70,14 @@ export async function createTask(
   const now = context.clock.now();
   const assigneeId = await getUnitRecipientId(context, companyId, input.unitId);
   return commitTaskWrite(context, companyId, async transaction => {
+    // A data deletion locks the unit before the conversation. The reverse order would deadlock.
+    await lockUnitsForShare(transaction, companyId, [input.unitId]);
+    const conversationId = await upsertConversation(
+      transaction,
+      companyId,
+      userId,
+      assigneeId,
+    );
     const isInserted = await insertTask(transaction, companyId, {
       ...input,
       id,
@@ -125,12 +85,7 @@ export async function createTask(
       targetAddress: input.targetAddress || null,
       assigneeId,
       createdBy: userId,
-      conversationId: await upsertConversation(
-        transaction,
-        companyId,
-        userId,
-        assigneeId,
-      ),
+      conversationId,
       createdAt: now,
       updatedAt: now,
     });

@@ -6,6 +6,7 @@ import {
   type Actor,
 } from '../audit/audit-recorder.ts';
 import { requestInitialConsent } from '../basic-phones/basic-phone-service.ts';
+import { lockCompany } from '../companies/company-repository.ts';
 import type { Database } from '../database/connection.ts';
 import { endVehicleAssignment } from '../drivers/driver-repository.ts';
 import { ApiError, createNotFoundError } from '../http/api-error.ts';
@@ -13,8 +14,11 @@ import {
   getCompanyRoom,
   getManagerRoom,
   getUnitRoom,
+  getUserRoom,
 } from '../realtime/rooms.ts';
 import { endOpenShift } from '../shifts/shift-service.ts';
+import { changeUser } from '../users/user-change-service.ts';
+import { findUserByUnit } from '../users/user-repository.ts';
 import {
   findArchivedTracker,
   insertUnits,
@@ -104,28 +108,47 @@ export async function addUnit(
   return getUnit(database, actor.companyId, unitId, clock.now());
 }
 
+async function renameDeviceUnit(
+  context: AppContext,
+  actor: Actor,
+  { id: unitId, driver }: Unit,
+  name: string,
+): Promise<void> {
+  const { companyId } = actor;
+  await context.database.transaction().execute(async transaction => {
+    await updateUnit(transaction, companyId, unitId, { name });
+    await recordAuditEvent(transaction, actor, {
+      action: 'unitRenamed',
+      occurredAt: context.clock.now(),
+      subjectUnitId: unitId,
+    });
+  });
+  publishAdminChange(context, companyId, unitId);
+  if (driver) {
+    context.publisher.invalidateTags([getUserRoom(driver.userId)], ['Drivers']);
+  }
+}
+
+/** An app unit has its user's name, so renaming it renames the user. */
 export async function renameUnit(
   context: AppContext,
   actor: Actor,
   unitId: string,
   { name }: UnitChanges,
 ): Promise<Unit> {
+  const { database, clock } = context;
   const { companyId } = actor;
-  const now = context.clock.now();
-  await context.database.transaction().execute(async transaction => {
-    const unit = await lockUnit(transaction, companyId, unitId);
-    if (unit.name === name) {
-      return;
-    }
-    await updateUnit(transaction, companyId, unitId, { name });
-    await recordAuditEvent(transaction, actor, {
-      action: 'unitRenamed',
-      occurredAt: now,
-      subjectUnitId: unitId,
-    });
-  });
-  publishAdminChange(context, companyId, unitId);
-  return getUnit(context.database, companyId, unitId, now);
+  const unit = await getUnit(database, companyId, unitId, clock.now());
+  if (unit.name === name) {
+    return unit;
+  }
+  const user = await findUserByUnit(database, companyId, unitId);
+  if (user) {
+    await changeUser(context, actor, user.id, { displayName: name });
+  } else {
+    await renameDeviceUnit(context, actor, unit, name);
+  }
+  return getUnit(database, companyId, unitId, clock.now());
 }
 
 export async function removeUnit(
@@ -136,6 +159,8 @@ export async function removeUnit(
   const { companyId } = actor;
   const now = context.clock.now();
   await context.database.transaction().execute(async transaction => {
+    // Excludes a concurrent driver assignment.
+    await lockCompany(transaction, companyId);
     const unit = await lockUnit(transaction, companyId, unitId);
     if (unit.archivedAt) {
       return;

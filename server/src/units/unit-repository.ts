@@ -22,6 +22,22 @@ export function lockUnit(
     .executeTakeFirstOrThrow(() => createNotFoundError('Unit', unitId));
 }
 
+/** Waits for `lockUnit` and blocks it until `transaction` ends. Ingest continues. */
+export async function lockUnitsForShare(
+  transaction: Database,
+  companyId: string,
+  unitIds: string[],
+): Promise<void> {
+  await transaction
+    .selectFrom('units')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where('id', '=', builder => builder.fn.any(builder.val(unitIds)))
+    .orderBy('id')
+    .forKeyShare()
+    .execute();
+}
+
 /** Skips a unit whose device id or phone number is taken. Returns the ids of the inserted ones. */
 export async function insertUnits(
   database: Database,
@@ -50,6 +66,26 @@ export async function insertUnits(
     .returning('id')
     .execute();
   return new Set(insertedUnits.map(({ id }) => id));
+}
+
+export async function insertEmployeeUnits(
+  database: Database,
+  companyId: string,
+  units: { id: string; name: string; teamId?: string }[],
+): Promise<void> {
+  if (units.length > 0) {
+    await database
+      .insertInto('units')
+      .values(
+        units.map(unit => ({
+          companyId,
+          kind: 'employee',
+          source: 'app',
+          ...unit,
+        })),
+      )
+      .execute();
+  }
 }
 
 /** Also increments the version. */

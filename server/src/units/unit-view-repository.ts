@@ -1,9 +1,10 @@
-import type { InferResult } from 'kysely';
+import { expressionBuilder, type InferResult } from 'kysely';
 import {
   getNextRequestTime,
   POSITION_REQUEST_LIMIT,
 } from '../basic-phones/request-limits.ts';
 import type { Database } from '../database/connection.ts';
+import type { DB } from '../database/generated-tables.ts';
 import { isApproximate } from '../fixes/fix-rules.ts';
 import type { Fix } from '../fixes/fix-schemas.ts';
 import { createNotFoundError } from '../http/api-error.ts';
@@ -11,112 +12,103 @@ import { getExpiryCutoff } from '../shifts/shift-rules.ts';
 import type { Unit, UnitSharing } from './unit-schemas.ts';
 import { getOfflineTime, getUnitStatus } from './unit-status.ts';
 
+/** With LIMIT the planner looks up the fix by key, and never scans the company's fixes. */
+function selectFixAt(timeColumn: 'latest.lastFixAt' | 'latest.lastDrawnFixAt') {
+  return expressionBuilder<DB & { latest: DB['latestPositions'] }, 'latest'>()
+    .selectFrom('fixes')
+    .selectAll('fixes')
+    .whereRef('fixes.companyId', '=', 'latest.companyId')
+    .whereRef('fixes.unitId', '=', 'latest.unitId')
+    .whereRef('fixes.recordedAt', '=', timeColumn)
+    .limit(1);
+}
+
 /** Joins a unit to everything that the API's Unit shows. */
 function selectUnitRows(database: Database, companyId: string, now: Date) {
-  return (
-    database
-      .selectFrom('units')
-      .leftJoin('latestPositions as latest', join =>
-        join
-          .onRef('latest.companyId', '=', 'units.companyId')
-          .onRef('latest.unitId', '=', 'units.id'),
-      )
-      // With LIMIT the planner looks up each fix by key, and never scans the company's fixes.
-      .leftJoinLateral(
-        builder =>
+  return database
+    .selectFrom('units')
+    .leftJoin('latestPositions as latest', join =>
+      join
+        .onRef('latest.companyId', '=', 'units.companyId')
+        .onRef('latest.unitId', '=', 'units.id'),
+    )
+    .leftJoinLateral(selectFixAt('latest.lastFixAt').as('lastFix'), join =>
+      join.onTrue(),
+    )
+    .leftJoinLateral(
+      selectFixAt('latest.lastDrawnFixAt').as('drawnFix'),
+      join => join.onTrue(),
+    )
+    .leftJoin('shifts', join =>
+      join
+        .onRef('shifts.companyId', '=', 'units.companyId')
+        .onRef('shifts.unitId', '=', 'units.id')
+        .on('shifts.endedAt', 'is', null)
+        .on('shifts.startedAt', '>', getExpiryCutoff(now)),
+    )
+    .leftJoin('users', join =>
+      join
+        .onRef('users.companyId', '=', 'units.companyId')
+        .onRef('users.unitId', '=', 'units.id')
+        .on('users.deactivatedAt', 'is', null),
+    )
+    .leftJoin('driverAssignments as assignments', join =>
+      join
+        .onRef('assignments.companyId', '=', 'units.companyId')
+        .onRef('assignments.unitId', '=', 'units.id')
+        .on('assignments.endedAt', 'is', null),
+    )
+    .leftJoin('users as drivers', join =>
+      join
+        .onRef('drivers.companyId', '=', 'assignments.companyId')
+        .onRef('drivers.id', '=', 'assignments.userId'),
+    )
+    .select(builder => [
+      'units.id',
+      'units.companyId',
+      'units.name',
+      'units.kind',
+      'units.source',
+      'units.deviceId',
+      'units.phoneNumber',
+      'units.consentState',
+      'units.consentRequestedAt',
+      'units.positionRequestedAt',
+      'units.teamId',
+      'units.archivedAt',
+      'units.version',
+      'latest.version as positionVersion',
+      'lastFix.id as lastFixId',
+      'lastFix.lat',
+      'lastFix.lon',
+      'lastFix.accuracyM',
+      'lastFix.speedKmh',
+      'lastFix.headingDeg',
+      'lastFix.batteryPct',
+      'lastFix.recordedAt',
+      'lastFix.receivedAt',
+      'drawnFix.lat as drawnLat',
+      'drawnFix.lon as drawnLon',
+      'drawnFix.accuracyM as drawnAccuracyM',
+      'drawnFix.headingDeg as drawnHeadingDeg',
+      'drawnFix.recordedAt as drawnAt',
+      'shifts.id as shiftId',
+      'shifts.startedAt as shiftStartedAt',
+      builder
+        .exists(
           builder
-            .selectFrom('fixes')
-            .selectAll('fixes')
-            .whereRef('fixes.companyId', '=', 'latest.companyId')
-            .whereRef('fixes.unitId', '=', 'latest.unitId')
-            .whereRef('fixes.recordedAt', '=', 'latest.lastFixAt')
-            .limit(1)
-            .as('lastFix'),
-        join => join.onTrue(),
-      )
-      .leftJoinLateral(
-        builder =>
-          builder
-            .selectFrom('fixes')
-            .selectAll('fixes')
-            .whereRef('fixes.companyId', '=', 'latest.companyId')
-            .whereRef('fixes.unitId', '=', 'latest.unitId')
-            .whereRef('fixes.recordedAt', '=', 'latest.lastDrawnFixAt')
-            .limit(1)
-            .as('drawnFix'),
-        join => join.onTrue(),
-      )
-      .leftJoin('shifts', join =>
-        join
-          .onRef('shifts.companyId', '=', 'units.companyId')
-          .onRef('shifts.unitId', '=', 'units.id')
-          .on('shifts.endedAt', 'is', null)
-          .on('shifts.startedAt', '>', getExpiryCutoff(now)),
-      )
-      .leftJoin('users', join =>
-        join
-          .onRef('users.companyId', '=', 'units.companyId')
-          .onRef('users.unitId', '=', 'units.id')
-          .on('users.deactivatedAt', 'is', null),
-      )
-      .leftJoin('driverAssignments as assignments', join =>
-        join
-          .onRef('assignments.companyId', '=', 'units.companyId')
-          .onRef('assignments.unitId', '=', 'units.id')
-          .on('assignments.endedAt', 'is', null),
-      )
-      .leftJoin('users as drivers', join =>
-        join
-          .onRef('drivers.companyId', '=', 'assignments.companyId')
-          .onRef('drivers.id', '=', 'assignments.userId'),
-      )
-      .select(builder => [
-        'units.id',
-        'units.companyId',
-        'units.name',
-        'units.kind',
-        'units.source',
-        'units.deviceId',
-        'units.phoneNumber',
-        'units.consentState',
-        'units.consentRequestedAt',
-        'units.positionRequestedAt',
-        'units.teamId',
-        'units.archivedAt',
-        'units.version',
-        'latest.version as positionVersion',
-        'lastFix.id as lastFixId',
-        'lastFix.lat',
-        'lastFix.lon',
-        'lastFix.accuracyM',
-        'lastFix.speedKmh',
-        'lastFix.headingDeg',
-        'lastFix.batteryPct',
-        'lastFix.recordedAt',
-        'lastFix.receivedAt',
-        'drawnFix.lat as drawnLat',
-        'drawnFix.lon as drawnLon',
-        'drawnFix.accuracyM as drawnAccuracyM',
-        'drawnFix.headingDeg as drawnHeadingDeg',
-        'drawnFix.recordedAt as drawnAt',
-        'shifts.id as shiftId',
-        'shifts.startedAt as shiftStartedAt',
-        builder
-          .exists(
-            builder
-              .selectFrom('shiftPauses')
-              .select('shiftPauses.shiftId')
-              .whereRef('shiftPauses.companyId', '=', 'shifts.companyId')
-              .whereRef('shiftPauses.shiftId', '=', 'shifts.id')
-              .where('shiftPauses.endedAt', 'is', null),
-          )
-          .as('isPaused'),
-        'users.id as userId',
-        'drivers.id as driverId',
-        'drivers.displayName as driverName',
-      ])
-      .where('units.companyId', '=', companyId)
-  );
+            .selectFrom('shiftPauses')
+            .select('shiftPauses.shiftId')
+            .whereRef('shiftPauses.companyId', '=', 'shifts.companyId')
+            .whereRef('shiftPauses.shiftId', '=', 'shifts.id')
+            .where('shiftPauses.endedAt', 'is', null),
+        )
+        .as('isPaused'),
+      'users.id as userId',
+      'drivers.id as driverId',
+      'drivers.displayName as driverName',
+    ])
+    .where('units.companyId', '=', companyId);
 }
 
 type UnitRow = InferResult<ReturnType<typeof selectUnitRows>>[number];

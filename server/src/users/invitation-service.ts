@@ -9,7 +9,8 @@ import {
 import type { Database } from '../database/connection.ts';
 import { ApiError } from '../http/api-error.ts';
 import { getManagerRoom } from '../realtime/rooms.ts';
-import { insertEmployeeUnits, insertUsers } from './user-repository.ts';
+import { insertEmployeeUnits } from '../units/unit-repository.ts';
+import { insertUsers } from './user-repository.ts';
 import type { Invitation, InvitationInput, User } from './user-schemas.ts';
 
 function createInvitedUser(
@@ -82,7 +83,7 @@ export async function insertInvitedUser(
     [input],
     now,
   );
-  assert(invitation);
+  assert(invitation, 'insertInvitedUsers returns one invitation per input');
   return invitation;
 }
 

@@ -1,3 +1,4 @@
+import type { AppContext } from '../app-context.ts';
 import { recordAuditEvent, type Actor } from '../audit/audit-recorder.ts';
 import {
   createActivationCode,
@@ -5,7 +6,6 @@ import {
 } from '../auth/activation-service.ts';
 import { updatePasswordHash } from '../auth/credential-repository.ts';
 import { deleteUserSessions } from '../auth/session-repository.ts';
-import type { CommandContext } from '../cli/command-context.ts';
 import { ApiError } from '../http/api-error.ts';
 import { getManagerRoom, getUserRoom } from '../realtime/rooms.ts';
 import { getUser } from './user-repository.ts';
@@ -13,7 +13,11 @@ import type { Invitation } from './user-schemas.ts';
 
 /** Invalidates the user's password and tokens, and issues an activation code. */
 export async function resetPassword(
-  { database, clock, publisher }: CommandContext,
+  {
+    database,
+    clock,
+    publisher,
+  }: Pick<AppContext, 'database' | 'clock' | 'publisher'>,
   actor: Actor,
   userId: string,
 ): Promise<Invitation> {

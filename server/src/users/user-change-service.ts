@@ -1,24 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../app-context.ts';
 import type { AuditAction } from '../audit/audit-actions.ts';
-import { recordAuditEvent } from '../audit/audit-recorder.ts';
-import type { Caller } from '../auth/caller.ts';
+import { recordAuditEvent, type Actor } from '../audit/audit-recorder.ts';
 import { deleteActivationCode } from '../auth/credential-repository.ts';
 import { deleteUserSessions } from '../auth/session-repository.ts';
 import { lockCompany } from '../companies/company-repository.ts';
 import type { Database } from '../database/connection.ts';
-import { endDriverAssignment } from '../drivers/driver-repository.ts';
+import {
+  endDriverAssignment,
+  findDriverAssignment,
+} from '../drivers/driver-repository.ts';
 import { ApiError } from '../http/api-error.ts';
 import { getManagerRoom, getUserRoom } from '../realtime/rooms.ts';
 import { endOpenShift } from '../shifts/shift-service.ts';
-import { incrementUnitVersion, updateUnit } from '../units/unit-repository.ts';
-import { scheduleUnitUpdate } from '../units/unit-updates.ts';
 import {
-  countActiveAdmins,
-  getUser,
+  incrementUnitVersion,
   insertEmployeeUnits,
-  updateUser,
-} from './user-repository.ts';
+  updateUnit,
+} from '../units/unit-repository.ts';
+import { scheduleUnitUpdate } from '../units/unit-updates.ts';
+import { countActiveAdmins, getUser, updateUser } from './user-repository.ts';
 import type { User, UserChanges } from './user-schemas.ts';
 
 const isActive = (user: User) => user.state !== 'deactivated';
@@ -38,8 +39,20 @@ function getAuditActions(previous: User, updated: User): AuditAction[] {
   return actions;
 }
 
-/** Only an active employee has a unit in service. Returns the ids of the changed units. */
-async function syncUserUnit(
+async function addUserUnit(
+  transaction: Database,
+  { companyId, id: userId, displayName }: User,
+): Promise<string> {
+  const unitId = randomUUID();
+  await insertEmployeeUnits(transaction, companyId, [
+    { id: unitId, name: displayName },
+  ]);
+  await updateUser(transaction, companyId, userId, { unitId });
+  return unitId;
+}
+
+/** Only an active employee has a unit in service or drives a vehicle. Returns the ids of the changed units. */
+async function syncUserUnits(
   transaction: Database,
   previous: User,
   updated: User,
@@ -47,16 +60,9 @@ async function syncUserUnit(
 ): Promise<string[]> {
   const { companyId, id: userId, unitId, displayName: name } = updated;
   if (!unitId) {
-    if (!isTracked(updated)) {
-      return [];
-    }
-    const newUnitId = randomUUID();
-    await insertEmployeeUnits(transaction, companyId, [
-      { id: newUnitId, name },
-    ]);
-    await updateUser(transaction, companyId, userId, { unitId: newUnitId });
-    return [newUnitId];
+    return isTracked(updated) ? [await addUserUnit(transaction, updated)] : [];
   }
+  const assignment = await findDriverAssignment(transaction, companyId, userId);
   if (name !== previous.displayName) {
     await updateUnit(transaction, companyId, unitId, { name });
   }
@@ -66,28 +72,23 @@ async function syncUserUnit(
   if (!isTracked(updated) && isTracked(previous)) {
     await endOpenShift(transaction, companyId, unitId, now);
     await updateUnit(transaction, companyId, unitId, { archivedAt: now });
-    const assignment = await endDriverAssignment(
-      transaction,
-      companyId,
-      userId,
-      now,
-    );
-    if (assignment) {
-      await incrementUnitVersion(transaction, companyId, assignment.unitId);
-      return [unitId, assignment.unitId];
-    }
+    await endDriverAssignment(transaction, companyId, userId, now);
   }
-  return [unitId];
+  if (!assignment) {
+    return [unitId];
+  }
+  await incrementUnitVersion(transaction, companyId, assignment.unitId);
+  return [unitId, assignment.unitId];
 }
 
 async function writeUserChanges(
   transaction: Database,
-  caller: Caller,
+  actor: Actor,
   userId: string,
   changes: UserChanges,
   now: Date,
 ): Promise<string[]> {
-  const { companyId } = caller;
+  const { companyId } = actor;
   await lockCompany(transaction, companyId);
   const previous = await getUser(transaction, companyId, userId);
   const { displayName = previous.displayName, role = previous.role } = changes;
@@ -106,27 +107,27 @@ async function writeUserChanges(
     await deleteActivationCode(transaction, companyId, userId);
   }
   for (const action of getAuditActions(previous, updated)) {
-    await recordAuditEvent(transaction, caller, {
+    await recordAuditEvent(transaction, actor, {
       action,
       occurredAt: now,
       subjectUserId: userId,
     });
   }
-  return syncUserUnit(transaction, previous, updated, now);
+  return syncUserUnits(transaction, previous, updated, now);
 }
 
 export async function changeUser(
   context: AppContext,
-  caller: Caller,
+  actor: Actor,
   userId: string,
   changes: UserChanges,
 ): Promise<User> {
   const { database, clock, publisher } = context;
-  const { companyId } = caller;
+  const { companyId } = actor;
   const changedUnitIds = await database
     .transaction()
     .execute(transaction =>
-      writeUserChanges(transaction, caller, userId, changes, clock.now()),
+      writeUserChanges(transaction, actor, userId, changes, clock.now()),
     );
   // On reconnecting, the user's clients join the rooms of the new role and refetch the session.
   await publisher.disconnectRoom(getUserRoom(userId));

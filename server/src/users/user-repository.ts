@@ -98,23 +98,3 @@ export async function updateUser(
     .where('id', '=', userId)
     .execute();
 }
-
-export async function insertEmployeeUnits(
-  database: Database,
-  companyId: string,
-  units: { id: string; name: string; teamId?: string }[],
-): Promise<void> {
-  if (units.length > 0) {
-    await database
-      .insertInto('units')
-      .values(
-        units.map(unit => ({
-          companyId,
-          kind: 'employee',
-          source: 'app',
-          ...unit,
-        })),
-      )
-      .execute();
-  }
-}

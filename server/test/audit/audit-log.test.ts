@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { recordAuditEvent } from '../../src/audit/audit-recorder.ts';
+import { recordAuditEvents } from '../../src/audit/audit-recorder.ts';
 import { createCompany, PASSWORD } from '../support/account-factories.ts';
+import { sendOverlappingRequests } from '../support/database-locks.ts';
 import { createTestClient } from '../support/test-client.ts';
 import { startTestServer } from '../support/test-server.ts';
 import {
@@ -44,6 +45,17 @@ describe('GET /privacy/access-events', () => {
 
     await viewUnit(manager, employee.user.unitId);
     await viewUnit(manager, employee.user.unitId);
+
+    expect(await listAccessEvents(employee)).toHaveLength(1);
+  });
+
+  it('lists concurrent reads once', async () => {
+    const { manager, employee } = await createCompany(server);
+
+    await sendOverlappingRequests(server, 'auditEvents', [
+      viewUnit(manager, employee.user.unitId),
+      viewUnit(manager, employee.user.unitId),
+    ]);
 
     expect(await listAccessEvents(employee)).toHaveLength(1);
   });
@@ -113,13 +125,11 @@ describe('GET /audit-events', () => {
     const { companyId, admin } = await createCompany(server);
     const invitationCount = 3;
     const event = { action: 'noticeChanged', occurredAt: server.clock.now() };
-    for (let index = 0; index < 100; index += 1) {
-      await recordAuditEvent(
-        server.database,
-        { companyId, userId: null },
-        event,
-      );
-    }
+    await recordAuditEvents(
+      server.database,
+      { companyId, userId: null },
+      Array(100).fill(event),
+    );
 
     const firstPage = (await admin.get('/audit-events')).body;
     const cursor = firstPage.nextCursor;

@@ -3,7 +3,7 @@ import {
   activateCompany,
   suspendCompany,
 } from '../../src/companies/operator-service.ts';
-import { createCompany, PASSWORD } from '../support/account-factories.ts';
+import { createCompany, signIn } from '../support/account-factories.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const server = await startTestServer();
@@ -38,10 +38,7 @@ describe('reactivated company', () => {
 
     await activateCompany(server.context, companyId);
 
-    const response = await server.anonymousClient.post('/auth/login', {
-      login: manager.user.login,
-      password: PASSWORD,
-    });
+    const response = await signIn(server, manager);
     expect(response.status).toBe(200);
   });
 

@@ -1,11 +1,13 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createCompany, createUser } from '../support/account-factories.ts';
 import { createTask } from '../support/chat-factories.ts';
+import { sendOverlappingRequests } from '../support/database-locks.ts';
 import { startTestServer } from '../support/test-server.ts';
 import {
   createBasicPhone,
   createTracker,
 } from '../support/tracking-factories.ts';
+import { fetchUnit } from '../support/tracking-queries.ts';
 
 const server = await startTestServer();
 
@@ -100,6 +102,26 @@ describe('assigning a driver', () => {
     );
   });
 
+  it('refuses an employee who is being deactivated', async () => {
+    const { admin, employee } = company;
+
+    const [, response] = await sendOverlappingRequests(server, 'auditEvents', [
+      admin.patch(`/users/${employee.user.id}`, { isActive: false }),
+      assignDriver(vehicle, employee),
+    ]);
+
+    expect(response.body.code).toBe('notEmployee');
+  });
+
+  it('refuses a vehicle that is being removed', async () => {
+    const [, response] = await sendOverlappingRequests(server, 'auditEvents', [
+      company.admin.delete(`/units/${vehicle.id}`),
+      assignDriver(vehicle, company.employee),
+    ]);
+
+    expect(response.body.code).toBe('unitRemoved');
+  });
+
   it('refuses a manager as the driver', async () => {
     expect((await assignDriver(vehicle, company.manager)).body.code).toBe(
       'notEmployee',
@@ -111,6 +133,35 @@ describe('assigning a driver', () => {
 
     expect((await assignDriver(vehicle, otherCompany.employee)).status).toBe(
       404,
+    );
+  });
+});
+
+describe('a rename', () => {
+  beforeEach(async () => {
+    await assignDriver(vehicle, company.employee).expect(204);
+  });
+
+  it("of the vehicle refreshes its driver's assignment", async () => {
+    const socket = await company.employee.connectSocket();
+
+    await company.admin.patch(`/units/${vehicle.id}`, { name: 'Van 05' });
+
+    await expect
+      .poll(() => socket.getEvents('resource:change'))
+      .toContainEqual({ tags: ['Drivers'] });
+  });
+
+  it("of the driver increases the vehicle's version", async () => {
+    const { admin, employee } = company;
+    const { version } = await fetchUnit(admin, vehicle.id);
+
+    await admin.patch(`/users/${employee.user.id}`, {
+      displayName: 'Jonas Roth',
+    });
+
+    expect((await fetchUnit(admin, vehicle.id)).version).toBeGreaterThan(
+      version,
     );
   });
 });

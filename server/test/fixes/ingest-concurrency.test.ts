@@ -1,7 +1,8 @@
-import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
+import { sumBy } from '../../src/collections.ts';
 import { lockUnit, updateUnit } from '../../src/units/unit-repository.ts';
 import { createCompany } from '../support/account-factories.ts';
+import { waitForBlockedQueries } from '../support/database-locks.ts';
 import { startTestServer } from '../support/test-server.ts';
 import {
   createShift,
@@ -15,14 +16,6 @@ const server = await startTestServer();
 
 const runConcurrently = (count, operation) =>
   Promise.all(Array.from({ length: count }, (_, index) => operation(index)));
-
-async function countBlockedQueries() {
-  const { rows } = await sql`
-    SELECT pid FROM pg_stat_activity
-    WHERE datname = current_database() AND wait_event_type = 'Lock'
-  `.execute(server.database);
-  return rows.length;
-}
 
 describe('concurrent ingest', () => {
   it('gives each request its own result', async () => {
@@ -59,10 +52,7 @@ describe('concurrent ingest', () => {
       ),
     );
 
-    const acceptedCount = results.reduce(
-      (total, result) => total + result.acceptedCount,
-      0,
-    );
+    const acceptedCount = sumBy(results, result => result.acceptedCount);
     expect(acceptedCount).toBe(records.length);
   });
 });
@@ -95,7 +85,7 @@ describe('ingest after a deletion', () => {
     await server.database.transaction().execute(async transaction => {
       await lockUnit(transaction, companyId, unitId);
       uploadPromise = uploadFixes(server, employee, [{ recordedAt }]);
-      await expect.poll(countBlockedQueries).toBe(1);
+      await waitForBlockedQueries(server, 1);
       await updateUnit(transaction, companyId, unitId, {
         deletedBefore: server.clock.now(),
       });

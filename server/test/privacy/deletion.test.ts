@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { createCompany, createUser } from '../support/account-factories.ts';
+import { sendMessages } from '../support/chat-factories.ts';
 import { dumpCompanyRows, filterRows } from '../support/database-dump.ts';
+import { sendOverlappingRequests } from '../support/database-locks.ts';
 import { createPersonalData } from '../support/personal-data-factory.ts';
 import { startTestServer } from '../support/test-server.ts';
 import {
@@ -110,6 +112,19 @@ describe('completed deletion', () => {
     await expect
       .poll(() => socket.getEvents('cache:resync'))
       .toEqual([{ isPurgeRequired: true }]);
+  });
+
+  it('does not deadlock with a new task for the same employee', async () => {
+    const { admin, manager, employee } = await createCompany(server);
+    await sendMessages(manager, employee);
+    const { body: request } = await employee.post('/deletion-requests', {});
+
+    const responses = await sendOverlappingRequests(server, 'fixes', [
+      admin.patch(`/deletion-requests/${request.id}`, { state: 'done' }),
+      manager.post('/tasks', { unitId: employee.user.unitId, title: 'Refuel' }),
+    ]);
+
+    expect(responses.map(({ status }) => status)).toEqual([200, 201]);
   });
 
   it("deletes a basic phone's positions", async () => {

@@ -60,3 +60,6 @@ export async function createCompany(server, overrides = {}) {
     employee: await createUser(server, companyId),
   };
 }
+
+export const signIn = (server, { user }, password = PASSWORD) =>
+  server.anonymousClient.post('/auth/login', { login: user.login, password });

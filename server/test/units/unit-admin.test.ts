@@ -50,6 +50,7 @@ describe('POST /units', () => {
   it.each([
     ['+49 (170) 123-4567', '+491701234567'],
     ['0031 6 1234 5678', '+31612345678'],
+    ['(+1) 555-010-0123', '+15550100123'],
     ['+44 (0)7700 900123', '+447700900123'],
   ])('stores %s as %s', async (phoneNumber, expectedNumber) => {
     const phone = await createBasicPhone(admin, { phoneNumber });
@@ -111,6 +112,16 @@ describe('PATCH /units/:id', () => {
     await admin.patch(`/units/${tracker.id}`, { name: ' Van 5 ' }).expect(200);
 
     expect((await fetchUnit(manager, tracker.id)).name).toBe('Van 5');
+  });
+
+  it("also renames an app unit's employee", async () => {
+    await admin
+      .patch(`/units/${employee.user.unitId}`, { name: 'Jonas Roth' })
+      .expect(200);
+
+    const { body } = await employee.get('/auth/session');
+
+    expect(body.user.displayName).toBe('Jonas Roth');
   });
 
   it('refuses to edit the device id', async () => {

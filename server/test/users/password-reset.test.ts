@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createCompany, PASSWORD } from '../support/account-factories.ts';
+import { createCompany, signIn } from '../support/account-factories.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const server = await startTestServer();
@@ -7,16 +7,13 @@ const server = await startTestServer();
 const resetPassword = (admin, { user }) =>
   admin.post(`/users/${user.id}/password-resets`).expect(201);
 
-const signIn = ({ user }, password) =>
-  server.anonymousClient.post('/auth/login', { login: user.login, password });
-
 describe('POST /users/:id/password-resets', () => {
   it('invalidates the old password', async () => {
     const { admin, employee } = await createCompany(server);
 
     await resetPassword(admin, employee);
 
-    expect((await signIn(employee, PASSWORD)).status).toBe(401);
+    expect((await signIn(server, employee)).status).toBe(401);
   });
 
   it("revokes the user's tokens", async () => {
@@ -44,6 +41,6 @@ describe('POST /users/:id/password-resets', () => {
       .post('/auth/activate', { activationCode, password: 'a new password' })
       .expect(200);
 
-    expect((await signIn(employee, 'a new password')).status).toBe(200);
+    expect((await signIn(server, employee, 'a new password')).status).toBe(200);
   });
 });

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import {
   createCompany,
   createUser,
-  PASSWORD,
+  signIn,
 } from '../support/account-factories.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { createShift, createTracker } from '../support/tracking-factories.ts';
@@ -14,12 +14,6 @@ const changeUser = (admin, { user }, changes) =>
 
 const deactivateUser = (admin, client) =>
   changeUser(admin, client, { isActive: false }).expect(200);
-
-const signIn = ({ user }) =>
-  server.anonymousClient.post('/auth/login', {
-    login: user.login,
-    password: PASSWORD,
-  });
 
 describe('deactivation', () => {
   it("revokes the user's tokens", async () => {
@@ -44,7 +38,7 @@ describe('deactivation', () => {
 
     await deactivateUser(admin, manager);
 
-    expect((await signIn(manager)).status).toBe(401);
+    expect((await signIn(server, manager)).status).toBe(401);
   });
 
   it("archives an employee's unit", async () => {

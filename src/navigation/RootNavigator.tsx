@@ -4,6 +4,7 @@ import {
 } from '@crewlight/client-core/session/session-context';
 import { useContext } from 'react';
 import { useAlertNavigation } from '../screens/chat/use-alert-navigation';
+import { useTheme } from '../themes/theme';
 import { Stack } from './navigators';
 import { accountScreens, signedOutScreens } from './routes/account-routes';
 import { adminScreens } from './routes/admin-routes';
@@ -13,13 +14,18 @@ import { fleetScreens } from './routes/fleet-routes';
 import { SharingLayout, sharingScreens } from './routes/sharing-routes';
 import { EmployeeTabs, ManagerTabs } from './TabNavigators';
 
-const SCREEN_OPTIONS = { headerShown: false };
+/** React Native's StatusBar is not used: on iOS it relies on a deprecated UIKit method. */
+function useScreenOptions() {
+  const statusBarStyle = useTheme().colorScheme === 'dark' ? 'light' : 'dark';
+  return { headerShown: false, statusBarStyle } as const;
+}
 
 function SignedInStack() {
   const { role } = useSession().user;
+  const screenOptions = useScreenOptions();
   useAlertNavigation();
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen
         name="Tabs"
         component={role === 'employee' ? EmployeeTabs : ManagerTabs}
@@ -36,9 +42,10 @@ function SignedInStack() {
 
 export function RootNavigator() {
   const session = useContext(SessionContext);
+  const screenOptions = useScreenOptions();
   if (!session) {
     return (
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={screenOptions}>
         {signedOutScreens}
       </Stack.Navigator>
     );

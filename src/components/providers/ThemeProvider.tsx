@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { usePreferences } from '../../hooks/use-preferences';
 import { ThemeContext, themes } from '../../themes/theme';
 
@@ -7,12 +7,5 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const { theme } = usePreferences();
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const colorScheme = theme === 'system' ? systemScheme : theme;
-  return (
-    <ThemeContext value={themes[colorScheme]}>
-      <StatusBar
-        barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'}
-      />
-      {children}
-    </ThemeContext>
-  );
+  return <ThemeContext value={themes[colorScheme]}>{children}</ThemeContext>;
 }

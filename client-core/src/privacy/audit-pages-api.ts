@@ -3,6 +3,7 @@ import {
   type AuditEventPage,
   type ListAuditEventsApiArg,
 } from '../api/generated-api';
+import { CURSOR_PAGING_OPTIONS } from '../api/paging';
 
 export type AuditCategory =
   NonNullable<ListAuditEventsApiArg['category']> | 'all';
@@ -12,11 +13,6 @@ export const AUDIT_CATEGORIES: AuditCategory[] = [
   'locationView',
   'administration',
 ];
-
-const infiniteQueryOptions = {
-  initialPageParam: null,
-  getNextPageParam: (page: AuditEventPage) => page.nextCursor,
-};
 
 /** The generated endpoints read one page; these accumulate them. */
 export const {
@@ -36,7 +32,7 @@ export const {
           cursor: pageParam ?? undefined,
         },
       }),
-      infiniteQueryOptions,
+      infiniteQueryOptions: CURSOR_PAGING_OPTIONS,
       providesTags: ['Audit'],
     }),
     listAccessPages: build.infiniteQuery<
@@ -48,7 +44,7 @@ export const {
         url: '/privacy/access-events',
         params: { cursor: pageParam ?? undefined },
       }),
-      infiniteQueryOptions,
+      infiniteQueryOptions: CURSOR_PAGING_OPTIONS,
       providesTags: ['Audit'],
     }),
   }),

@@ -1,4 +1,5 @@
 import { api, type ListTasksApiArg, type TaskPage } from '../api/generated-api';
+import { CURSOR_PAGING_OPTIONS } from '../api/paging';
 
 export type TaskListOptions = Omit<ListTasksApiArg, 'cursor'>;
 
@@ -13,10 +14,7 @@ export const taskPagesApi = api.injectEndpoints({
       TaskListOptions,
       string | null
     >({
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: page => page.nextCursor,
-      },
+      infiniteQueryOptions: CURSOR_PAGING_OPTIONS,
       query: ({ queryArg, pageParam }) => ({
         url: '/tasks',
         params: { ...queryArg, cursor: pageParam },

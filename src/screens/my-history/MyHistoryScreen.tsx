@@ -1,3 +1,4 @@
+import { loadNextPage } from '@crewlight/client-core/api/paging';
 import { MINUTE_MS } from '@crewlight/client-core/format/durations';
 import { useServerTimeMs } from '@crewlight/client-core/hooks/use-server-time';
 import { useSession } from '@crewlight/client-core/session/session-context';
@@ -79,12 +80,6 @@ export function MyHistoryScreen() {
     }
   }
 
-  function handleEndReached() {
-    if (query.hasNextPage && !query.isFetching) {
-      void query.fetchNextPage();
-    }
-  }
-
   function renderDays() {
     if (days.length === 0) {
       return (
@@ -116,7 +111,7 @@ export function MyHistoryScreen() {
         ListFooterComponent={
           query.isFetchingNextPage ? <Skeleton height={CARD_HEIGHT} /> : null
         }
-        onEndReached={handleEndReached}
+        onEndReached={() => loadNextPage(query)}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<PullToRefresh onRefresh={refetch} />}
         contentContainerStyle={{

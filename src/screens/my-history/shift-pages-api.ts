@@ -1,4 +1,5 @@
 import { api, type ShiftPage } from '@crewlight/client-core/api/generated-api';
+import { CURSOR_PAGING_OPTIONS } from '@crewlight/client-core/api/paging';
 
 /** The generated endpoint reads one page; this one accumulates them. */
 export const { useListShiftPagesInfiniteQuery } = api.injectEndpoints({
@@ -8,10 +9,7 @@ export const { useListShiftPagesInfiniteQuery } = api.injectEndpoints({
         url: '/shifts',
         params: { cursor: pageParam ?? undefined },
       }),
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: page => page.nextCursor,
-      },
+      infiniteQueryOptions: CURSOR_PAGING_OPTIONS,
       providesTags: ['Shifts'],
     }),
   }),

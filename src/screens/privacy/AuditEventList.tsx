@@ -2,6 +2,10 @@ import type {
   AuditEvent,
   AuditEventPage,
 } from '@crewlight/client-core/api/generated-api';
+import {
+  loadNextPage,
+  type PagedQuery,
+} from '@crewlight/client-core/api/paging';
 import { useFormatters } from '@crewlight/client-core/format/formatters';
 import { getActorName } from '@crewlight/client-core/privacy/audit-text';
 import { spacing } from '@crewlight/client-core/theme/tokens';
@@ -21,13 +25,7 @@ import { useBottomInset } from '../../components/layout/use-bottom-inset';
 
 interface AuditEventListProps {
   pages: AuditEventPage[];
-  query: {
-    hasNextPage: boolean;
-    isError: boolean;
-    isFetchingNextPage: boolean;
-    fetchNextPage: () => unknown;
-    refetch: () => unknown;
-  };
+  query: PagedQuery & { isFetchingNextPage: boolean; refetch: () => unknown };
   header?: ReactElement | null;
   emptyState: ReactElement;
   renderDescription: (event: AuditEvent) => ReactNode;
@@ -75,13 +73,6 @@ export function AuditEventList({
     );
   }
 
-  function handleEndReached() {
-    // After a failure the notice's Retry resumes loading; the footer's resize would otherwise loop.
-    if (query.hasNextPage && !query.isError) {
-      query.fetchNextPage();
-    }
-  }
-
   return (
     <FlatList
       data={events}
@@ -89,7 +80,7 @@ export function AuditEventList({
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
-      onEndReached={handleEndReached}
+      onEndReached={() => loadNextPage(query)}
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
       contentContainerStyle={[
         styles.content,

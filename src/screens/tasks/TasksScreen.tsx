@@ -1,4 +1,5 @@
 import type { TaskFilter } from '@crewlight/client-core/api/generated-api';
+import { loadNextPage } from '@crewlight/client-core/api/paging';
 import { useTaskList } from '@crewlight/client-core/tasks/use-task-list';
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import { useNavigation } from '@react-navigation/native';
@@ -69,7 +70,7 @@ export function TasksScreen() {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
   const [filter, setFilter] = useState<TaskFilter>('open');
-  const { tasks, openCount, overdueCount, query, loadMore } = useTaskList({
+  const { tasks, openCount, overdueCount, query } = useTaskList({
     filter,
   });
   const counts = { open: openCount, overdue: overdueCount, closed: undefined };
@@ -94,7 +95,7 @@ export function TasksScreen() {
         data={tasks}
         keyExtractor={task => task.id}
         renderItem={({ item }) => <TaskListCard task={item} />}
-        onEndReached={loadMore}
+        onEndReached={() => loadNextPage(query)}
         ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
         refreshControl={<PullToRefresh onRefresh={query.refetch} />}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,6 +1,7 @@
 import { createCompany } from '../support/accounts';
 import { signInToConsole } from '../support/console-app';
 import { expect, test } from '../support/fixtures';
+import { addEmployeeWithFix } from './people-factories';
 import { addLocatedTracker, reportPositions } from './tracker-factories';
 
 const getDetailPanel = page =>
@@ -41,6 +42,29 @@ test('draws a grey offline marker when the last fix is 11 minutes old', async ({
     'border-color',
     'rgb(154, 154, 154)',
   );
+});
+
+test('says in the list that a coarse position is approximate', async ({
+  page,
+}) => {
+  await addEmployeeWithFix(company, { accuracyM: 800 });
+
+  await signInToConsole(page, company.admin);
+
+  await expect(page.getByRole('option', { name: 'Jonas Weber' })).toContainText(
+    'Approximate, within 800 m of',
+  );
+});
+
+test('offers no route from a removed unit', async ({ page }) => {
+  const van = await addLocatedTracker(company, 'Van 01');
+  await company.admin.api.delete(`/units/${van.id}`);
+
+  await signInToConsole(page, company.admin, `/map?unit=${van.id}`);
+
+  await expect(
+    getDetailPanel(page).getByRole('button', { name: 'Route' }),
+  ).toBeDisabled();
 });
 
 test('updates a marker when a fix arrives', async ({ page }) => {

@@ -8,7 +8,10 @@ const getPastTime = minuteCount =>
 /** The last digit is fixed, because the fake gateway withholds consent for numbers that end in 000. */
 export const generatePhoneNumber = () => `+49151${randomInt(1e6, 1e7)}1`;
 
-export async function addEmployeeWithFix(company, { ageDays = 0 } = {}) {
+export async function addEmployeeWithFix(
+  company,
+  { ageDays = 0, accuracyM = 8 } = {},
+) {
   const employee = await company.addEmployee('Jonas Weber');
   const ageMinutes = ageDays * MINUTES_PER_DAY;
   await employee.api.put(`/shifts/${crypto.randomUUID()}`, {
@@ -20,7 +23,7 @@ export async function addEmployeeWithFix(company, { ageDays = 0 } = {}) {
       {
         lat: 52.05,
         lon: 7.35,
-        accuracyM: 8,
+        accuracyM,
         recordedAt: getPastTime(ageMinutes + 20),
       },
     ],

@@ -27,6 +27,11 @@ export function getUnavailableReason(unit: Unit): UnavailableReason | null {
   return unit.kind === 'vehicle' ? 'noDriver' : REASONS_BY_SOURCE[unit.source];
 }
 
+/** Returns the number to call instead of a message. A vehicle's driver takes precedence over its basic phone. */
+export function getCallNumber(unit: Unit): string | null {
+  return getUnitRecipientId(unit) ? null : unit.phoneNumber;
+}
+
 export function hasAppUser(unit: Unit): boolean {
   return unit.userId !== null;
 }

@@ -1,4 +1,5 @@
 import {
+  getCallNumber,
   getUnavailableReason,
   getUnitRecipientId,
 } from '../../src/chat/unit-recipient';
@@ -31,5 +32,20 @@ describe('the recipient of a unit', () => {
     const unit = buildUnit({ userId: null, ...overrides });
 
     expect(getUnavailableReason(unit)).toBe(expectedReason);
+  });
+});
+
+describe('getCallNumber', () => {
+  const basicPhone = buildUnit({
+    source: 'network',
+    phoneNumber: '+4915112345678',
+  });
+
+  it("returns a basic phone's number", () => {
+    expect(getCallNumber(basicPhone)).toBe('+4915112345678');
+  });
+
+  it('returns null when a driver gets the messages', () => {
+    expect(getCallNumber({ ...basicPhone, driver })).toBeNull();
   });
 });

@@ -1,5 +1,6 @@
 import type { Unit } from '@crewlight/client-core/api/generated-api';
 import {
+  getCallNumber,
   getUnavailableReason,
   getUnitRecipientId,
 } from '@crewlight/client-core/chat/unit-recipient';
@@ -16,6 +17,7 @@ export function useUnitContact(unit: Unit) {
   const { showErrorToast } = useToast();
   const recipientId = getUnitRecipientId(unit);
   const reason = getUnavailableReason(unit);
+  const callNumber = getCallNumber(unit);
 
   function openConversation() {
     if (recipientId) {
@@ -29,7 +31,7 @@ export function useUnitContact(unit: Unit) {
 
   function callUnit() {
     externalApps
-      .openUrl(`tel:${unit.phoneNumber}`)
+      .openUrl(`tel:${callNumber}`)
       .catch(() => showErrorToast(t('chat.callFailed')));
   }
 
@@ -37,7 +39,7 @@ export function useUnitContact(unit: Unit) {
     openConversation,
     openTaskEditor: () =>
       navigation.navigate('TaskEditor', { unitId: unit.id }),
-    callUnit: unit.phoneNumber ? callUnit : null,
+    callUnit: callNumber ? callUnit : null,
     unavailableReason: reason && t(`chat.unavailable.${reason}`),
     shortUnavailableReason: reason && t(`chat.unavailableShort.${reason}`),
   };

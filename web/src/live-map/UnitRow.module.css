@@ -27,3 +27,12 @@
 .battery[data-low='true'] {
   color: var(--color-danger);
 }
+
+/* Aligned with the name, after the avatar. */
+.approximateAddress {
+  margin-block-start: -0.5rem;
+  padding-block-end: var(--mantine-spacing-sm);
+  padding-inline-start: 3.5rem;
+  color: var(--color-warning);
+  font-size: var(--mantine-font-size-xs);
+}

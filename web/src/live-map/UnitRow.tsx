@@ -1,5 +1,8 @@
 import type { Unit } from '@crewlight/client-core/api/generated-api';
-import { useUnitDescription } from '@crewlight/client-core/units/use-unit-description';
+import {
+  useUnitAddress,
+  useUnitDescription,
+} from '@crewlight/client-core/units/use-unit-description';
 import { useUnit } from '@crewlight/client-core/units/use-units';
 import { memo } from 'react';
 import { getBatteryIcon } from '../units/unit-icons';
@@ -27,14 +30,23 @@ function SpeedAndBattery({ unit }: { unit: Unit }) {
   );
 }
 
+function ApproximateAddress({ unit }: { unit: Unit }) {
+  return (
+    <div className={classes.approximateAddress}>{useUnitAddress(unit)}</div>
+  );
+}
+
 export const UnitRow = memo(function UnitRow({ unitId }: { unitId: string }) {
   const unit = useUnit(unitId);
   return (
     unit && (
-      <div className={classes.row}>
-        <UnitSummary unit={unit} />
-        <SpeedAndBattery unit={unit} />
-      </div>
+      <>
+        <div className={classes.row}>
+          <UnitSummary unit={unit} />
+          <SpeedAndBattery unit={unit} />
+        </div>
+        {unit.lastFix?.isDrawn === false && <ApproximateAddress unit={unit} />}
+      </>
     )
   );
 });

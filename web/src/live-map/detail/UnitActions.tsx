@@ -1,5 +1,8 @@
 import type { Unit } from '@crewlight/client-core/api/generated-api';
-import { getUnitRecipientId } from '@crewlight/client-core/chat/unit-recipient';
+import {
+  getCallNumber,
+  getUnitRecipientId,
+} from '@crewlight/client-core/chat/unit-recipient';
 import { Group } from '@mantine/core';
 import {
   ClipboardPlus,
@@ -20,6 +23,7 @@ export function UnitActions({ unit }: { unit: Unit }) {
   const { startRoute } = useMapSelection();
   const { openEditor } = useTaskParams();
   const recipientId = getUnitRecipientId(unit);
+  const callNumber = getCallNumber(unit);
   return (
     <Group justify="center" align="flex-start" gap={0} wrap="nowrap">
       <RoundAction
@@ -27,11 +31,11 @@ export function UnitActions({ unit }: { unit: Unit }) {
         label={t('units.action.history')}
         to={getHistoryPath(unit.id)}
       />
-      {unit.phoneNumber && !recipientId ? (
+      {callNumber ? (
         <RoundAction
           icon={Phone}
           label={t('units.action.call')}
-          to={`tel:${unit.phoneNumber}`}
+          to={`tel:${callNumber}`}
         />
       ) : (
         <RoundAction
@@ -51,7 +55,7 @@ export function UnitActions({ unit }: { unit: Unit }) {
       <RoundAction
         icon={Route}
         label={t('units.action.route')}
-        isDisabled={!unit.lastFix}
+        isDisabled={unit.lastFix === null || unit.archivedAt !== null}
         onClick={startRoute}
       />
     </Group>

@@ -49,6 +49,17 @@ it('sends no members with a rename', async () => {
   ]);
 });
 
+it('removes a member', async () => {
+  const api = await openTeams();
+  await pressButton('North');
+  await pressControl('checkbox', /Van 04/);
+
+  await pressButton('Save team');
+
+  await screen.findByText('No members yet');
+  expect(api.data.units[0].teamId).toBeNull();
+});
+
 it('keeps the form when the name is taken', async () => {
   const api = await openTeams();
   api.handlers.createTeam = () => {

@@ -19,6 +19,7 @@ const buildEmployeeUnit = (name, teamId) =>
 
 async function renderManagerApp() {
   const api = await startTestApi();
+  addUser(api, 'employee');
   api.data.teams.push(NORTH);
   api.data.units.push(
     buildEmployeeUnit('Jonas Weber', NORTH.id),

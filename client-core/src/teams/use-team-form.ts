@@ -1,5 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import {
   useCreateTeamMutation,
   useUpdateTeamMutation,
@@ -38,9 +39,11 @@ export function useTeamForm(
 
   const submit = createSubmitHandler(form, t, async values => {
     // A rename alone must not undo another admin's change to the members.
-    const teamChanges = form.getFieldState('unitIds').isDirty
-      ? values
-      : { name: values.name };
+    const hasSameMembers = shallowEqual(
+      values.unitIds,
+      form.formState.defaultValues?.unitIds,
+    );
+    const teamChanges = hasSameMembers ? { name: values.name } : values;
     const request = team
       ? updateTeam({ id: team.id, teamChanges })
       : createTeam(values);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../app-context.ts';
 import type { Actor } from '../audit/audit-recorder.ts';
+import { splitIntoBatches } from '../collections.ts';
 import { lockCompany } from '../companies/company-repository.ts';
 import type { Database } from '../database/connection.ts';
 import { ApiError } from '../http/api-error.ts';
@@ -21,13 +22,6 @@ import { readImportTable } from './import-table.ts';
 
 /** Rows per INSERT. PostgreSQL accepts 65,535 parameters in a statement. */
 const BATCH_SIZE = 1_000;
-
-function splitIntoBatches<Item>(items: Item[]): Item[][] {
-  return Array.from(
-    { length: Math.ceil(items.length / BATCH_SIZE) },
-    (_, index) => items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
-  );
-}
 
 function toImportRow({
   rowNumber,
@@ -104,12 +98,12 @@ async function savePlan(
 
   await insertTeams(transaction, actor.companyId, newTeams);
   const invitations: Invitation[] = [];
-  for (const batch of splitIntoBatches(users)) {
+  for (const batch of splitIntoBatches(users, BATCH_SIZE)) {
     invitations.push(
       ...(await insertInvitedUsers(transaction, actor, batch, now)),
     );
   }
-  for (const batch of splitIntoBatches(units)) {
+  for (const batch of splitIntoBatches(units, BATCH_SIZE)) {
     await registerUnits(transaction, actor, batch, now);
   }
   await enqueueConsentRequests(

@@ -48,18 +48,18 @@ export function AdminScreen({ navigation }: StackScreenProps<'Admin'>) {
                 onPress={() => navigation.navigate('UserList')}
               />
               <Row
+                icon={UsersRound}
+                title={t('teams.title')}
+                value={teams && formatInteger(teams.length)}
+                onPress={() => navigation.navigate('TeamList')}
+              />
+              <Row
                 icon={MapPin}
                 title={t('admin.units.title')}
                 value={
                   unitCount === undefined ? undefined : formatInteger(unitCount)
                 }
                 onPress={() => navigation.navigate('ManagedUnitList')}
-              />
-              <Row
-                icon={UsersRound}
-                title={t('teams.title')}
-                value={teams && formatInteger(teams.length)}
-                onPress={() => navigation.navigate('TeamList')}
               />
               <Row
                 icon={Archive}

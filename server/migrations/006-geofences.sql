@@ -2,7 +2,9 @@
 -- No index covers them, so that ingest's update of this row stays heap-only.
 ALTER TABLE latest_positions
   ADD visits_stale_from timestamptz,
-  ADD totals_stale_from timestamptz;
+  ADD totals_stale_from timestamptz,
+  -- Holds a visits_stale_from that the evaluation has taken over, until its replay commits.
+  ADD visits_replay_from timestamptz;
 
 CREATE TABLE geofences (
   company_id uuid NOT NULL REFERENCES companies,

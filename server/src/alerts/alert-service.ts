@@ -1,5 +1,6 @@
 import type { AppContext } from '../app-context.ts';
 import type { Caller } from '../auth/caller.ts';
+import { groupBy } from '../collections.ts';
 import { getUserRoom } from '../realtime/rooms.ts';
 import {
   getAlertSettings,
@@ -34,8 +35,8 @@ export async function raiseConditionAlerts(context: AppContext): Promise<void> {
     ...(await listLowBatteryAlerts(database, now)),
     ...(await listOverdueAlerts(database, now)),
   ];
-  for (const companyId of new Set(alerts.map(alert => alert.companyId))) {
-    const companyAlerts = alerts.filter(alert => alert.companyId === companyId);
+  const alertsByCompanyId = groupBy(alerts, alert => alert.companyId);
+  for (const [companyId, companyAlerts] of alertsByCompanyId) {
     publishInboxChange(
       context,
       await insertAlerts(database, companyId, companyAlerts, now),

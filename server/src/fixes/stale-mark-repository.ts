@@ -7,7 +7,7 @@ import type { Unit } from '../units/unit-schemas.ts';
  * Ingest and shift changes lower visits_stale_from and totals_stale_from in latest_positions to
  * the earliest time they affect. A consumer handles its marks under a lock that excludes its other runs.
  */
-export type StaleColumn = 'visitsReplayFrom' | 'totalsStaleFrom';
+type StaleColumn = 'visitsReplayFrom' | 'totalsStaleFrom';
 
 export interface StaleMark {
   unitId: string;

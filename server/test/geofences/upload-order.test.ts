@@ -5,6 +5,10 @@ import {
   clearStaleMarks,
   listStaleMarks,
 } from '../../src/fixes/stale-mark-repository.ts';
+import {
+  claimStaleMarks,
+  clearClaimedMarks,
+} from '../../src/geofences/visits/replay-repository.ts';
 import { createUser } from '../support/account-factories.ts';
 import { buildSquare, createGeofence } from '../support/geofence-factories.ts';
 import { startTestServer } from '../support/test-server.ts';
@@ -115,10 +119,39 @@ describe('visit evaluation', () => {
     expect(await scenario.listVisitTimes()).toEqual([['09:00', null]]);
   });
 
-  it('keeps the mark of a unit that uploads during an evaluation', async () => {
+  it('finishes the work that a stopped process had claimed', async () => {
+    const scenario = await createVisitScenario(server);
+    const { companyId, employee } = scenario;
+    await uploadFixes(server, employee, buildInsideFixes('09:00', '09:20'));
+    await claimStaleMarks(server.database, companyId, [employee.user.unitId]);
+
+    await server.runJob('evaluate-visits');
+
+    expect(await scenario.listVisitTimes()).toEqual([['09:00', null]]);
+  });
+
+  it('leaves only the new fixes marked after an upload during a replay', async () => {
+    const { companyId, employee } = await createVisitScenario(server);
+    const { database } = server;
+    const unitIds = [employee.user.unitId];
+    await uploadFixes(server, employee, buildInsideFixes('09:00'));
+    await claimStaleMarks(database, companyId, unitIds);
+
+    await uploadFixes(server, employee, buildInsideFixes('11:00'));
+    await clearClaimedMarks(database, companyId, unitIds);
+
+    await claimStaleMarks(database, companyId, unitIds);
+    expect(
+      await listStaleMarks(database, companyId, 'visitsReplayFrom', unitIds),
+    ).toMatchObject([{ staleFrom: new Date(toTimestamp('11:00')) }]);
+  });
+});
+
+describe('clearStaleMarks', () => {
+  it('keeps the mark of a unit that has uploaded since it was listed', async () => {
     const { companyId, employee } = await createVisitScenario(server);
     const listMarks = database =>
-      listStaleMarks(database, companyId, 'visitsStaleFrom', [
+      listStaleMarks(database, companyId, 'totalsStaleFrom', [
         employee.user.unitId,
       ]);
     await uploadFixes(server, employee, buildInsideFixes('10:00'));
@@ -126,7 +159,7 @@ describe('visit evaluation', () => {
     await server.database.transaction().execute(async transaction => {
       const marks = await listMarks(transaction);
       await uploadFixes(server, employee, buildInsideFixes('09:00'));
-      await clearStaleMarks(transaction, companyId, 'visitsStaleFrom', marks);
+      await clearStaleMarks(transaction, companyId, 'totalsStaleFrom', marks);
     });
 
     expect(await listMarks(server.database)).toMatchObject([

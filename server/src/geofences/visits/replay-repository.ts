@@ -14,14 +14,14 @@ export async function listStaleCompanies(
   maxUnitCount: number,
 ): Promise<StaleCompany[]> {
   const { rows } = await sql<StaleCompany>`
-    SELECT company_id, (array_agg(unit_id ORDER BY visits_stale_from))[1:${maxUnitCount}] AS unit_ids
-    FROM latest_positions
-    WHERE visits_stale_from IS NOT NULL AND company_id IN (SELECT company_id FROM geofences)
+    SELECT company_id, (array_agg(unit_id ORDER BY stale_from))[1:${maxUnitCount}] AS unit_ids
+    FROM latest_positions, least(visits_stale_from, visits_replay_from) AS stale_from
+    WHERE stale_from IS NOT NULL AND company_id IN (SELECT company_id FROM geofences)
     GROUP BY company_id`.execute(database);
   return rows;
 }
 
-/** Needs `lockGeofences`. It locks the rows in the order that ingest does, or the two would deadlock. */
+/** Locks the rows in the order that ingest does, or the two would deadlock. */
 export async function markCompanyVisitsStale(
   transaction: Database,
   companyId: string,
@@ -31,6 +31,40 @@ export async function markCompanyVisitsStale(
     UPDATE latest_positions SET visits_stale_from = least(visits_stale_from, ${staleFrom})
     WHERE company_id = ${companyId} AND unit_id IN (
       SELECT unit_id FROM latest_positions WHERE company_id = ${companyId} ORDER BY unit_id FOR UPDATE
+    )`.execute(transaction);
+}
+
+/**
+ * Moves the marks to a column that ingest does not write, so that fixes which arrive during a
+ * long replay get a mark of their own. A row that ingest has locked is left for the next run.
+ */
+export async function claimStaleMarks(
+  transaction: Database,
+  companyId: string,
+  unitIds: string[],
+): Promise<void> {
+  await sql`
+    UPDATE latest_positions
+    SET visits_replay_from = least(visits_replay_from, visits_stale_from), visits_stale_from = NULL
+    WHERE company_id = ${companyId} AND unit_id IN (
+      SELECT unit_id FROM latest_positions
+      WHERE company_id = ${companyId} AND unit_id = ANY (${unitIds}::uuid[])
+      FOR UPDATE SKIP LOCKED
+    )`.execute(transaction);
+}
+
+/** Locks the rows in the order that ingest does. Call this last in `transaction`, because ingest waits for them. */
+export async function clearClaimedMarks(
+  transaction: Database,
+  companyId: string,
+  unitIds: string[],
+): Promise<void> {
+  await sql`
+    UPDATE latest_positions SET visits_replay_from = NULL
+    WHERE company_id = ${companyId} AND unit_id IN (
+      SELECT unit_id FROM latest_positions
+      WHERE company_id = ${companyId} AND unit_id = ANY (${unitIds}::uuid[])
+      ORDER BY unit_id FOR UPDATE
     )`.execute(transaction);
 }
 

@@ -3,10 +3,7 @@ import { insertAlerts } from '../../alerts/alert-repository.ts';
 import { publishInboxChange } from '../../alerts/alert-service.ts';
 import { defineSingleton, type AppContext } from '../../app-context.ts';
 import type { Database } from '../../database/connection.ts';
-import {
-  clearStaleMarks,
-  listStaleMarks,
-} from '../../fixes/stale-mark-repository.ts';
+import { listStaleMarks } from '../../fixes/stale-mark-repository.ts';
 import { getManagerRoom } from '../../realtime/rooms.ts';
 import { GeofenceIndex } from '../geofence-index.ts';
 import {
@@ -14,7 +11,12 @@ import {
   listBoundaries,
   tryLockGeofences,
 } from '../geofence-repository.ts';
-import { listStaleCompanies, type StaleCompany } from './replay-repository.ts';
+import {
+  claimStaleMarks,
+  clearClaimedMarks,
+  listStaleCompanies,
+  type StaleCompany,
+} from './replay-repository.ts';
 import { getVisitChanges } from './visit-changes.ts';
 import { replayUnits } from './visit-replay.ts';
 import { deleteVisits, upsertVisits } from './visit-repository.ts';
@@ -52,18 +54,19 @@ async function updateVisits(
   transaction: Database,
   { companyId, unitIds }: StaleCompany,
 ) {
+  const now = context.clock.now();
   const index = await getGeofenceIndex(context, transaction, companyId);
   const marks = await listStaleMarks(
     transaction,
     companyId,
-    'visitsStaleFrom',
+    'visitsReplayFrom',
     unitIds,
   );
-  const replays = await replayUnits(context, transaction, {
-    companyId,
-    index,
-    marks,
-  });
+  const replays = await replayUnits(
+    transaction,
+    { companyId, index, marks },
+    now,
+  );
   const changes = replays.map(replay => getVisitChanges(index, replay));
   await deleteVisits(
     transaction,
@@ -79,28 +82,46 @@ async function updateVisits(
     transaction,
     companyId,
     changes.flatMap(change => change.alerts),
-    context.clock.now(),
+    now,
   );
-  await clearStaleMarks(transaction, companyId, 'visitsStaleFrom', marks);
+  await clearClaimedMarks(
+    transaction,
+    companyId,
+    replays.map(replay => replay.unitId),
+  );
   return {
     recipientIds,
     hasArrivalOrDeparture: changes.some(change => change.hasArrivalOrDeparture),
   };
 }
 
-/** Does nothing while another process evaluates the company. */
+/** Runs `operation` in a transaction, unless another process holds the company's geofence lock. */
+function runIfUnlocked<Result>(
+  database: Database,
+  companyId: string,
+  operation: (transaction: Database) => Promise<Result>,
+): Promise<Result | undefined> {
+  return database
+    .transaction()
+    .execute(async transaction =>
+      (await tryLockGeofences(transaction, companyId))
+        ? operation(transaction)
+        : undefined,
+    );
+}
+
 async function evaluateCompany(
   context: AppContext,
   company: StaleCompany,
 ): Promise<void> {
-  const { companyId } = company;
-  const result = await context.database
-    .transaction()
-    .execute(async transaction =>
-      (await tryLockGeofences(transaction, companyId))
-        ? updateVisits(context, transaction, company)
-        : undefined,
-    );
+  const { database } = context;
+  const { companyId, unitIds } = company;
+  await runIfUnlocked(database, companyId, transaction =>
+    claimStaleMarks(transaction, companyId, unitIds),
+  );
+  const result = await runIfUnlocked(database, companyId, transaction =>
+    updateVisits(context, transaction, company),
+  );
   publishInboxChange(context, result?.recipientIds ?? []);
   if (result?.hasArrivalOrDeparture) {
     context.publisher.invalidateTags([getManagerRoom(companyId)], ['Visits']);
@@ -109,10 +130,8 @@ async function evaluateCompany(
 
 export async function evaluateVisits(context: AppContext): Promise<void> {
   const { database, logger } = context;
-  for (const company of await listStaleCompanies(
-    database,
-    MAX_BATCH_UNIT_COUNT,
-  )) {
+  const companies = await listStaleCompanies(database, MAX_BATCH_UNIT_COUNT);
+  for (const company of companies) {
     try {
       await evaluateCompany(context, company);
     } catch (error) {

@@ -1,11 +1,8 @@
-import type { AppContext } from '../../app-context.ts';
 import { addMilliseconds, DAY_MS } from '../../clock.ts';
+import { groupBy } from '../../collections.ts';
 import type { Database } from '../../database/connection.ts';
 import type { StaleMark } from '../../fixes/stale-mark-repository.ts';
-import {
-  getSharingPeriods,
-  UNBOUNDED_PERIOD,
-} from '../../shifts/sharing-periods.ts';
+import { getUnitSharingPeriods } from '../../shifts/sharing-periods.ts';
 import { listShiftsInRanges } from '../../shifts/shift-repository.ts';
 import type { UnitRange } from '../../tracks/time-range.ts';
 import { prefetchTrackFixes } from '../../tracks/track-repository.ts';
@@ -18,6 +15,9 @@ import {
   type Stay,
 } from './visit-detector.ts';
 import { listVisitsFrom, type StoredVisit } from './visit-repository.ts';
+
+/** Bounds the time for which one run holds its locks. */
+const MAX_RUN_FIX_COUNT = 100_000;
 
 interface ReplayInput {
   companyId: string;
@@ -66,34 +66,45 @@ function getStaysBefore(visits: StoredVisit[], time: Date): Stay[] {
     }));
 }
 
-/** Runs each marked unit's fixes through the detector again. Live and late fixes differ only in where that starts. */
+/**
+ * Runs the marked units' fixes through the detector again. Live and late fixes differ only in
+ * where that starts. The result leaves out the units that follow MAX_RUN_FIX_COUNT fixes.
+ */
 export async function replayUnits(
-  { pool, clock }: AppContext,
   transaction: Database,
   input: ReplayInput,
+  now: Date,
 ): Promise<UnitReplay[]> {
-  const now = clock.now();
   const ranges = await getReplayRanges(transaction, input, now);
   const visits = await listVisitsFrom(transaction, input.companyId, ranges);
   const shifts = await listShiftsInRanges(transaction, ranges);
-  const readFixes = await prefetchTrackFixes(pool, ranges);
+  const readFixes = await prefetchTrackFixes(transaction, ranges);
+  const visitsByUnitId = groupBy(visits, visit => visit.unitId);
+  const shiftsByUnitId = groupBy(shifts, shift => shift.unitId);
 
   const replays: UnitReplay[] = [];
+  let fixCount = 0;
+  // Short ranges go first, so that a backfill does not delay live units.
+  ranges.sort((first, second) => second.from.getTime() - first.from.getTime());
   for (const range of ranges) {
+    if (fixCount >= MAX_RUN_FIX_COUNT) {
+      break;
+    }
     const { unitId, source, from } = range;
-    const storedVisits = visits.filter(visit => visit.unitId === unitId);
-    const periods =
-      source === 'app'
-        ? shifts
-            .filter(shift => shift.unitId === unitId)
-            .flatMap(getSharingPeriods)
-        : [UNBOUNDED_PERIOD];
+    const storedVisits = visitsByUnitId.get(unitId) ?? [];
+    const periods = getUnitSharingPeriods(
+      source,
+      shiftsByUnitId.get(unitId) ?? [],
+    );
     const detector = new VisitDetector(
       input.index,
       periods,
       getStaysBefore(storedVisits, from),
     );
-    await readFixes(range, fix => detector.addFix(fix));
+    await readFixes(range, fix => {
+      fixCount += 1;
+      detector.addFix(fix);
+    });
     const detectedVisits = detector.finishDetection(now);
     replays.push({ unitId, from, storedVisits, detectedVisits });
   }

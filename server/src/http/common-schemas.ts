@@ -16,8 +16,21 @@ export const timestampInputSchema = z.iso
   )
   .transform(value => new Date(value));
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+/** PostgreSQL's arithmetic raises an underflow error for an angle such as 5e-324. */
+function roundNearZero(angleDeg: number): number {
+  return Math.abs(angleDeg) < Number.EPSILON ? 0 : angleDeg;
+}
+
+export const latitudeSchema = z
+  .number()
+  .min(-90)
+  .max(90)
+  .overwrite(roundNearZero);
+export const longitudeSchema = z
+  .number()
+  .min(-180)
+  .max(180)
+  .overwrite(roundNearZero);
 
 export const coordinatesSchema = z
   .object({ lat: latitudeSchema, lon: longitudeSchema })

@@ -81,3 +81,38 @@ test('an arrival at a drawn outline raises an alert that opens the unit', async 
   ).toContainText('Van 01');
   await expect(getRail(page)).not.toContainText('unread');
 });
+
+test.describe('an existing site', () => {
+  test.beforeEach(async ({ page }) => {
+    const { admin } = await createCompany();
+    const { id } = await admin.api.post('/geofences', {
+      name: 'Depot',
+      shape: {
+        type: 'circle',
+        center: { lat: 52.05, lon: 7.35 },
+        radiusM: 100,
+      },
+    });
+    await signInToConsole(page, admin, `/sites?site=${id}`);
+  });
+
+  test('keeps an edit that the manager declines to discard', async ({
+    page,
+  }) => {
+    await page.getByRole('button', { name: 'Edit' }).click();
+    await page.getByLabel('Radius in metres').fill('800');
+
+    await page.getByRole('button', { name: 'Cancel' }).click();
+    await page.getByRole('button', { name: 'Keep editing' }).click();
+    await page.getByRole('button', { name: 'Save site' }).click();
+
+    await expect(getDetailPanel(page)).toContainText('800 m radius');
+  });
+
+  test('is removed after a confirmation', async ({ page }) => {
+    await page.getByRole('button', { name: 'Remove' }).click();
+    await page.getByRole('button', { name: 'Remove site' }).click();
+
+    await expect(page.getByText('No sites yet')).toBeVisible();
+  });
+});

@@ -27,7 +27,7 @@ describe('filters', () => {
   it('shows only the markers that match the search', async () => {
     await renderFleet([stoppedVan, movingCrane]);
 
-    await fillField('Search people and vehicles', 'van');
+    await fillField('Search by name', 'van');
 
     await expectUnitMarkers(['Van 04, Stopped']);
   });
@@ -35,7 +35,7 @@ describe('filters', () => {
   it('moves the camera to the match of a search', async () => {
     const { map } = await renderFleet([stoppedVan, movingCrane]);
 
-    await fillField('Search people and vehicles', 'crane');
+    await fillField('Search by name', 'crane');
 
     await waitFor(() =>
       expect(map.requestedCameras.at(-1).center.lat).toBeCloseTo(
@@ -55,7 +55,7 @@ describe('filters', () => {
 
   it('offers to clear a search without matches', async () => {
     await renderFleet([stoppedVan, movingCrane]);
-    await fillField('Search people and vehicles', 'bus');
+    await fillField('Search by name', 'bus');
 
     await pressButton('Clear filters');
 

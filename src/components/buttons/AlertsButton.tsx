@@ -33,5 +33,5 @@ export function AlertsButton() {
 }
 
 const styles = StyleSheet.create({
-  badge: { position: 'absolute', top: 0, right: -4, pointerEvents: 'none' },
+  badge: { position: 'absolute', top: 2, right: 1, pointerEvents: 'none' },
 });

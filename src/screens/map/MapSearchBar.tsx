@@ -29,7 +29,7 @@ export function MapSearchBar({
       <SearchField
         value={filter.query}
         onChangeText={query => onFilterChange({ ...filter, query })}
-        placeholder={t('units.searchPlaceholder')}
+        placeholder={t('map.searchPlaceholder')}
         isFloating
         trailing={
           <View style={styles.buttons}>

@@ -10,7 +10,8 @@ import { useGeofenceParams } from './use-geofence-params';
 
 export function GeofencesPage() {
   const { data: geofences, error } = useListGeofencesQuery();
-  const { isLoading: isLoadingUnits } = useUnitCountQuery();
+  const unitQuery = useUnitCountQuery();
+  const isLoadingUnits = unitQuery.data === undefined && !unitQuery.error;
   const { selectedId, isEditing } = useGeofenceParams();
   const selectedGeofence = geofences?.find(({ id }) => id === selectedId);
   // The first camera fits the geofences or the units, so the map waits for both.

@@ -49,7 +49,7 @@ export function VisitRow({ visit }: { visit: Visit }) {
   const range = getDaysRange(arrivedAt, lastSeenAt, timeZone);
   const durationMs = Date.parse(lastSeenAt) - Date.parse(arrivedAt);
   return (
-    <LinkRow to={`${getHistoryPath(unitId, range)}&time=${arrivedAt}`}>
+    <LinkRow to={getHistoryPath(unitId, range, arrivedAt)}>
       <Avatar
         name={unitName}
         icon={unitKind === 'vehicle' ? Van : undefined}

@@ -1,4 +1,5 @@
 export const map = {
+  searchPlaceholder: 'Search by name',
   fitAll: 'Show all units',
   showList: 'Show as a list',
   centerOnUnit: 'Centre on {{name}}',

@@ -106,7 +106,7 @@ export function GeofenceEditor({
         geofenceForm={geofenceForm}
         cameraShape={cameraShape}
       />
-      <DiscardGuard hasChanges={isDirty && !isSubmitting} />
+      {isDirty && !isSubmitting && <DiscardGuard />}
     </>
   );
 }

@@ -14,7 +14,6 @@ import {
   Stack,
   Text,
 } from '@mantine/core';
-import { Circle, Pentagon } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { FormError } from '../../components/form/FormError';
 
@@ -22,10 +21,7 @@ import { FormError } from '../../components/form/FormError';
 const MAX_SLIDER_RADIUS_M = 500;
 const RADIUS_STEP_M = 5;
 
-const SHAPE_TYPES = [
-  { type: 'circle', Icon: Circle },
-  { type: 'polygon', Icon: Pentagon },
-] as const;
+const SHAPE_TYPES = ['circle', 'polygon'] as const;
 
 type DraftProps = Pick<GeofenceForm, 'draft' | 'setDraft'>;
 
@@ -105,14 +101,9 @@ export function ShapeField({
           fullWidth
           aria-label={t('geofences.editor.shape')}
           value={draft.type}
-          data={SHAPE_TYPES.map(({ type, Icon }) => ({
+          data={SHAPE_TYPES.map(type => ({
             value: type,
-            label: (
-              <Group gap="sm" justify="center">
-                <Icon size={16} />
-                {t(`geofences.editor.shapeType.${type}`)}
-              </Group>
-            ),
+            label: t(`geofences.editor.shapeType.${type}`),
           }))}
           onChange={type => setDraft({ ...draft, type })}
         />

@@ -75,7 +75,7 @@ export function TargetField({ taskForm }: { taskForm: TaskForm }) {
             )}
           />
         )}
-        comboboxProps={{ offset: 2, shadow: 'md' }}
+        comboboxProps={{ offset: 2, radius: 'md', shadow: 'md' }}
         clearable
         clearButtonProps={{ 'aria-label': t('tasks.editor.clearTarget') }}
         onChange={address =>

@@ -15,7 +15,7 @@ const services = createPreviewServices();
 const runtime = createAppRuntime(services);
 
 // A phone moves an app to the background, where it saves its cache, before killing it.
-addEventListener('pagehide', () => void runtime.persistor.flush());
+addEventListener('pagehide', () => void runtime.flushStore());
 
 // End-to-end tests drive the stand-ins through this global.
 Object.assign(window, { previewServices: services });

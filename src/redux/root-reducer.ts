@@ -4,13 +4,18 @@ import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/es/stateReconciler/autoMergeLevel2';
 import type { AppServices } from '../services/app-services';
-import { createPersistedApiReducer, createStorageConfig } from './persistence';
+import type { ApiCache } from './api-cache-storage';
+import { createStorageConfig } from './persistence';
 import { sessionEnded, sessionSlice } from './session-slice';
 
-function combineAppReducers(services: AppServices) {
+function combineAppReducers(savedApiCache: ApiCache | null) {
+  const apiReducer: typeof sharedReducers.api = (state, action) =>
+    state
+      ? sharedReducers.api(state, action)
+      : { ...sharedReducers.api(state, action), ...savedApiCache };
   return combineReducers({
     ...sharedReducers,
-    api: createPersistedApiReducer(services),
+    api: apiReducer,
     [preferencesSlice.reducerPath]: preferencesSlice.reducer,
     [sessionSlice.reducerPath]: sessionSlice.reducer,
   });
@@ -31,8 +36,11 @@ function getRetainedState({
   return { api, preferences, session, taskActions };
 }
 
-export function createRootReducer(services: AppServices) {
-  const combinedReducer = combineAppReducers(services);
+export function createRootReducer(
+  services: AppServices,
+  savedApiCache: ApiCache | null,
+) {
+  const combinedReducer = combineAppReducers(savedApiCache);
   const reducer: Reducer<RootState> = (state, action) =>
     combinedReducer(
       state && sessionEnded.match(action) ? getRetainedState(state) : state,
@@ -42,7 +50,7 @@ export function createRootReducer(services: AppServices) {
   // These writes are not throttled, because the slices include unsent messages and task actions.
   return persistReducer<RootState>(
     {
-      ...createStorageConfig('root', services),
+      ...createStorageConfig(services),
       blacklist: ['api', 'connection'] satisfies (keyof RootState)[],
       stateReconciler: autoMergeLevel2,
     },

@@ -3,14 +3,16 @@ import type { ServerConnection } from '@crewlight/client-core/store/server-conne
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import type { AppServices } from '../services/app-services';
+import type { ApiCache } from './api-cache-storage';
 import { createRootReducer, type RootState } from './root-reducer';
 
 export function createAppStore(
   services: AppServices,
   connection: ServerConnection,
+  savedApiCache: ApiCache | null,
 ) {
   return configureStore({
-    reducer: createRootReducer(services),
+    reducer: createRootReducer(services, savedApiCache),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: connection },

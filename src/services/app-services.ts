@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { MapServices } from '../components/map/map-services';
+import type { Unsubscribe } from './event-emitter';
 import type { SharingServices } from './sharing/sharing-services';
 
 /** Encrypted storage for secrets: the Keychain or the Keystore. */
@@ -18,8 +19,7 @@ export interface KeyValueStorage {
 
 export interface Connectivity {
   isOnline: () => boolean;
-  /** Returns the function that removes `listener`. */
-  addListener: (listener: (isOnline: boolean) => void) => () => void;
+  addListener: (listener: (isOnline: boolean) => void) => Unsubscribe;
 }
 
 export interface CrashReporter {

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@crewlight/client-core/format/durations';
 import {
   createI18n,
   resolveLanguage,
@@ -11,6 +12,7 @@ import { selectPreferences } from '@crewlight/client-core/settings/preferences-s
 import type { ServerConnection } from '@crewlight/client-core/store/server-connection';
 import type { i18n } from 'i18next';
 import { persistStore, type Persistor } from 'redux-persist';
+import { createApiCacheStorage } from '../redux/api-cache-storage';
 import { createAppStore, type AppStore } from '../redux/store';
 import type { AppServices } from './app-services';
 import { createAuthenticatedConnection } from './auth/authenticated-connection';
@@ -21,11 +23,15 @@ import {
 } from './auth/session-service';
 import { createSyncScheduler, type SyncScheduler } from './sync/sync-scheduler';
 
+/** Limits what a crash loses. The cache is also saved when the app enters the background. */
+const API_CACHE_SAVE_INTERVAL_MS = 2 * MINUTE_MS;
+
 /** The store, connection and session that every feature's services build on. Needs no React. */
 export interface CoreRuntime extends ServerConnection {
   services: AppServices;
   store: AppStore;
-  persistor: Persistor;
+  /** Writes the store, with the API cache, to storage now. */
+  flushStore: () => Promise<void>;
   i18n: i18n;
   sessionService: SessionService;
   syncScheduler: SyncScheduler;
@@ -67,17 +73,42 @@ export function createCoreRuntime(services: AppServices): CoreRuntime {
     onSocketUnavailable: () =>
       store.dispatch(socketStateChanged('disconnected')),
   });
-  const store: AppStore = createAppStore(services, connection);
+  const apiCacheStorage = createApiCacheStorage(services.keyValueStorage);
+  const store: AppStore = createAppStore(
+    services,
+    connection,
+    apiCacheStorage.loadCache(),
+  );
   const persistor = persistStore(store);
+
+  async function flushStore(): Promise<void> {
+    apiCacheStorage.saveCache(store.getState().api);
+    await persistor.flush();
+  }
+
+  function startPeriodicFlush(): () => void {
+    const timer = setInterval(
+      () => void flushStore(),
+      API_CACHE_SAVE_INTERVAL_MS,
+    );
+    return () => clearInterval(timer);
+  }
+
   const sessionService: SessionService = createSessionService({
     services,
     store,
-    flushStore: () => persistor.flush(),
+    flushStore,
   });
   const syncScheduler = createSyncScheduler(services);
 
   runDuringSessions(sessionService, () => [
     store.dispatch(startLiveUpdates()),
+    startPeriodicFlush(),
+    connection.socketClient.onEvent('cache:resync', ({ isPurgeRequired }) => {
+      if (isPurgeRequired) {
+        apiCacheStorage.purgeCache();
+      }
+    }),
     syncScheduler.addTask(() => connection.socketClient.connect()),
     services.connectivity.addListener(isOnline => {
       // The socket itself notices a lost network only at its heartbeat timeout.
@@ -91,8 +122,8 @@ export function createCoreRuntime(services: AppServices): CoreRuntime {
 
   services.appState.onForegroundChange(isForeground => {
     if (!isForeground) {
-      // The timer of the throttled write stops in the background.
-      void persistor.flush();
+      // Timers stop in the background, and the system can end the process there.
+      void flushStore();
     } else if (
       connection.socketClient.isConnected() &&
       services.connectivity.isOnline()
@@ -109,14 +140,14 @@ export function createCoreRuntime(services: AppServices): CoreRuntime {
   services.backgroundFetch.registerTask(async () => {
     await ready;
     await syncScheduler.runTasks();
-    await persistor.flush();
+    await flushStore();
   });
 
   return {
     ...connection,
     services,
     store,
-    persistor,
+    flushStore,
     i18n: createStoreI18n(store, services),
     sessionService,
     syncScheduler,

@@ -1,6 +1,7 @@
+export type Unsubscribe = () => void;
+
 export interface EventEmitter<Value> {
-  /** Returns the function that removes `listener`. */
-  subscribe: (listener: (value: Value) => void) => () => void;
+  subscribe: (listener: (value: Value) => void) => Unsubscribe;
   emit: (value: Value) => void;
 }
 

@@ -34,7 +34,7 @@ describe('with Remember me on', () => {
   it('keeps the password and the token out of the persisted store', async () => {
     const { phone } = await startSignedIn();
 
-    await phone.runtime.persistor.flush();
+    await phone.runtime.flushStore();
 
     expect(getSecureText(phone)).toContain(PASSWORD);
     expect(getStoredText(phone)).not.toContain(PASSWORD);
@@ -182,7 +182,7 @@ describe('ending a session', () => {
 
   it('wipes company data at an offline sign-out', async () => {
     const { phone } = await startSignedIn();
-    await phone.runtime.persistor.flush();
+    await phone.runtime.flushStore();
     phone.setOnline(false);
 
     await phone.runtime.sessionService.signOut();

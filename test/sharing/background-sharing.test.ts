@@ -119,6 +119,19 @@ describe('when location services are turned off', () => {
     );
   });
 
+  it('does not record under the outdated notice when its update fails', async () => {
+    const refusal = new Error('Foreground service not allowed');
+    jest
+      .spyOn(phone.services.notifications, 'showSharingNotice')
+      .mockRejectedValue(refusal);
+
+    phone.services.permissions.setStatus({ isLocationServiceEnabled: true });
+    await phone.advanceTime(MINUTE_MS);
+
+    expect(phone.services.location.isWatching()).toBe(false);
+    expect(phone.takeReportedErrors()).toEqual([refusal]);
+  });
+
   it('resumes by itself once they are on again', async () => {
     phone.services.permissions.setStatus({ isLocationServiceEnabled: true });
     await phone.advanceTime(MINUTE_MS);

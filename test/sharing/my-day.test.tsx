@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { AccessibilityInfo } from 'react-native';
 import { addUser, startTestApi } from '../support/test-api';
 import { startPhone } from '../support/test-phone';
 import { pressButton, pressControl } from '../support/user-actions';
@@ -56,6 +57,32 @@ describe('starting a shift', () => {
 
     expect(await screen.findByText(LOCATION_OFF_HINT)).toBeVisible();
     expect(screen.getByText('Off shift')).toBeVisible();
+  });
+
+  it('announces the start of sharing through VoiceOver', async () => {
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await renderMyDayOnShift();
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+        'Sharing your location',
+      ),
+    );
+  });
+
+  it('prompts again after a dismissed prompt', async () => {
+    const { permissions } = await renderMyDay(({ permissions }) =>
+      permissions.resetPrompts([]),
+    );
+    await startFirstShift();
+    await screen.findByText(LOCATION_OFF_HINT);
+    permissions.resetPrompts(['foregroundLocation']);
+    permissions.setStatus({ location: 'denied' });
+
+    await pressButton('Start shift');
+
+    expect(await screen.findByText('On shift')).toBeVisible();
   });
 
   it('needs no disclosure and no network the second time', async () => {

@@ -19,7 +19,7 @@ import { createFakeServices } from './fake-services';
 import { addUser, PASSWORD, startTestApi } from './test-api';
 
 /** Stops the runtime's sockets and timers, as the end of its process would. Sends no request. */
-async function stopRuntime({ sessionService, store, persistor }: AppRuntime) {
+async function stopRuntime({ sessionService, store, flushStore }: AppRuntime) {
   await cleanupAsync();
   sessionService.handleSessionFailure({
     status: 401,
@@ -28,17 +28,7 @@ async function stopRuntime({ sessionService, store, persistor }: AppRuntime) {
   });
   await sessionService.signOut();
   store.dispatch(queryApi.util.resetApiState());
-  persistor.pause();
-  await persistor.flush();
-}
-
-/** redux-persist has no way to stop its throttle interval, which outlives a flush by one period. */
-function clearIntervalsAfterTest() {
-  const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
-  addCleanup(() => {
-    setIntervalSpy.mock.results.forEach(({ value }) => clearInterval(value));
-    setIntervalSpy.mockRestore();
-  });
+  await flushStore();
 }
 
 /** Starts the app's runtime on fake services. Nothing is rendered until `render`. */
@@ -53,7 +43,6 @@ export async function startPhone(
     secureStorage: createFakeSecureStorage(secureMemory),
   };
   services.connectivity.setOnline(isOnline);
-  clearIntervalsAfterTest();
   const runtime = createAppRuntime(services);
   addCleanup(() => stopRuntime(runtime));
   await runtime.ready;
@@ -76,7 +65,7 @@ export async function startPhone(
 
     /** Kills the app and returns a new, unrendered phone with the same storage. */
     async restart() {
-      await runtime.persistor.flush();
+      await runtime.flushStore();
       const deviceState = {
         storedValues: services.keyValueStorage.getValues(),
         secureValues: secureMemory.getValues(),

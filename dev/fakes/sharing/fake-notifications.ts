@@ -2,13 +2,13 @@ import {
   createBufferedEventEmitter,
   createEventEmitter,
 } from '../../../src/services/event-emitter';
+import type { Unsubscribe } from '../../../src/services/event-emitter';
 import type {
   AlertContent,
   AlertTarget,
   NotificationService,
   SharingNoticeContent,
-  Unsubscribe,
-} from '../../../src/services/sharing/sharing-services';
+} from '../../../src/services/notifications/notification-service';
 
 export interface FakeNotificationState {
   alerts: AlertContent[];

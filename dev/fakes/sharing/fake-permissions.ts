@@ -1,10 +1,10 @@
 import { createEventEmitter } from '../../../src/services/event-emitter';
+import type { Unsubscribe } from '../../../src/services/event-emitter';
 import type {
   PermissionName,
   PermissionService,
   PermissionStatus,
   SettingsPage,
-  Unsubscribe,
 } from '../../../src/services/sharing/sharing-services';
 
 const STATUS_AFTER_GRANT: Record<PermissionName, Partial<PermissionStatus>> = {

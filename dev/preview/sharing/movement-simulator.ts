@@ -1,7 +1,7 @@
 import { HOUR_MS, SECOND_MS } from '@crewlight/client-core/format/durations';
 import type { Point } from '@crewlight/client-core/geo/points';
 import { getCirclePoints } from '@crewlight/client-core/map/shapes';
-import type { StoredValue } from '../../../src/services/sharing/records/stored-value';
+import type { StoredValue } from '../../../src/services/stored-value';
 import { getHaversineDistanceM } from '../../../src/services/sharing/sampler';
 import type { FakeLocation } from '../../fakes/sharing/fake-location';
 

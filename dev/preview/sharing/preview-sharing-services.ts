@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../../../src/services/app-services';
-import { createStoredValue } from '../../../src/services/sharing/records/stored-value';
+import { createStoredValue } from '../../../src/services/stored-value';
 import { createFakeSharingServices } from '../../fakes/sharing/fake-sharing-services';
 import { startMovementSimulator } from './movement-simulator';
 

@@ -1,13 +1,12 @@
 import notifee, {
   AndroidImportance,
+  AndroidStyle,
   TriggerType,
   type Notification,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import type {
-  AlertContent,
-  AlertTarget,
-} from '../../services/sharing/sharing-services';
+import type { AlertContent } from '../../services/notifications/notification-service';
+import { toNotificationData } from './alert-target';
 import {
   ALERT_CHANNEL_ID,
   ANDROID_NOTIFICATION_DEFAULTS,
@@ -17,7 +16,10 @@ import {
 /** Notifee parses the title and body as HTML on Android. */
 function escapeText(text: string): string {
   return Platform.OS === 'android'
-    ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;')
+    ? text
+        .replaceAll('&', '&amp;')
+        .replaceAll('<', '&lt;')
+        .replaceAll('\n', '<br>')
     : text;
 }
 
@@ -28,12 +30,19 @@ async function createNotification(alert: AlertContent): Promise<Notification> {
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });
+  const body = escapeText(alert.body);
   return {
     id: alert.id,
     title: escapeText(alert.title),
-    body: escapeText(alert.body),
-    data: { target: JSON.stringify(alert.target) },
-    android: { ...ANDROID_NOTIFICATION_DEFAULTS, channelId: ALERT_CHANNEL_ID },
+    body,
+    data: toNotificationData(alert.target),
+    android: {
+      ...ANDROID_NOTIFICATION_DEFAULTS,
+      channelId: ALERT_CHANNEL_ID,
+      showTimestamp: true,
+      // Without this style, Android truncates the body to one line.
+      style: { type: AndroidStyle.BIGTEXT, text: body },
+    },
     ios: { sound: 'default' },
   };
 }
@@ -55,13 +64,4 @@ export async function scheduleAlert(
       timestamp: timeMs,
     });
   }
-}
-
-export function getAlertTarget(
-  notification: Notification | undefined,
-): AlertTarget | null {
-  const target = notification?.data?.target;
-  return typeof target === 'string'
-    ? (JSON.parse(target) as AlertTarget)
-    : null;
 }

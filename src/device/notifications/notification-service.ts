@@ -8,8 +8,9 @@ import { createBufferedEventEmitter } from '../../services/event-emitter';
 import type {
   AlertTarget,
   NotificationService,
-} from '../../services/sharing/sharing-services';
-import { getAlertTarget, scheduleAlert, showAlert } from './alerts';
+} from '../../services/notifications/notification-service';
+import { getAlertTarget } from './alert-target';
+import { scheduleAlert, showAlert } from './alerts';
 import {
   createSharingNotice,
   SHARING_NOTICE_ID,

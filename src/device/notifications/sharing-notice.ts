@@ -5,10 +5,8 @@ import notifee, {
   AndroidVisibility,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import type {
-  AlertTarget,
-  SharingNoticeContent,
-} from '../../services/sharing/sharing-services';
+import type { SharingNoticeContent } from '../../services/notifications/notification-service';
+import { toNotificationData } from './alert-target';
 import {
   ANDROID_NOTIFICATION_DEFAULTS,
   areNotificationsEnabled,
@@ -18,10 +16,8 @@ import {
 export const SHARING_NOTICE_ID = 'sharing-notice';
 export const STOP_ACTION_ID = 'stop-shift';
 
-const NOTICE_TARGET: AlertTarget = { type: 'myDay' };
-
 function getCommonFields({ title, body }: SharingNoticeContent) {
-  const data = { target: JSON.stringify(NOTICE_TARGET) };
+  const data = toNotificationData({ type: 'myDay' });
   return { id: SHARING_NOTICE_ID, title, body, data };
 }
 

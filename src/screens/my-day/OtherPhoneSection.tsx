@@ -8,7 +8,6 @@ import { useSharedSelector } from '@crewlight/client-core/store/shared-store';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/overlays/toast-context';
-import { toServerTime } from '../../services/sharing/records/shift-log';
 import { WarningSection } from './WarningSection';
 
 export function OtherPhoneSection({ shift }: { shift: Shift }) {
@@ -18,7 +17,7 @@ export function OtherPhoneSection({ shift }: { shift: Shift }) {
   const [saveShift, { isLoading }] = useSaveShiftMutation();
 
   async function handleEnd() {
-    const endedAt = toServerTime(Date.now(), clockOffsetMs);
+    const endedAt = new Date(Date.now() + clockOffsetMs).toISOString();
     const { error } = await saveShift({
       id: shift.id,
       shiftInput: { startedAt: shift.startedAt, endedAt },

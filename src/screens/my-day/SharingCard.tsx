@@ -11,6 +11,7 @@ import { CrewlightMark } from '../../components/display/CrewlightMark';
 import { Divider } from '../../components/display/Divider';
 import { Text } from '../../components/display/Text';
 import { Switch } from '../../components/inputs/Switch';
+import { useIosAnnouncement } from '../../hooks/use-ios-announcement';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useSharingSnapshot } from '../../hooks/use-sharing-snapshot';
 import { isSharingRequested } from '../../services/sharing/sharing-state';
@@ -64,6 +65,9 @@ export function SharingCard({ limit, nowMs }: SharingCardProps) {
   }
 
   const status = getStatus();
+  const title = t(`sharing.status.${status}.title`);
+  useIosAnnouncement(title);
+
   return (
     <Card>
       <View style={styles.statusRow}>
@@ -76,7 +80,7 @@ export function SharingCard({ limit, nowMs }: SharingCardProps) {
         </View>
         <View aria-live="polite" style={styles.texts}>
           <Text role="heading" isStrong>
-            {t(`sharing.status.${status}.title`)}
+            {title}
           </Text>
           <Text variant="label" color="textSecondary">
             {t(`sharing.status.${status}.description`, {

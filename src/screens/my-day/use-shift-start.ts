@@ -60,9 +60,17 @@ export function useShiftStart() {
     }
   }
 
+  /** Android reports "Ask every time" and a dismissed prompt as a denial, so the prompt is tried again. */
+  async function isLocationDenied(session: SharingSession): Promise<boolean> {
+    if (permissions?.location !== 'denied') {
+      return false;
+    }
+    // No prompt may precede the disclosure.
+    return acceptance === null || !(await session.requestPermissions());
+  }
+
   async function requestStart(session: SharingSession): Promise<void> {
-    // After a denial the system shows no prompt, so only the settings can help.
-    if (permissions?.location === 'denied') {
+    if (await isLocationDenied(session)) {
       showStartResult(false);
     } else if (await isDisclosureDue()) {
       navigation.navigate('Disclosure');

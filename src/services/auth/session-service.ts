@@ -56,8 +56,7 @@ export interface SessionService {
 interface SessionServiceOptions {
   services: AppServices;
   store: AppStore;
-  /** Writes the store now instead of at the next throttled write. */
-  flushStore: () => Promise<unknown>;
+  flushStore: () => Promise<void>;
 }
 
 export function createSessionService({

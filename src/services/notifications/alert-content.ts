@@ -3,7 +3,7 @@ import type { ConversationView } from '@crewlight/client-core/chat/conversation-
 import { joinDetails } from '@crewlight/client-core/format/text';
 import { formatShortTarget } from '@crewlight/client-core/tasks/task-target';
 import type { TFunction } from 'i18next';
-import type { AlertContent } from '../sharing/sharing-services';
+import type { AlertContent } from './notification-service';
 
 function createTaskAlert(
   t: TFunction,

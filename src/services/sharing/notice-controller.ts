@@ -15,6 +15,11 @@ export function createNoticeController(
   let shownVariant: NoticeVariant | null = null;
   let hasFailed = false;
 
+  async function hideNotice(): Promise<void> {
+    shownVariant = null;
+    await notifications.hideSharingNotice();
+  }
+
   async function showNotice(variant: NoticeVariant): Promise<void> {
     try {
       await notifications.showSharingNotice({
@@ -27,6 +32,8 @@ export function createNoticeController(
     } catch (error) {
       hasFailed = true;
       crashReporter.recordError(error);
+      // After a failed update, the previous variant is no longer true.
+      await hideNotice();
     }
   }
 
@@ -37,8 +44,7 @@ export function createNoticeController(
     // Android starts a foreground service only while the app is visible.
     const canShow = shownVariant !== null || appState.isForeground();
     if (requestedVariant === null) {
-      shownVariant = null;
-      await notifications.hideSharingNotice();
+      await hideNotice();
       onChange();
     } else if (canShow && !hasFailed) {
       await showNotice(requestedVariant);

@@ -1,10 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@crewlight/client-core/format/durations';
 import type { ShiftClock } from './records/shift-clock';
-import type {
-  DevicePosition,
-  LocationService,
-  Unsubscribe,
-} from './sharing-services';
+import type { Unsubscribe } from '../event-emitter';
+import type { DevicePosition, LocationService } from './sharing-services';
 
 const CACHED_POSITION_WINDOW_MS = 10 * SECOND_MS;
 const RESTART_TIMEOUT_MS = MINUTE_MS;

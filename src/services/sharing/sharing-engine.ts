@@ -1,12 +1,11 @@
-import type { User } from '@crewlight/client-core/api/generated-api';
 import { createEventEmitter } from '../event-emitter';
 import type { SharingDependencies } from './sharing-dependencies';
 import { startSharingSession, type SharingSession } from './sharing-session';
 import { SIGNED_OUT_SNAPSHOT, type SharingSnapshot } from './sharing-snapshot';
 
 export interface SharingEngine {
-  /** Resumes the user's open shift and uploads. Does nothing for a user without a unit. */
-  attachUser(user: Pick<User, 'id' | 'unitId'>): void;
+  /** Resumes the employee's open shift and uploads. */
+  attachUser(userId: string): void;
   /** Ends the shift and tries once to upload. Resolves also when the upload fails. */
   finishShiftAndUpload(): Promise<void>;
   /** Must precede the next user's token. */
@@ -40,11 +39,9 @@ export function createSharingEngine(
   notifications.hideSharingNotice().catch(crashReporter.recordError);
 
   return {
-    attachUser({ id, unitId }) {
+    attachUser(userId) {
       detachUser();
-      if (unitId !== null) {
-        session = startSharingSession(dependencies, id, setSnapshot);
-      }
+      session = startSharingSession(dependencies, userId, setSnapshot);
     },
     async finishShiftAndUpload() {
       session?.endShift();

@@ -131,14 +131,20 @@ export function startSharingSession(
     reconcileDevice();
   });
 
+  /** Resolves to whether the phone grants access to location afterwards. */
+  async function requestPermissions(): Promise<boolean> {
+    await requestSharingPermissions(services.permissions);
+    await refreshPermissions();
+    return permissions !== null && canLocate(permissions);
+  }
+
   async function acceptDisclosure(noticeVersion: number | null): Promise<void> {
     records.acceptance.write({
       noticeVersion:
         noticeVersion ?? records.acceptance.read()?.noticeVersion ?? null,
     });
     handleChange();
-    await requestSharingPermissions(services.permissions);
-    await refreshPermissions();
+    await requestPermissions();
   }
 
   /** Resolves to false, and starts nothing, when the phone denies access to location. */
@@ -193,6 +199,7 @@ export function startSharingSession(
 
   return {
     acceptDisclosure,
+    requestPermissions,
     startShift,
     setPaused,
     endShift,

@@ -63,7 +63,10 @@ export function readStoredSnapshot(
     Date.now() + deviceClockOffsetMs - clock.getTimeMs();
   return {
     shifts: shiftLog.listShifts().map(shift => ({
-      ...toShiftInput(shift, shift.clockOffsetMs ?? estimatedOffsetMs),
+      ...toShiftInput({
+        ...shift,
+        clockOffsetMs: shift.clockOffsetMs ?? estimatedOffsetMs,
+      }),
       id: shift.id,
       automaticEndReason: shift.automaticEndReason,
       isUploaded: isUploaded(shift),

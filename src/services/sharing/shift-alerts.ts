@@ -1,14 +1,20 @@
+import { addJumps } from './records/clock-jumps';
 import {
   SHIFT_REMINDER_DELAY_MS,
   type AutomaticEndReason,
+  type LocalShift,
 } from './records/shift-log';
 import type { UserRecords } from './records/user-records';
 import type { SharingDependencies } from './sharing-dependencies';
-import type { AlertContent } from './sharing-services';
+import type { AlertContent } from '../notifications/notification-service';
 
 const REMINDER_ALERT_ID = 'shift-reminder';
 const INTERRUPTION_ALERT_ID = 'shift-interruption';
 const END_ALERT_ID = 'shift-end';
+
+function getReminderTimeMs({ startedAtMs, clockJumps }: LocalShift): number {
+  return addJumps(startedAtMs + SHIFT_REMINDER_DELAY_MS, clockJumps);
+}
 
 /** The alerts about a shift: its 12-hour reminder, an interruption and an automatic end. */
 export function createShiftAlerts(
@@ -17,7 +23,7 @@ export function createShiftAlerts(
 ) {
   let wasOnShift = shiftLog.getOpenShift() !== null;
   let wasInterrupted: boolean | undefined;
-  let remindedShiftId: string | null = null;
+  let scheduledReminderTimeMs: number | null = null;
 
   function createAlert(
     id: string,
@@ -32,8 +38,8 @@ export function createShiftAlerts(
     };
   }
 
-  async function scheduleReminder(startedAtMs: number): Promise<void> {
-    const delayMs = startedAtMs + SHIFT_REMINDER_DELAY_MS - clock.getTimeMs();
+  async function scheduleReminder(reminderTimeMs: number): Promise<void> {
+    const delayMs = reminderTimeMs - clock.getTimeMs();
     if (delayMs > 0) {
       const alert = createAlert(REMINDER_ALERT_ID, 'longShift');
       await notifications.scheduleAlert(alert, Date.now() + delayMs);
@@ -51,11 +57,11 @@ export function createShiftAlerts(
   /** Calls must not overlap. */
   async function updateAlerts(isInterrupted: boolean): Promise<void> {
     const shift = shiftLog.getOpenShift();
-    if (shift && shift.id !== remindedShiftId) {
-      remindedShiftId = shift.id;
+    if (shift && getReminderTimeMs(shift) !== scheduledReminderTimeMs) {
+      scheduledReminderTimeMs = getReminderTimeMs(shift);
       wasOnShift = true;
       await notifications.cancelAlert(END_ALERT_ID);
-      await scheduleReminder(shift.startedAtMs);
+      await scheduleReminder(scheduledReminderTimeMs);
     } else if (!shift && wasOnShift) {
       wasOnShift = false;
       await announceShiftEnd();

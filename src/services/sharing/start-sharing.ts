@@ -1,8 +1,9 @@
 import { selectClockOffsetMs } from '@crewlight/client-core/realtime/connection-slice';
+import { runDuringSessions } from '../auth/run-during-sessions';
 import type { CoreRuntime } from '../core-runtime';
 import { createSharingEngine, type SharingEngine } from './sharing-engine';
 
-/** Creates the sharing engine and attaches it to each signed-in user. */
+/** Creates the sharing engine and attaches it to each signed-in employee. */
 export function startSharingEngine({
   services,
   httpClient,
@@ -19,8 +20,25 @@ export function startSharingEngine({
     getClockOffsetMs: () => selectClockOffsetMs(store.getState()),
   });
 
+  runDuringSessions(sessionService, ({ user }) => {
+    let isEmployee = false;
+
+    // An admin can change the role during a session.
+    function applyRole(): void {
+      const wasEmployee = isEmployee;
+      isEmployee = sessionService.getSession()?.user.role === 'employee';
+      if (isEmployee && !wasEmployee) {
+        engine.attachUser(user.id);
+      } else if (!isEmployee && wasEmployee) {
+        engine.detachUser();
+      }
+    }
+
+    applyRole();
+    return [store.subscribe(applyRole)];
+  });
+
   sessionService.addListener({
-    onStarted: ({ user }) => engine.attachUser(user),
     async onEnding(reason) {
       try {
         // For the other reasons, the server has already refused the token.

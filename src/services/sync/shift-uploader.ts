@@ -1,5 +1,4 @@
 import { toApiFailure } from '@crewlight/client-core/api/api-failure';
-import { measureClockOffsetMs } from '@crewlight/client-core/api/clock-offset';
 import type {
   FixInput,
   IngestResult,
@@ -11,18 +10,23 @@ import type { HttpClient } from '@crewlight/client-core/api/http-client';
 import { MINUTE_MS } from '@crewlight/client-core/format/durations';
 import type { FixBatch } from '../sharing/records/fix-queue';
 import {
+  isSynced,
   isUploaded,
   toServerTime,
   toShiftInput,
+  toShiftTimeMs,
   type AutomaticEndReason,
-  type LocalShift,
+  type SyncedShift,
 } from '../sharing/records/shift-log';
 import type { UserRecords } from '../sharing/records/user-records';
+import { syncShiftClock } from './clock-sync';
 
 /** About 30 KB, which a weak connection carries within the request timeout. */
 const MAX_BATCH_SIZE = 200;
 /** An open shift is sent again at this interval, because the reply tells whether another phone replaced it. */
 const SHIFT_CHECK_INTERVAL_MS = MINUTE_MS;
+
+type UploadStep = () => Promise<void> | void;
 
 /** Returns the code of a refusal that repeating cannot change, and throws any other error. */
 function getFinalRefusalCode(error: unknown): string {
@@ -63,29 +67,18 @@ export function createShiftUploader(
     records.uploadedNoticeVersion.write(version);
   }
 
-  async function storeClockOffset({ id }: LocalShift): Promise<void> {
-    const clockOffsetMs = await measureClockOffsetMs(
-      httpClient,
-      clock.getTimeMs,
-    );
-    shiftLog.updateShift(id, { clockOffsetMs });
-  }
-
-  async function uploadShift(
-    shift: LocalShift,
-    clockOffsetMs: number,
-  ): Promise<void> {
+  async function uploadShift(shift: SyncedShift): Promise<void> {
     try {
       const { endedAt } = await httpClient.sendRequest<Shift>({
         url: `/shifts/${shift.id}`,
         method: 'PUT',
-        body: toShiftInput(shift, clockOffsetMs) satisfies ShiftInput,
+        body: toShiftInput(shift) satisfies ShiftInput,
       });
       if (endedAt !== null) {
         endShiftIfOpen(
           shift.id,
           'endedByServer',
-          Date.parse(endedAt) - clockOffsetMs,
+          toShiftTimeMs(endedAt, shift),
         );
       }
     } catch (error) {
@@ -97,13 +90,12 @@ export function createShiftUploader(
   }
 
   async function uploadBatch(
-    shiftId: string,
+    shift: SyncedShift,
     batch: FixBatch,
-    clockOffsetMs: number,
   ): Promise<void> {
     const fixes: FixInput[] = batch.fixes.map(({ reading, recordedAtMs }) => ({
       ...reading,
-      recordedAt: toServerTime(recordedAtMs, clockOffsetMs),
+      recordedAt: toServerTime(recordedAtMs, shift),
     }));
     const { rejected } = await httpClient.sendRequest<IngestResult>({
       url: '/fixes',
@@ -111,14 +103,24 @@ export function createShiftUploader(
       body: { fixes },
     });
     if (rejected.some(({ code }) => code === 'timeInFuture')) {
-      endShiftIfOpen(shiftId, 'clockChanged');
+      endShiftIfOpen(shift.id, 'clockChanged');
     }
     fixQueue.removeFixesBefore(batch.endIndex);
-    records.lastUploadAt.write(toServerTime(clock.getTimeMs(), clockOffsetMs));
+    records.lastUploadAt.write(toServerTime(clock.getTimeMs(), shift));
+  }
+
+  function findNextUpload(shift: SyncedShift): UploadStep | null {
+    const isCheckDue =
+      shift.endedAtMs === null && clock.getTimeMs() >= nextShiftCheckAtMs;
+    if (!isUploaded(shift) || isCheckDue) {
+      return () => uploadShift(shift);
+    }
+    const batch = fixQueue.peekBatch(shift.id, MAX_BATCH_SIZE);
+    return batch.fixes.length > 0 ? () => uploadBatch(shift, batch) : null;
   }
 
   /** Reads the records anew each time, so that a pause made during an upload precedes the fixes after it. */
-  function findNextStep(): (() => Promise<void> | void) | null {
+  function findNextStep(): UploadStep | null {
     const noticeVersion = records.acceptance.read()?.noticeVersion ?? null;
     if (
       noticeVersion !== null &&
@@ -131,18 +133,14 @@ export function createShiftUploader(
     if (!shift) {
       return null;
     }
-    const { clockOffsetMs } = shift;
-    if (clockOffsetMs === null) {
-      return () => storeClockOffset(shift);
+    const syncClock = () => syncShiftClock(httpClient, records, shift);
+    if (!isSynced(shift)) {
+      return syncClock;
     }
-    const isCheckDue =
-      shift.endedAtMs === null && clock.getTimeMs() >= nextShiftCheckAtMs;
-    if (!isUploaded(shift) || isCheckDue) {
-      return () => uploadShift(shift, clockOffsetMs);
-    }
-    const batch = fixQueue.peekBatch(shift.id, MAX_BATCH_SIZE);
-    if (batch.fixes.length > 0) {
-      return () => uploadBatch(shift.id, batch, clockOffsetMs);
+    const upload = findNextUpload(shift);
+    if (upload) {
+      // A time that the server has stored cannot be corrected, so a gap is checked first.
+      return clock.listGaps().length > 0 ? syncClock : upload;
     }
     return nextShift ? () => shiftLog.removeShift(shift.id) : null;
   }

@@ -93,7 +93,7 @@ export function createSimulatedPhone() {
 
     signIn(userId = USER_ID) {
       phone.userId = userId;
-      phone.engine.attachUser({ id: userId, unitId: `unit-${userId}` });
+      phone.engine.attachUser(userId);
     },
     endSession() {
       phone.engine.detachUser();

@@ -1,6 +1,6 @@
 import type { FixInput } from '@crewlight/client-core/api/generated-api';
 import type { KeyValueStorage } from '../../app-services';
-import { createStoredValue } from './stored-value';
+import { createStoredValue } from '../../stored-value';
 
 export const MAX_QUEUED_FIX_COUNT = 5_000;
 

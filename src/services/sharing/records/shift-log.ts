@@ -2,11 +2,12 @@ import type { Pause } from '@crewlight/client-core/api/generated-api';
 import { HOUR_MS } from '@crewlight/client-core/format/durations';
 import { v4 as createUuid } from 'uuid';
 import type { KeyValueStorage } from '../../app-services';
+import { addJumps, subtractJumps, type ClockJump } from './clock-jumps';
 import type { ShiftClock } from './shift-clock';
-import { createStoredValue } from './stored-value';
+import { createStoredValue } from '../../stored-value';
 
 export const SHIFT_REMINDER_DELAY_MS = 12 * HOUR_MS;
-export const MAX_SHIFT_DURATION_MS = 16 * HOUR_MS;
+const MAX_SHIFT_DURATION_MS = 16 * HOUR_MS;
 
 /** Why a shift ended without the employee's action. */
 export type AutomaticEndReason = 'timeLimit' | 'endedByServer' | 'clockChanged';
@@ -23,6 +24,8 @@ export interface LocalShift extends Period {
   automaticEndReason: AutomaticEndReason | null;
   /** Server time minus the shift clock. Set once, so that a retry sends the same times. */
   clockOffsetMs: number | null;
+  /** Changes of the device's clock after `clockOffsetMs` was set, oldest first. */
+  clockJumps: ClockJump[];
   /** Increases with each change that the server must receive. */
   revision: number;
   uploadedRevision: number;
@@ -36,16 +39,38 @@ export function isUploaded(shift: LocalShift): boolean {
   return shift.uploadedRevision === shift.revision;
 }
 
-export function toServerTime(timeMs: number, clockOffsetMs: number): string {
-  return new Date(timeMs + clockOffsetMs).toISOString();
+/** A shift whose times can be converted to the server's clock. */
+export interface SyncedShift extends LocalShift {
+  clockOffsetMs: number;
 }
 
-export function toShiftInput(shift: LocalShift, clockOffsetMs: number) {
+export function isSynced(shift: LocalShift): shift is SyncedShift {
+  return shift.clockOffsetMs !== null;
+}
+
+export function toServerTime(timeMs: number, shift: SyncedShift): string {
+  const serverTimeMs =
+    subtractJumps(timeMs, shift.clockJumps) + shift.clockOffsetMs;
+  return new Date(serverTimeMs).toISOString();
+}
+
+export function toShiftTimeMs(serverTime: string, shift: SyncedShift): number {
+  return addJumps(
+    Date.parse(serverTime) - shift.clockOffsetMs,
+    shift.clockJumps,
+  );
+}
+
+export function toShiftInput(shift: SyncedShift) {
   const toServerPeriod = ({ startedAtMs, endedAtMs }: Period): Pause => ({
-    startedAt: toServerTime(startedAtMs, clockOffsetMs),
-    endedAt: endedAtMs === null ? null : toServerTime(endedAtMs, clockOffsetMs),
+    startedAt: toServerTime(startedAtMs, shift),
+    endedAt: endedAtMs === null ? null : toServerTime(endedAtMs, shift),
   });
   return { ...toServerPeriod(shift), pauses: shift.pauses.map(toServerPeriod) };
+}
+
+function getExpiryTimeMs({ startedAtMs, clockJumps }: LocalShift): number {
+  return addJumps(startedAtMs + MAX_SHIFT_DURATION_MS, clockJumps);
 }
 
 function endPauses(pauses: Period[], timeMs: number): Period[] {
@@ -99,6 +124,7 @@ export function createShiftLog(
       pauses: [],
       automaticEndReason: null,
       clockOffsetMs: null,
+      clockJumps: [],
       revision: 1,
       uploadedRevision: 0,
     };
@@ -126,22 +152,33 @@ export function createShiftLog(
     if (!shift) {
       return;
     }
-    const endedAtMs = Math.min(
-      timeMs,
-      shift.startedAtMs + MAX_SHIFT_DURATION_MS,
-    );
+    const endedAtMs = Math.min(timeMs, getExpiryTimeMs(shift));
     const pauses = endPauses(shift.pauses, endedAtMs);
     reviseShift(shift, { endedAtMs, pauses, automaticEndReason });
   }
 
   function endExpiredShift(): void {
     const shift = getOpenShift();
-    if (
-      shift &&
-      clock.getTimeMs() >= shift.startedAtMs + MAX_SHIFT_DURATION_MS
-    ) {
+    if (shift && clock.getTimeMs() >= getExpiryTimeMs(shift)) {
       endShift('timeLimit');
     }
+  }
+
+  function recordClockJumps(id: string, newJumps: ClockJump[]): void {
+    const shift = shifts.read().find(candidate => candidate.id === id);
+    if (!shift) {
+      return;
+    }
+    const clockJumps = [...shift.clockJumps, ...newJumps];
+    const hasExpiredEarly =
+      shift.automaticEndReason === 'timeLimit' &&
+      clock.getTimeMs() < getExpiryTimeMs({ ...shift, clockJumps });
+    updateShift(id, {
+      clockJumps,
+      automaticEndReason: hasExpiredEarly
+        ? 'clockChanged'
+        : shift.automaticEndReason,
+    });
   }
 
   return {
@@ -152,6 +189,7 @@ export function createShiftLog(
     setPaused,
     endShift,
     endExpiredShift,
+    recordClockJumps,
     updateShift,
     removeShift: (id: string) =>
       shifts.write(shifts.read().filter(shift => shift.id !== id)),

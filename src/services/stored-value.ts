@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../../app-services';
+import type { KeyValueStorage } from './app-services';
 
 export interface StoredValue<Value> {
   read(): Value;

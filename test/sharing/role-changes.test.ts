@@ -1,0 +1,37 @@
+import { api as queryApi } from '@crewlight/client-core/api/generated-api';
+import { waitFor } from '@testing-library/react-native';
+import { addUser, startTestApi } from '../support/test-api';
+import { startPhone } from '../support/test-phone';
+
+async function signInAs(initialRole) {
+  const api = await startTestApi();
+  const user = addUser(api, initialRole);
+  const { runtime, services, signIn } = await startPhone(api);
+  await signIn(user);
+
+  async function changeRole(role) {
+    user.role = role;
+    await runtime.store.dispatch(queryApi.endpoints.getSession.initiate());
+  }
+
+  return { sharing: runtime.sharing, location: services.location, changeRole };
+}
+
+it('stops locating an employee who becomes a manager', async () => {
+  const { sharing, location, changeRole } = await signInAs('employee');
+  await sharing.getSession().startShift();
+  expect(location.isWatching()).toBe(true);
+
+  await changeRole('manager');
+
+  await waitFor(() => expect(location.isWatching()).toBe(false));
+});
+
+it('lets a manager who becomes an employee start a shift', async () => {
+  const { sharing, changeRole } = await signInAs('manager');
+
+  await changeRole('employee');
+
+  const session = await waitFor(() => sharing.getSession());
+  expect(await session.startShift()).toBe(true);
+});

@@ -9,7 +9,6 @@ export const admin = {
   column: {
     actions: 'Actions',
     status: 'Status',
-    identifier: 'ID or number',
     lastSeen: 'Last seen',
     requestedAt: 'Requested',
     time: 'When',

@@ -2,6 +2,7 @@ import type {
   ArchivedUnit,
   Unit,
 } from '@crewlight/client-core/api/generated-api';
+import { Text } from '@mantine/core';
 import type { TFunction } from 'i18next';
 import { Van } from 'lucide-react';
 import type { TableColumn } from '../../components/table/table-columns';
@@ -13,7 +14,6 @@ type UnitRow = Unit | ArchivedUnit;
 export function createUnitColumns(t: TFunction): TableColumn<UnitRow>[] {
   const getSourceLabel = ({ source }: UnitRow) =>
     t(`admin.units.source.${source}`);
-  const getIdentifier = (unit: UnitRow) => unit.deviceId ?? unit.phoneNumber;
   return [
     {
       id: 'name',
@@ -30,14 +30,15 @@ export function createUnitColumns(t: TFunction): TableColumn<UnitRow>[] {
     {
       id: 'source',
       header: t('units.reading.source'),
-      renderCell: getSourceLabel,
+      renderCell: unit => (
+        <>
+          {getSourceLabel(unit)}
+          <Text size="xs" c="dimmed">
+            {unit.deviceId ?? unit.phoneNumber}
+          </Text>
+        </>
+      ),
       getSortValue: getSourceLabel,
-    },
-    {
-      id: 'identifier',
-      header: t('admin.column.identifier'),
-      renderCell: unit => getIdentifier(unit) ?? t('units.reading.unknown'),
-      getSortValue: getIdentifier,
     },
   ];
 }

@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
+import { SheetLayer } from '../components/overlays/SheetLayer';
 import { useTheme } from '../themes/theme';
 
 /** The themed navigation container, and the layer above all screens in which sheets open. */
@@ -23,7 +23,7 @@ export function NavigationRoot({ children }: { children: ReactNode }) {
   );
   return (
     <NavigationContainer theme={navigationTheme}>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <SheetLayer>{children}</SheetLayer>
     </NavigationContainer>
   );
 }

@@ -2,8 +2,9 @@ import { spacing } from '@crewlight/client-core/theme/tokens';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { PullToRefresh } from '../feedback/PullToRefresh';
 import { useBottomInset } from './use-bottom-inset';
+import { useFocusedInputScroll } from './use-focused-input-scroll';
 
-interface ScrollContentProps extends ScrollViewProps {
+interface ScrollContentProps extends Omit<ScrollViewProps, 'onScroll'> {
   /** Enables pull to refresh. */
   onRefresh?: () => unknown;
 }
@@ -15,11 +16,13 @@ export function ScrollContent({
   ...scrollProps
 }: ScrollContentProps) {
   const bottomInset = useBottomInset();
+  const focusedInputProps = useFocusedInputScroll();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
       {...scrollProps}
+      {...focusedInputProps}
       contentContainerStyle={[
         styles.content,
         { paddingBottom: bottomInset + spacing.lg },

@@ -8,12 +8,13 @@ import {
 import X from 'lucide-react-native/icons/x';
 import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '../../hooks/use-android-back';
 import { createThemedStyles } from '../../themes/theme';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../display/Text';
+import { useModalSheet } from './SheetLayer';
 
 const MAX_HEIGHT_FRACTION = 0.85;
 
@@ -40,6 +41,19 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
       accessibilityLabel=""
       style={[props.style, styles.backdrop]}
     />
+  );
+}
+
+/** VoiceOver ignores only the siblings of a modal view, and this one is a sibling of the screens. */
+function SheetContainer({ children }: { children?: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View
+      accessibilityViewIsModal
+      style={[StyleSheet.absoluteFill, styles.container]}
+    >
+      {children}
+    </View>
   );
 }
 
@@ -91,6 +105,7 @@ function PresentedSheet(props: SheetProps) {
   const modalRef = useRef<BottomSheetModal>(null);
 
   useAndroidBack(isOpen, onClose);
+  useModalSheet(isOpen);
   useEffect(() => {
     if (isOpen) {
       Keyboard.dismiss();
@@ -100,13 +115,21 @@ function PresentedSheet(props: SheetProps) {
     }
   }, [isOpen]);
 
+  function handleDismiss() {
+    // The library also reports a sheet that was unmounted, when its animation ends.
+    if (isOpen && modalRef.current) {
+      onClose();
+    }
+  }
+
   return (
     <BottomSheetModal
       ref={modalRef}
-      onDismiss={isOpen ? onClose : undefined}
+      onDismiss={handleDismiss}
       stackBehavior="push"
       maxDynamicContentSize={windowHeight * MAX_HEIGHT_FRACTION}
       accessible={false}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handleIndicator}
@@ -144,6 +167,7 @@ export function Sheet(props: SheetProps) {
 }
 
 const useStyles = createThemedStyles((colors, colorScheme) => ({
+  container: { pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.backdrop },
   background: {
     borderRadius: 0,

@@ -1,5 +1,12 @@
+import type { MapCamera } from '@crewlight/client-core/map/camera';
 import NetInfo from '@react-native-community/netinfo';
-import { useImperativeHandle, useRef, useState } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, {
   type MapPressEvent,
@@ -7,7 +14,11 @@ import MapView, {
 } from 'react-native-maps';
 import type { BaseMapProps } from '../../components/map/map-services';
 import { googleMapStyles } from './google-map-style';
+import { MapPressContext } from './map-press-context';
 import { toCamera, toPoint, toRegion } from './region';
+
+/** Google Maps cannot fit a region when the padding leaves no area, as under an open keyboard. */
+const MIN_VISIBLE_HEIGHT = 16;
 
 /** Google Maps on Android, Apple Maps on iOS. */
 export function NativeBaseMap({
@@ -24,21 +35,30 @@ export function NativeBaseMap({
   children,
 }: BaseMapProps) {
   const mapRef = useRef<MapView>(null);
-  const requestedCameraRef = useRef(initialCamera);
+  // Android applies initialRegion before mapPadding, so the initial camera is applied again.
+  const pendingCameraRef = useRef<MapCamera | null>(initialCamera);
   const [initialRegion] = useState(() => toRegion(initialCamera, visibleSize));
   const [isReady, setIsReady] = useState(false);
+  const canMoveCamera = isReady && visibleSize.height >= MIN_VISIBLE_HEIGHT;
 
-  useImperativeHandle(ref, () => ({
-    moveCamera(camera, durationMs) {
-      requestedCameraRef.current = camera;
-      if (isReady) {
-        mapRef.current?.animateToRegion(
-          toRegion(camera, visibleSize),
-          durationMs,
-        );
-      }
-    },
-  }));
+  function moveCamera(camera: MapCamera, durationMs: number) {
+    pendingCameraRef.current = canMoveCamera ? null : camera;
+    if (canMoveCamera) {
+      mapRef.current?.animateToRegion(
+        toRegion(camera, visibleSize),
+        durationMs,
+      );
+    }
+  }
+
+  useImperativeHandle(ref, () => ({ moveCamera }));
+
+  const applyPendingCamera = useEffectEvent(() => {
+    if (pendingCameraRef.current) {
+      moveCamera(pendingCameraRef.current, 0);
+    }
+  });
+  useEffect(() => applyPendingCamera(), [canMoveCamera]);
 
   async function handleMapReady() {
     // Android repeats this event when a tab's view is attached again.
@@ -46,11 +66,6 @@ export function NativeBaseMap({
       return;
     }
     setIsReady(true);
-    // Android applies initialRegion before mapPadding, and drops earlier camera commands.
-    mapRef.current?.animateToRegion(
-      toRegion(requestedCameraRef.current, visibleSize),
-      0,
-    );
     if (Platform.OS === 'ios') {
       // Apple Maps reports nothing about its tiles, so connectivity stands for them.
       const { isConnected } = await NetInfo.fetch();
@@ -105,7 +120,7 @@ export function NativeBaseMap({
       }
       onPress={handlePress}
     >
-      {children}
+      <MapPressContext value={onPress}>{children}</MapPressContext>
     </MapView>
   );
 }

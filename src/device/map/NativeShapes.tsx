@@ -1,4 +1,4 @@
-import { useMemo, useRef } from 'react';
+import { useContext, useMemo, useRef } from 'react';
 import { PixelRatio, Platform, View } from 'react-native';
 import {
   Circle,
@@ -13,6 +13,7 @@ import type {
   MapMarkerProps,
   MapPolygonProps,
 } from '../../components/map/map-services';
+import { MapPressContext } from './map-press-context';
 import { toLatLng } from './region';
 
 /** Google anchors at the bottom by default. Apple centers, and ignores `anchor`. */
@@ -30,6 +31,7 @@ export function NativeMarker({
   children,
 }: MapMarkerProps) {
   const markerRef = useRef<MapMarker>(null);
+  const onMapPress = useContext(MapPressContext);
   const isBitmap = Platform.OS === 'android';
   return (
     <Marker
@@ -41,7 +43,9 @@ export function NativeMarker({
       tracksViewChanges={false}
       stopPropagation
       accessibilityLabel={accessibilityLabel}
-      onPress={() => onPress?.()}
+      onPress={() =>
+        onPress ? onPress() : onMapPress?.({ lat: point.lat, lon: point.lon })
+      }
     >
       <View
         collapsable={false}

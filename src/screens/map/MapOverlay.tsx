@@ -38,6 +38,7 @@ export function MapOverlay({
   const styles = useStyles();
   const query = useUnitCountQuery();
   const hasMatches = useFilteredUnitIds(filter).length > 0;
+  const isLoading = query.data === undefined && !query.error;
 
   function renderState() {
     if (query.data !== undefined) {
@@ -67,7 +68,13 @@ export function MapOverlay({
   return (
     <View style={[styles.overlay, insets]}>
       <StaleDataNotice query={query} />
-      {hasMatches ? controls : <View style={styles.card}>{renderState()}</View>}
+      {hasMatches ? (
+        controls
+      ) : (
+        <View style={[styles.card, !isLoading && styles.stateCard]}>
+          {renderState()}
+        </View>
+      )}
     </View>
   );
 }
@@ -86,6 +93,8 @@ const useStyles = createThemedStyles((colors, colorScheme) => ({
     marginVertical: 'auto',
     borderRadius: radii.sheet,
   },
+  // Without a definite width, Yoga lets the state grow to the overlay's full height.
+  stateCard: { width: '100%', maxWidth: 350 },
   loading: {
     flexDirection: 'row',
     alignItems: 'center',

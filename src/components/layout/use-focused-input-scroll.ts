@@ -1,0 +1,43 @@
+import { spacing } from '@crewlight/client-core/theme/tokens';
+import { useEffect, useRef } from 'react';
+import {
+  Keyboard,
+  TextInput,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollView,
+} from 'react-native';
+
+/**
+ * Returns the ScrollView props that keep the focused input above the keyboard
+ * and a pinned footer. iOS does not scroll when the keyboard shrinks the view.
+ */
+export function useFocusedInputScroll() {
+  const scrollRef = useRef<ScrollView>(null);
+  const scrollOffsetRef = useRef(0);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      const viewport = scrollRef.current?.getNativeScrollRef();
+      const input = TextInput.State.currentlyFocusedInput() as TextInput | null;
+      viewport?.measure((_x, _y, _width, viewportHeight) =>
+        // The callback runs only for a descendant. `top` excludes the scroll offset.
+        input?.measureLayout(viewport, (_left, top, _inputWidth, height) => {
+          const minOffset = top + height + spacing.lg - viewportHeight;
+          if (scrollOffsetRef.current < minOffset) {
+            scrollRef.current?.scrollTo({ y: minOffset });
+          }
+        }),
+      );
+    });
+    return () => subscription.remove();
+  }, []);
+
+  function handleScroll({
+    nativeEvent,
+  }: NativeSyntheticEvent<NativeScrollEvent>) {
+    scrollOffsetRef.current = nativeEvent.contentOffset.y;
+  }
+
+  return { ref: scrollRef, onScroll: handleScroll };
+}

@@ -12,6 +12,7 @@ import { alertScreens } from './routes/alert-routes';
 import { chatScreens } from './routes/chat-routes';
 import { fleetScreens } from './routes/fleet-routes';
 import { SharingLayout, sharingScreens } from './routes/sharing-routes';
+import { ScreenVisibilityProvider } from './ScreenVisibilityProvider';
 import { EmployeeTabs, ManagerTabs } from './TabNavigators';
 
 /** React Native's StatusBar is not used: on iOS it relies on a deprecated UIKit method. */
@@ -25,7 +26,12 @@ function SignedInStack() {
   const screenOptions = useScreenOptions();
   useAlertNavigation();
   return (
-    <Stack.Navigator screenOptions={screenOptions}>
+    <Stack.Navigator
+      screenOptions={screenOptions}
+      screenLayout={({ children }) => (
+        <ScreenVisibilityProvider>{children}</ScreenVisibilityProvider>
+      )}
+    >
       <Stack.Screen
         name="Tabs"
         component={role === 'employee' ? EmployeeTabs : ManagerTabs}

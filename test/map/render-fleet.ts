@@ -35,6 +35,7 @@ export async function renderFleet(
   return {
     api,
     phone,
+    socketServer,
     map: phone.services.map,
     publishUnit: (unit: Unit) =>
       socketServer.replayEvents({

@@ -8,10 +8,9 @@ const UNUSED_RESPONSE_LIFETIME_S = 60 * 60;
 /** A screen that opens with an older response shows it and refetches. */
 const FRESH_RESPONSE_LIFETIME_S = 30;
 
-const sendQuery: BaseQueryFn<HttpRequest, unknown, ApiFailure> = async (
-  request,
-  { extra, signal },
-) => {
+export type BaseQuery = BaseQueryFn<HttpRequest, unknown, ApiFailure>;
+
+const sendQuery: BaseQuery = async (request, { extra, signal }) => {
   const { httpClient } = extra as ServerConnection;
   try {
     return { data: await httpClient.sendRequest({ ...request, signal }) };

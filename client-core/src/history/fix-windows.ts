@@ -60,7 +60,7 @@ function toPlaybackFix({
   };
 }
 
-export const { useListWindowFixesQuery } = api.injectEndpoints({
+export const fixWindowsApi = api.injectEndpoints({
   endpoints: build => ({
     /** Reads every page of `listFixes` in the range, and keeps the drawn fixes. */
     listWindowFixes: build.query<

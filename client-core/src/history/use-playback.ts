@@ -7,12 +7,9 @@ import {
   useState,
 } from 'react';
 import { useDebouncedValue } from '../hooks/use-debounced-value';
+import { useLoggedQuery } from '../privacy/use-logged-query';
 import type { DecodedTrack } from './decoded-track';
-import {
-  getWindowIndex,
-  getWindowRange,
-  useListWindowFixesQuery,
-} from './fix-windows';
+import { fixWindowsApi, getWindowIndex, getWindowRange } from './fix-windows';
 import {
   advancePlayback,
   getCursor,
@@ -35,7 +32,10 @@ function useWindowQuery(
   windowIndex: number,
 ) {
   const range = track && getWindowRange(track, windowIndex);
-  return useListWindowFixesQuery(range ? { unitId, ...range } : skipToken);
+  return useLoggedQuery(
+    fixWindowsApi.endpoints.listWindowFixes,
+    range ? { unitId, ...range } : skipToken,
+  );
 }
 
 /** Returns the fixes around `timeMs`, or undefined until they have loaded. */

@@ -1,8 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo } from 'react';
-import { useGetTrackQuery } from '../api/generated-api';
+import { api } from '../api/generated-api';
 import { MINUTE_MS } from '../format/durations';
 import { useServerTimeMs } from '../hooks/use-server-time';
+import { useLoggedQuery } from '../privacy/use-logged-query';
 import { decodeTrack } from './decoded-track';
 import type { HistoryRange } from './history-range';
 
@@ -16,10 +17,11 @@ export function useTrackQuery(
 ) {
   const isOngoing = Date.parse(range.to) > useServerTimeMs(MINUTE_MS);
   const { currentData, error, isFetching, fulfilledTimeStamp, refetch } =
-    useGetTrackQuery(unitId ? { id: unitId, ...range } : skipToken, {
-      refetchOnMountOrArgChange: true,
-      pollingInterval: isOngoing ? MINUTE_MS : 0,
-    });
+    useLoggedQuery(
+      api.endpoints.getTrack,
+      unitId ? { id: unitId, ...range } : skipToken,
+      isOngoing ? MINUTE_MS : 0,
+    );
   const data = useMemo(
     () => currentData && decodeTrack(currentData),
     [currentData],

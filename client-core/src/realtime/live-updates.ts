@@ -1,6 +1,7 @@
 import { RequestError } from '../api/api-failure';
 import { measureClockOffsetMs } from '../api/clock-offset';
 import { addTagTypes, api } from '../api/generated-api';
+import { invalidateSnapshots } from '../privacy/logged-snapshots';
 import type { SharedThunk } from '../store/shared-store';
 import { startUnitUpdates } from '../units/unit-updates';
 import {
@@ -55,6 +56,7 @@ export function startLiveUpdates(): SharedThunk<() => void> {
       socketClient.onEvent('cache:resync', ({ isPurgeRequired }) => {
         if (isPurgeRequired) {
           dispatch(cachePurged());
+          dispatch(invalidateSnapshots());
         }
         dispatch(resyncCache());
       }),

@@ -1,10 +1,7 @@
 import { useCallback, useEffect } from 'react';
 import { shallowEqual, useStore } from 'react-redux';
-import {
-  useGetUnitQuery,
-  useListUnitsQuery,
-  type Unit,
-} from '../api/generated-api';
+import { api, useListUnitsQuery, type Unit } from '../api/generated-api';
+import { useLoggedQuery } from '../privacy/use-logged-query';
 import { useSharedSelector, type SharedState } from '../store/shared-store';
 import type { UnitFilter } from './unit-filter';
 import {
@@ -41,16 +38,16 @@ export function useUnit(unitId: string | null | undefined): Unit | undefined {
 export function useUnitDetailQuery(unitId: string) {
   const listQuery = useUnitCountQuery();
   const liveUnit = useUnit(unitId);
-  const query = useGetUnitQuery(unitId, { refetchOnMountOrArgChange: true });
+  const query = useLoggedQuery(api.endpoints.getUnit, unitId);
 
   // A unit that leaves the list was removed, which only its own response shows.
   const isUnlisted = listQuery.data !== undefined && !liveUnit;
-  const { refetch } = query;
+  const { refetch, isUninitialized: isSkipped } = query;
   useEffect(() => {
-    if (isUnlisted) {
+    if (isUnlisted && !isSkipped) {
       void refetch();
     }
-  }, [isUnlisted, refetch]);
+  }, [isUnlisted, isSkipped, refetch]);
 
   return {
     ...query,

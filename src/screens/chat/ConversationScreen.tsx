@@ -8,14 +8,14 @@ import {
   type ConversationViewModel,
 } from '@crewlight/client-core/chat/use-conversation';
 import { joinDetails } from '@crewlight/client-core/format/text';
+import { useIsScreenVisible } from '@crewlight/client-core/hooks/screen-visibility';
 import { useSession } from '@crewlight/client-core/session/session-context';
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import { useUnit } from '@crewlight/client-core/units/use-units';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import ClipboardPlus from 'lucide-react-native/icons/clipboard-plus';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/buttons/IconButton';
@@ -27,7 +27,6 @@ import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
-import { useServices } from '../../hooks/use-runtime';
 import type { StackScreenProps } from '../../navigation/navigators';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
@@ -118,13 +117,7 @@ export function ConversationScreen({
 }: StackScreenProps<'Conversation'>) {
   const { t } = useTranslation();
   const { userId } = route.params;
-  const { appState } = useServices();
-  const isFocused = useIsFocused();
-  const isForeground = useSyncExternalStore(
-    onChange => appState.onForegroundChange(onChange),
-    () => appState.isForeground(),
-  );
-  const conversation = useConversation(userId, isFocused && isForeground);
+  const conversation = useConversation(userId, useIsScreenVisible());
   const { peer } = conversation;
   const firstName = peer?.displayName.split(' ')[0];
   return (

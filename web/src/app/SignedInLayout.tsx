@@ -1,5 +1,7 @@
+import { ScreenVisibilityContext } from '@crewlight/client-core/hooks/screen-visibility';
 import { startLiveUpdates } from '@crewlight/client-core/realtime/live-updates';
 import { useSession } from '@crewlight/client-core/session/session-context';
+import { useDocumentVisibility } from '@mantine/hooks';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Outlet } from 'react-router';
@@ -15,6 +17,7 @@ export function SignedInLayout() {
   const { t } = useTranslation();
   const { user } = useSession();
   const dispatch = useConsoleDispatch();
+  const isVisible = useDocumentVisibility() === 'visible';
 
   useEffect(() => dispatch(startLiveUpdates()), [dispatch]);
 
@@ -29,7 +32,9 @@ export function SignedInLayout() {
         <div className={classes.content}>
           <OfflineBanner />
           <main id="page" className={classes.page}>
-            <Outlet />
+            <ScreenVisibilityContext value={isVisible}>
+              <Outlet />
+            </ScreenVisibilityContext>
           </main>
         </div>
       </div>

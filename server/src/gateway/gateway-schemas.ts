@@ -32,8 +32,15 @@ const epochTimeSchema = z
       new Date(Math.round(value < MIN_EPOCH_MS ? value * SECOND_MS : value)),
   );
 
+/** JSON encoders for 64-bit integers, such as Protocol Buffers', write them as strings. */
+const epochTextSchema = z
+  .string()
+  .regex(/^\d+$/)
+  .transform(Number)
+  .pipe(epochTimeSchema);
+
 const gatewayTimeSchema = z
-  .union([timestampInputSchema, epochTimeSchema])
+  .union([timestampInputSchema, epochTimeSchema, epochTextSchema])
   .meta({ description: 'ISO 8601, epoch seconds or epoch milliseconds.' });
 
 const trackerRecordSchema = z

@@ -1,4 +1,5 @@
 import { ALL_ROLES } from '../auth/caller.ts';
+import { pointQuerySchema } from '../http/common-schemas.ts';
 import { defineRoute } from '../http/route.ts';
 import type { ServerModule } from '../server-module.ts';
 import { geocode, reverseGeocode } from './address-service.ts';
@@ -6,7 +7,6 @@ import {
   geocodeQuerySchema,
   geocodeResultSchema,
   mapStatusSchema,
-  reverseGeocodeQuerySchema,
   reverseGeocodeResultSchema,
   roadRouteSchema,
   routeQuerySchema,
@@ -64,7 +64,7 @@ export const geoModule: ServerModule = {
       summary: 'Get the address of a point, else its street, else coordinates',
       tags: ['Geo'],
       access: ALL_ROLES,
-      query: reverseGeocodeQuerySchema,
+      query: pointQuerySchema,
       response: { status: 200, schema: reverseGeocodeResultSchema },
       handler: ({ context, query }) => reverseGeocode(context, query),
     }),

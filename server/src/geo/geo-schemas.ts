@@ -1,27 +1,18 @@
 import { z } from 'zod';
 import {
   coordinatesSchema,
+  createNumericParameter,
   createTextSchema,
   idSchema,
+  latitudeParameter,
   latitudeSchema,
+  longitudeParameter,
   longitudeSchema,
   timestampSchema,
 } from '../http/common-schemas.ts';
 
 /** Clients scale the tiles of this zoom level for closer views. */
 export const MAX_TILE_ZOOM = 16;
-
-/** Unlike z.coerce, rejects an empty parameter instead of reading it as 0. */
-export function createNumericParameter(schema: z.ZodNumber) {
-  return z
-    .string()
-    .transform(text => (text.trim() ? Number(text) : NaN))
-    .pipe(schema)
-    .meta({ type: 'number' });
-}
-
-export const latitudeParameter = createNumericParameter(latitudeSchema);
-export const longitudeParameter = createNumericParameter(longitudeSchema);
 
 const mapBoundsSchema = z
   .object({
@@ -34,7 +25,7 @@ const mapBoundsSchema = z
 
 export type MapBounds = z.output<typeof mapBoundsSchema>;
 
-export const mapInfoSchema = z
+const mapInfoSchema = z
   .object({
     version: idSchema.meta({
       description: 'Changes with every import. Part of each tile URL.',
@@ -80,11 +71,6 @@ export const addressSchema = z
 
 export type Address = z.output<typeof addressSchema>;
 
-export const reverseGeocodeQuerySchema = z.object({
-  lat: latitudeParameter,
-  lon: longitudeParameter,
-});
-
 export const reverseGeocodeResultSchema = z
   .object({ ...addressSchema.shape, isMapLoaded: z.boolean() })
   .meta({ id: 'ReverseGeocodeResult' });
@@ -106,7 +92,7 @@ export const routeQuerySchema = z.object({
   toLon: longitudeParameter,
 });
 
-export const travelEstimateSchema = z
+const travelEstimateSchema = z
   .object({ distanceM: z.number(), durationS: z.number() })
   .meta({ id: 'TravelEstimate' });
 

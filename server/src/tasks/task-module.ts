@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { ALL_ROLES, MANAGER_ROLES } from '../auth/caller.ts';
-import { reverseGeocodeQuerySchema } from '../geo/geo-schemas.ts';
-import { idParamsSchema } from '../http/common-schemas.ts';
+import { idParamsSchema, pointQuerySchema } from '../http/common-schemas.ts';
 import { defineRoute } from '../http/route.ts';
 import type { ServerModule } from '../server-module.ts';
 import { estimateArrival, suggestAssignees } from './dispatch-service.ts';
@@ -93,7 +92,7 @@ export const taskModule: ServerModule = {
       summary: 'List the on-shift employees who can reach a point soonest',
       tags: ['Tasks'],
       access: MANAGER_ROLES,
-      query: reverseGeocodeQuerySchema,
+      query: pointQuerySchema,
       response: { status: 200, schema: z.array(assigneeSuggestionSchema) },
       handler: ({ context, caller, query }) =>
         suggestAssignees(context, caller, query),

@@ -65,6 +65,18 @@ describe('POST /gateway/tracker-records', () => {
     });
   });
 
+  it.each([
+    String(RECORD_TIME_MS),
+    '2027-01-12T10:00Z',
+    '2027-01-12T11:00+01:00',
+    '2027-01-12T11:00:00+0100',
+    '2027-01-12T05:00:00-05',
+  ])('reads the ts %j', async ts => {
+    await postRecords([{ ts }]);
+
+    expect(await getLastFix()).toMatchObject({ recordedAt: RECORD_TIME });
+  });
+
   it('corrects a date that is 1,024 weeks early', async () => {
     await postRecords([{ ts: RECORD_TIME_MS - 1_024 * WEEK_MS }]);
 

@@ -144,6 +144,14 @@ describe.each(['track', 'fixes'])(
       expect(response.status).toBe(200);
     });
 
+    it('can have an offset whose + is not percent-encoded', async () => {
+      const response = await manager.get(
+        `/units/${employee.user.unitId}/${resource}?from=2027-01-12T00:00:00+01:00&to=2027-01-13T00:00:00+01:00`,
+      );
+
+      expect(response.status).toBe(200);
+    });
+
     it('cannot exceed 31 days', async () => {
       const { body } = await fetchRange(
         '2026-07-01T00:00:00Z',

@@ -1,16 +1,14 @@
 import { z } from 'zod';
 import {
   createNumericParameter,
-  latitudeParameter,
-  longitudeParameter,
-} from '../../geo/geo-schemas.ts';
-import { timestampSchema } from '../../http/common-schemas.ts';
+  pointQuerySchema,
+  timestampSchema,
+} from '../../http/common-schemas.ts';
 import { timeRangeSchema } from '../../tracks/time-range.ts';
 import { reportUnitSchema } from '../report-schemas.ts';
 
 export const presenceQuerySchema = timeRangeSchema.extend({
-  lat: latitudeParameter,
-  lon: longitudeParameter,
+  ...pointQuerySchema.shape,
   radiusM: createNumericParameter(z.number().min(25).max(5_000)),
 });
 

@@ -1,5 +1,6 @@
 import type { AppContext } from '../app-context.ts';
 import type { Caller } from '../auth/caller.ts';
+import { groupBy } from '../collections.ts';
 import {
   findSharingPeriod,
   getSharingPeriods,
@@ -22,11 +23,10 @@ async function rejectUnsharedFixes(
   items: IngestItem[],
 ): Promise<IngestItem[]> {
   const ranges = groupFixesByUnit(omitRejected(items));
-  const periodsByUnitId = new Map<string, SharingPeriod[]>(
-    ranges.map(({ unitId }) => [unitId, []]),
-  );
-  for (const shift of await listShiftsInRanges(database, ranges)) {
-    periodsByUnitId.get(shift.unitId)?.push(...getSharingPeriods(shift));
+  const shifts = await listShiftsInRanges(database, ranges);
+  const periodsByUnitId = new Map<string, SharingPeriod[]>();
+  for (const [unitId, unitShifts] of groupBy(shifts, shift => shift.unitId)) {
+    periodsByUnitId.set(unitId, unitShifts.flatMap(getSharingPeriods));
   }
   return items.map(item => {
     if (isRejected(item)) {

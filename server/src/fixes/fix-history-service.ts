@@ -21,14 +21,8 @@ function getDrawnTimesMs(
   const filter = new DrawnFixFilter(periods, fix =>
     drawnTimesMs.add(fix.timeMs),
   );
-  for (const { recordedAt, lat, lon, accuracyM, speedKmh } of fixes) {
-    filter.addFix({
-      timeMs: recordedAt.getTime(),
-      lat,
-      lon,
-      accuracyM,
-      speedKmh,
-    });
+  for (const fix of fixes) {
+    filter.addFix({ ...fix, timeMs: fix.recordedAt.getTime() });
   }
   filter.flushFixes();
   return drawnTimesMs;

@@ -1,8 +1,8 @@
 import type { Response } from 'express';
-import type { Pool } from 'pg';
 import { createCB } from 'xmlbuilder2';
 import type { AppContext } from '../app-context.ts';
 import type { Caller } from '../auth/caller.ts';
+import type { Database } from '../database/connection.ts';
 import type { SharingPeriod } from '../shifts/sharing-periods.ts';
 import { DrawnFixFilter } from '../tracks/analysis/drawn-fix-filter.ts';
 import type { TrackFix } from '../tracks/analysis/track-types.ts';
@@ -52,7 +52,7 @@ function writePoint(writer: XmlWriter, { lat, lon, timeMs }: TrackFix): void {
 
 /** Writes one `trkseg` per sharing period, so that no line spans a pause or two shifts. */
 async function writeSegments(
-  pool: Pool,
+  database: Database,
   scope: HistoryScope,
   writer: XmlWriter,
 ): Promise<void> {
@@ -67,7 +67,7 @@ async function writeSegments(
     }
     writePoint(writer, fix);
   });
-  await readTrackFixes(pool, scope, fix => filter.addFix(fix));
+  await readTrackFixes(database, scope, fix => filter.addFix(fix));
   filter.flushFixes();
 }
 
@@ -96,7 +96,7 @@ export async function sendGpxTrack(
   });
   writer.ele('trk');
   writer.ele('name').txt(name.replaceAll(NON_XML_CHARACTERS, ' ')).up();
-  await writeSegments(context.pool, scope, writer);
+  await writeSegments(context.database, scope, writer);
   // Also closes the open elements.
   writer.end();
 }

@@ -14,11 +14,11 @@ import type {
 } from './shift-schemas.ts';
 
 async function summarizeShift(
-  { pool, clock }: AppContext,
+  { database, clock }: AppContext,
   companyId: string,
   shift: Shift,
 ): Promise<SummarizedShift> {
-  const { summary } = await analyzeTrack(pool, {
+  const { summary } = await analyzeTrack(database, {
     companyId,
     unitId: shift.unitId,
     from: shift.startedAt,

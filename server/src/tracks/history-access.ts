@@ -4,8 +4,7 @@ import { recordLocationViews } from '../audit/audit-recorder.ts';
 import type { Caller } from '../auth/caller.ts';
 import type { Database } from '../database/connection.ts';
 import {
-  getSharingPeriods,
-  UNBOUNDED_PERIOD,
+  getUnitSharingPeriods,
   type SharingPeriod,
 } from '../shifts/sharing-periods.ts';
 import { listShiftsInRanges } from '../shifts/shift-repository.ts';
@@ -28,11 +27,8 @@ export async function getHistoryScope(
   { from, to }: TimeRange,
 ): Promise<HistoryScope> {
   const range = { companyId, unitId, from, to };
-  if (source !== 'app') {
-    return { ...range, periods: [UNBOUNDED_PERIOD] };
-  }
   const shifts = await listShiftsInRanges(database, [range]);
-  return { ...range, periods: shifts.flatMap(getSharingPeriods) };
+  return { ...range, periods: getUnitSharingPeriods(source, shifts) };
 }
 
 /** Checks the caller's access and the range, and records the view. */

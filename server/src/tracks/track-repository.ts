@@ -1,4 +1,5 @@
-import type { Pool } from 'pg';
+import { sql } from 'kysely';
+import type { Database } from '../database/connection.ts';
 import type { TrackFix } from './analysis/track-types.ts';
 import type { UnitRange } from './time-range.ts';
 
@@ -8,43 +9,39 @@ const CHUNK_FIX_COUNT = 5_000;
 /** Covers the last minutes of a unit that reports every second. */
 const PREFETCHED_FIX_COUNT = 250;
 
-/** Five big-endian doubles, in the order of PACKED_FIXES_SQL. */
+/** Five big-endian doubles, in the order of `selectChunk`. */
 const PACKED_FIX_SIZE_BYTES = 40;
+
+const RANGE_COLUMNS = {
+  companyId: sql`ranges.company_id`,
+  unitId: sql`ranges.unit_id`,
+  from: sql`ranges.start_time`,
+  to: sql`ranges.end_time`,
+};
 
 /**
  * Reads only columns that the primary key includes. It packs a chunk into one
  * value, because parsing rows as text takes longer than analyzing them.
  */
-const PACKED_FIXES_SQL = `string_agg(
-  float8send(round(date_part('epoch', recorded_at) * 1000)) || float8send(lat) || float8send(lon)
-    || float8send(accuracy_m) || float8send(coalesce(speed_kmh, 'NaN')),
-  '' ORDER BY recorded_at
-)`;
-
-const SELECT_CHUNK_SQL = `
-  SELECT ${PACKED_FIXES_SQL} AS chunk
-  FROM (
-    SELECT recorded_at, lat, lon, accuracy_m, speed_kmh
-    FROM fixes
-    WHERE company_id = $1 AND unit_id = $2 AND recorded_at >= $3 AND recorded_at < $4
-    ORDER BY recorded_at
-    LIMIT ${CHUNK_FIX_COUNT}
-  ) AS chunk_fixes`;
-
-const SELECT_FIRST_CHUNKS_SQL = `
-  SELECT ranges.unit_id AS "unitId", (
-    SELECT ${PACKED_FIXES_SQL}
+function selectChunk(
+  { companyId, unitId, from, to }: UnitRange | typeof RANGE_COLUMNS,
+  maxFixCount: number,
+) {
+  return sql<Buffer>`(
+    SELECT coalesce(string_agg(
+      float8send(round(date_part('epoch', recorded_at) * 1000)) || float8send(lat) || float8send(lon)
+        || float8send(accuracy_m) || float8send(coalesce(speed_kmh, 'NaN')),
+      '' ORDER BY recorded_at
+    ), '')
     FROM (
       SELECT recorded_at, lat, lon, accuracy_m, speed_kmh
       FROM fixes
-      WHERE company_id = ranges.company_id AND unit_id = ranges.unit_id
-        AND recorded_at >= start_time AND recorded_at < end_time
+      WHERE company_id = ${companyId} AND unit_id = ${unitId}
+        AND recorded_at >= ${from} AND recorded_at < ${to}
       ORDER BY recorded_at
-      LIMIT ${PREFETCHED_FIX_COUNT}
-    ) AS chunk_fixes
-  ) AS chunk
-  FROM unnest($1::uuid[], $2::uuid[], $3::timestamptz[], $4::timestamptz[])
-    AS ranges (company_id, unit_id, start_time, end_time)`;
+      LIMIT ${maxFixCount}
+    ) AS chunk_fixes)`;
+}
 
 function unpackFixes(chunk: Buffer): TrackFix[] {
   const view = new DataView(chunk.buffer, chunk.byteOffset, chunk.length);
@@ -64,17 +61,21 @@ function unpackFixes(chunk: Buffer): TrackFix[] {
 
 /** Streams a range of any size to `onFix`, oldest first. */
 export async function readTrackFixes(
-  pool: Pool,
+  database: Database,
   { companyId, unitId, from, to }: UnitRange,
   onFix: (fix: TrackFix) => void,
 ): Promise<void> {
   let chunkStart = from;
   while (chunkStart < to) {
-    const { rows } = await pool.query<{ chunk: Buffer | null }>(
-      SELECT_CHUNK_SQL,
-      [companyId, unitId, chunkStart, to],
-    );
-    const fixes = unpackFixes(rows[0]?.chunk ?? Buffer.alloc(0));
+    const { chunk } = await database
+      .selectNoFrom(
+        selectChunk(
+          { companyId, unitId, from: chunkStart, to },
+          CHUNK_FIX_COUNT,
+        ).as('chunk'),
+      )
+      .executeTakeFirstOrThrow();
+    const fixes = unpackFixes(chunk);
     fixes.forEach(fix => onFix(fix));
     const lastFixOfFullChunk = fixes[CHUNK_FIX_COUNT - 1];
     chunkStart = lastFixOfFullChunk
@@ -87,16 +88,18 @@ export async function readTrackFixes(
  * Fetches the start of many units' ranges in one statement. The returned function
  * streams one of `ranges` like `readTrackFixes`, and queries only for a long one.
  */
-export async function prefetchTrackFixes(pool: Pool, ranges: UnitRange[]) {
-  const { rows } = await pool.query<{ unitId: string; chunk: Buffer | null }>(
-    SELECT_FIRST_CHUNKS_SQL,
-    [
-      ranges.map(range => range.companyId),
-      ranges.map(range => range.unitId),
-      ranges.map(range => range.from),
-      ranges.map(range => range.to),
-    ],
-  );
+export async function prefetchTrackFixes(
+  database: Database,
+  ranges: UnitRange[],
+) {
+  const { rows } = await sql<{ unitId: string; chunk: Buffer }>`
+    SELECT unit_id, ${selectChunk(RANGE_COLUMNS, PREFETCHED_FIX_COUNT)} AS chunk
+    FROM unnest(
+      ${ranges.map(range => range.companyId)}::uuid[],
+      ${ranges.map(range => range.unitId)}::uuid[],
+      ${ranges.map(range => range.from)}::timestamptz[],
+      ${ranges.map(range => range.to)}::timestamptz[]
+    ) AS ranges (company_id, unit_id, start_time, end_time)`.execute(database);
   const chunksByUnitId = new Map(rows.map(row => [row.unitId, row.chunk]));
   return async (
     range: UnitRange,
@@ -109,7 +112,7 @@ export async function prefetchTrackFixes(pool: Pool, ranges: UnitRange[]) {
     const lastFixOfFullChunk = fixes[PREFETCHED_FIX_COUNT - 1];
     if (lastFixOfFullChunk) {
       const from = new Date(lastFixOfFullChunk.timeMs + 1);
-      await readTrackFixes(pool, { ...range, from }, onFix);
+      await readTrackFixes(database, { ...range, from }, onFix);
     }
   };
 }

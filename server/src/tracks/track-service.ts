@@ -1,7 +1,7 @@
-import type { Pool } from 'pg';
 import type { AppContext } from '../app-context.ts';
 import type { Caller } from '../auth/caller.ts';
 import { DAY_MS } from '../clock.ts';
+import type { Database } from '../database/connection.ts';
 import { findAddresses } from '../geo/address-service.ts';
 import {
   TrackAnalyzer,
@@ -21,12 +21,12 @@ const LINE_TOLERANCE_PER_DAY_M = 1;
 const SPEED_INTERVAL_COUNT = 600;
 
 export async function analyzeTrack(
-  pool: Pool,
+  database: Database,
   scope: HistoryScope,
   listener?: TrackListener,
 ): Promise<TrackAnalysis> {
   const analyzer = new TrackAnalyzer(scope.periods, listener);
-  await readTrackFixes(pool, scope, fix => analyzer.addFix(fix));
+  await readTrackFixes(database, scope, fix => analyzer.addFix(fix));
   return analyzer.finishAnalysis();
 }
 
@@ -58,7 +58,7 @@ export async function getTrack(
   const scope = await authorizeHistoryView(context, caller, unitId, range);
   const builder = new TimelineBuilder(getLineToleranceM(range));
   const { summary, firstWaypoint, lastWaypoint } = await analyzeTrack(
-    context.pool,
+    context.database,
     scope,
     builder,
   );

@@ -12,6 +12,7 @@ import {
   mapConcurrently,
   splitIntoBatches,
 } from '../../collections.ts';
+import { listActiveCompanies } from '../../companies/company-repository.ts';
 import { getDay, listDays } from '../company-days.ts';
 import type { ReportScope } from '../report-definition.ts';
 import type { ReportUnit } from '../report-schemas.ts';
@@ -20,7 +21,6 @@ import {
   completeLeases,
   deleteStaleTotals,
   insertLeases,
-  listActiveCompanies,
   listStoredTotals,
   lockDailyTotals,
   type StoredTotals,
@@ -64,7 +64,7 @@ function readCache(
 
 /** Returns `storedTotals` with its leased days computed, each exactly as History computes that day. */
 async function computeLeasedDays(
-  { database, pool }: AppContext,
+  { database }: AppContext,
   unit: ReportUnit & { companyId: string },
   storedTotals: StoredTotals[],
 ): Promise<StoredTotals[]> {
@@ -77,7 +77,7 @@ async function computeLeasedDays(
   const scope = await getHistoryScope(database, unit, { from, to });
   const results = new Map<StoredTotals, StoredTotals>();
   for (const day of leasedDays) {
-    const { summary, firstWaypoint } = await analyzeTrack(pool, {
+    const { summary, firstWaypoint } = await analyzeTrack(database, {
       ...scope,
       from: day.startedAt,
       to: day.endedAt,
@@ -119,7 +119,9 @@ export async function precomputeDailyTotals(
   context: AppContext,
 ): Promise<void> {
   const { database, clock } = context;
-  for (const { companyId, timeZone } of await listActiveCompanies(database)) {
+  for (const { id: companyId, timeZone } of await listActiveCompanies(
+    database,
+  )) {
     const to = getDay(clock.now(), timeZone).from;
     const from = addMilliseconds(to, -PRECOMPUTED_PERIOD_MS);
     await getDailyTotals(context, {

@@ -111,12 +111,3 @@ export async function completeLeases(
     WHERE company_id = ${companyId} AND unit_id = ${unitId}
       AND daily_totals.lease_id = leases.lease_id`.execute(database);
 }
-
-/** Searches every company. */
-export function listActiveCompanies(database: Database) {
-  return database
-    .selectFrom('companies')
-    .select(['id as companyId', 'timeZone'])
-    .where('serviceStatus', '=', 'active')
-    .execute();
-}

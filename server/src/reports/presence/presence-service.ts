@@ -16,14 +16,14 @@ import type { Presence, PresenceQuery } from './presence-schemas.ts';
 const CANDIDATE_MARGIN_M = 21_000;
 
 async function getPresence(
-  { database, pool }: AppContext,
+  { database }: AppContext,
   companyId: string,
   unit: ReportUnit,
   query: PresenceQuery,
 ): Promise<Presence> {
   const scope = await getHistoryScope(database, { ...unit, companyId }, query);
   const builder = new PassageBuilder(query);
-  const { lastWaypoint } = await analyzeTrack(pool, scope, builder);
+  const { lastWaypoint } = await analyzeTrack(database, scope, builder);
   return {
     unit,
     passages: lastWaypoint ? builder.buildPassages(lastWaypoint) : [],

@@ -1,5 +1,4 @@
 import { MAX_RANGE_DAY_COUNT } from '@crewlight/client-core/history/history-range';
-import { joinDetails } from '@crewlight/client-core/format/text';
 import { useSession } from '@crewlight/client-core/session/session-context';
 import { Stack } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +13,7 @@ import { HistoryUnitPicker } from './HistoryUnitPicker';
 
 export function HistoryPage() {
   const { t } = useTranslation();
-  const { user, company } = useSession();
+  const { user } = useSession();
   const [params, updateParams] = useUrlParams();
   const rangeControls = useUrlRange();
   const { range } = rangeControls;
@@ -33,10 +32,7 @@ export function HistoryPage() {
           title={t(
             isOwnHistory ? 'webConsole.history.ownTitle' : 'history.title',
           )}
-          subtitle={joinDetails(
-            company.name,
-            t('history.range.limit', { limit: MAX_RANGE_DAY_COUNT }),
-          )}
+          subtitle={t('history.range.limit', { limit: MAX_RANGE_DAY_COUNT })}
           actions={unitId && <GpxButton unitId={unitId} range={range} />}
         />
         <Stack gap="sm">

@@ -51,6 +51,7 @@ export function PointPopover({
     map ? findUnitIdsNear(readUnits(filter), point, getViewport(map)) : [],
   );
   const hasUnits = unitIds.length > 0;
+  const coordinateText = formatCoordinates(point);
   const close = () => selectPoint(null);
   useFocusRestore();
 
@@ -93,7 +94,9 @@ export function PointPopover({
                       : (addressText ?? t('common.loading'))
                   }
                   subtitle={
-                    (hasUnits && addressText) || formatCoordinates(point)
+                    hasUnits
+                      ? (addressText ?? coordinateText)
+                      : addressText !== coordinateText && coordinateText
                   }
                 />
               </Group>

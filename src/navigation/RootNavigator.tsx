@@ -3,7 +3,7 @@ import {
   useSession,
 } from '@crewlight/client-core/session/session-context';
 import { useContext } from 'react';
-import { useAlertNavigation } from '../screens/chat/use-alert-navigation';
+import { SharingLayout } from '../screens/my-day/SharingLayout';
 import { useTheme } from '../themes/theme';
 import { Stack } from './navigators';
 import { accountScreens, signedOutScreens } from './routes/account-routes';
@@ -11,9 +11,10 @@ import { adminScreens } from './routes/admin-routes';
 import { alertScreens } from './routes/alert-routes';
 import { chatScreens } from './routes/chat-routes';
 import { fleetScreens } from './routes/fleet-routes';
-import { SharingLayout, sharingScreens } from './routes/sharing-routes';
+import { sharingScreens } from './routes/sharing-routes';
 import { ScreenVisibilityProvider } from './ScreenVisibilityProvider';
 import { EmployeeTabs, ManagerTabs } from './TabNavigators';
+import { useAlertNavigation } from './use-alert-navigation';
 
 /** React Native's StatusBar is not used: on iOS it relies on a deprecated UIKit method. */
 function useScreenOptions() {

@@ -1,11 +1,16 @@
 import { useUnreadTotal } from '@crewlight/client-core/chat/use-conversations';
 import type { ReactNode } from 'react';
 import { TabBarInsetContext } from '../components/layout/use-bottom-inset';
+import { ChatsScreen } from '../screens/chat/ChatsScreen';
+import { MapScreen } from '../screens/map/MapScreen';
+import { MyDayScreen } from '../screens/my-day/MyDayScreen';
+import { ShiftButton } from '../screens/my-day/ShiftButton';
+import { MyHistoryScreen } from '../screens/my-history/MyHistoryScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { NewTaskButton } from '../screens/tasks/NewTaskButton';
+import { TasksScreen } from '../screens/tasks/TasksScreen';
+import { UnitListScreen } from '../screens/units/UnitListScreen';
 import { Tab } from './navigators';
-import { chatTabs, NewTaskButton } from './routes/chat-routes';
-import { fleetTabs } from './routes/fleet-routes';
-import { sharingTabs, ShiftButton } from './routes/sharing-routes';
 import { TabBar } from './tab-bar/TabBar';
 import {
   CENTER_BUTTON_OVERHANG,
@@ -35,12 +40,12 @@ export function ManagerTabs() {
   const unreadCount = useUnreadTotal();
   return (
     <Tabs centerButton={<NewTaskButton />}>
-      <Tab.Screen name="Map" component={fleetTabs.Map} />
-      <Tab.Screen name="Units" component={fleetTabs.Units} />
-      <Tab.Screen name="Tasks" component={chatTabs.Tasks} />
+      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Units" component={UnitListScreen} />
+      <Tab.Screen name="Tasks" component={TasksScreen} />
       <Tab.Screen
         name="Chats"
-        component={chatTabs.Chats}
+        component={ChatsScreen}
         options={{ tabBarBadge: unreadCount }}
       />
     </Tabs>
@@ -51,11 +56,11 @@ export function EmployeeTabs() {
   const unreadCount = useUnreadTotal();
   return (
     <Tabs centerButton={<ShiftButton />}>
-      <Tab.Screen name="MyDay" component={sharingTabs.MyDay} />
-      <Tab.Screen name="MyHistory" component={sharingTabs.MyHistory} />
+      <Tab.Screen name="MyDay" component={MyDayScreen} />
+      <Tab.Screen name="MyHistory" component={MyHistoryScreen} />
       <Tab.Screen
         name="Chats"
-        component={chatTabs.Chats}
+        component={ChatsScreen}
         options={{ tabBarBadge: unreadCount }}
       />
       <Tab.Screen name="SettingsTab" component={SettingsScreen} />

@@ -7,16 +7,6 @@ import { ChangePasswordScreen } from '../../screens/settings/ChangePasswordScree
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import { Stack } from '../navigators';
 
-export type AccountStackParams = {
-  SignIn: undefined;
-  Activation: undefined;
-  Settings: undefined;
-  ChangePassword: undefined;
-  TrackingNotice: undefined;
-  AccessLog: undefined;
-  DataDeletion: undefined;
-};
-
 export const signedOutScreens = (
   <>
     <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -1,7 +1,3 @@
-import type { DeviceSource } from '@crewlight/client-core/admin/use-device-form';
-import type { RenameTarget } from '@crewlight/client-core/admin/use-rename-form';
-import type { Invitation } from '@crewlight/client-core/api/generated-api';
-import type { EditedTeam } from '@crewlight/client-core/teams/use-team-form';
 import { AdminScreen } from '../../screens/admin/AdminScreen';
 import { AuditLogScreen } from '../../screens/admin/AuditLogScreen';
 import { NoticeEditorScreen } from '../../screens/admin/company/NoticeEditorScreen';
@@ -21,27 +17,6 @@ import { UserListScreen } from '../../screens/admin/users/UserListScreen';
 import { TeamEditorScreen } from '../../screens/teams/TeamEditorScreen';
 import { TeamListScreen } from '../../screens/teams/TeamListScreen';
 import { Stack } from '../navigators';
-
-export type AdminStackParams = {
-  Admin: undefined;
-  UserList: undefined;
-  InviteUser: undefined;
-  InvitationCode: Invitation;
-  ManageUser: { userId: string };
-  ManagedUnitList: undefined;
-  ArchivedUnitList: undefined;
-  AddUnit: undefined;
-  AddDevice: { source: DeviceSource };
-  ManageUnit: { unitId: string };
-  Rename: RenameTarget;
-  TeamList: undefined;
-  TeamEditor: { team?: EditedTeam };
-  DeletionQueue: undefined;
-  RejectDeletion: { requestId: string; subjectName: string };
-  AuditLog: undefined;
-  TimeZone: undefined;
-  NoticeEditor: { noticeText: string | null };
-};
 
 export const adminScreens = (
   <>

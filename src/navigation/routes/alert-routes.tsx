@@ -2,11 +2,6 @@ import { AlertSettingsScreen } from '../../screens/alerts/AlertSettingsScreen';
 import { AlertsScreen } from '../../screens/alerts/AlertsScreen';
 import { Stack } from '../navigators';
 
-export type AlertStackParams = {
-  Alerts: undefined;
-  AlertSettings: undefined;
-};
-
 export const alertScreens = (
   <>
     <Stack.Screen name="Alerts" component={AlertsScreen} />

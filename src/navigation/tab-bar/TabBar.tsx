@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TabParams } from '../navigators';
+import type { TabParams } from '../route-params';
 import { CENTER_BUTTON_OVERHANG, useTabBarHeight } from './tab-bar-metrics';
 import { TabBarBackground } from './TabBarBackground';
 import { TabButton } from './TabButton';

@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../components/buttons/Touchable';
 import { CountBadge } from '../../components/display/CountBadge';
 import { Icon } from '../../components/display/Icon';
-import type { TabParams } from '../navigators';
+import type { TabParams } from '../route-params';
 import { TAB_HEIGHT } from './tab-bar-metrics';
 import { TabLabel } from './TabLabel';
 

@@ -1,7 +1,7 @@
 import { useSession } from '@crewlight/client-core/session/session-context';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useServices } from '../../hooks/use-runtime';
+import { useServices } from '../hooks/use-runtime';
 
 /** Opens the screen of a pressed alert, including the alert that launched the app. */
 export function useAlertNavigation(): void {

@@ -1,10 +1,11 @@
 import { once } from 'node:events';
-import http from 'node:http';
-import https from 'node:https';
 import type { AddressInfo } from 'node:net';
 import type { AppContext } from './app-context.ts';
 import { createAuthenticator } from './auth/authenticator.ts';
+import { waitForBackgroundTasks } from './background-tasks.ts';
+import { SECOND_MS } from './clock.ts';
 import { createExpressApp, type HttpOptions } from './http/express-app.ts';
+import { createHttpServer, type TlsFiles } from './http/http-server.ts';
 import { startJobRunner, type JobRunner } from './jobs/job-runner.ts';
 import { serverModules } from './modules.ts';
 import { createEventPublisher } from './realtime/event-publisher.ts';
@@ -12,12 +13,15 @@ import { acceptSocketConnections } from './realtime/socket-connections.ts';
 import { createSocketServer } from './realtime/socket-server.ts';
 import { createSocketSupervisorJobs } from './realtime/socket-supervisor.ts';
 
+/** The clients' request timeout: none of them waits longer for a response. */
+const DRAIN_TIMEOUT_MS = 15 * SECOND_MS;
+
 export interface AppOptions
   extends
     Pick<AppContext, 'database' | 'pool' | 'gateway' | 'clock' | 'logger'>,
     HttpOptions {
   gatewayToken: string;
-  tls?: { cert: Buffer; key: Buffer };
+  tls?: TlsFiles;
 }
 
 export interface App {
@@ -25,7 +29,7 @@ export interface App {
   /** Resolves to the base URL. Port 0 selects a free port. */
   listen(port: number, host: string): Promise<string>;
   startJobs(): Promise<void>;
-  /** Waits for running requests and jobs. The caller then closes the pool. */
+  /** Waits for running requests and jobs, and publishes their events. The caller then closes the pool. */
   close(): Promise<void>;
 }
 
@@ -50,10 +54,8 @@ export function createApp(options: AppOptions): App {
   ];
 
   const expressApp = createExpressApp(context, routes, options);
-  const httpServer = tls
-    ? https.createServer(tls, expressApp)
-    : http.createServer(expressApp);
-  socketServer.io.attach(httpServer);
+  const httpServer = createHttpServer(expressApp, tls);
+  socketServer.io.attach(httpServer.server);
   acceptSocketConnections(
     context,
     socketServer.io,
@@ -65,15 +67,19 @@ export function createApp(options: AppOptions): App {
   return {
     context,
     async listen(port, host) {
-      await once(httpServer.listen(port, host), 'listening');
-      const address = httpServer.address() as AddressInfo;
+      await once(httpServer.server.listen(port, host), 'listening');
+      const address = httpServer.server.address() as AddressInfo;
       return `${tls ? 'https' : 'http'}://${host}:${address.port}`;
     },
     async startJobs() {
       jobRunner = await startJobRunner(context, jobs);
     },
     async close() {
-      await jobRunner?.stop();
+      await Promise.all([
+        httpServer.drainConnections(DRAIN_TIMEOUT_MS),
+        jobRunner?.stop(),
+      ]);
+      await waitForBackgroundTasks(context);
       await socketServer.close();
     },
   };

@@ -1,8 +1,13 @@
 import { z } from 'zod';
 
-const MIN_GATEWAY_TOKEN_LENGTH = 16;
+const MIN_TOKEN_LENGTH = 16;
+const MIN_POOL_SIZE = 4;
 
 const requiredStringSchema = z.string({ error: 'must be set' });
+const tokenSchema = requiredStringSchema.min(
+  MIN_TOKEN_LENGTH,
+  `must have at least ${MIN_TOKEN_LENGTH} characters`,
+);
 
 const databaseConfigSchema = z.object({ DATABASE_URL: requiredStringSchema });
 
@@ -21,10 +26,13 @@ const serverConfigSchema = databaseConfigSchema
   .extend({
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-    GATEWAY_TOKEN: requiredStringSchema.min(
-      MIN_GATEWAY_TOKEN_LENGTH,
-      `must have at least ${MIN_GATEWAY_TOKEN_LENGTH} characters`,
-    ),
+    DATABASE_POOL_SIZE: z.coerce
+      .number()
+      .int()
+      .min(MIN_POOL_SIZE, `must be at least ${MIN_POOL_SIZE}`)
+      .optional(),
+    GATEWAY_TOKEN: tokenSchema,
+    METRICS_TOKEN: tokenSchema.optional(),
     GATEWAY_URL: z
       .url({ protocol: /^https$/, error: 'must be an https URL' })
       .optional(),

@@ -1,4 +1,5 @@
 import { pino, type DestinationStream, type Logger } from 'pino';
+import { isDataException } from './database/database-errors.ts';
 
 /**
  * Omits an error's other properties: the `detail` of a PostgreSQL error and the
@@ -9,7 +10,9 @@ function serializeError(error: unknown) {
     return { message: String(error) };
   }
   const code = 'code' in error ? error.code : undefined;
-  return { type: error.name, code, message: error.message, stack: error.stack };
+  const message = isDataException(error) ? 'data exception' : error.message;
+  const stack = error.stack?.replace(error.message, () => message);
+  return { type: error.name, code, message, stack };
 }
 
 export function createLogger(

@@ -12,6 +12,8 @@ describe('readServerConfig', () => {
     [{ DATABASE_URL: undefined }, 'DATABASE_URL must be set'],
     [{ GATEWAY_TOKEN: '' }, 'GATEWAY_TOKEN must be set'],
     [{ GATEWAY_TOKEN: 'short' }, 'GATEWAY_TOKEN must have at least 16'],
+    [{ METRICS_TOKEN: 'short' }, 'METRICS_TOKEN must have at least 16'],
+    [{ DATABASE_POOL_SIZE: '1' }, 'DATABASE_POOL_SIZE must be at least 4'],
     [{ GATEWAY_URL: 'http://gateway.example' }, 'must be an https URL'],
     [{ TRUST_PROXY: undefined }, 'TLS is required'],
     [{ TRUST_PROXY: 'false' }, 'TLS is required'],

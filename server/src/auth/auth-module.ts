@@ -17,6 +17,8 @@ import {
 } from './auth-schemas.ts';
 import { SESSION_IDLE_TIMEOUT_MS } from './authenticator.ts';
 import { ALL_ROLES } from './caller.ts';
+import { getClientNetwork } from './client-network.ts';
+import { findKnownDeviceId, setDeviceCookie } from './device-cookie.ts';
 import {
   assertSameOrigin,
   clearSessionCookie,
@@ -39,15 +41,18 @@ const SIGN_IN_ERRORS = {
   403: 'The company is suspended.',
 };
 
-function attemptSignIn(
+async function attemptSignIn(
   context: AppContext,
   request: Request,
   credentials: Credentials,
 ) {
-  return limitFailedAttempts(
-    context,
-    { clientAddress: request.ip, subject: `login:${credentials.login}` },
-    () => signIn(context, credentials),
+  const { login } = credentials;
+  const deviceId = await findKnownDeviceId(context.database, request, login);
+  const source = deviceId
+    ? `device:${deviceId}`
+    : `sign-in:${getClientNetwork(request.ip)}`;
+  return limitFailedAttempts(context, { source, subject: login }, () =>
+    signIn(context, credentials),
   );
 }
 
@@ -66,7 +71,10 @@ export const authModule: ServerModule = {
       handler: ({ context, request, body }) =>
         limitFailedAttempts(
           context,
-          { clientAddress: request.ip, subject: `code:${body.activationCode}` },
+          {
+            source: `activation:${getClientNetwork(request.ip)}`,
+            subject: body.activationCode,
+          },
           () => activateAccount(context, body),
         ),
     }),
@@ -80,8 +88,11 @@ export const authModule: ServerModule = {
       body: credentialsSchema,
       response: { status: 200, schema: tokenSessionSchema },
       errors: SIGN_IN_ERRORS,
-      handler: ({ context, request, body }) =>
-        attemptSignIn(context, request, body),
+      async handler({ context, request, response, body }) {
+        const session = await attemptSignIn(context, request, body);
+        await setDeviceCookie(context.database, response, body.login);
+        return session;
+      },
     }),
     defineRoute({
       operationId: 'signInToConsole',
@@ -101,6 +112,7 @@ export const authModule: ServerModule = {
           body,
         );
         setSessionCookie(response, token, body.remember);
+        await setDeviceCookie(context.database, response, body.login);
         return session;
       },
     }),
@@ -160,10 +172,10 @@ export const authModule: ServerModule = {
       body: passwordChangeInputSchema,
       response: { status: 204 },
       errors: ATTEMPT_ERRORS,
-      handler: ({ context, caller, request, body }) =>
+      handler: ({ context, caller, body }) =>
         limitFailedAttempts(
           context,
-          { clientAddress: request.ip, subject: `user:${caller.userId}` },
+          { source: `session:${caller.sessionId}`, subject: caller.userId },
           () => changePassword(context, caller, body),
         ),
     }),

@@ -32,6 +32,15 @@ function createInvalidTokenError(): ApiError {
   );
 }
 
+export function assertToken(
+  token: string | undefined,
+  expectedToken: string,
+): void {
+  if (!token || !isSameToken(token, expectedToken)) {
+    throw createInvalidTokenError();
+  }
+}
+
 export function createAuthenticator({
   database,
   pool,
@@ -69,10 +78,6 @@ export function createAuthenticator({
       return { sessionId, companyId, userId, role, unitId, timeZone };
     },
 
-    authenticateGateway(token) {
-      if (!token || !isSameToken(token, gatewayToken)) {
-        throw createInvalidTokenError();
-      }
-    },
+    authenticateGateway: token => assertToken(token, gatewayToken),
   };
 }

@@ -4,7 +4,9 @@ import type { RouteAccess } from '../http/route.ts';
 import { assertRole, type Caller } from './caller.ts';
 import { readSessionCookie } from './session-cookie.ts';
 
-function readBearerToken({ headers }: IncomingMessage): string | undefined {
+export function readBearerToken({
+  headers,
+}: IncomingMessage): string | undefined {
   return headers.authorization?.match(/^Bearer +(.+)$/i)?.[1];
 }
 

@@ -5,8 +5,9 @@ import type { Logger } from 'pino';
 import { SECOND_MS } from '../clock.ts';
 import type { DB } from './generated-tables.ts';
 
-const POOL_SIZE = 16;
+const DEFAULT_POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
+const KEEP_ALIVE_DELAY_MS = 10 * SECOND_MS;
 
 /** A connection pool or an open transaction. */
 export type Database = Kysely<DB>;
@@ -19,6 +20,9 @@ export interface DatabaseConnection {
 export function createPool(options: pg.PoolConfig, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Detects a database host that stopped without closing its connections.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     // JIT compilation takes longer than the large unit queries that trigger it.
     options: '-c jit=off',
     ...options,
@@ -36,9 +40,10 @@ export function createPool(options: pg.PoolConfig, logger: Logger): pg.Pool {
 export async function connectDatabase(
   databaseUrl: string,
   logger: Logger,
+  poolSize = DEFAULT_POOL_SIZE,
 ): Promise<DatabaseConnection> {
   const pool = createPool(
-    { connectionString: databaseUrl, max: POOL_SIZE },
+    { connectionString: databaseUrl, max: poolSize },
     logger,
   );
   try {

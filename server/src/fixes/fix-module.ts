@@ -21,6 +21,7 @@ export const fixModule: ServerModule = {
       summary: "Store fixes that the caller's phone recorded while sharing",
       tags: [],
       access: EMPLOYEE_ROLES,
+      isRateLimitExempt: true,
       body: fixBatchSchema,
       response: { status: 200, schema: ingestResultSchema },
       errors: INGEST_ERRORS,

@@ -1,4 +1,5 @@
 import { defineSingleton, type AppContext } from '../app-context.ts';
+import { getMetrics } from '../metrics/metrics.ts';
 import { scheduleUnitUpdate } from '../units/unit-updates.ts';
 import { createBatchLoader } from './batch-loader.ts';
 import { isInFuture, isTooOld } from './fix-rules.ts';
@@ -71,6 +72,13 @@ function summarizeOutcomes(outcomes: IngestOutcome[]): IngestResult {
   return result;
 }
 
+function recordIngestMetrics(context: AppContext, result: IngestResult): void {
+  const { ingestedRecords } = getMetrics(context);
+  ingestedRecords.inc({ outcome: 'accepted' }, result.acceptedCount);
+  ingestedRecords.inc({ outcome: 'duplicate' }, result.duplicateCount);
+  ingestedRecords.inc({ outcome: 'rejected' }, result.rejected.length);
+}
+
 /**
  * Returns the ingest function of one source. It resolves after commit.
  * Concurrent requests share their SQL statements, and each gets its own result.
@@ -84,6 +92,12 @@ export function defineIngest<SourceRecord>(
       storeItems(context, await convertRecords(context, records)),
     ),
   );
-  return async (context: AppContext, records: Records): Promise<IngestResult> =>
-    summarizeOutcomes(await getLoader(context)(records));
+  return async (
+    context: AppContext,
+    records: Records,
+  ): Promise<IngestResult> => {
+    const result = summarizeOutcomes(await getLoader(context)(records));
+    recordIngestMetrics(context, result);
+    return result;
+  };
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ApiError } from '../http/api-error.ts';
+import { createDatabaseUnavailableError } from '../http/api-error.ts';
 import { timestampSchema } from '../http/common-schemas.ts';
 import { defineRoute } from '../http/route.ts';
 import type { ServerModule } from '../server-module.ts';
@@ -20,11 +20,7 @@ export const healthModule: ServerModule = {
           await context.pool.query('SELECT 1');
         } catch (error) {
           context.logger.warn({ err: error }, 'health check failed');
-          throw new ApiError(
-            503,
-            'databaseUnavailable',
-            'The database does not answer',
-          );
+          throw createDatabaseUnavailableError();
         }
       },
     }),

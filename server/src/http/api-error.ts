@@ -39,3 +39,12 @@ export function createNotFoundError(entityName: string, id: string): ApiError {
 export function createForbiddenError(message: string): ApiError {
   return new ApiError(403, 'forbidden', message);
 }
+
+export function createDatabaseUnavailableError(): ApiError {
+  return new ApiError(
+    503,
+    'databaseUnavailable',
+    'The database does not answer',
+    { retryAfterS: 1 },
+  );
+}

@@ -1,31 +1,41 @@
 import express, { type RequestHandler, type Router } from 'express';
 import type { AppContext } from '../app-context.ts';
 import { authorizeRequest } from '../auth/authorize-request.ts';
+import { limitRequestRate } from '../auth/rate-limits.ts';
 import { parseInput } from './parse-input.ts';
 import type { Route } from './route.ts';
+import { assertStructureLimits } from './structure-limits.ts';
 
 const MAX_JSON_BODY_SIZE_BYTES = 2 * 1024 * 1024;
+const MAX_PUBLIC_BODY_SIZE_BYTES = 16 * 1024;
 
 function createAuthorizer(context: AppContext, route: Route): RequestHandler {
   return async (request, response, next) => {
     response.locals.operationId = route.operationId;
-    response.locals.caller = await authorizeRequest(
-      context,
-      request,
-      route.access,
-    );
+    const caller = await authorizeRequest(context, request, route.access);
+    if (caller && !route.isRateLimitExempt) {
+      await limitRequestRate(context, caller);
+    }
+    response.locals.caller = caller;
     next();
   };
 }
 
-function createBodyParser({ maxFileSizeBytes }: Route): RequestHandler {
-  return maxFileSizeBytes === undefined
-    ? express.json({ limit: MAX_JSON_BODY_SIZE_BYTES })
-    : express.raw({ limit: maxFileSizeBytes, type: () => true });
+function createBodyParser({ access, maxFileSizeBytes }: Route): RequestHandler {
+  if (maxFileSizeBytes !== undefined) {
+    return express.raw({ limit: maxFileSizeBytes, type: () => true });
+  }
+  return express.json({
+    limit:
+      access === 'public'
+        ? MAX_PUBLIC_BODY_SIZE_BYTES
+        : MAX_JSON_BODY_SIZE_BYTES,
+  });
 }
 
 function createHandler(context: AppContext, route: Route): RequestHandler {
   return async (request, response) => {
+    assertStructureLimits(request.body);
     response.status(route.response.status).set('Cache-Control', 'no-store');
     const result: unknown = await route.handler({
       context,

@@ -1,7 +1,8 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { ApiError } from './api-error.ts';
+import { isDatabaseUnavailable } from '../database/database-errors.ts';
+import { ApiError, createDatabaseUnavailableError } from './api-error.ts';
 
 /** The shape of the errors that Express and its body parsers raise for a bad request. */
 const requestErrorSchema = z.object({
@@ -10,6 +11,11 @@ const requestErrorSchema = z.object({
   limit: z.number().optional(),
 });
 
+function formatSize(sizeBytes: number): string {
+  const sizeKb = sizeBytes / 1024;
+  return sizeKb < 1024 ? `${sizeKb} KB` : `${sizeKb / 1024} MB`;
+}
+
 /** Converts any thrown value to the error that the client receives. Unexpected errors are logged. */
 export function toApiError(error: unknown, logger: Logger): ApiError {
   if (error instanceof ApiError) {
@@ -17,11 +23,10 @@ export function toApiError(error: unknown, logger: Logger): ApiError {
   }
   const requestError = requestErrorSchema.safeParse(error).data;
   if (requestError?.limit !== undefined) {
-    const limitMb = requestError.limit / 1024 / 1024;
     return new ApiError(
       413,
       'payloadTooLarge',
-      `Request body exceeds the limit of ${limitMb} MB`,
+      `Request body exceeds the limit of ${formatSize(requestError.limit)}`,
     );
   }
   if (requestError) {
@@ -30,6 +35,10 @@ export function toApiError(error: unknown, logger: Logger): ApiError {
       'malformedRequest',
       requestError.message,
     );
+  }
+  if (isDatabaseUnavailable(error)) {
+    logger.warn({ err: error }, 'database unavailable');
+    return createDatabaseUnavailableError();
   }
   logger.error({ err: error }, 'unexpected error');
   return new ApiError(500, 'internalError', 'Internal server error');

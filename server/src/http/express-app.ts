@@ -1,8 +1,10 @@
 import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
-import type { Logger } from 'pino';
 import type { AppContext } from '../app-context.ts';
+import { SECOND_MS } from '../clock.ts';
+import { createMetricsHandler } from '../metrics/metrics-handler.ts';
+import { getMetrics } from '../metrics/metrics.ts';
 import { ApiError } from './api-error.ts';
 import { createApiRouter } from './api-router.ts';
 import {
@@ -16,6 +18,8 @@ import { createTlsGuard, type TransportPolicy } from './transport-policy.ts';
 export interface HttpOptions {
   transportPolicy: TransportPolicy;
   consoleDirectory?: string;
+  /** Without it, GET /metrics does not exist. */
+  metricsToken?: string;
 }
 
 const setSecurityHeaders = helmet({
@@ -39,18 +43,21 @@ const setSecurityHeaders = helmet({
   referrerPolicy: { policy: 'same-origin' },
 });
 
-/** Logs the operation instead of the URL, because a query string can hold coordinates or an address. */
-function createRequestLogger(logger: Logger): RequestHandler {
-  return (request, response, next) => {
+/** Records the operation instead of the URL, because a query string can hold coordinates or an address. */
+function createRequestRecorder(context: AppContext): RequestHandler {
+  const { requestDuration } = getMetrics(context);
+  return ({ method }, response, next) => {
     const startTimeMs = performance.now();
     response.on('finish', () => {
-      logger.info(
-        {
-          method: request.method,
-          operationId: response.locals.operationId as string | undefined,
-          status: response.statusCode,
-          durationMs: Math.round(performance.now() - startTimeMs),
-        },
+      const operationId = response.locals.operationId as string | undefined;
+      const status = response.statusCode;
+      const durationMs = performance.now() - startTimeMs;
+      requestDuration.observe(
+        { operation: operationId ?? 'other', status },
+        durationMs / SECOND_MS,
+      );
+      context.logger.info(
+        { method, operationId, status, durationMs: Math.round(durationMs) },
         'request completed',
       );
     });
@@ -63,6 +70,7 @@ export function createExpressApp(
   routes: Route[],
   {
     transportPolicy,
+    metricsToken,
     consoleDirectory = DEFAULT_CONSOLE_DIRECTORY,
   }: HttpOptions,
 ): Express {
@@ -70,7 +78,7 @@ export function createExpressApp(
   const app = express();
   app.set('trust proxy', transportPolicy.trustProxy ?? false);
   app.set('etag', false);
-  app.use(createRequestLogger(context.logger));
+  app.use(createRequestRecorder(context));
   app.use(setSecurityHeaders);
   app.use((request, _response, next) => {
     assertTls(request);
@@ -78,6 +86,9 @@ export function createExpressApp(
   });
   app.use(compression());
   app.use(createApiRouter(context, routes));
+  if (metricsToken !== undefined) {
+    app.get('/metrics', createMetricsHandler(context, metricsToken));
+  }
   app.use('/console', createConsoleRouter(consoleDirectory));
   app.get('/', (_request, response) => response.redirect('/console/'));
   app.use(request => {

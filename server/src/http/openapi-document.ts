@@ -57,7 +57,8 @@ function describeResponseBody({ response }: Route) {
 function describeOperation(route: Route): ZodOpenApiOperationObject {
   const errorResponses = Object.entries({
     ...route.errors,
-    default: 'Invalid input (400), invalid token (401) or wrong role (403).',
+    default:
+      'Invalid input (400), invalid token (401), wrong role (403), rate limit (429) or database outage (503).',
   }).map(
     ([status, description]) =>
       [

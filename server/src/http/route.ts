@@ -44,6 +44,8 @@ interface RouteDeclaration<Access, Params, Query, Body, Reply> {
   body?: Body;
   /** Accepts a file of at most this size, as a Buffer in `request.body`, instead of JSON. */
   maxFileSizeBytes?: number;
+  /** Leaves the route out of the caller's request rate limit. */
+  isRateLimitExempt?: boolean;
   response: Reply;
   /** Descriptions by status, for errors other than validation and authentication. */
   errors?: Record<number, string>;

@@ -1,9 +1,17 @@
+import { setTimeout as delay } from 'node:timers/promises';
+import { sql } from 'kysely';
+import type { Pool, QueryResult } from 'pg';
 import PgBoss from 'pg-boss';
 import type { AppContext } from '../app-context.ts';
 import { SECOND_MS } from '../clock.ts';
+import { isDatabaseUnavailable } from '../database/database-errors.ts';
+import { getMetrics } from '../metrics/metrics.ts';
 import type { Job, PollingJob, ScheduledJob } from './job.ts';
 
 const STOP_TIMEOUT_MS = 5 * SECOND_MS;
+const QUERY_RETRY_DELAY_MS = SECOND_MS;
+/** A run that a crashed process left active blocks the next ones until it expires. */
+const RUN_EXPIRATION_S = 5 * 60;
 
 export interface JobRunner {
   stop(): Promise<void>;
@@ -11,9 +19,12 @@ export interface JobRunner {
 
 /** Every job is periodic, so the next run is the retry of a failed one. */
 async function runJob(context: AppContext, job: Job): Promise<void> {
+  const { jobRuns } = getMetrics(context);
   try {
     await job.run(context);
+    jobRuns.inc({ name: job.name, outcome: 'success' });
   } catch (error) {
+    jobRuns.inc({ name: job.name, outcome: 'failure' });
     context.logger.error({ err: error, jobName: job.name }, 'job failed');
   }
 }
@@ -36,23 +47,63 @@ export function startPollingJob(
   };
 }
 
+/**
+ * Retries pg-boss's statements through a database outage. It does not await the
+ * one that completes a job, so a rejection there would terminate the process.
+ */
+function createQueueDatabase(pool: Pool, stopSignal: AbortSignal): PgBoss.Db {
+  async function executeSql(
+    text: string,
+    values: unknown[],
+  ): Promise<QueryResult> {
+    try {
+      return await pool.query(text, values);
+    } catch (error) {
+      if (!isDatabaseUnavailable(error) || stopSignal.aborted) {
+        throw error;
+      }
+      await delay(QUERY_RETRY_DELAY_MS);
+      return executeSql(text, values);
+    }
+  }
+  return { executeSql };
+}
+
 async function startScheduledJobs(
   context: AppContext,
   jobs: ScheduledJob[],
 ): Promise<JobRunner> {
+  const stopController = new AbortController();
   const boss = new PgBoss({
-    db: { executeSql: (text, values) => context.pool.query(text, values) },
+    db: createQueueDatabase(context.pool, stopController.signal),
   });
   boss.on('error', error =>
     context.logger.warn({ err: error }, 'job queue error'),
   );
-  await boss.start();
+  // Concurrent queue creation can deadlock, so processes that start together are serialized.
+  await context.database.transaction().execute(async transaction => {
+    await sql`SELECT pg_advisory_xact_lock(hashtext('start-scheduled-jobs'))`.execute(
+      transaction,
+    );
+    await boss.start();
+    for (const { name, cron } of jobs) {
+      await boss.createQueue(name, {
+        name,
+        policy: 'stately',
+        expireInSeconds: RUN_EXPIRATION_S,
+      });
+      await boss.schedule(name, cron);
+    }
+  });
   for (const job of jobs) {
-    await boss.createQueue(job.name, { name: job.name, policy: 'stately' });
-    await boss.schedule(job.name, job.cron);
     await boss.work(job.name, () => runJob(context, job));
   }
-  return { stop: () => boss.stop({ timeout: STOP_TIMEOUT_MS }) };
+  return {
+    stop() {
+      stopController.abort();
+      return boss.stop({ timeout: STOP_TIMEOUT_MS });
+    },
+  };
 }
 
 export async function startJobRunner(

@@ -1,5 +1,7 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { z } from 'zod';
 import { defineSingleton, type AppContext } from '../app-context.ts';
+import { trackBackgroundTask } from '../background-tasks.ts';
 import { SECOND_MS } from '../clock.ts';
 import { getManagerRoom, getUnitRoom } from '../realtime/rooms.ts';
 import { defineServerEvent } from '../realtime/socket-event.ts';
@@ -34,19 +36,24 @@ async function publishUnits(
   }
 }
 
-function flushUnitUpdates(context: AppContext, companyId: string): void {
+async function flushUnitUpdates(
+  context: AppContext,
+  companyId: string,
+): Promise<void> {
   const pendingUnitIds = getPendingUnitIds(context);
   const unitIds = [...(pendingUnitIds.get(companyId) ?? [])];
   pendingUnitIds.delete(companyId);
   if (context.pool.ending) {
     return;
   }
-  publishUnits(context, companyId, unitIds).catch((error: unknown) => {
+  try {
+    await publishUnits(context, companyId, unitIds);
+  } catch (error) {
     context.logger.warn({ err: error }, 'unit update failed, retrying');
     setTimeout(() => {
       unitIds.forEach(unitId => scheduleUnitUpdate(context, companyId, unitId));
     }, RETRY_DELAY_MS).unref();
-  });
+  }
 }
 
 /**
@@ -65,5 +72,8 @@ export function scheduleUnitUpdate(
     return;
   }
   pendingUnitIds.set(companyId, new Set([unitId]));
-  setTimeout(() => flushUnitUpdates(context, companyId), COALESCING_DELAY_MS);
+  trackBackgroundTask(
+    context,
+    delay(COALESCING_DELAY_MS).then(() => flushUnitUpdates(context, companyId)),
+  );
 }

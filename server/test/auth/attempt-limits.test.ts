@@ -50,6 +50,70 @@ describe('sign-in limit', () => {
   });
 });
 
+describe('client network', () => {
+  it.each([
+    ['the same IPv6 /64', '2001:db8:0:1::1', '2001:db8:0:1:ffff::2', 429],
+    ['another IPv6 /64', '2001:db8:0:2::1', '2001:db8:0:3::1', 200],
+    ['the same IPv4-mapped address', '192.0.2.7', '::ffff:192.0.2.7', 429],
+    [
+      'another IPv4-mapped address',
+      '::ffff:192.0.2.8',
+      '::ffff:192.0.2.9',
+      200,
+    ],
+  ])(
+    'applies the limit of %s',
+    async (_name, failingAddress, nextAddress, expectedStatus) => {
+      const { login } = (await createCompany(server)).manager.user;
+      await repeatRequest(10, () => signIn(failingAddress, login, 'wrong'));
+
+      expect((await signIn(nextAddress, login)).status).toBe(expectedStatus);
+    },
+  );
+});
+
+describe('device cookie', () => {
+  const OFFICE_ADDRESS = '192.0.2.10';
+
+  async function getDeviceCookie(login) {
+    const { headers } = await signIn(OFFICE_ADDRESS, login).expect(200);
+    return headers['set-cookie'][0].split(';')[0];
+  }
+
+  it("keeps a stranger at the same address from locking out the user's device", async () => {
+    const { login } = (await createCompany(server)).manager.user;
+    const cookie = await getDeviceCookie(login);
+    await repeatRequest(11, () => signIn(OFFICE_ADDRESS, login, 'wrong'));
+
+    const response = await signIn(OFFICE_ADDRESS, login).set({ cookie });
+
+    expect(response.status).toBe(200);
+  });
+
+  it('gives no further attempts at another login', async () => {
+    const { manager, employee } = await createCompany(server);
+    const { login } = manager.user;
+    const cookie = await getDeviceCookie(employee.user.login);
+    await repeatRequest(10, () => signIn(OFFICE_ADDRESS, login, 'wrong'));
+
+    const response = await signIn(OFFICE_ADDRESS, login).set({ cookie });
+
+    expect(response.status).toBe(429);
+  });
+
+  it('has its own limit of 10 failures', async () => {
+    const { login } = (await createCompany(server)).manager.user;
+    const cookie = await getDeviceCookie(login);
+    await repeatRequest(10, () =>
+      signIn(OFFICE_ADDRESS, login, 'wrong').set({ cookie }),
+    );
+
+    const response = await signIn(OFFICE_ADDRESS, login).set({ cookie });
+
+    expect(response.status).toBe(429);
+  });
+});
+
 describe('activation limit', () => {
   it('returns 429 after 100 wrong codes from one address', async () => {
     const activateAccount = index =>

@@ -2,19 +2,13 @@ import { io } from 'socket.io-client';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
 
-/**
- * Connects a socket that closes when the test ends. `socket.getEvents(name)`
- * returns the payloads received so far; use it with `expect.poll`.
- */
-export async function connectSocket(url, options) {
+/** `socket.getEvents(name)` returns the payloads received so far; use it with `expect.poll`. */
+async function openSocket(url, options) {
   const socket = io(url, {
     transports: ['websocket'],
     reconnection: false,
     forceNew: true,
     ...options,
-  });
-  onTestFinished(() => {
-    socket.disconnect();
   });
   const events = [];
   socket.onAny((name, payload) => events.push({ name, payload }));
@@ -23,23 +17,35 @@ export async function connectSocket(url, options) {
     socket.once('connect_error', reject);
   });
   return Object.assign(socket, {
+    events,
     getEvents: name =>
       events.filter(event => event.name === name).map(event => event.payload),
   });
 }
 
-/** An HTTP and socket client that sends `token`, when given, as its bearer token. */
-export function createTestClient(url, token?) {
+/** Opens a socket that closes when the test ends. */
+export async function connectSocket(url, options) {
+  const socket = await openSocket(url, options);
+  onTestFinished(() => {
+    socket.disconnect();
+  });
+  return socket;
+}
+
+/** An HTTP and socket client that sends `token`, when given, as its bearer token. `agent` can trust a test certificate. */
+export function createTestClient(url, token?, agent = false) {
   const headers = token ? { authorization: `Bearer ${token}` } : {};
   const sendRequest = (method, path) =>
-    supertest(url)[method](path).set(headers);
+    supertest(url)[method](path).agent(agent).set(headers);
   return {
     token,
+    sendRequest,
     get: (path, query = {}) => sendRequest('get', path).query(query),
     post: (path, body?) => sendRequest('post', path).send(body),
     put: (path, body?) => sendRequest('put', path).send(body),
     patch: (path, body?) => sendRequest('patch', path).send(body),
     delete: path => sendRequest('delete', path),
-    connectSocket: () => connectSocket(url, { auth: { token } }),
+    openSocket: () => openSocket(url, { auth: { token }, agent }),
+    connectSocket: () => connectSocket(url, { auth: { token }, agent }),
   };
 }

@@ -1,3 +1,5 @@
+const MAX_BADGE_COUNT = 99;
+
 /** Returns the first letters of the first and last word of `name`. */
 export function getInitials(name: string): string {
   const words = name.trim().split(/\s+/);
@@ -27,4 +29,8 @@ export function normalizeSearchText(text: string): string {
 /** Five decimals resolve about one meter. */
 export function formatCoordinates(point: { lat: number; lon: number }): string {
   return `${point.lat.toFixed(5)}, ${point.lon.toFixed(5)}`;
+}
+
+export function formatBadgeCount(count: number): string {
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
 }

@@ -74,6 +74,14 @@ export function createTimeFormatters(
     });
   }
 
+  /** `12 Jan, 16:34` */
+  function formatDateAndTime(time: Time, nowMs = Date.now()): string {
+    return t('format.dayAndTime', {
+      day: formatShortDate(time, nowMs),
+      time: formatTime(time),
+    });
+  }
+
   /** `16:34` today, otherwise `Yesterday, 16:34` */
   function formatTimestamp(time: Time, nowMs = Date.now()): string {
     return toMoment(time).isSame(nowMs, 'day')
@@ -107,6 +115,7 @@ export function createTimeFormatters(
     getRelativeDayName,
     formatDay,
     formatDayAndTime,
+    formatDateAndTime,
     formatTimestamp,
     formatAge,
   };

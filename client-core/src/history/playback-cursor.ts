@@ -1,3 +1,5 @@
+import type { Formatters } from '../format/formatters';
+import { joinDetails } from '../format/text';
 import type { Point } from '../geo/points';
 import { findPeriodIndex, type DecodedTrack } from './decoded-track';
 import type { PlaybackFix } from './fix-windows';
@@ -97,4 +99,16 @@ export function advancePlayback(
   const playedCount = countFixesUpTo(fixes, timeMs);
   const nextFix = fixes.slice(playedCount, playedCount + stepCount).at(-1);
   return Math.min(nextFix?.timeMs ?? Infinity, period.endMs);
+}
+
+/** `09:54 · 30 km/h` */
+export function formatCursorLabel(
+  { timeMs, fix }: PlaybackCursor,
+  { formatTime, formatSpeed }: Formatters,
+): string {
+  const speedKmh = fix?.speedKmh ?? null;
+  return joinDetails(
+    formatTime(timeMs),
+    speedKmh !== null && formatSpeed(speedKmh),
+  );
 }

@@ -35,7 +35,7 @@ type RowText = Pick<
   'title' | 'subtitle' | 'detail' | 'stopNumber'
 >;
 
-function formatLocation(
+export function formatLocation(
   location: TrackPosition | TrackStop,
   t: TFunction,
 ): string {

@@ -33,20 +33,13 @@ export function useRangeControls(
     return formatters.formatShortDate(time, nowMs);
   }
 
-  function formatDateAndTime(time: string): string {
-    return t('format.dayAndTime', {
-      day: formatDate(time),
-      time: formatters.formatTime(time),
-    });
-  }
-
   function formatLabel(): string {
     if (!isWholeDaysRange(range, timeZone)) {
       return t('history.period', {
-        start: formatDateAndTime(range.from),
+        start: formatters.formatDateAndTime(range.from, nowMs),
         end: isSingleDay
           ? formatters.formatTime(range.to)
-          : formatDateAndTime(range.to),
+          : formatters.formatDateAndTime(range.to, nowMs),
       });
     }
     if (!isSingleDay) {

@@ -5,6 +5,7 @@ import type { Formatters } from '../format/formatters';
 import { STATUS_COLORS } from './unit-status';
 
 const LOW_BATTERY_PCT = 20;
+const FULL_BATTERY_PCT = 80;
 
 interface DescriptionContext {
   t: TFunction;
@@ -53,11 +54,24 @@ function getLastSeenLabel(
       });
 }
 
+export type BatteryState = 'unknown' | 'low' | 'medium' | 'full';
+
+function getBatteryState(batteryPct: number | null): BatteryState {
+  if (batteryPct === null) {
+    return 'unknown';
+  }
+  if (batteryPct < LOW_BATTERY_PCT) {
+    return 'low';
+  }
+  return batteryPct < FULL_BATTERY_PCT ? 'medium' : 'full';
+}
+
 /** Returns a unit's display text. A label is null when it does not apply or is unknown. */
 export function describeUnit(unit: Unit, context: DescriptionContext) {
   const { t, formatters, nowMs } = context;
   const { lastFix, status } = unit;
   const batteryPct = lastFix?.batteryPct ?? null;
+  const batteryState = getBatteryState(batteryPct);
   // An old speed would suggest that an offline unit is still driving.
   const speedKmh = status === 'offline' ? null : (lastFix?.speedKmh ?? null);
   const inactivityLabel = getInactivityLabel(unit, t);
@@ -78,12 +92,12 @@ export function describeUnit(unit: Unit, context: DescriptionContext) {
     lastSeenLabel: getLastSeenLabel(unit, context),
     speed: speedKmh === null ? null : formatters.getSpeedQuantity(speedKmh),
     speedLabel: speedKmh === null ? null : formatters.formatSpeed(speedKmh),
-    batteryPct,
+    batteryState,
     batteryLabel:
       batteryPct === null
         ? null
         : t('units.batteryLevel', { percent: batteryPct }),
-    isBatteryLow: batteryPct !== null && batteryPct < LOW_BATTERY_PCT,
+    isBatteryLow: batteryState === 'low',
     accuracyLabel:
       lastFix &&
       t('units.accuracyRadius', {

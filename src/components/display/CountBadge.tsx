@@ -1,9 +1,8 @@
+import { formatBadgeCount } from '@crewlight/client-core/format/text';
 import { radii } from '@crewlight/client-core/theme/tokens';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../themes/theme';
 import { Text } from './Text';
-
-const MAX_DISPLAYED_COUNT = 99;
 
 /** Renders nothing when `count` is 0. */
 export function CountBadge({ count }: { count: number }) {
@@ -20,7 +19,7 @@ export function CountBadge({ count }: { count: number }) {
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
       >
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </Text>
     </View>
   );

@@ -1,6 +1,7 @@
 import { getFailureMessage } from '@crewlight/client-core/api/failure-message';
 import { useFormatters } from '@crewlight/client-core/format/formatters';
 import type { DecodedTrack } from '@crewlight/client-core/history/decoded-track';
+import { useIsMultiDay } from '@crewlight/client-core/history/use-is-multi-day';
 import type {
   Playback,
   PlaybackSpeed,
@@ -34,17 +35,13 @@ export function PlaybackControls({
   playback: Playback;
 }) {
   const { t } = useTranslation();
-  const { formatTime, formatShortDate } = useFormatters();
+  const { formatTime, formatShortDate, formatDateAndTime } = useFormatters();
   const { timeMs, cursor, isPlaying, speed, error } = playback;
-  const isSingleDay =
-    formatShortDate(track.startMs) === formatShortDate(track.endMs);
-  const formatLimit = isSingleDay ? formatTime : formatShortDate;
-  const cursorLabel = isSingleDay
-    ? formatTime(timeMs)
-    : t('format.dayAndTime', {
-        day: formatShortDate(timeMs),
-        time: formatTime(timeMs),
-      });
+  const isMultiDay = useIsMultiDay(track);
+  const formatLimit = isMultiDay ? formatShortDate : formatTime;
+  const cursorLabel = isMultiDay
+    ? formatDateAndTime(timeMs)
+    : formatTime(timeMs);
 
   return (
     <>

@@ -1,6 +1,8 @@
 import { useFormatters } from '@crewlight/client-core/format/formatters';
-import { joinDetails } from '@crewlight/client-core/format/text';
-import type { PlaybackCursor } from '@crewlight/client-core/history/playback-cursor';
+import {
+  formatCursorLabel,
+  type PlaybackCursor,
+} from '@crewlight/client-core/history/playback-cursor';
 import type { TimelineRow } from '@crewlight/client-core/history/timeline-rows';
 import {
   MIN_TOUCH_TARGET_SIZE,
@@ -74,10 +76,9 @@ function TransitionText({
   cursor,
   icon,
 }: RowProps & { icon: LucideIcon }) {
-  const { formatTime, formatSpeed } = useFormatters();
+  const formatters = useFormatters();
   const styles = useStyles();
   const legCursor = row.type === 'leg' ? cursor : null;
-  const speedKmh = legCursor?.fix?.speedKmh;
   const secondaryColor = legCursor ? 'accentText' : 'textSecondary';
   const color = row.type === 'gap' ? 'warning' : secondaryColor;
   return (
@@ -92,12 +93,7 @@ function TransitionText({
         {row.title}
       </Text>
       <Text variant="caption" color={secondaryColor} isStrong={cursor !== null}>
-        {legCursor
-          ? joinDetails(
-              formatTime(legCursor.timeMs),
-              typeof speedKmh === 'number' && formatSpeed(speedKmh),
-            )
-          : row.detail}
+        {legCursor ? formatCursorLabel(legCursor, formatters) : row.detail}
       </Text>
     </View>
   );

@@ -4,18 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/display/Icon';
 import { MapMarker } from '../../components/map/MapShapes';
+import { roundHeading } from '../../components/units/StatusBadge';
 import type { RecordedFix } from '../../services/sharing/records/fix-queue';
 import { createThemedStyles } from '../../themes/theme';
-
-/** Android redraws the marker for each distinct heading. */
-const HEADING_STEP_DEG = 15;
 
 export function OwnPositionMarker({ reading }: Pick<RecordedFix, 'reading'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const headingDeg =
     typeof reading.headingDeg === 'number'
-      ? Math.round(reading.headingDeg / HEADING_STEP_DEG) * HEADING_STEP_DEG
+      ? roundHeading(reading.headingDeg)
       : null;
 
   return (

@@ -16,9 +16,8 @@ import { Icon } from '../../components/display/Icon';
 import { StatTile } from '../../components/display/StatTile';
 import { Text } from '../../components/display/Text';
 import { Skeleton } from '../../components/feedback/Skeleton';
-import { getBatteryIcon } from '../../components/units/BatteryLevel';
 import { UnitAvatar } from '../../components/units/UnitAvatar';
-import { SOURCE_ICONS } from '../../constants/source-icons';
+import { BATTERY_ICONS, SOURCE_ICONS } from '../../constants/unit-icons';
 
 interface SectionProps {
   unit: Unit;
@@ -92,7 +91,7 @@ function ReadingTiles({ unit, description }: SectionProps) {
         value={description.speedLabel ?? unknown}
       />
       <StatTile
-        icon={getBatteryIcon(description)}
+        icon={BATTERY_ICONS[description.batteryState]}
         label={t('units.reading.battery')}
         value={description.batteryLabel ?? unknown}
         valueColor={description.isBatteryLow ? 'danger' : undefined}

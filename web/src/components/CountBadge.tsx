@@ -1,7 +1,6 @@
+import { formatBadgeCount } from '@crewlight/client-core/format/text';
 import { VisuallyHidden } from '@mantine/core';
 import classes from './CountBadge.module.css';
-
-const MAX_DISPLAYED_COUNT = 99;
 
 interface CountBadgeProps {
   count: number;
@@ -15,9 +14,7 @@ export function CountBadge({ count, label }: CountBadgeProps) {
   }
   return (
     <span className={classes.badge}>
-      <span aria-hidden>
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
-      </span>
+      <span aria-hidden>{formatBadgeCount(count)}</span>
       <VisuallyHidden>{label}</VisuallyHidden>
     </span>
   );

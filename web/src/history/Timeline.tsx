@@ -2,18 +2,20 @@ import { SECOND_MS } from '@crewlight/client-core/format/durations';
 import { useFormatters } from '@crewlight/client-core/format/formatters';
 import { joinDetails } from '@crewlight/client-core/format/text';
 import type { DecodedTrack } from '@crewlight/client-core/history/decoded-track';
-import type { PlaybackCursor } from '@crewlight/client-core/history/playback-cursor';
+import {
+  formatCursorLabel,
+  type PlaybackCursor,
+} from '@crewlight/client-core/history/playback-cursor';
 import {
   findRowIndex,
   type TimelineRow,
 } from '@crewlight/client-core/history/timeline-rows';
+import { useIsMultiDay } from '@crewlight/client-core/history/use-is-multi-day';
 import { Box, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { SectionHeader } from '../components/SectionHeader';
 import { VirtualListbox } from '../components/VirtualListbox';
-import { formatCursorLabel } from './playback/cursor-text';
 import { TimelineEntry } from './TimelineEntry';
-import { useIsMultiDay } from './use-is-multi-day';
 
 const getRowKey = (row: TimelineRow) => row.key;
 

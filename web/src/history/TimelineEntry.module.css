@@ -9,7 +9,7 @@
   --line: 2px dotted var(--color-status-offline);
 }
 
-.place {
+.location {
   composes: entry;
   min-height: 3.375rem;
 }

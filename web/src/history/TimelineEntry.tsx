@@ -6,7 +6,7 @@ import { StatusBadge } from '../units/StatusBadge';
 import classes from './TimelineEntry.module.css';
 import { EndpointRing, StopNumber } from './TrackSymbols';
 
-/** The row types that connect two places. */
+/** The row types that connect two locations. */
 const CONNECTOR_ICONS: Partial<Record<TimelineRow['type'], LucideIcon>> = {
   leg: Route,
   gap: MapPinOff,
@@ -33,7 +33,7 @@ export const TimelineEntry = memo(function TimelineEntry({
 
   return (
     <div
-      className={ConnectorIcon ? classes.connector : classes.place}
+      className={ConnectorIcon ? classes.connector : classes.location}
       data-type={type}
       data-first={isFirst}
       data-last={isLast}

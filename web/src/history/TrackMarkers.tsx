@@ -6,6 +6,7 @@ import type {
   TrackPeriod,
 } from '@crewlight/client-core/history/decoded-track';
 import type { TimelineRow } from '@crewlight/client-core/history/timeline-rows';
+import { useIsMultiDay } from '@crewlight/client-core/history/use-is-multi-day';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMap } from 'react-map-gl/maplibre';
@@ -15,7 +16,6 @@ import { MapMarker } from '../map/MapMarker';
 import { useViewport } from '../map/use-viewport';
 import classes from './TrackMarkers.module.css';
 import { EndpointRing, StopNumber } from './TrackSymbols';
-import { useIsMultiDay } from './use-is-multi-day';
 import { getVisibleStops } from './visible-stops';
 
 const MARKER_SIZE_PX = 30;
@@ -47,7 +47,7 @@ function useTrackMarkers({
   activePeriod,
 }: TrackMarkersProps): TrackMarker[] {
   const { t } = useTranslation();
-  const { formatTime, formatShortDate } = useFormatters();
+  const { formatTime, formatShortDate, formatDateAndTime } = useFormatters();
   const isMultiDay = useIsMultiDay(track);
   const viewport = useViewport();
 
@@ -56,10 +56,7 @@ function useTrackMarkers({
     return {
       name: t('history.stop', { number: stopNumber }),
       label: isMultiDay
-        ? t('format.dayAndTime', {
-            day: formatShortDate(startMs),
-            time: formatTime(startMs),
-          })
+        ? formatDateAndTime(startMs)
         : t('history.period', {
             start: formatTime(startMs),
             end: formatTime(endMs),

@@ -6,7 +6,7 @@ import { UnstyledButton } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { StatusBadge } from '../units/StatusBadge';
 import classes from './StatusChips.module.css';
-import type { UnitFilterProps } from './UnitListPanel';
+import type { UnitFilterProps } from './unit-filter-props';
 
 export function StatusChips({ filter, onFilterChange }: UnitFilterProps) {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { SearchX } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/EmptyState';
 import { VirtualListbox } from '../components/VirtualListbox';
-import type { UnitFilterProps } from './UnitListPanel';
+import type { UnitFilterProps } from './unit-filter-props';
 import { UnitRow } from './UnitRow';
 import { useMapSelection } from './use-live-map-params';
 

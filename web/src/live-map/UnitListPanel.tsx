@@ -1,6 +1,5 @@
 import { joinDetails } from '@crewlight/client-core/format/text';
 import { useSession } from '@crewlight/client-core/session/session-context';
-import type { UnitFilter } from '@crewlight/client-core/units/unit-filter';
 import { useUnitCountQuery } from '@crewlight/client-core/units/use-units';
 import { useTranslation } from 'react-i18next';
 import { ListPanel } from '../components/ListPanel';
@@ -10,12 +9,8 @@ import { NewTaskButton } from '../tasks/NewTaskButton';
 import { TeamPicker } from '../teams/TeamPicker';
 import { NoUnitsState } from '../units/NoUnitsState';
 import { StatusChips } from './StatusChips';
+import type { UnitFilterProps } from './unit-filter-props';
 import { UnitList } from './UnitList';
-
-export interface UnitFilterProps {
-  filter: UnitFilter;
-  onFilterChange: (filter: UnitFilter) => void;
-}
 
 export function UnitListPanel({ filter, onFilterChange }: UnitFilterProps) {
   const { t } = useTranslation();

@@ -5,14 +5,14 @@ import {
 } from '@crewlight/client-core/units/use-unit-description';
 import { useUnit } from '@crewlight/client-core/units/use-units';
 import { memo } from 'react';
-import { getBatteryIcon } from '../units/unit-icons';
+import { BATTERY_ICONS } from '../units/unit-icons';
 import { UnitSummary } from '../units/UnitSummary';
 import classes from './UnitRow.module.css';
 
 function SpeedAndBattery({ unit }: { unit: Unit }) {
   const description = useUnitDescription(unit);
   const { speed, batteryLabel, isBatteryLow } = description;
-  const BatteryIcon = getBatteryIcon(description);
+  const BatteryIcon = BATTERY_ICONS[description.batteryState];
   return (
     <div className={classes.readings}>
       {speed && (

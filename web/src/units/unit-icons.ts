@@ -1,5 +1,5 @@
 import type { Unit } from '@crewlight/client-core/api/generated-api';
-import type { UnitDescription } from '@crewlight/client-core/units/unit-description';
+import type { BatteryState } from '@crewlight/client-core/units/unit-description';
 import {
   Battery,
   BatteryFull,
@@ -11,23 +11,15 @@ import {
   type LucideIcon,
 } from 'lucide-react';
 
-const FULL_BATTERY_PCT = 70;
-
 export const SOURCE_ICONS: Record<Unit['source'], LucideIcon> = {
   app: Smartphone,
   tracker: Satellite,
   network: RadioTower,
 };
 
-export function getBatteryIcon({
-  batteryPct,
-  isBatteryLow,
-}: UnitDescription): LucideIcon {
-  if (batteryPct === null) {
-    return Battery;
-  }
-  if (isBatteryLow) {
-    return BatteryLow;
-  }
-  return batteryPct < FULL_BATTERY_PCT ? BatteryMedium : BatteryFull;
-}
+export const BATTERY_ICONS: Record<BatteryState, LucideIcon> = {
+  unknown: Battery,
+  low: BatteryLow,
+  medium: BatteryMedium,
+  full: BatteryFull,
+};

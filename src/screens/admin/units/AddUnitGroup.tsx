@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconCircle } from '../../../components/display/IconCircle';
 import { Row } from '../../../components/display/Row';
 import { RowGroup } from '../../../components/display/RowGroup';
-import { SOURCE_ICONS } from '../../../constants/source-icons';
+import { SOURCE_ICONS } from '../../../constants/unit-icons';
 
 const SOURCES = ['app', 'tracker', 'network'] as const;
 

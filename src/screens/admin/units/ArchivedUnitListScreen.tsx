@@ -17,7 +17,7 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryContent } from '../../../components/feedback/QueryContent';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
-import { SOURCE_ICONS } from '../../../constants/source-icons';
+import { SOURCE_ICONS } from '../../../constants/unit-icons';
 import {
   DeletionRequestSheet,
   type DeletionTarget,

@@ -15,10 +15,10 @@ import { RowGroup } from '../../../components/display/RowGroup';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { ConfirmedRow } from '../../../components/overlays/ConfirmedRow';
 import { useToast } from '../../../components/overlays/toast-context';
+import { SOURCE_ICONS } from '../../../constants/unit-icons';
 import { UnitDriverSection } from '../../tasks/UnitDriverSection';
 import { DeletionRequestRow } from '../deletion/DeletionRequestRow';
 import { ConsentGroup } from './ConsentGroup';
-import { SOURCE_ICONS } from '../../../constants/source-icons';
 
 interface DeviceSettingsProps {
   unit: Unit;

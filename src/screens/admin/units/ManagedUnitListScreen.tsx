@@ -14,9 +14,9 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryContent } from '../../../components/feedback/QueryContent';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { SOURCE_ICONS } from '../../../constants/unit-icons';
 import type { StackScreenProps } from '../../../navigation/navigators';
 import { SearchableList } from '../SearchableList';
-import { SOURCE_ICONS } from '../../../constants/source-icons';
 
 export function ManagedUnitListScreen({
   navigation,

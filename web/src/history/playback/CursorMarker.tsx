@@ -1,12 +1,14 @@
 import { useFormatters } from '@crewlight/client-core/format/formatters';
 import type { DecodedTrack } from '@crewlight/client-core/history/decoded-track';
-import type { PlaybackCursor } from '@crewlight/client-core/history/playback-cursor';
+import {
+  formatCursorLabel,
+  type PlaybackCursor,
+} from '@crewlight/client-core/history/playback-cursor';
 import { CameraTarget } from '../../map/CameraTarget';
 import { MapLabel } from '../../map/MapLabel';
 import { MapMarker } from '../../map/MapMarker';
 import { StatusBadge } from '../../units/StatusBadge';
 import classes from '../TrackMarkers.module.css';
-import { formatCursorLabel } from './cursor-text';
 
 interface CursorMarkerProps {
   track: DecodedTrack;

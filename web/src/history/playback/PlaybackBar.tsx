@@ -1,19 +1,11 @@
-import type { DecodedTrack } from '@crewlight/client-core/history/decoded-track';
-import {
-  PLAYBACK_SPEEDS,
-  type Playback,
-} from '@crewlight/client-core/history/use-playback';
+import { PLAYBACK_SPEEDS } from '@crewlight/client-core/history/use-playback';
 import { ActionIcon, Group, SegmentedControl, Text } from '@mantine/core';
 import { Pause, Play, SkipBack, SkipForward } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
+import type { PlaybackProps } from './playback-props';
 import classes from './PlaybackBar.module.css';
 import { PlaybackReadout } from './PlaybackReadout';
 import { Scrubber } from './Scrubber';
-
-export interface PlaybackProps {
-  track: DecodedTrack;
-  playback: Playback;
-}
 
 export function PlaybackBar({ track, playback }: PlaybackProps) {
   const { t } = useTranslation();

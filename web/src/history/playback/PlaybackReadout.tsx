@@ -2,14 +2,14 @@ import { getFailureMessage } from '@crewlight/client-core/api/failure-message';
 import { useFormatters } from '@crewlight/client-core/format/formatters';
 import { joinDetails } from '@crewlight/client-core/format/text';
 import { useAddress } from '@crewlight/client-core/geo/use-address';
+import { useIsMultiDay } from '@crewlight/client-core/history/use-is-multi-day';
 import { Text } from '@mantine/core';
 import { useThrottledValue } from '@mantine/hooks';
 import { useTranslation } from 'react-i18next';
 import { TwoLineText } from '../../components/TwoLineText';
 import { getColorVariable } from '../../theme/css-variables';
-import { useIsMultiDay } from '../use-is-multi-day';
-import { getPeriodName, PERIOD_COLORS } from './cursor-text';
-import type { PlaybackProps } from './PlaybackBar';
+import { getPeriodName, PERIOD_COLORS } from './period-labels';
+import type { PlaybackProps } from './playback-props';
 
 const ADDRESS_LOOKUP_INTERVAL_MS = 600;
 

@@ -3,7 +3,7 @@ import { getHotkeyHandler, useMove } from '@mantine/hooks';
 import { Box } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { getTimePct } from './chart-geometry';
-import type { PlaybackProps } from './PlaybackBar';
+import type { PlaybackProps } from './playback-props';
 import classes from './Scrubber.module.css';
 import { SpeedChart } from './SpeedChart';
 

@@ -15,7 +15,7 @@ import {
   getTimePct,
   getTimeTicks,
 } from './chart-geometry';
-import { getPeriodName, PERIOD_COLORS } from './cursor-text';
+import { getPeriodName, PERIOD_COLORS } from './period-labels';
 import classes from './SpeedChart.module.css';
 
 const MIN_TICK_SPACING_PX = 80;

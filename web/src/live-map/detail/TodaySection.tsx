@@ -1,13 +1,10 @@
 import { useFormatters } from '@crewlight/client-core/format/formatters';
-import {
-  formatCoordinates,
-  joinDetails,
-} from '@crewlight/client-core/format/text';
-import { formatShortAddress } from '@crewlight/client-core/geo/address-text';
+import { joinDetails } from '@crewlight/client-core/format/text';
 import type {
   DecodedTrack,
   StopPeriod,
 } from '@crewlight/client-core/history/decoded-track';
+import { formatLocation } from '@crewlight/client-core/history/timeline-rows';
 import { useTodayTrack } from '@crewlight/client-core/history/use-today-track';
 import { Anchor, Group, Skeleton, Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
@@ -37,11 +34,7 @@ function LastStop({ period: { stop, stopNumber } }: { period: StopPeriod }) {
     >
       <StopNumber stopNumber={stopNumber} />
       <TwoLineText
-        title={
-          stop.address
-            ? formatShortAddress(t, stop.address)
-            : formatCoordinates(stop)
-        }
+        title={formatLocation(stop, t)}
         subtitle={joinDetails(t('webConsole.liveMap.lastStop'), times)}
       />
       <Text size="sm">{formatDuration(stop.durationS)}</Text>

@@ -15,7 +15,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TwoLineText } from '../../components/TwoLineText';
 import { getColorVariable } from '../../theme/css-variables';
-import { getBatteryIcon, SOURCE_ICONS } from '../../units/unit-icons';
+import { BATTERY_ICONS, SOURCE_ICONS } from '../../units/unit-icons';
 
 interface TileProps {
   icon: LucideIcon;
@@ -78,7 +78,7 @@ export function UnitReadings({ unit }: { unit: Unit }) {
           label={t('units.reading.speed')}
         />
         <Tile
-          icon={getBatteryIcon(description)}
+          icon={BATTERY_ICONS[description.batteryState]}
           value={description.batteryLabel}
           label={t('units.reading.battery')}
           isCritical={description.isBatteryLow}

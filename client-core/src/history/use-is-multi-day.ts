@@ -1,5 +1,5 @@
-import { useFormatters } from '@crewlight/client-core/format/formatters';
-import type { DecodedTrack } from '@crewlight/client-core/history/decoded-track';
+import { useFormatters } from '../format/formatters';
+import type { DecodedTrack } from './decoded-track';
 
 /** True when a time in `track` is ambiguous without its date. */
 export function useIsMultiDay({ startMs, endMs }: DecodedTrack): boolean {

@@ -30,3 +30,17 @@ test('filters the live map by a new team, and keeps the filter in the URL', asyn
     page.getByRole('listbox', { name: 'Units' }).getByRole('option'),
   ).toHaveText([/Van 02/]);
 });
+
+test("asks before the browser's back button discards a typed form", async ({
+  page,
+}) => {
+  await signInToConsole(page, (await createCompany()).admin, '/admin/users');
+  await page.getByRole('link', { name: 'Teams' }).click();
+  await page.getByRole('button', { name: 'New team' }).click();
+  await page.getByLabel('Team name').fill('North');
+
+  await page.evaluate(() => history.back());
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+
+  await expect(page.getByLabel('Team name')).toHaveValue('North');
+});

@@ -2,8 +2,10 @@ import { Button, Group, Stack } from '@mantine/core';
 import { useState, type ComponentProps, type PropsWithChildren } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { NavigationType, type BlockerFunction } from 'react-router';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { Dialog } from '../Dialog';
+import { DiscardGuard } from './DiscardGuard';
 import { FormError } from './FormError';
 
 interface FormDialogProps<
@@ -16,6 +18,10 @@ interface FormDialogProps<
   onSubmit: ComponentProps<'form'>['onSubmit'];
   onClose: () => void;
 }
+
+/** The browser's back and forward buttons are the only navigation that a modal leaves reachable. */
+const isHistoryTraversal: BlockerFunction = ({ historyAction }) =>
+  historyAction === NavigationType.Pop;
 
 /** A form in a dialog. It shows `errors.root`, and asks before it discards edited fields. */
 export function FormDialog<Values extends FieldValues>({
@@ -55,6 +61,7 @@ export function FormDialog<Values extends FieldValues>({
           </Stack>
         </form>
       </Dialog>
+      {isDirty && <DiscardGuard isLeaving={isHistoryTraversal} />}
       {isConfirmingDiscard && (
         <ConfirmDialog
           title={t('common.discard.title')}

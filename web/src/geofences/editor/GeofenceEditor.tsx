@@ -9,6 +9,8 @@ import { useSession } from '@crewlight/client-core/session/session-context';
 import { Button, Divider, Group, Stack, Text } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { BlockerFunction } from 'react-router';
+import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { FormError } from '../../components/form/FormError';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
@@ -16,9 +18,11 @@ import { ListPanel } from '../../components/ListPanel';
 import { showSuccessToast } from '../../components/toasts';
 import { useGeofenceParams } from '../use-geofence-params';
 import { AddressField } from './AddressField';
-import { DiscardGuard } from './DiscardGuard';
 import { EditorMap } from './EditorMap';
 import { ShapeField } from './ShapeField';
+
+const isClosingEditor: BlockerFunction = ({ nextLocation }) =>
+  !new URLSearchParams(nextLocation.search).has('edit');
 
 /** Creates a geofence when `geofence` is undefined. */
 export function GeofenceEditor({
@@ -106,7 +110,7 @@ export function GeofenceEditor({
         geofenceForm={geofenceForm}
         cameraShape={cameraShape}
       />
-      {isDirty && !isSubmitting && <DiscardGuard />}
+      {isDirty && !isSubmitting && <DiscardGuard isLeaving={isClosingEditor} />}
     </>
   );
 }

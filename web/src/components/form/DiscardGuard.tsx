@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { BlockerFunction } from 'react-router';
-import { LeaveGuard } from '../../components/LeaveGuard';
+import { LeaveGuard } from '../LeaveGuard';
 
-const isClosingEditor: BlockerFunction = ({ nextLocation }) =>
-  !new URLSearchParams(nextLocation.search).has('edit');
-
-export function DiscardGuard() {
+export function DiscardGuard({ isLeaving }: { isLeaving: BlockerFunction }) {
   const { t } = useTranslation();
   return (
     <LeaveGuard
@@ -13,7 +10,7 @@ export function DiscardGuard() {
       description={t('common.discard.description')}
       confirmLabel={t('common.discard.confirm')}
       cancelLabel={t('common.discard.cancel')}
-      isLeaving={isClosingEditor}
+      isLeaving={isLeaving}
     />
   );
 }

@@ -2,8 +2,6 @@ export const chat = {
   title: 'Chats',
   search: 'Search people',
   newConversation: 'New message',
-  message: 'Message',
-  call: 'Call',
   callFailed: 'This device cannot make calls.',
   draft: 'Draft',
   people: 'People',

@@ -202,4 +202,8 @@ export const sharing = {
   },
 } as const;
 
-export const sharingErrors = {} as const;
+export const sharingErrors = {
+  timeInFuture:
+    'This phone’s clock is wrong. Set it automatically, then try again.',
+  dataDeleted: 'This shift was deleted with the rest of your data.',
+} as const;

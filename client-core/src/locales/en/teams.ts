@@ -10,7 +10,6 @@ export const teams = {
   },
   empty: 'No teams yet',
   search: 'Search teams',
-  noMatches: 'No team matches your search',
   create: 'New team',
   createFirst: 'Create a team',
   edit: 'Edit team',

@@ -14,7 +14,7 @@ export const units = {
   },
   statusCount: '{{status}} {{total}}',
   sharing: {
-    onShift: 'On shift since {{time}}',
+    onShift: 'On shift {{since}}',
     paused: 'Paused',
     offShift: 'Off shift',
   },
@@ -22,7 +22,6 @@ export const units = {
   removed: 'Removed',
   neverReported: 'Never reported',
   lastSeen: 'Last seen {{age}}',
-  lastSeenJustNow: 'Last seen just now',
   approximate: 'Approximate, within {{distance}} of {{address}}',
   batteryLevel: '{{percent}}%',
   accuracyRadius: '±{{distance}}',
@@ -84,5 +83,6 @@ export const unitsErrors = {
   positionRequestTooSoon: 'This phone was located less than 5 minutes ago.',
   consentMissing: 'The owner of this phone has not agreed to be located.',
   gatewayUnavailable: 'The mobile network did not answer. Try again.',
+  notBasicPhone: 'Only a basic phone can be located by the network.',
   unitRemoved: 'This unit has been removed.',
 } as const;

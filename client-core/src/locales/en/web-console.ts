@@ -3,7 +3,7 @@ export const webConsole = {
   backToSignIn: 'Back to sign-in',
   goHome: 'Go to the start page',
   offline: 'Connection lost, reconnecting. Last update: {{time}}',
-  rail: { label: 'Sections', map: 'Map', history: 'History' },
+  rail: { label: 'Sections', map: 'Map', history: 'History', admin: 'Admin' },
   account: {
     label: 'Account: {{name}}',
     switchTheme: { dark: 'Use dark theme', light: 'Use light theme' },
@@ -56,7 +56,6 @@ export const webConsole = {
       disconnected: 'Not live',
     },
     details: 'Unit details',
-    drivenBy: 'Driven by {{name}}',
     openHistory: 'Open history',
     lastStop: 'Last stop',
     route: {

@@ -11,7 +11,7 @@ export function UnitHeader({ unit }: { unit: Unit }) {
     useUnitDescription(unit);
   const driverLabel =
     unit.driver &&
-    t('webConsole.liveMap.drivenBy', { name: unit.driver.displayName });
+    t('tasks.driver.drivenBy', { name: unit.driver.displayName });
   return (
     <Group gap="lg" wrap="nowrap" pt={14} pb="md" pl="lg" pr={48}>
       <UnitAvatar unit={unit} size={44} />

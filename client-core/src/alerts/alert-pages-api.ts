@@ -3,6 +3,7 @@ import {
   type AlertPage,
   type ListAlertsApiArg,
 } from '../api/generated-api';
+import { CURSOR_PAGING_OPTIONS } from '../api/paging';
 
 export type AlertFilter = NonNullable<ListAlertsApiArg['filter']>;
 
@@ -16,10 +17,7 @@ export const { useListAlertPagesInfiniteQuery } = api.injectEndpoints({
         url: '/alerts',
         params: { filter, cursor: pageParam ?? undefined },
       }),
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: page => page.nextCursor,
-      },
+      infiniteQueryOptions: CURSOR_PAGING_OPTIONS,
       providesTags: ['Alerts'],
     }),
   }),

@@ -1,5 +1,6 @@
 import type { AlertFilter } from '@crewlight/client-core/alerts/alert-pages-api';
 import type { AlertInbox } from '@crewlight/client-core/alerts/use-alert-inbox';
+import { loadNextPage } from '@crewlight/client-core/api/paging';
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
@@ -23,13 +24,6 @@ export function AlertList({
 }: AlertListProps) {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
-
-  function handleEndReached() {
-    // After a failure the notice's Retry resumes loading; the footer's resize would otherwise loop.
-    if (query.hasNextPage && !query.isError) {
-      void query.fetchNextPage();
-    }
-  }
 
   return (
     <SectionList
@@ -57,7 +51,7 @@ export function AlertList({
         />
       }
       ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
-      onEndReached={handleEndReached}
+      onEndReached={() => loadNextPage(query)}
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
       contentContainerStyle={[
         styles.content,

@@ -60,7 +60,7 @@ export function GeofenceListPanel() {
   const { t } = useTranslation();
   const { company } = useSession();
   const { openEditor } = useGeofenceParams();
-  const [searchText, setSearchText] = useUrlText('q');
+  const [searchText, setSearchText] = useUrlText('search');
   const query = useListGeofencesQuery();
   const count = query.data?.length;
 

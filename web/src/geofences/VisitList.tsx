@@ -1,9 +1,7 @@
-import {
-  useListGeofenceVisitsQuery,
-  type Visit,
-} from '@crewlight/client-core/api/generated-api';
+import { api, type Visit } from '@crewlight/client-core/api/generated-api';
 import { useFormatters } from '@crewlight/client-core/format/formatters';
 import { groupIntoSections } from '@crewlight/client-core/format/sections';
+import { useLoggedQuery } from '@crewlight/client-core/privacy/use-logged-query';
 import { Stack, Title } from '@mantine/core';
 import { Footprints } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
@@ -18,9 +16,11 @@ const REFRESH_INTERVAL_MS = 60_000;
 export function VisitList({ geofenceId }: { geofenceId: string }) {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
-  const query = useListGeofenceVisitsQuery(geofenceId, {
-    pollingInterval: REFRESH_INTERVAL_MS,
-  });
+  const query = useLoggedQuery(
+    api.endpoints.listGeofenceVisits,
+    geofenceId,
+    REFRESH_INTERVAL_MS,
+  );
   const getSectionTitle = ({ departedAt }: Visit) =>
     departedAt ? formatDay(departedAt) : t('geofences.visits.present');
 

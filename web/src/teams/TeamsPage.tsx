@@ -52,7 +52,7 @@ export function TeamsPage() {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useUrlText('search');
   const { dialogName, recordId, openDialog, closeDialog } = useUrlDialog<
-    'new-team' | 'edit-team' | 'delete-team'
+    'newTeam' | 'editTeam' | 'deleteTeam'
   >();
   const query = useTeamOverviewQuery();
   const selectedTeam = query.data?.teams.find(({ id }) => id === recordId);
@@ -60,7 +60,7 @@ export function TeamsPage() {
   const createButton = (
     <Button
       leftSection={<Plus size={18} />}
-      onClick={() => openDialog('new-team')}
+      onClick={() => openDialog('newTeam')}
     >
       {t('teams.create')}
     </Button>
@@ -92,8 +92,8 @@ export function TeamsPage() {
         ) : (
           <TeamTable
             teams={matchingTeams}
-            onEdit={teamId => openDialog('edit-team', teamId)}
-            onDelete={teamId => openDialog('delete-team', teamId)}
+            onEdit={teamId => openDialog('editTeam', teamId)}
+            onDelete={teamId => openDialog('deleteTeam', teamId)}
           />
         )}
         {unassignedUnitCount > 0 && !searchText && (
@@ -108,11 +108,11 @@ export function TeamsPage() {
   return (
     <>
       <QueryView query={query}>{renderOverview}</QueryView>
-      {dialogName === 'new-team' && <TeamDialog onClose={closeDialog} />}
-      {dialogName === 'edit-team' && selectedTeam && (
+      {dialogName === 'newTeam' && <TeamDialog onClose={closeDialog} />}
+      {dialogName === 'editTeam' && selectedTeam && (
         <TeamDialog team={toEditedTeam(selectedTeam)} onClose={closeDialog} />
       )}
-      {dialogName === 'delete-team' && selectedTeam && (
+      {dialogName === 'deleteTeam' && selectedTeam && (
         <DeleteTeamDialog team={selectedTeam} onClose={closeDialog} />
       )}
     </>

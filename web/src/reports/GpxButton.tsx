@@ -1,5 +1,5 @@
 import type { HistoryRange } from '@crewlight/client-core/history/history-range';
-import { useGetTrackQuery } from '@crewlight/client-core/api/generated-api';
+import { api } from '@crewlight/client-core/api/generated-api';
 import { getExportBaseName } from '@crewlight/client-core/reports/export-file-name';
 import { useSession } from '@crewlight/client-core/session/session-context';
 import { useUnit } from '@crewlight/client-core/units/use-units';
@@ -15,8 +15,11 @@ export function GpxButton({
 }) {
   const { t } = useTranslation();
   const { timeZone } = useSession().company;
-  // Shares the cache entry of the track on screen.
-  const { currentData: track } = useGetTrackQuery({ id: unitId, ...range });
+  // Reads the cache entry of the track on screen, and sends no request.
+  const { currentData: track } = api.endpoints.getTrack.useQueryState({
+    id: unitId,
+    ...range,
+  });
   const title = useUnit(unitId)?.name ?? t('history.title');
   return (
     <DownloadButton

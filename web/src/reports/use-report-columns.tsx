@@ -77,7 +77,7 @@ export function useReportColumns() {
             size={36}
             aria-label={t('reports.openHistoryOf', {
               name: row.unit.name,
-              time: formatters.formatDay(day),
+              time: formatters.formatInlineDay(day),
             })}
           >
             <History size={18} />

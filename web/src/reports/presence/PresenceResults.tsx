@@ -1,8 +1,9 @@
 import {
-  useSearchPresenceQuery,
+  api,
   type Presence,
   type SearchPresenceApiArg,
 } from '@crewlight/client-core/api/generated-api';
+import { useLoggedQuery } from '@crewlight/client-core/privacy/use-logged-query';
 import { sortPresences } from '@crewlight/client-core/reports/presence';
 import { Button, Stack } from '@mantine/core';
 import { SearchX } from 'lucide-react';
@@ -11,7 +12,6 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
 import { SectionHeader } from '../../components/SectionHeader';
-import { REPORT_QUERY_OPTIONS } from '../query-options';
 import { PresenceCard } from './PresenceCard';
 
 const PAGE_SIZE = 50;
@@ -45,7 +45,7 @@ function PresenceList({ presences }: { presences: Presence[] }) {
 
 export function PresenceResults({ search }: { search: SearchPresenceApiArg }) {
   const { t } = useTranslation();
-  const query = useSearchPresenceQuery(search, REPORT_QUERY_OPTIONS);
+  const query = useLoggedQuery(api.endpoints.searchPresence, search);
   return (
     <QueryView query={query}>
       {presences =>

@@ -1,23 +1,23 @@
 import {
-  useGetMileageReportQuery,
+  api,
   type MileageRow,
   type MileageTotals,
 } from '@crewlight/client-core/api/generated-api';
+import { useLoggedQuery } from '@crewlight/client-core/privacy/use-logged-query';
 import {
   MILEAGE_METRICS,
   TRACK_METRICS,
 } from '@crewlight/client-core/reports/report-metrics';
 import { useTranslation } from 'react-i18next';
-import { REPORT_QUERY_OPTIONS } from '../query-options';
 import { ReportContent } from '../ReportContent';
 import { useReportColumns } from '../use-report-columns';
 import type { ReportParams } from '../use-report-params';
 
 export function MileageTab({ params }: { params: ReportParams }) {
   const { t } = useTranslation();
-  const query = useGetMileageReportQuery(
+  const query = useLoggedQuery(
+    api.endpoints.getMileageReport,
     params.queryArguments,
-    REPORT_QUERY_OPTIONS,
   );
   const { unitColumn, dayColumn, createMetricColumn, createHistoryColumn } =
     useReportColumns();

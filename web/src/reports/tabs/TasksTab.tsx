@@ -1,9 +1,10 @@
 import {
-  useGetTaskReportQuery,
+  api,
   type TaskOutcome,
   type TaskReportRow,
   type TaskTotals,
 } from '@crewlight/client-core/api/generated-api';
+import { useLoggedQuery } from '@crewlight/client-core/privacy/use-logged-query';
 import { useFormatters } from '@crewlight/client-core/format/formatters';
 import { TASK_METRICS } from '@crewlight/client-core/reports/report-metrics';
 import { Anchor, Badge, Text } from '@mantine/core';
@@ -12,7 +13,6 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useTaskParams } from '../../tasks/use-task-params';
 import type { ChartOptions } from '../DayChart';
-import { REPORT_QUERY_OPTIONS } from '../query-options';
 import { ReportContent } from '../ReportContent';
 import classes from '../ReportTable.module.css';
 import { TimeCell } from '../TimeCell';
@@ -54,7 +54,7 @@ function createChartOptions(t: TFunction): ChartOptions<TaskTotals> {
 
 function TaskCell({ row: { id, title, dueAt } }: { row: TaskReportRow }) {
   const { t } = useTranslation();
-  const { formatDayAndTime } = useFormatters();
+  const { formatInlineDayAndTime } = useFormatters();
   const { getDetailLink } = useTaskParams();
   return (
     <div className={classes.text}>
@@ -69,7 +69,7 @@ function TaskCell({ row: { id, title, dueAt } }: { row: TaskReportRow }) {
       </Anchor>
       {dueAt && (
         <Text size="xs" c="dimmed">
-          {t('reports.tasks.due', { time: formatDayAndTime(dueAt) })}
+          {t('reports.tasks.due', { time: formatInlineDayAndTime(dueAt) })}
         </Text>
       )}
     </div>
@@ -78,9 +78,9 @@ function TaskCell({ row: { id, title, dueAt } }: { row: TaskReportRow }) {
 
 export function TasksTab({ params }: { params: ReportParams }) {
   const { t } = useTranslation();
-  const query = useGetTaskReportQuery(
+  const query = useLoggedQuery(
+    api.endpoints.getTaskReport,
     params.queryArguments,
-    REPORT_QUERY_OPTIONS,
   );
   const { unitColumn, createMetricColumn, createHistoryColumn } =
     useReportColumns();

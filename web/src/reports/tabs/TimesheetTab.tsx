@@ -1,8 +1,9 @@
 import {
-  useGetTimesheetReportQuery,
+  api,
   type TimesheetRow,
   type TimesheetTotals,
 } from '@crewlight/client-core/api/generated-api';
+import { useLoggedQuery } from '@crewlight/client-core/privacy/use-logged-query';
 import { useFormatters } from '@crewlight/client-core/format/formatters';
 import {
   TIMESHEET_METRICS,
@@ -11,7 +12,6 @@ import {
 import { Group } from '@mantine/core';
 import { TriangleAlert } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { REPORT_QUERY_OPTIONS } from '../query-options';
 import { ReportContent } from '../ReportContent';
 import classes from '../ReportTable.module.css';
 import { useReportColumns } from '../use-report-columns';
@@ -44,9 +44,9 @@ function ShiftCell({
 
 export function TimesheetTab({ params }: { params: ReportParams }) {
   const { t } = useTranslation();
-  const query = useGetTimesheetReportQuery(
+  const query = useLoggedQuery(
+    api.endpoints.getTimesheetReport,
     params.queryArguments,
-    REPORT_QUERY_OPTIONS,
   );
   const { unitColumn, dayColumn, createMetricColumn, createHistoryColumn } =
     useReportColumns();

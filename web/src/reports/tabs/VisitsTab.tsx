@@ -1,11 +1,11 @@
 import {
-  useGetVisitReportQuery,
+  api,
   type VisitReportRow,
   type VisitTotals,
 } from '@crewlight/client-core/api/generated-api';
+import { useLoggedQuery } from '@crewlight/client-core/privacy/use-logged-query';
 import { VISIT_METRICS } from '@crewlight/client-core/reports/report-metrics';
 import { useTranslation } from 'react-i18next';
-import { REPORT_QUERY_OPTIONS } from '../query-options';
 import { ReportContent } from '../ReportContent';
 import classes from '../ReportTable.module.css';
 import { TimeCell } from '../TimeCell';
@@ -14,9 +14,9 @@ import type { ReportParams } from '../use-report-params';
 
 export function VisitsTab({ params }: { params: ReportParams }) {
   const { t } = useTranslation();
-  const query = useGetVisitReportQuery(
+  const query = useLoggedQuery(
+    api.endpoints.getVisitReport,
     params.queryArguments,
-    REPORT_QUERY_OPTIONS,
   );
   const { unitColumn, createMetricColumn, createHistoryColumn } =
     useReportColumns();

@@ -3,7 +3,7 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import type { AppContext } from '../app-context.ts';
 import { SECOND_MS } from '../clock.ts';
-import { closeAdapterPool, createAdapterPool } from './adapter-pool.ts';
+import { createAdapterPool } from './adapter-pool.ts';
 
 export const MAX_PACKET_SIZE_BYTES = 64 * 1024;
 /** NOTIFY rejects payloads of 8,000 bytes or more. */
@@ -55,7 +55,7 @@ export function createSocketServer(
     onEventLoss: listener => emitter.on('eventLoss', listener),
     async close() {
       await io.close();
-      await closeAdapterPool(adapterPool);
+      await adapterPool.close();
     },
   };
 }

@@ -48,5 +48,8 @@ export const commonErrors = {
   invalidActivationCode:
     'This code is wrong, used or expired. Ask your admin for a new one.',
   wrongPassword: 'This is not your current password.',
+  databaseUnavailable:
+    'Crewlight is unavailable right now. Try again in a moment.',
+  tooManyRequests: 'Too many requests. Wait a few seconds and try again.',
   tooManyAttempts: 'Too many attempts. Try again in 15 minutes.',
 } as const;

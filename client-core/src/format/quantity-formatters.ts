@@ -43,7 +43,8 @@ export function createQuantityFormatters(
       };
     }
     const longDistance = distanceM / (isMetric ? 1_000 : METERS_PER_MILE);
-    const numberFormat = longDistance < 1_000 ? decimalFormat : integerFormat;
+    const numberFormat =
+      Math.round(longDistance) < 1_000 ? decimalFormat : integerFormat;
     return {
       value: numberFormat.format(longDistance),
       unit: isMetric ? unitNames.kilometer : unitNames.mile,

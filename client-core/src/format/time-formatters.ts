@@ -1,6 +1,9 @@
 import type { TFunction } from 'i18next';
 import moment from 'moment-timezone';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
+import { defineMomentLocales } from './moment-locales';
+
+defineMomentLocales();
 
 /** An ISO 8601 string or epoch milliseconds. */
 export type Time = string | number;
@@ -9,7 +12,11 @@ function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** Formats times in `timeZone`, the company's, whatever the device's zone is. */
+/**
+ * Formats times in `timeZone`, the company's, whatever the device's zone is.
+ * Text from a `formatInline` function goes inside a sentence; the function of
+ * the same name without `Inline` capitalizes it.
+ */
 export function createTimeFormatters(
   t: TFunction,
   language: string,
@@ -38,12 +45,17 @@ export function createTimeFormatters(
     return capitalizeText(toMoment(time).format(patterns.longDate));
   }
 
+  /** Returns the number of calendar days from `nowMs` to `time`. */
+  function getDayOffset(time: Time, nowMs: number): number {
+    const startOfToday = toMoment(nowMs).startOf('day');
+    return Math.round(
+      toMoment(time).startOf('day').diff(startOfToday, 'days', true),
+    );
+  }
+
   /** `Today`, `Yesterday`, `Tomorrow`, or null for any other day. */
   function getRelativeDayName(time: Time, nowMs = Date.now()): string | null {
-    const dayOffset = toMoment(time)
-      .startOf('day')
-      .diff(toMoment(nowMs).startOf('day'), 'days', true);
-    switch (Math.round(dayOffset)) {
+    switch (getDayOffset(time, nowMs)) {
       case -1:
         return t('format.yesterday');
       case 0:
@@ -55,21 +67,21 @@ export function createTimeFormatters(
     }
   }
 
-  /** `Today` or `Tue, 12 Jan` */
-  function formatDay(time: Time, nowMs = Date.now()): string {
+  /** `today` or `Tue, 12 Jan` */
+  function formatInlineDay(time: Time, nowMs = Date.now()): string {
     const date = toMoment(time);
     const pattern = date.isSame(nowMs, 'year')
       ? patterns.weekdayDate
       : patterns.shortDateWithYear;
     return (
-      getRelativeDayName(time, nowMs) ?? capitalizeText(date.format(pattern))
+      getRelativeDayName(time, nowMs)?.toLowerCase() ?? date.format(pattern)
     );
   }
 
-  /** `Yesterday, 16:34` */
-  function formatDayAndTime(time: Time, nowMs = Date.now()): string {
+  /** `yesterday, 16:34` */
+  function formatInlineDayAndTime(time: Time, nowMs = Date.now()): string {
     return t('format.dayAndTime', {
-      day: formatDay(time, nowMs),
+      day: formatInlineDay(time, nowMs),
       time: formatTime(time),
     });
   }
@@ -82,15 +94,31 @@ export function createTimeFormatters(
     });
   }
 
-  /** `16:34` today, otherwise `Yesterday, 16:34` */
-  function formatTimestamp(time: Time, nowMs = Date.now()): string {
-    return toMoment(time).isSame(nowMs, 'day')
+  /** `16:34` today, otherwise `yesterday, 16:34` */
+  function formatInlineTimestamp(time: Time, nowMs = Date.now()): string {
+    return getDayOffset(time, nowMs) === 0
       ? formatTime(time)
-      : formatDayAndTime(time, nowMs);
+      : formatInlineDayAndTime(time, nowMs);
   }
 
-  /** `Just now`, `4 min ago`, `2 h ago` or `3 days ago` */
-  function formatAge(time: Time, nowMs: number): string {
+  /** `since 16:34`. Spanish and Russian change the preposition or its article with the day. */
+  function formatSince(startTime: Time, nowMs = Date.now()): string {
+    const time = formatTime(startTime);
+    switch (getDayOffset(startTime, nowMs)) {
+      case 0:
+        return t('format.since.today', { time });
+      case -1:
+        return t('format.since.yesterday', { time });
+      default:
+        return t('format.since.date', {
+          date: formatShortDate(startTime, nowMs),
+          time,
+        });
+    }
+  }
+
+  /** `just now`, `4 min ago`, `2 h ago` or `3 days ago` */
+  function formatInlineAge(time: Time, nowMs: number): string {
     const ageMs = nowMs - new Date(time).getTime();
     if (ageMs < MINUTE_MS) {
       return t('format.justNow');
@@ -113,10 +141,19 @@ export function createTimeFormatters(
     formatShortDate,
     formatLongDate,
     getRelativeDayName,
-    formatDay,
-    formatDayAndTime,
     formatDateAndTime,
-    formatTimestamp,
-    formatAge,
+    formatSince,
+    formatInlineDay,
+    formatInlineDayAndTime,
+    formatInlineTimestamp,
+    formatInlineAge,
+    formatDay: (time: Time, nowMs?: number) =>
+      capitalizeText(formatInlineDay(time, nowMs)),
+    formatDayAndTime: (time: Time, nowMs?: number) =>
+      capitalizeText(formatInlineDayAndTime(time, nowMs)),
+    formatTimestamp: (time: Time, nowMs?: number) =>
+      capitalizeText(formatInlineTimestamp(time, nowMs)),
+    formatAge: (time: Time, nowMs: number) =>
+      capitalizeText(formatInlineAge(time, nowMs)),
   };
 }

@@ -52,7 +52,7 @@ function formatEndTime(
   return formatters.formatShortDate(startMs) ===
     formatters.formatShortDate(endMs)
     ? formatters.formatTime(endMs)
-    : formatters.formatDayAndTime(endMs);
+    : formatters.formatInlineDayAndTime(endMs);
 }
 
 function formatStopTimes(

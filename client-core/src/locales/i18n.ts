@@ -1,5 +1,7 @@
 import { createInstance, type i18n } from 'i18next';
 import { en } from './en';
+import { es } from './es';
+import { ru } from './ru';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -8,14 +10,18 @@ declare module 'i18next' {
 }
 
 /** Each language's name in that language. */
-export const LANGUAGE_NAMES = { en: 'English' } as const;
+export const LANGUAGE_NAMES = {
+  en: 'English',
+  es: 'Español',
+  ru: 'Русский',
+} as const;
 
 export type Language = keyof typeof LANGUAGE_NAMES;
 
 const DEFAULT_LANGUAGE: Language = 'en';
 
 function isLanguage(code: string | undefined): code is Language {
-  return code !== undefined && code in LANGUAGE_NAMES;
+  return code !== undefined && Object.keys(LANGUAGE_NAMES).includes(code);
 }
 
 /** Returns the first supported language among BCP 47 `languageTags`, or English. */
@@ -30,7 +36,11 @@ export function createI18n(language: Language): i18n {
   void instance.init({
     lng: language,
     fallbackLng: DEFAULT_LANGUAGE,
-    resources: { en: { translation: en } },
+    resources: {
+      en: { translation: en },
+      es: { translation: es },
+      ru: { translation: ru },
+    },
     initAsync: false,
     // React escapes text when it renders.
     interpolation: { escapeValue: false },

@@ -9,19 +9,12 @@ const COUNTDOWN_DURATION_MS = 2 * HOUR_MS;
 
 export function useTaskLabels(task: Task) {
   const { t } = useTranslation();
-  const { getRelativeDayName, formatTime, formatTimestamp, formatDuration } =
-    useFormatters();
+  const { formatTime, formatInlineTimestamp, formatDuration } = useFormatters();
   const nowMs = useServerTimeMs(30 * SECOND_MS);
   const isOverdue = isTaskOverdue(task, nowMs);
 
-  /** Inside a sentence, `Tomorrow, 09:00` starts in lower case. */
-  function formatInlineTime(time: string): string {
-    const text = formatTimestamp(time, nowMs);
-    return getRelativeDayName(time, nowMs) ? text.toLowerCase() : text;
-  }
-
   function formatDueTime(dueAt: string): string {
-    return t('tasks.due.at', { time: formatInlineTime(dueAt) });
+    return t('tasks.due.at', { time: formatInlineTimestamp(dueAt, nowMs) });
   }
 
   function formatDueCountdown(dueAt: string): string {
@@ -33,7 +26,7 @@ export function useTaskLabels(task: Task) {
     return t(isOverdue ? 'tasks.due.overdue' : 'tasks.due.soon', {
       time:
         Math.abs(remainingMs) > COUNTDOWN_DURATION_MS
-          ? formatInlineTime(dueAt)
+          ? formatInlineTimestamp(dueAt, nowMs)
           : formatTime(dueAt),
       duration: formatDuration(durationMs / SECOND_MS),
     });

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { Unit } from '../api/generated-api';
-import { MINUTE_MS } from '../format/durations';
 import type { Formatters } from '../format/formatters';
 import { STATUS_COLORS } from './unit-status';
 
@@ -35,7 +34,7 @@ function getShiftLabel(
 ): string | null {
   return sharing?.shiftStartedAt
     ? t('units.sharing.onShift', {
-        time: formatters.formatTimestamp(sharing.shiftStartedAt, nowMs),
+        since: formatters.formatSince(sharing.shiftStartedAt, nowMs),
       })
     : null;
 }
@@ -47,11 +46,9 @@ function getLastSeenLabel(
   if (!lastFix) {
     return t('units.neverReported');
   }
-  return nowMs - Date.parse(lastFix.recordedAt) < MINUTE_MS
-    ? t('units.lastSeenJustNow')
-    : t('units.lastSeen', {
-        age: formatters.formatAge(lastFix.recordedAt, nowMs),
-      });
+  return t('units.lastSeen', {
+    age: formatters.formatInlineAge(lastFix.recordedAt, nowMs),
+  });
 }
 
 export type BatteryState = 'unknown' | 'low' | 'medium' | 'full';

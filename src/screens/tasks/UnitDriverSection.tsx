@@ -19,7 +19,8 @@ import { UnitPickerModal } from './UnitPickerModal';
 
 function VehicleDriver({ unit: { id, name, driver } }: { unit: Unit }) {
   const { t } = useTranslation();
-  const { formatDayAndTime, formatTimestamp } = useFormatters();
+  const { formatDayAndTime, formatInlineDayAndTime, formatSince } =
+    useFormatters();
   const {
     currentAssignment,
     endedAssignments,
@@ -44,7 +45,7 @@ function VehicleDriver({ unit: { id, name, driver } }: { unit: Unit }) {
             subtitle={
               currentAssignment &&
               t('tasks.driver.since', {
-                time: formatTimestamp(currentAssignment.startedAt),
+                since: formatSince(currentAssignment.startedAt),
               })
             }
             leading={<Avatar name={driver.displayName} size={40} />}
@@ -101,7 +102,7 @@ function VehicleDriver({ unit: { id, name, driver } }: { unit: Unit }) {
               title={assignment.driverName}
               subtitle={t('tasks.driver.period', {
                 start: formatDayAndTime(assignment.startedAt),
-                end: formatDayAndTime(assignment.endedAt),
+                end: formatInlineDayAndTime(assignment.endedAt),
               })}
               leading={<Avatar name={assignment.driverName} size={40} />}
             />

@@ -21,7 +21,7 @@ export const adminFeature: ConsoleFeature = {
   railItem: {
     path: '/admin',
     icon: Shield,
-    getLabel: t => t('admin.title'),
+    getLabel: t => t('webConsole.rail.admin'),
     Badge: PendingDeletionBadge,
   },
 };

@@ -1,4 +1,7 @@
 import { createI18n } from '@crewlight/client-core/locales/i18n';
+// Mantine's date pickers name months and weekdays through Day.js.
+import 'dayjs/locale/es';
+import 'dayjs/locale/ru';
 import { useEffect, useMemo, type PropsWithChildren } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { usePreferences } from '../store/hooks';

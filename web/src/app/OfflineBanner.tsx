@@ -12,7 +12,7 @@ import { getColorVariable } from '../theme/css-variables';
 
 function DisconnectedNotice() {
   const { t } = useTranslation();
-  const { formatTimestamp } = useFormatters();
+  const { formatInlineTimestamp } = useFormatters();
   const clockOffsetMs = useConsoleSelector(selectClockOffsetMs);
   const [disconnectedAtMs] = useState(() => Date.now() + clockOffsetMs);
   return (
@@ -26,7 +26,9 @@ function DisconnectedNotice() {
     >
       <CloudOff size={16} />
       <Text size="sm" fw={500}>
-        {t('webConsole.offline', { time: formatTimestamp(disconnectedAtMs) })}
+        {t('webConsole.offline', {
+          time: formatInlineTimestamp(disconnectedAtMs),
+        })}
       </Text>
     </Group>
   );

@@ -19,8 +19,13 @@ function usePeriodText({
   departedAt,
 }: Visit): string {
   const { t } = useTranslation();
-  const { formatDay, formatDayAndTime, formatTime, formatTimestamp } =
-    useFormatters();
+  const {
+    formatDay,
+    formatDayAndTime,
+    formatTime,
+    formatTimestamp,
+    formatInlineTimestamp,
+  } = useFormatters();
   const isOffline = useUnit(unitId)?.status === 'offline';
 
   if (departedAt) {
@@ -35,7 +40,7 @@ function usePeriodText({
   return isOffline
     ? t('geofences.visits.offline', {
         arrival,
-        lastSeen: formatTimestamp(lastSeenAt),
+        lastSeen: formatInlineTimestamp(lastSeenAt),
       })
     : t('geofences.visits.open', { arrival });
 }

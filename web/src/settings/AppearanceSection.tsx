@@ -1,16 +1,13 @@
 import {
-  LANGUAGE_NAMES,
-  resolveLanguage,
-} from '@crewlight/client-core/locales/i18n';
-import {
   preferencesChanged,
   type Preferences,
 } from '@crewlight/client-core/settings/preferences-slice';
-import { SegmentedControl, Select } from '@mantine/core';
+import { SegmentedControl } from '@mantine/core';
 import { Globe, Ruler, SunMoon } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { SettingsRow, SettingsSection } from '../components/SettingsSection';
 import { useConsoleDispatch, usePreferences } from '../store/hooks';
+import { LanguageSelect } from './LanguageSelect';
 
 const THEMES = ['dark', 'light', 'system'] as const;
 const DISTANCE_UNITS = ['kilometers', 'miles'] as const;
@@ -19,7 +16,7 @@ const CONTROL_WIDTH_PX = 240;
 export function AppearanceSection() {
   const { t } = useTranslation();
   const dispatch = useConsoleDispatch();
-  const { theme, language, distanceUnit } = usePreferences();
+  const { theme, distanceUnit } = usePreferences();
   const changePreferences = (changes: Partial<Preferences>) =>
     dispatch(preferencesChanged(changes));
   return (
@@ -37,22 +34,7 @@ export function AppearanceSection() {
         />
       </SettingsRow>
       <SettingsRow icon={Globe} title={t('settings.language.title')}>
-        <Select
-          w={CONTROL_WIDTH_PX}
-          aria-label={t('settings.language.title')}
-          allowDeselect={false}
-          checkIconPosition="right"
-          data={Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({
-            value,
-            label,
-          }))}
-          value={language}
-          onChange={value =>
-            changePreferences({
-              language: value ? resolveLanguage([value]) : null,
-            })
-          }
-        />
+        <LanguageSelect w={CONTROL_WIDTH_PX} />
       </SettingsRow>
       <SettingsRow icon={Ruler} title={t('settings.distanceUnit.title')}>
         <SegmentedControl

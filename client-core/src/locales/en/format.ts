@@ -11,7 +11,12 @@ export const format = {
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',
   dayAndTime: '{{day}}, {{time}}',
-  justNow: 'Just now',
+  since: {
+    today: 'since {{time}}',
+    yesterday: 'since yesterday, {{time}}',
+    date: 'since {{date}}, {{time}}',
+  },
+  justNow: 'just now',
   age: '{{duration}} ago',
   days_one: '{{count}} day',
   days_other: '{{count}} days',

@@ -119,7 +119,7 @@ export const tasks = {
     assign: 'Assign a driver',
     change: 'Change',
     unassign: 'Unassign driver',
-    since: 'Since {{time}}',
+    since: 'Driver {{since}}',
     period: '{{start}} – {{end}}',
     previous: 'Earlier drivers',
     pickerTitle: 'Driver of {{vehicle}}',

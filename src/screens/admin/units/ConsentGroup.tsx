@@ -23,7 +23,7 @@ const CONSENT_ICONS = {
 export function ConsentGroup({ unit }: { unit: Unit }) {
   const { id, consentState, consentRequestedAt } = unit;
   const { t } = useTranslation();
-  const { formatDayAndTime } = useFormatters();
+  const { formatInlineDayAndTime } = useFormatters();
   const { showToast } = useToast();
   const [requestConsent] = useRequestConsentMutation();
   const [resendRequest, isResending] = useAsyncAction(async () => {
@@ -51,7 +51,7 @@ export function ConsentGroup({ unit }: { unit: Unit }) {
           subtitle={
             consentRequestedAt
               ? t('admin.units.consent.askedAt', {
-                  time: formatDayAndTime(consentRequestedAt),
+                  time: formatInlineDayAndTime(consentRequestedAt),
                 })
               : t('admin.units.consent.notSent')
           }

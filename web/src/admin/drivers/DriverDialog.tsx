@@ -22,7 +22,8 @@ interface DriverDialogProps {
 /** A choice is saved at once. */
 export function DriverDialog({ vehicle, onClose }: DriverDialogProps) {
   const { t } = useTranslation();
-  const { formatDayAndTime, formatTimestamp } = useFormatters();
+  const { formatDayAndTime, formatInlineDayAndTime, formatSince } =
+    useFormatters();
   const {
     currentAssignment,
     endedAssignments,
@@ -71,7 +72,7 @@ export function DriverDialog({ vehicle, onClose }: DriverDialogProps) {
           {currentAssignment && (
             <Text size="xs" c="dimmed">
               {t('tasks.driver.since', {
-                time: formatTimestamp(currentAssignment.startedAt),
+                since: formatSince(currentAssignment.startedAt),
               })}
             </Text>
           )}
@@ -86,7 +87,7 @@ export function DriverDialog({ vehicle, onClose }: DriverDialogProps) {
             name={driverName}
             detail={t('tasks.driver.period', {
               start: formatDayAndTime(startedAt),
-              end: formatDayAndTime(endedAt),
+              end: formatInlineDayAndTime(endedAt),
             })}
           />
         ))}

@@ -19,7 +19,7 @@ export type UnitDialogName =
 /** The dialogs of a tracker or a basic phone. A phone-app unit is managed through its user. */
 export function UnitDialogs() {
   const { t } = useTranslation();
-  const { formatDayAndTime } = useFormatters();
+  const { formatInlineDayAndTime } = useFormatters();
   const { dialogName, recordId, closeDialog } = useUrlDialog<UnitDialogName>();
   const [requestConsent] = useRequestConsentMutation();
   const [removeUnit] = useRemoveUnitMutation();
@@ -70,7 +70,7 @@ export function UnitDialogs() {
             message={
               consentRequestedAt
                 ? t('admin.units.consent.askedAt', {
-                    time: formatDayAndTime(consentRequestedAt),
+                    time: formatInlineDayAndTime(consentRequestedAt),
                   })
                 : t('admin.units.consent.notSent')
             }

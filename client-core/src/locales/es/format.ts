@@ -1,0 +1,35 @@
+export const format = {
+  /** Moment format strings. */
+  pattern: {
+    time: 'HH:mm',
+    shortDate: 'D MMM',
+    shortDateWithYear: 'D MMM YYYY',
+    weekdayDate: 'ddd, D MMM',
+    longDate: 'dddd, D [de] MMMM',
+  },
+  today: 'Hoy',
+  yesterday: 'Ayer',
+  tomorrow: 'Mañana',
+  dayAndTime: '{{day}}, {{time}}',
+  since: {
+    today: 'desde las {{time}}',
+    yesterday: 'desde ayer a las {{time}}',
+    date: 'desde el {{date}} a las {{time}}',
+  },
+  justNow: 'ahora mismo',
+  age: 'hace {{duration}}',
+  days_one: '{{count}} día',
+  days_many: '{{count}} de días',
+  days_other: '{{count}} días',
+  unit: {
+    second: 's',
+    minute: 'min',
+    hour: 'h',
+    meter: 'm',
+    kilometer: 'km',
+    foot: 'ft',
+    mile: 'mi',
+    kilometersPerHour: 'km/h',
+    milesPerHour: 'mi/h',
+  },
+};

@@ -1,0 +1,36 @@
+export const format = {
+  /** Moment format strings. */
+  pattern: {
+    time: 'HH:mm',
+    shortDate: 'D MMM',
+    shortDateWithYear: 'D MMM YYYY',
+    weekdayDate: 'ddd, D MMM',
+    longDate: 'dddd, D MMMM',
+  },
+  today: 'Сегодня',
+  yesterday: 'Вчера',
+  tomorrow: 'Завтра',
+  dayAndTime: '{{day}}, {{time}}',
+  since: {
+    today: 'с {{time}}',
+    yesterday: 'со вчерашнего дня, {{time}}',
+    date: 'с {{date}}, {{time}}',
+  },
+  justNow: 'только что',
+  age: '{{duration}} назад',
+  days_one: '{{count}} день',
+  days_few: '{{count}} дня',
+  days_many: '{{count}} дней',
+  days_other: '{{count}} дня',
+  unit: {
+    second: 'с',
+    minute: 'мин',
+    hour: 'ч',
+    meter: 'м',
+    kilometer: 'км',
+    foot: 'фт',
+    mile: 'ми',
+    kilometersPerHour: 'км/ч',
+    milesPerHour: 'ми/ч',
+  },
+};

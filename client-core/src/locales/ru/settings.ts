@@ -1,0 +1,32 @@
+export const settings = {
+  title: 'Настройки',
+  general: 'Общие',
+  account: 'Аккаунт',
+  passwordHint: 'Один для веб-консоли и приложения',
+  appearance: 'Интерфейс',
+  rememberMeHint: 'Не выходить на этом телефоне',
+  rememberBrowserHint: 'Не выходить при закрытии браузера',
+  theme: {
+    title: 'Тема',
+    dark: 'Тёмная',
+    light: 'Светлая',
+    system: 'Системная',
+  },
+  language: { title: 'Язык' },
+  distanceUnit: { title: 'Расстояния', kilometers: 'Километры', miles: 'Мили' },
+  signOut: {
+    action: 'Выйти',
+    title: 'Выйти из аккаунта?',
+    description: 'Данные компании будут удалены с этого телефона.',
+    descriptionOnShift:
+      'Смена завершится, передача геопозиции прекратится. Данные компании будут удалены с этого телефона.',
+    credentialsKept:
+      'Логин и пароль останутся сохранены. На общем телефоне сначала выключите «Запомнить меня».',
+    queuedFixes_one: '{{count}} точка ещё не отправлена',
+    queuedFixes_few: '{{count}} точки ещё не отправлены',
+    queuedFixes_many: '{{count}} точек ещё не отправлено',
+    queuedFixes_other: '{{count}} точки ещё не отправлены',
+    queuedFixesHint:
+      'Всё, что не удастся отправить сейчас, останется на телефоне до вашего следующего входа.',
+  },
+};

@@ -1,0 +1,61 @@
+export const teams = {
+  title: 'Команды',
+  description:
+    'Объедините людей и машины в команды, чтобы фильтровать по ним карту, отчёты и рассылки.',
+  filter: {
+    label: 'Команда',
+    selection: 'Команда: {{name}}',
+    all: 'Все команды',
+    deleted: 'Команда удалена',
+  },
+  empty: 'Команд пока нет',
+  search: 'Поиск команд',
+  create: 'Новая команда',
+  createFirst: 'Создать команду',
+  edit: 'Изменить команду',
+  showOnMap: 'Показать на карте',
+  name: 'Название команды',
+  members: 'Участники',
+  personCount_one: '{{count, number}} человек',
+  personCount_few: '{{count, number}} человека',
+  personCount_many: '{{count, number}} человек',
+  personCount_other: '{{count, number}} человека',
+  vehicleCount_one: '{{count, number}} машина',
+  vehicleCount_few: '{{count, number}} машины',
+  vehicleCount_many: '{{count, number}} машин',
+  vehicleCount_other: '{{count, number}} машины',
+  noMembers: 'Участников пока нет',
+  memberCount_one: '{{count, number}} участник',
+  memberCount_few: '{{count, number}} участника',
+  memberCount_many: '{{count, number}} участников',
+  memberCount_other: '{{count, number}} участника',
+  omittedCount: '+{{count, number}}',
+  unassignedCount_one: '{{count, number}} объект без команды.',
+  unassignedCount_few: '{{count, number}} объекта без команды.',
+  unassignedCount_many: '{{count, number}} объектов без команды.',
+  unassignedCount_other: '{{count, number}} объекта без команды.',
+  editor: {
+    selectAll: 'Выбрать все',
+    clearAll: 'Снять выбор',
+    inTeam: 'В команде «{{name}}»',
+    movesFromTeam: 'Перейдёт из команды «{{name}}»',
+    submitNew: 'Создать команду',
+    submitChanges: 'Сохранить команду',
+    saved: 'Команда «{{name}}» сохранена',
+  },
+  recipients: {
+    selectAll: 'Вся команда {{total}}',
+    empty: 'В этой команде никто не пользуется приложением',
+  },
+  removal: {
+    action: 'Удалить команду',
+    title: 'Удалить команду «{{name}}»?',
+    description:
+      'Удалится только команда. Люди и машины останутся вместе со всей историей.',
+    done: 'Команда «{{name}}» удалена',
+  },
+};
+
+export const teamsErrors = {
+  teamNameTaken: 'Команда с таким названием уже есть.',
+};

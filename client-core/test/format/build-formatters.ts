@@ -1,0 +1,15 @@
+import { createFormatters } from '../../src/format/formatters';
+import { createI18n } from '../../src/locales/i18n';
+
+export function buildFormatters({
+  language = 'en',
+  distanceUnit = 'kilometers',
+} = {}) {
+  const { t } = createI18n(language);
+  return createFormatters({
+    t,
+    language,
+    timeZone: 'Europe/Berlin',
+    distanceUnit,
+  });
+}

@@ -1,0 +1,66 @@
+import { buildFormatters } from './build-formatters';
+
+describe('formatDistance', () => {
+  it.each([
+    [0, '0 m'],
+    [999.4, '999 m'],
+    [999.5, '1.0 km'],
+    [12_340, '12.3 km'],
+    [999_960, '1,000 km'],
+    [1_234_400, '1,234 km'],
+  ])('writes %d m as "%s" in the metric system', (distanceM, expected) => {
+    expect(buildFormatters().formatDistance(distanceM)).toBe(expected);
+  });
+
+  it.each([
+    [100, '328 ft'],
+    [305, '0.2 mi'],
+    [16_093, '10.0 mi'],
+  ])('writes %d m as "%s" when miles are chosen', (distanceM, expected) => {
+    const { formatDistance } = buildFormatters({ distanceUnit: 'miles' });
+
+    expect(formatDistance(distanceM)).toBe(expected);
+  });
+
+  it.each([
+    ['es', '12,3 km'],
+    ['ru', '12,3 км'],
+  ])('uses a decimal comma in %s', (language, expected) => {
+    expect(buildFormatters({ language }).formatDistance(12_340)).toBe(expected);
+  });
+});
+
+describe('formatSpeed', () => {
+  it.each([
+    ['en', 'kilometers', '100 km/h'],
+    ['en', 'miles', '62 mph'],
+    ['ru', 'kilometers', '100 км/ч'],
+  ])(
+    'writes 100 km/h in %s with %s as "%s"',
+    (language, distanceUnit, expected) => {
+      const { formatSpeed } = buildFormatters({ language, distanceUnit });
+
+      expect(formatSpeed(100)).toBe(expected);
+    },
+  );
+});
+
+describe('formatDuration', () => {
+  it.each([
+    [-90, '0 min'],
+    [0, '0 min'],
+    [45, '45 s'],
+    [59.6, '1 min'],
+    [3_590, '1 h'],
+    [5_400, '1 h 30 min'],
+    [90_000, '25 h'],
+  ])('writes %d s as "%s"', (durationS, expected) => {
+    expect(buildFormatters().formatDuration(durationS)).toBe(expected);
+  });
+
+  it('uses Russian unit names', () => {
+    const { formatDuration } = buildFormatters({ language: 'ru' });
+
+    expect(formatDuration(5_400)).toBe('1 ч 30 мин');
+  });
+});

@@ -1,0 +1,35 @@
+import {
+  LANGUAGE_NAMES,
+  resolveLanguage,
+} from '@crewlight/client-core/locales/i18n';
+import { preferencesChanged } from '@crewlight/client-core/settings/preferences-slice';
+import { Select, type SelectProps } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import { useConsoleDispatch, usePreferences } from '../store/hooks';
+
+const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(
+  ([value, label]) => ({ value, label }),
+);
+
+export function LanguageSelect(props: Pick<SelectProps, 'w' | 'leftSection'>) {
+  const { t } = useTranslation();
+  const dispatch = useConsoleDispatch();
+  const { language } = usePreferences();
+  return (
+    <Select
+      {...props}
+      aria-label={t('settings.language.title')}
+      allowDeselect={false}
+      checkIconPosition="right"
+      data={LANGUAGE_OPTIONS}
+      value={language}
+      onChange={value =>
+        dispatch(
+          preferencesChanged({
+            language: value ? resolveLanguage([value]) : null,
+          }),
+        )
+      }
+    />
+  );
+}

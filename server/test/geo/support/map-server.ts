@@ -10,8 +10,8 @@ import { createCompany } from '../../support/account-factories.ts';
 import { startTestServer } from '../../support/test-server.ts';
 
 /** Starts a test server and returns an employee's requests to its geo routes. */
-export async function startMapServer() {
-  const server = await startTestServer();
+export async function startMapServer(appOptions = {}) {
+  const server = await startTestServer(appOptions);
   const { employee: client } = await createCompany(server);
 
   const getMap = async () =>

@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { searchItems } from './list-search';
+import { searchItems } from '../format/search-items';
 
 export interface TimeZoneOption {
   /** The IANA name. */

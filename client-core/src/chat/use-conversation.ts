@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useListContactsQuery, type Contact } from '../api/generated-api';
+import { useIsScreenVisible } from '../hooks/screen-visibility';
 import { useSession } from '../session/session-context';
 import { useSharedDispatch, useSharedSelector } from '../store/shared-store';
 import { conversationListRequested, visiblePeerChanged } from './chat-slice';
@@ -43,9 +44,10 @@ function useReadMark(
 
 /**
  * The view model of the conversation with `peerId`. Messages count as read only
- * while `isVisible`. Key the calling component by `peerId`.
+ * while the screen is visible. Key the calling component by `peerId`.
  */
-export function useConversation(peerId: string, isVisible: boolean) {
+export function useConversation(peerId: string) {
+  const isVisible = useIsScreenVisible();
   const dispatch = useSharedDispatch();
   const { user, company } = useSession();
   const conversation = useSharedSelector(state =>

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { searchItems } from '../format/search-items';
 import { useSession } from '../session/session-context';
 import { useSharedDispatch, useSharedSelector } from '../store/shared-store';
 import { conversationListRequested } from './chat-slice';
@@ -6,7 +7,6 @@ import {
   selectConversations,
   selectUnreadTotal,
 } from './conversation-selectors';
-import { filterByName } from './name-search';
 
 export function useUnreadTotal(): number {
   const { user } = useSession();
@@ -24,10 +24,10 @@ export function useConversations(searchText: string) {
   const listFailure = useSharedSelector(state => state.chat.listFailure);
   const matches = useMemo(
     () =>
-      filterByName(
+      searchItems(
         conversations.filter(({ lastMessage }) => lastMessage !== null),
         searchText,
-        ({ peer }) => peer.displayName,
+        ({ peer }) => [peer.displayName],
       ),
     [conversations, searchText],
   );

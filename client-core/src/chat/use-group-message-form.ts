@@ -9,7 +9,7 @@ import { constraints } from '../api/generated-constraints';
 import { createTextRules } from '../forms/field-rules';
 import { updateSelection } from '../forms/selection';
 import { createSubmitHandler } from '../forms/submit-handler';
-import { useRequestId } from './use-request-id';
+import { useRequestId } from '../forms/use-request-id';
 
 type GroupMessageValues = Omit<GroupMessageInput, 'id'>;
 

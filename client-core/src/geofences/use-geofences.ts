@@ -1,5 +1,5 @@
-import { searchItems } from '../admin/list-search';
 import { useListGeofencesQuery, type Geofence } from '../api/generated-api';
+import { searchItems } from '../format/search-items';
 import { useSession } from '../session/session-context';
 
 const NO_GEOFENCES: Geofence[] = [];

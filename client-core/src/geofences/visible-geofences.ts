@@ -1,6 +1,7 @@
 import type { Geofence } from '../api/generated-api';
 import {
   expandBounds,
+  getBoundsCenter,
   getPixelDistance,
   unwrapLon,
   type MapBounds,
@@ -45,10 +46,7 @@ export function findVisibleGeofences(
     return [];
   }
   const drawnBounds = expandBounds(bounds, 0.5);
-  const center = {
-    lat: (bounds.south + bounds.north) / 2,
-    lon: (bounds.west + bounds.east) / 2,
-  };
+  const center = getBoundsCenter(bounds);
   const getDistancePx = ({ labelPoint }: MeasuredGeofence) =>
     getPixelDistance(center, labelPoint, zoom);
   return geofences

@@ -74,6 +74,15 @@ export function getBounds(points: readonly Point[]): MapBounds | null {
   return bounds;
 }
 
+export function getBoundsCenter({
+  west,
+  south,
+  east,
+  north,
+}: MapBounds): Point {
+  return { lat: (south + north) / 2, lon: (west + east) / 2 };
+}
+
 /** Moves each edge outwards by `ratio` of the size, or inwards when `ratio` is negative. */
 export function expandBounds(bounds: MapBounds, ratio: number): MapBounds {
   const lonMargin = (bounds.east - bounds.west) * ratio;

@@ -2,13 +2,13 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCreateTaskMutation, type Task } from '../api/generated-api';
 import { constraints } from '../api/generated-constraints';
-import { useRequestId } from '../chat/use-request-id';
 import { formatCoordinates } from '../format/text';
 import { createTextRules } from '../forms/field-rules';
 import { createSubmitHandler } from '../forms/submit-handler';
+import { useRequestId } from '../forms/use-request-id';
+import type { Point } from '../geo/points';
 import { selectClockOffsetMs } from '../realtime/connection-slice';
 import { useSharedSelector } from '../store/shared-store';
-import type { Point } from '../geo/points';
 
 export interface TaskFormValues {
   title: string;

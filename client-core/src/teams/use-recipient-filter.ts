@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasAppUser, isOnShift } from '../chat/unit-recipient';
-import { useMatchingUnitIds } from '../chat/use-matching-unit-ids';
+import { useMatchingUnitIds } from '../units/use-matching-unit-ids';
 import { matchesTeam } from './team-members';
 
 /** Narrows the people that a group message offers by name and team. */

@@ -1,7 +1,10 @@
 import { api } from '@crewlight/client-core/api/generated-api';
 import type { Point } from '@crewlight/client-core/geo/points';
 import { decodeRoute } from '@crewlight/client-core/geo/use-road-route';
-import { isInsideBounds } from '@crewlight/client-core/map/camera';
+import {
+  getBoundsCenter,
+  isInsideBounds,
+} from '@crewlight/client-core/map/camera';
 import type { AppStore } from '../../../src/redux/store';
 
 const DESTINATION_SPREAD_DEG = 0.03;
@@ -23,10 +26,7 @@ export async function findPreviewRoute(
   if (!bounds) {
     return null;
   }
-  const center = {
-    lat: (bounds.south + bounds.north) / 2,
-    lon: (bounds.west + bounds.east) / 2,
-  };
+  const center = getBoundsCenter(bounds);
   const origin = isInsideBounds(position, bounds) ? position : center;
   const query = {
     fromLat: origin.lat,

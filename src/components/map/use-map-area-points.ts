@@ -1,5 +1,6 @@
 import { useGetMapStatusQuery } from '@crewlight/client-core/api/generated-api';
 import type { Point } from '@crewlight/client-core/geo/points';
+import { getBoundsCenter } from '@crewlight/client-core/map/camera';
 import { getCirclePoints } from '@crewlight/client-core/map/shapes';
 
 const TOWN_RADIUS_M = 2_000;
@@ -10,9 +11,6 @@ export function useMapAreaPoints(): Point[] {
   if (!bounds) {
     return [];
   }
-  const center = {
-    lat: (bounds.south + bounds.north) / 2,
-    lon: (bounds.west + bounds.east) / 2,
-  };
+  const center = getBoundsCenter(bounds);
   return getCirclePoints(center, TOWN_RADIUS_M);
 }

@@ -1,9 +1,6 @@
 import type { ConversationView } from '@crewlight/client-core/chat/conversation-selectors';
-import { formatMessagePreview } from '@crewlight/client-core/chat/message-preview';
-import { getMessageStatus } from '@crewlight/client-core/chat/message-rows';
-import { useDraft } from '@crewlight/client-core/chat/use-composer';
+import { useConversationPreview } from '@crewlight/client-core/chat/use-conversation-preview';
 import { useMessageTime } from '@crewlight/client-core/chat/use-message-time';
-import { useSession } from '@crewlight/client-core/session/session-context';
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -22,35 +19,14 @@ function ConversationPreview({
   conversation: ConversationView;
 }) {
   const { t } = useTranslation();
-  const { user } = useSession();
-  const { peer, lastMessage, unreadCount } = conversation;
-  const draft = useDraft(peer.userId).trim();
-  if (draft !== '' && unreadCount === 0) {
-    return (
-      <>
+  const { text, isDraft, status } = useConversationPreview(conversation);
+  return (
+    <>
+      {isDraft && (
         <Text variant="label" color="warning" isStrong>
           {t('chat.draft')}
         </Text>
-        <Text
-          variant="label"
-          color="textSecondary"
-          numberOfLines={1}
-          style={styles.fill}
-        >
-          {draft}
-        </Text>
-      </>
-    );
-  }
-  if (!lastMessage) {
-    return null;
-  }
-  const status = getMessageStatus(lastMessage, {
-    userId: user.id,
-    peerReadSequence: peer.readSequence,
-  });
-  return (
-    <>
+      )}
       {status && (
         <MessageStatusIcon
           status={status}
@@ -59,11 +35,11 @@ function ConversationPreview({
       )}
       <Text
         variant="label"
-        color={unreadCount > 0 ? 'textPrimary' : 'textSecondary'}
+        color={conversation.unreadCount > 0 ? 'textPrimary' : 'textSecondary'}
         numberOfLines={1}
         style={styles.fill}
       >
-        {formatMessagePreview(t, lastMessage)}
+        {text}
       </Text>
     </>
   );

@@ -8,7 +8,6 @@ import {
   type ConversationViewModel,
 } from '@crewlight/client-core/chat/use-conversation';
 import { joinDetails } from '@crewlight/client-core/format/text';
-import { useIsScreenVisible } from '@crewlight/client-core/hooks/screen-visibility';
 import { useSession } from '@crewlight/client-core/session/session-context';
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import { useUnit } from '@crewlight/client-core/units/use-units';
@@ -117,7 +116,7 @@ export function ConversationScreen({
 }: StackScreenProps<'Conversation'>) {
   const { t } = useTranslation();
   const { userId } = route.params;
-  const conversation = useConversation(userId, useIsScreenVisible());
+  const conversation = useConversation(userId);
   const { peer } = conversation;
   const firstName = peer?.displayName.split(' ')[0];
   return (

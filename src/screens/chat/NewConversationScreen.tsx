@@ -1,5 +1,5 @@
 import { useListContactsQuery } from '@crewlight/client-core/api/generated-api';
-import { filterByName } from '@crewlight/client-core/chat/name-search';
+import { searchItems } from '@crewlight/client-core/format/search-items';
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import { FlashList } from '@shopify/flash-list';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -50,11 +50,9 @@ export function NewConversationScreen({
       <QueryContent query={query}>
         {contacts => (
           <FlashList
-            data={filterByName(
-              contacts,
-              searchText,
-              contact => contact.displayName,
-            )}
+            data={searchItems(contacts, searchText, contact => [
+              contact.displayName,
+            ])}
             keyExtractor={contact => contact.userId}
             renderItem={({ item: { userId, displayName, role } }) => (
               <Row

@@ -1,5 +1,6 @@
 import { useGetMapStatusQuery } from '@crewlight/client-core/api/generated-api';
 import type { Point } from '@crewlight/client-core/geo/points';
+import { getBoundsCenter } from '@crewlight/client-core/map/camera';
 import { useSession } from '@crewlight/client-core/session/session-context';
 import { getTargetPoint } from '@crewlight/client-core/tasks/task-target';
 import { useAssignedTasks } from '@crewlight/client-core/tasks/use-task-list';
@@ -26,10 +27,7 @@ function useFallbackCenter(): Point | null {
   useUnitCountQuery();
   const unit = useUnit(useSession().user.unitId);
   const bounds = useGetMapStatusQuery().data?.map?.bounds;
-  const mapCenter = bounds && {
-    lat: (bounds.south + bounds.north) / 2,
-    lon: (bounds.west + bounds.east) / 2,
-  };
+  const mapCenter = bounds && getBoundsCenter(bounds);
   return unit?.position ?? mapCenter ?? null;
 }
 

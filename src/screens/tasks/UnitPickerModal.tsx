@@ -1,6 +1,6 @@
 import type { Unit } from '@crewlight/client-core/api/generated-api';
 import { getUnavailableReason } from '@crewlight/client-core/chat/unit-recipient';
-import { useMatchingUnitIds } from '@crewlight/client-core/chat/use-matching-unit-ids';
+import { useMatchingUnitIds } from '@crewlight/client-core/units/use-matching-unit-ids';
 import { useState } from 'react';
 import { Modal } from 'react-native';
 import { Screen } from '../../components/layout/Screen';

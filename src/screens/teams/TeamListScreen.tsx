@@ -1,4 +1,4 @@
-import { searchItems } from '@crewlight/client-core/admin/list-search';
+import { searchItems } from '@crewlight/client-core/format/search-items';
 import {
   describeMembers,
   type TeamWithMembers,

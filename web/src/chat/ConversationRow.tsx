@@ -1,9 +1,6 @@
 import type { ConversationView } from '@crewlight/client-core/chat/conversation-selectors';
-import { formatMessagePreview } from '@crewlight/client-core/chat/message-preview';
-import { getMessageStatus } from '@crewlight/client-core/chat/message-rows';
-import { useDraft } from '@crewlight/client-core/chat/use-composer';
+import { useConversationPreview } from '@crewlight/client-core/chat/use-conversation-preview';
 import { useMessageTime } from '@crewlight/client-core/chat/use-message-time';
-import { useSession } from '@crewlight/client-core/session/session-context';
 import { Box, Group, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../components/Avatar';
@@ -14,37 +11,19 @@ interface ConversationRowProps {
   conversation: ConversationView;
 }
 
-function Preview({
-  conversation: { peer, lastMessage, unreadCount },
-}: ConversationRowProps) {
+function Preview({ conversation }: ConversationRowProps) {
   const { t } = useTranslation();
-  const { user } = useSession();
-  const draft = useDraft(peer.userId).trim();
-
-  if (draft !== '' && unreadCount === 0) {
-    return (
-      <>
+  const { text, isDraft, status } = useConversationPreview(conversation);
+  return (
+    <>
+      {isDraft && (
         <Text size="xs" fw={600} c="warning">
           {t('chat.draft')}
         </Text>
-        <Text flex={1} size="xs" truncate>
-          {draft}
-        </Text>
-      </>
-    );
-  }
-  if (!lastMessage) {
-    return null;
-  }
-  const status = getMessageStatus(lastMessage, {
-    userId: user.id,
-    peerReadSequence: peer.readSequence,
-  });
-  return (
-    <>
+      )}
       <MessageStatusIcon status={status} />
       <Text flex={1} size="xs" truncate>
-        {formatMessagePreview(t, lastMessage)}
+        {text}
       </Text>
     </>
   );

@@ -1,5 +1,5 @@
 import { useListContactsQuery } from '@crewlight/client-core/api/generated-api';
-import { filterByName } from '@crewlight/client-core/chat/name-search';
+import { searchItems } from '@crewlight/client-core/format/search-items';
 import { Combobox, Group, Stack, TextInput, useCombobox } from '@mantine/core';
 import { Search } from 'lucide-react';
 import { useEffect, useState } from 'react';
@@ -20,11 +20,9 @@ export function NewConversationDialog({ onClose }: { onClose: () => void }) {
   const query = useListContactsQuery();
   const combobox = useCombobox({ opened: true });
   const { selectFirstOption } = combobox;
-  const contacts = filterByName(
-    query.data ?? [],
-    searchText,
-    contact => contact.displayName,
-  );
+  const contacts = searchItems(query.data ?? [], searchText, contact => [
+    contact.displayName,
+  ]);
 
   useEffect(() => {
     selectFirstOption();

@@ -1,8 +1,8 @@
-import { searchItems } from '@crewlight/client-core/admin/list-search';
 import {
   useRemoveTeamMutation,
   type Team,
 } from '@crewlight/client-core/api/generated-api';
+import { searchItems } from '@crewlight/client-core/format/search-items';
 import { toEditedTeam } from '@crewlight/client-core/teams/use-team-form';
 import {
   useTeamOverviewQuery,

@@ -1,8 +1,8 @@
-import { searchItems } from '@crewlight/client-core/admin/list-search';
 import {
   useListUnitsQuery,
   type Unit,
 } from '@crewlight/client-core/api/generated-api';
+import { searchItems } from '@crewlight/client-core/format/search-items';
 import { Button, Text } from '@mantine/core';
 import { Van } from 'lucide-react';
 import { useTranslation } from 'react-i18next';

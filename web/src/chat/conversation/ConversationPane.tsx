@@ -8,7 +8,6 @@ import {
   useUnitCountQuery,
 } from '@crewlight/client-core/units/use-units';
 import { Skeleton, Stack } from '@mantine/core';
-import { useDocumentVisibility } from '@mantine/hooks';
 import { MessageCircle } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { NotFoundPage } from '../../app/NotFoundPage';
@@ -68,8 +67,7 @@ function ConversationContent({
 
 export function ConversationPane({ peerId }: { peerId: string }) {
   const { t } = useTranslation();
-  const isVisible = useDocumentVisibility() === 'visible';
-  const conversation = useConversation(peerId, isVisible);
+  const conversation = useConversation(peerId);
   const { peer, isLoading, failure } = conversation;
   const contactsQuery = useListContactsQuery(undefined, {
     skip: peer !== undefined,

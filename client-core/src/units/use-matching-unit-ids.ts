@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { Unit } from '../api/generated-api';
 import { useSharedSelector } from '../store/shared-store';
-import { EMPTY_UNIT_FILTER } from '../units/unit-filter';
-import { selectFilteredUnits } from '../units/unit-selectors';
+import { EMPTY_UNIT_FILTER } from './unit-filter';
+import { selectFilteredUnits } from './unit-selectors';
 
 /** Returns ids in name order, so that position updates do not re-render the caller. */
 export function useMatchingUnitIds(

@@ -97,6 +97,8 @@ export async function startApiStandIn() {
   }
 
   const httpServer = app.listen(0, '127.0.0.1');
+  // A long render blocks this event loop, and the idle timeout would then close a connection as the client reuses it.
+  httpServer.keepAliveTimeout = 0;
   httpServer.on('connection', socket => {
     sockets.add(socket);
     socket.on('close', () => sockets.delete(socket));

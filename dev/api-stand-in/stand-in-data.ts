@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type {
   Alert,
   AlertSettings,
@@ -14,9 +13,7 @@ import type {
   Unit,
   User,
 } from '@crewlight/client-core/api/generated-api';
-import { DAY_MS } from '@crewlight/client-core/format/durations';
-
-const COMPANY_ID = randomUUID();
+import { COMPANY_ID } from './factories';
 
 export interface Account {
   user: User;
@@ -71,62 +68,3 @@ export function createStandInData() {
 }
 
 export type StandInData = ReturnType<typeof createStandInData>;
-
-export function buildUser(overrides: Partial<User> = {}): User {
-  return {
-    id: randomUUID(),
-    companyId: COMPANY_ID,
-    login: 'marta.roth',
-    displayName: 'Marta Roth',
-    role: 'manager',
-    unitId: null,
-    state: 'active',
-    ...overrides,
-  };
-}
-
-/** Returns a tracker that has never reported. */
-export function buildUnit(overrides: Partial<Unit> = {}): Unit {
-  return {
-    id: randomUUID(),
-    companyId: COMPANY_ID,
-    name: 'Van 04',
-    kind: 'vehicle',
-    source: 'tracker',
-    deviceId: null,
-    phoneNumber: null,
-    status: 'noFix',
-    offlineAt: null,
-    lastFixId: null,
-    lastFix: null,
-    position: null,
-    sharing: null,
-    consentState: null,
-    consentRequestedAt: null,
-    nextPositionRequestAt: null,
-    userId: null,
-    driver: null,
-    teamId: null,
-    archivedAt: null,
-    version: 1,
-    ...overrides,
-  };
-}
-
-export function buildDeletionRequest(
-  overrides: Partial<DeletionRequest>,
-): DeletionRequest {
-  const nowMs = Date.now();
-  return {
-    id: randomUUID(),
-    userId: null,
-    unitId: null,
-    subjectName: 'Jonas Weber',
-    requestedAt: new Date(nowMs).toISOString(),
-    dueAt: new Date(nowMs + 30 * DAY_MS).toISOString(),
-    state: 'pending',
-    note: null,
-    resolvedAt: null,
-    ...overrides,
-  };
-}

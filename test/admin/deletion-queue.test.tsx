@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildDeletionRequest } from '../../dev/api-stand-in/stand-in-data';
+import { buildDeletionRequest } from '../../dev/api-stand-in/factories';
 import { openAdmin } from '../settings/open-settings';
 import { fillField, pressButton } from '../support/user-actions';
 

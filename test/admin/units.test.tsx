@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { buildUnit } from '../../dev/api-stand-in/factories';
 import { StandInError } from '../../dev/api-stand-in/handler';
-import { buildUnit } from '../../dev/api-stand-in/stand-in-data';
 import { openAdmin } from '../settings/open-settings';
 import {
   fillField,

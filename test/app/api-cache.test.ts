@@ -1,8 +1,8 @@
 import { api as queryApi } from '@crewlight/client-core/api/generated-api';
 import { selectSocketState } from '@crewlight/client-core/realtime/connection-slice';
 import { waitFor } from '@testing-library/react-native';
-import { buildUnit } from '../../dev/api-stand-in/stand-in-data';
-import { startFakeSocketServer } from '../chat/support/fake-socket-server';
+import { buildUnit } from '../../dev/api-stand-in/factories';
+import { startFakeSocketServer } from '../fakes/fake-socket-server';
 import { addUser, startTestApi } from '../support/test-api';
 import { startPhone } from '../support/test-phone';
 

@@ -1,6 +1,6 @@
 import { selectSocketState } from '@crewlight/client-core/realtime/connection-slice';
 import { screen, waitFor } from '@testing-library/react-native';
-import { startFakeSocketServer } from '../chat/support/fake-socket-server';
+import { startFakeSocketServer } from '../fakes/fake-socket-server';
 import { openSettings } from '../settings/open-settings';
 import { pressButton } from '../support/user-actions';
 

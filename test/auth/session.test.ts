@@ -1,8 +1,8 @@
 import { api as queryApi } from '@crewlight/client-core/api/generated-api';
 import { preferencesChanged } from '@crewlight/client-core/settings/preferences-slice';
 import { waitFor } from '@testing-library/react-native';
+import { buildUnit } from '../../dev/api-stand-in/factories';
 import { StandInError } from '../../dev/api-stand-in/handler';
-import { buildUnit } from '../../dev/api-stand-in/stand-in-data';
 import { addUser, PASSWORD, startTestApi } from '../support/test-api';
 import { startPhone } from '../support/test-phone';
 

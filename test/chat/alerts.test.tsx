@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openConversation, startChatBackend } from './support/chat-backend';
+import { openConversation, startChatBackend } from '../support/chat-backend';
 
 async function renderEmployeePhone() {
   const backend = await startChatBackend();

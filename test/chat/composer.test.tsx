@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { StandInError } from '../../dev/api-stand-in/handler';
+import { openConversation, startChatBackend } from '../support/chat-backend';
 import { fillField, pressButton, pressControl } from '../support/user-actions';
-import { openConversation, startChatBackend } from './support/chat-backend';
 
 async function renderComposer() {
   const backend = await startChatBackend();

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildMessage } from '../../client-core/test/chat/chat-factories';
+import { buildMessage } from '../../client-core/test/support/chat-factories';
+import { openConversation, startChatBackend } from '../support/chat-backend';
 import { pressButton, pressControl } from '../support/user-actions';
-import { openConversation, startChatBackend } from './support/chat-backend';
 
 async function renderConversation() {
   const backend = await startChatBackend();

@@ -3,10 +3,10 @@ import {
   buildCircle,
   buildGeofence,
   CENTER,
-} from '../../client-core/test/geofences/geofence-factories';
-import { buildLocatedUnit } from '../../client-core/test/units/unit-factories';
-import { startChatBackend } from '../chat/support/chat-backend';
-import { renderFleet } from '../map/render-fleet';
+} from '../../client-core/test/support/geofence-factories';
+import { buildLocatedUnit } from '../../client-core/test/support/unit-factories';
+import { startChatBackend } from '../support/chat-backend';
+import { renderFleet } from '../support/render-fleet';
 import { fillField, pressButton, pressControl } from '../support/user-actions';
 
 describe('a geofence', () => {

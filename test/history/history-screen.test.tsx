@@ -2,13 +2,11 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import {
   buildSampleFixes,
   buildSampleTrack,
-} from '../../client-core/test/history/track-factories';
-import {
-  buildLocatedUnit,
-  buildUnit,
-} from '../../client-core/test/units/unit-factories';
+} from '../../client-core/test/support/track-factories';
+import { buildLocatedUnit } from '../../client-core/test/support/unit-factories';
+import { buildUnit } from '../../dev/api-stand-in/factories';
 import { StandInError } from '../../dev/api-stand-in/handler';
-import { renderFleet } from '../map/render-fleet';
+import { renderFleet } from '../support/render-fleet';
 import { pressButton, pressControl } from '../support/user-actions';
 
 const van = buildLocatedUnit({ name: 'Van 04' });

@@ -5,9 +5,9 @@ import {
   buildUnitGrid,
   getOffsetPoint,
   ORIGIN,
-} from '../../client-core/test/units/unit-factories';
+} from '../../client-core/test/support/unit-factories';
+import { renderFleet } from '../support/render-fleet';
 import { pressControl } from '../support/user-actions';
-import { renderFleet } from './render-fleet';
 
 const units = buildUnitGrid(2_000, 300);
 const movedUnit = {

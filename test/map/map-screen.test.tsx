@@ -1,12 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   buildLocatedUnit,
-  buildUnit,
   getOffsetPoint,
-} from '../../client-core/test/units/unit-factories';
+} from '../../client-core/test/support/unit-factories';
+import { buildUnit } from '../../dev/api-stand-in/factories';
 import { StandInError } from '../../dev/api-stand-in/handler';
+import { renderFleet } from '../support/render-fleet';
 import { fillField, pressButton, pressControl } from '../support/user-actions';
-import { renderFleet } from './render-fleet';
 
 const stoppedVan = buildLocatedUnit({ name: 'Van 04' });
 const movingCrane = buildLocatedUnit(

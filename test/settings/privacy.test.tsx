@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildDeletionRequest } from '../../dev/api-stand-in/stand-in-data';
+import { buildDeletionRequest } from '../../dev/api-stand-in/factories';
 import { pressButton } from '../support/user-actions';
 import { openSettings } from './open-settings';
 

@@ -3,7 +3,7 @@ import {
   startApiStandIn,
   type ApiStandIn,
 } from '../../dev/api-stand-in/api-stand-in';
-import { buildUnit, buildUser } from '../../dev/api-stand-in/stand-in-data';
+import { buildUnit, buildUser } from '../../dev/api-stand-in/factories';
 import { addCleanup } from './cleanup';
 
 export const PASSWORD = 'correct horse battery';

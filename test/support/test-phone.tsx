@@ -14,8 +14,8 @@ import {
   createAppRuntime,
   type AppRuntime,
 } from '../../src/services/app-runtime';
+import { createFakeServices } from '../fakes/fake-services';
 import { addCleanup } from './cleanup';
-import { createFakeServices } from './fake-services';
 import { addUser, PASSWORD, startTestApi } from './test-api';
 
 /** Stops the runtime's sockets and timers, as the end of its process would. Sends no request. */

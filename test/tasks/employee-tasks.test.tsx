@@ -1,8 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import {
-  openConversation,
-  startChatBackend,
-} from '../chat/support/chat-backend';
+import { openConversation, startChatBackend } from '../support/chat-backend';
 import { addUser } from '../support/test-api';
 import { pressButton } from '../support/user-actions';
 

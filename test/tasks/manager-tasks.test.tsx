@@ -1,9 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildUnit } from '../../dev/api-stand-in/stand-in-data';
-import {
-  openConversation,
-  startChatBackend,
-} from '../chat/support/chat-backend';
+import { buildUnit } from '../../dev/api-stand-in/factories';
+import { openConversation, startChatBackend } from '../support/chat-backend';
 import { addUser } from '../support/test-api';
 import { pressButton, pressControl } from '../support/user-actions';
 

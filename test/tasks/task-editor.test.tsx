@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { buildUnit } from '../../dev/api-stand-in/factories';
 import { StandInError } from '../../dev/api-stand-in/handler';
-import { buildUnit } from '../../dev/api-stand-in/stand-in-data';
-import { startChatBackend } from '../chat/support/chat-backend';
+import { startChatBackend } from '../support/chat-backend';
 import { fillField, pressButton, pressControl } from '../support/user-actions';
 
 const ADDRESS = {

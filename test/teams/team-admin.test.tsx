@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
+import { buildUnit } from '../../dev/api-stand-in/factories';
 import { StandInError } from '../../dev/api-stand-in/handler';
-import { buildUnit } from '../../dev/api-stand-in/stand-in-data';
 import { openAdmin } from '../settings/open-settings';
 import {
   fillField,

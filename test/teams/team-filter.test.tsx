@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
-import { buildUnit } from '../../dev/api-stand-in/stand-in-data';
+import { buildUnit } from '../../dev/api-stand-in/factories';
 import { addUser, startTestApi } from '../support/test-api';
 import { renderSignedIn } from '../support/test-phone';
 import { pressButton, pressControl } from '../support/user-actions';

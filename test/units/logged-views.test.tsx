@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { buildSampleTrack } from '../../client-core/test/history/track-factories';
-import { buildLocatedUnit } from '../../client-core/test/units/unit-factories';
-import { renderFleet } from '../map/render-fleet';
+import { buildSampleTrack } from '../../client-core/test/support/track-factories';
+import { buildLocatedUnit } from '../../client-core/test/support/unit-factories';
+import { renderFleet } from '../support/render-fleet';
 import { pressButton, pressControl } from '../support/user-actions';
 
 async function openUnitDetail() {

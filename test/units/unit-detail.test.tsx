@@ -1,14 +1,14 @@
 import { encode } from '@googlemaps/polyline-codec';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { buildSampleTrack } from '../../client-core/test/history/track-factories';
+import { buildSampleTrack } from '../../client-core/test/support/track-factories';
 import {
   applyFix,
   buildLocatedUnit,
-  buildUnit,
   getOffsetPoint,
-} from '../../client-core/test/units/unit-factories';
+} from '../../client-core/test/support/unit-factories';
+import { buildUnit } from '../../dev/api-stand-in/factories';
 import { StandInError } from '../../dev/api-stand-in/handler';
-import { renderFleet } from '../map/render-fleet';
+import { renderFleet } from '../support/render-fleet';
 import { fillField, pressButton, pressControl } from '../support/user-actions';
 
 const van = buildLocatedUnit(

@@ -6,12 +6,12 @@ import {
 } from '../../src/chat/chat-requests';
 import { messageReceived } from '../../src/chat/chat-slice';
 import { readMarkQueued } from '../../src/chat/outbox-slice';
-import { createTestStore } from '../support/test-store';
 import {
   buildConversation,
   buildMessage,
   CONVERSATION_ID,
-} from './chat-factories';
+} from '../support/chat-factories';
+import { createTestStore } from '../support/test-store';
 
 const { signal } = new AbortController();
 

@@ -21,7 +21,7 @@ import {
   CONVERSATION_ID,
   OWN_ID,
   PEER_ID,
-} from './chat-factories';
+} from '../support/chat-factories';
 
 const reducer = combineReducers(sharedReducers);
 

@@ -1,6 +1,6 @@
 import { createMessageRows } from '../../src/chat/message-rows';
 import { messageQueued } from '../../src/chat/outbox-slice';
-import { buildMessage, OWN_ID, PEER_ID } from './chat-factories';
+import { buildMessage, OWN_ID, PEER_ID } from '../support/chat-factories';
 
 function createRows(options) {
   return createMessageRows({

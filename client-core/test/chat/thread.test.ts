@@ -3,7 +3,7 @@ import {
   mergeThreads,
   trimThread,
 } from '../../src/chat/thread';
-import { buildConversation, buildMessage } from './chat-factories';
+import { buildConversation, buildMessage } from '../support/chat-factories';
 
 function buildThread(firstSequence, lastSequence) {
   const messages = Array.from(

@@ -1,9 +1,9 @@
+import { buildUnit } from '../../../dev/api-stand-in/factories';
 import {
   getCallNumber,
   getUnavailableReason,
   getUnitRecipientId,
 } from '../../src/chat/unit-recipient';
-import { buildUnit } from '../units/unit-factories';
 
 const driver = { userId: 'driver-id', displayName: 'Deniz Kaya' };
 

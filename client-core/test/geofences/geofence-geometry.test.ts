@@ -5,7 +5,11 @@ import {
   measureGeofence,
 } from '../../src/geofences/visible-geofences';
 import { getCameraBounds } from '../../src/map/camera';
-import { buildCircle, buildGeofence, CENTER } from './geofence-factories';
+import {
+  buildCircle,
+  buildGeofence,
+  CENTER,
+} from '../support/geofence-factories';
 
 const buildPolygon = positions => ({
   type: 'polygon',

@@ -5,7 +5,7 @@ import {
   removeVertex,
   toShape,
 } from '../../src/geofences/shape-draft';
-import { CENTER } from './geofence-factories';
+import { CENTER } from '../support/geofence-factories';
 
 const TRIANGLE = {
   type: 'polygon',

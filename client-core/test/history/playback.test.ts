@@ -7,13 +7,13 @@ import {
   getPreviousFixTimeMs,
 } from '../../src/history/playback-cursor';
 import { getPlayedLines, getSolidLines } from '../../src/history/track-lines';
-import { getOffsetPoint } from '../units/unit-factories';
 import {
   buildPosition,
   buildSampleFixes,
   buildSampleTrack,
   getTimeMs,
-} from './track-factories';
+} from '../support/track-factories';
+import { getOffsetPoint } from '../support/unit-factories';
 
 const track = decodeTrack(buildSampleTrack());
 const fixes = buildSampleFixes().map(fix => ({

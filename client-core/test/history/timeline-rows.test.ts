@@ -3,13 +3,13 @@ import {
   buildTimelineRows,
   findRowIndex,
 } from '../../src/history/timeline-rows';
-import { textContext } from '../units/text-context';
+import { textContext } from '../support/text-context';
 import {
   buildPeriod,
   buildPosition,
   buildSampleTrack,
   getTimeMs,
-} from './track-factories';
+} from '../support/track-factories';
 
 function buildRows(overrides = {}, isOngoing = false) {
   return buildTimelineRows(decodeTrack(buildSampleTrack(overrides)), {

@@ -3,7 +3,7 @@ import {
   describePreview,
   listPreviewNotes,
 } from '../../src/imports/import-text';
-import { textContext } from '../units/text-context';
+import { textContext } from '../support/text-context';
 
 const { t } = textContext;
 

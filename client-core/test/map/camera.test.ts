@@ -6,7 +6,7 @@ import {
   STREET_ZOOM,
 } from '../../src/map/camera';
 import { toLinePositions } from '../../src/map/shapes';
-import { ORIGIN } from '../units/unit-factories';
+import { ORIGIN } from '../support/unit-factories';
 
 const SIZE = { width: 400, height: 800 };
 const ANTIMERIDIAN_POINTS = [

@@ -1,3 +1,4 @@
+import { buildUnit } from '../../../dev/api-stand-in/factories';
 import { getBounds, getCameraBounds } from '../../src/map/camera';
 import {
   clusterUnits,
@@ -8,11 +9,10 @@ import {
 } from '../../src/map/unit-clusters';
 import {
   buildLocatedUnit,
-  buildUnit,
   buildUnitGrid,
   getOffsetPoint,
   ORIGIN,
-} from '../units/unit-factories';
+} from '../support/unit-factories';
 
 /** One pixel is about 3 m. */
 const ZOOM = 14;

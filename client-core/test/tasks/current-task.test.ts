@@ -1,4 +1,4 @@
-import { buildTask } from '../../../dev/api-stand-in/handlers/chat-handlers';
+import { buildTask } from '../../../dev/api-stand-in/factories';
 import { getCurrentTask } from '../../src/tasks/current-task';
 import { taskReceived, taskSlice } from '../../src/tasks/task-slice';
 import { getTaskSteps } from '../../src/tasks/task-states';

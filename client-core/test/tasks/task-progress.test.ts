@@ -1,4 +1,4 @@
-import { buildTask } from '../../../dev/api-stand-in/handlers/chat-handlers';
+import { buildTask } from '../../../dev/api-stand-in/factories';
 import { resyncRequested } from '../../src/realtime/connection-slice';
 import { getCurrentTask } from '../../src/tasks/current-task';
 import { taskPagesApi } from '../../src/tasks/task-pages-api';

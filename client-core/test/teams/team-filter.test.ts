@@ -1,12 +1,12 @@
+import { buildUnit } from '../../../dev/api-stand-in/factories';
 import { attachMembers, describeMembers } from '../../src/teams/team-members';
 import { EMPTY_UNIT_FILTER } from '../../src/units/unit-filter';
 import {
   selectFilteredUnitIds,
   selectStatusCounts,
 } from '../../src/units/unit-selectors';
-import { textContext } from '../units/text-context';
-import { buildUnit } from '../units/unit-factories';
-import { createUnitStore } from '../units/unit-store';
+import { textContext } from '../support/text-context';
+import { createUnitStore } from '../support/unit-store';
 
 const member = buildUnit({ name: 'Van 1', kind: 'vehicle', teamId: 'north' });
 const nonMember = buildUnit({ name: 'Van 2', kind: 'vehicle', teamId: null });

@@ -1,6 +1,7 @@
+import { buildUnit } from '../../../dev/api-stand-in/factories';
 import { describeUnit } from '../../src/units/unit-description';
-import { textContext } from './text-context';
-import { buildLocatedUnit, buildUnit } from './unit-factories';
+import { textContext } from '../support/text-context';
+import { buildLocatedUnit } from '../support/unit-factories';
 
 const context = { ...textContext, nowMs: Date.parse('2027-01-12T10:42:00Z') };
 const SHIFT = { shiftId: 'shift', shiftStartedAt: '2027-01-12T08:00:00.000Z' };

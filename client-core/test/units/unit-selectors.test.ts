@@ -1,11 +1,12 @@
+import { buildUnit } from '../../../dev/api-stand-in/factories';
 import { EMPTY_UNIT_FILTER } from '../../src/units/unit-filter';
 import {
   selectFilteredUnits,
   selectStatusCounts,
   selectUnmappedUnitIds,
 } from '../../src/units/unit-selectors';
-import { buildLocatedUnit, buildUnit } from './unit-factories';
-import { createUnitStore } from './unit-store';
+import { buildLocatedUnit } from '../support/unit-factories';
+import { createUnitStore } from '../support/unit-store';
 
 const unreportedUnit = buildUnit({
   name: 'Van 10',

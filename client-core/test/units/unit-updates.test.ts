@@ -1,8 +1,12 @@
 import { MINUTE_MS } from '../../src/format/durations';
 import { clockOffsetMeasured } from '../../src/realtime/connection-slice';
 import { selectUnit } from '../../src/units/unit-selectors';
-import { applyFix, buildLocatedUnit, getOffsetPoint } from './unit-factories';
-import { createUnitStore } from './unit-store';
+import {
+  applyFix,
+  buildLocatedUnit,
+  getOffsetPoint,
+} from '../support/unit-factories';
+import { createUnitStore } from '../support/unit-store';
 
 let unit;
 let otherUnit;

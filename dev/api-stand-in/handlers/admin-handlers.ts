@@ -1,12 +1,8 @@
 import type { ArchivedUnit } from '@crewlight/client-core/api/generated-api';
 import { DAY_MS } from '@crewlight/client-core/format/durations';
+import { buildDeletionRequest, buildUnit, buildUser } from '../factories';
 import { getById, type Handlers } from '../handler';
-import {
-  buildDeletionRequest,
-  buildUnit,
-  buildUser,
-  type StandInData,
-} from '../stand-in-data';
+import type { StandInData } from '../stand-in-data';
 
 export const ACTIVATION_CODE = 'K7QM-2XWD-9HTB';
 

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type {
   Task,
   TaskTransition,
@@ -8,35 +7,9 @@ import {
   isTaskOpen,
   isTaskOverdue,
 } from '@crewlight/client-core/tasks/task-states';
+import { buildTask } from '../factories';
 import { getById, StandInError, type Handlers } from '../handler';
 import type { StandInData } from '../stand-in-data';
-
-export function buildTask(overrides: Partial<Task> = {}): Task {
-  const { createdBy = randomUUID() } = overrides;
-  const createdAt = new Date().toISOString();
-  return {
-    id: randomUUID(),
-    unitId: randomUUID(),
-    vehicleName: null,
-    assigneeId: randomUUID(),
-    assigneeName: 'Jonas Weber',
-    createdBy,
-    creatorName: 'Marta Roth',
-    conversationId: randomUUID(),
-    title: 'Replace boiler valve',
-    note: null,
-    targetLat: null,
-    targetLon: null,
-    targetAddress: null,
-    dueAt: null,
-    state: 'sent',
-    transitions: [{ state: 'sent', userId: createdBy, occurredAt: createdAt }],
-    version: 1,
-    createdAt,
-    updatedAt: createdAt,
-    ...overrides,
-  };
-}
 
 export function applyTransition(task: Task, transition: TaskTransition): void {
   task.state = transition.state;
@@ -44,7 +17,7 @@ export function applyTransition(task: Task, transition: TaskTransition): void {
   task.version += 1;
 }
 
-/** Messages need a socket, so conversations come from the fake Socket.IO server in test/chat/support. */
+/** Messages need a socket, so conversations come from the fake Socket.IO server in test/fakes. */
 export function createChatHandlers(data: StandInData): Handlers {
   const listUsers = () => data.accounts.map(({ user }) => user);
   return {

@@ -9,7 +9,7 @@ import type {
   AppServices,
   DateTimePickerProps,
 } from '../../src/services/app-services';
-import { createFakeMapServices } from '../map/fake-map-services';
+import { createFakeMapServices } from './fake-map-services';
 
 /** A test answers it with `fireEvent(screen.getByTestId('date-time-picker'), 'confirm', date)`. */
 function FakeDateTimePicker({ title }: DateTimePickerProps) {

@@ -3,7 +3,7 @@ import {
   buildConversation,
   buildMember,
   buildMessage,
-} from '../../../client-core/test/chat/chat-factories';
+} from '../../client-core/test/support/chat-factories';
 
 const PAGE_SIZE = 50;
 

@@ -1,14 +1,12 @@
 import type { Task, TaskState } from '@crewlight/client-core/api/generated-api';
 import { waitFor } from '@testing-library/react-native';
-import {
-  applyTransition,
-  buildTask,
-} from '../../../dev/api-stand-in/handlers/chat-handlers';
-import { addUser, startTestApi } from '../../support/test-api';
-import { renderSignedIn } from '../../support/test-phone';
-import { pressButton, pressControl } from '../../support/user-actions';
-import { createFakeConversation } from './fake-conversation';
-import { startFakeSocketServer } from './fake-socket-server';
+import { buildTask } from '../../dev/api-stand-in/factories';
+import { applyTransition } from '../../dev/api-stand-in/handlers/chat-handlers';
+import { createFakeConversation } from '../fakes/fake-conversation';
+import { startFakeSocketServer } from '../fakes/fake-socket-server';
+import { addUser, startTestApi } from './test-api';
+import { renderSignedIn } from './test-phone';
+import { pressButton, pressControl } from './user-actions';
 
 /** Starts the API stand-in and the fake socket server for one manager, one employee and their conversation. */
 export async function startChatBackend() {

@@ -1,7 +1,7 @@
 import { encode } from '@googlemaps/polyline-codec';
 import type { Track } from '../../src/api/generated-api';
 import { MINUTE_MS } from '../../src/format/durations';
-import { buildFix, getOffsetPoint } from '../units/unit-factories';
+import { buildFix, getOffsetPoint } from './unit-factories';
 
 const START_MS = Date.parse('2026-01-12T08:00:00Z');
 
@@ -37,7 +37,7 @@ export function buildPosition(minuteOffset: number, northM: number) {
   };
 }
 
-export function buildAddress(name: string) {
+function buildAddress(name: string) {
   return {
     name,
     settlement: 'Veldmark',

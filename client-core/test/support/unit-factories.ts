@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { buildUnit } from '../../../dev/api-stand-in/stand-in-data';
+import { buildUnit } from '../../../dev/api-stand-in/factories';
 import type { Fix, Unit } from '../../src/api/generated-api';
 import { MINUTE_MS } from '../../src/format/durations';
-
-export { buildUnit };
 
 export const ORIGIN = { lat: 52.05, lon: 7.35 };
 

@@ -1,7 +1,7 @@
 import { Server } from 'socket.io';
-import type { ApiStandIn } from '../../../dev/api-stand-in/api-stand-in';
-import { StandInError } from '../../../dev/api-stand-in/handler';
-import { addCleanup } from '../../support/cleanup';
+import type { ApiStandIn } from '../../dev/api-stand-in/api-stand-in';
+import { StandInError } from '../../dev/api-stand-in/handler';
+import { addCleanup } from '../support/cleanup';
 
 /**
  * Attaches a Socket.IO server to the API stand-in. `handlers` maps the name of a

@@ -1,6 +1,6 @@
 import { api, type Unit } from '../../src/api/generated-api';
 import { FLUSH_DELAY_MS, startUnitUpdates } from '../../src/units/unit-updates';
-import { createTestStore } from '../support/test-store';
+import { createTestStore } from './test-store';
 
 /** Returns a store that has loaded `units` and receives their updates. Requires fake timers. */
 export async function createUnitStore(units: Unit[]) {

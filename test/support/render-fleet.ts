@@ -3,10 +3,10 @@ import { selectSocketState } from '@crewlight/client-core/realtime/connection-sl
 import { selectUnitListQuery } from '@crewlight/client-core/units/unit-selectors';
 import { waitFor } from '@testing-library/react-native';
 import type { Handlers } from '../../dev/api-stand-in/handler';
-import { startFakeSocketServer } from '../chat/support/fake-socket-server';
-import { addUser, startTestApi } from '../support/test-api';
-import { startPhone } from '../support/test-phone';
-import type { FakeMapServices } from './fake-map-services';
+import type { FakeMapServices } from '../fakes/fake-map-services';
+import { startFakeSocketServer } from '../fakes/fake-socket-server';
+import { addUser, startTestApi } from './test-api';
+import { startPhone } from './test-phone';
 
 interface FleetOptions {
   role?: Role;

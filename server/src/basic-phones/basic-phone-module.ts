@@ -1,15 +1,24 @@
 import { ADMIN_ROLES, MANAGER_ROLES } from '../auth/caller.ts';
+import { SECOND_MS } from '../clock.ts';
 import { idParamsSchema } from '../http/common-schemas.ts';
 import { defineRoute } from '../http/route.ts';
 import type { ServerModule } from '../server-module.ts';
 import { unitSchema } from '../units/unit-schemas.ts';
 import { requestConsent, requestPosition } from './basic-phone-service.ts';
+import { sendQueuedConsentRequests } from './consent-queue-service.ts';
 
 const GATEWAY_ERRORS = {
   502: 'The gateway did not accept the request (gatewayUnavailable). It can be repeated at once.',
 };
 
 export const basicPhoneModule: ServerModule = {
+  jobs: [
+    {
+      name: 'send-consent-requests',
+      intervalMs: SECOND_MS,
+      run: sendQueuedConsentRequests,
+    },
+  ],
   routes: [
     defineRoute({
       operationId: 'requestPosition',

@@ -13,6 +13,7 @@ import {
 import type { Unit } from '../units/unit-schemas.ts';
 import { scheduleUnitUpdate } from '../units/unit-updates.ts';
 import { getUnit } from '../units/unit-view-repository.ts';
+import { deleteConsentRequest } from './consent-queue-repository.ts';
 import { GatewayError, sendLimitedRequest } from './limited-request.ts';
 import {
   CONSENT_REQUEST_LIMIT,
@@ -67,6 +68,8 @@ export async function requestConsent(
     send: phoneNumber =>
       gateway.requestConsent({ phoneNumber, companyId, companyName }),
   });
+  // An imported phone is also in the queue, which would text it again.
+  await deleteConsentRequest(database, companyId, unitId);
   return getUnit(database, companyId, unitId, clock.now());
 }
 

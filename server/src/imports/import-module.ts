@@ -1,7 +1,6 @@
 import type { Request } from 'express';
 import { z } from 'zod';
 import { ADMIN_ROLES } from '../auth/caller.ts';
-import { SECOND_MS } from '../clock.ts';
 import { defineRoute } from '../http/route.ts';
 import type { ServerModule } from '../server-module.ts';
 import {
@@ -9,7 +8,6 @@ import {
   SPREADSHEET_CONTENT_TYPES,
   spreadsheetFormatSchema,
 } from '../spreadsheets/spreadsheet-writer.ts';
-import { sendQueuedConsentRequests } from './consent-queue-service.ts';
 import {
   activationSheetInputSchema,
   importOptionsSchema,
@@ -32,13 +30,6 @@ function getFileContent({ body }: Request): Buffer {
 }
 
 export const importModule: ServerModule = {
-  jobs: [
-    {
-      name: 'send-consent-requests',
-      intervalMs: SECOND_MS,
-      run: sendQueuedConsentRequests,
-    },
-  ],
   routes: [
     defineRoute({
       operationId: 'downloadImportTemplate',

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../app-context.ts';
 import type { Actor } from '../audit/audit-recorder.ts';
+import { enqueueConsentRequests } from '../basic-phones/consent-queue-repository.ts';
 import { splitIntoBatches } from '../collections.ts';
 import { lockCompany } from '../companies/company-repository.ts';
 import type { Database } from '../database/connection.ts';
@@ -10,7 +11,6 @@ import { insertTeams } from '../teams/team-repository.ts';
 import { registerUnits } from '../units/unit-admin-service.ts';
 import { insertInvitedUsers } from '../users/invitation-service.ts';
 import type { Invitation } from '../users/user-schemas.ts';
-import { enqueueConsentRequests } from './consent-queue-repository.ts';
 import { planImport, type ImportPlan, type PlannedRow } from './import-plan.ts';
 import type {
   ImportOptions,

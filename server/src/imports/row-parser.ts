@@ -39,7 +39,7 @@ const DEFAULT_VALUES = {
   phoneNumber: { source: 'network', kind: 'employee' },
 };
 
-export type RowValues = z.output<typeof rowValuesSchema>;
+type RowValues = z.output<typeof rowValuesSchema>;
 
 export interface ValidRow {
   rowNumber: number;

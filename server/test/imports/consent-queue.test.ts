@@ -6,7 +6,7 @@ import {
   generatePhoneNumber,
   reportConsent,
 } from '../support/tracking-factories.ts';
-import { importFile } from './import-requests.ts';
+import { importFile } from './support/import-requests.ts';
 
 const server = await startTestServer();
 const { requestConsent } = server.gateway;
@@ -39,6 +39,15 @@ it('sends one request when two processes run the job', async () => {
 
 it('does not repeat a request that the gateway accepted', async () => {
   await sendRequests();
+  server.clock.advanceBy(2 * HOUR_MS);
+
+  await sendRequests();
+
+  expect(requestConsent).toHaveBeenCalledOnce();
+});
+
+it('does not repeat a request that an admin sent first', async () => {
+  await admin.post(`/units/${phone.id}/consent-requests`).expect(202);
   server.clock.advanceBy(2 * HOUR_MS);
 
   await sendRequests();

@@ -8,7 +8,7 @@ import {
   postFile,
   previewFile,
   replaceInSheetXml,
-} from './import-requests.ts';
+} from './support/import-requests.ts';
 
 const server = await startTestServer();
 const { admin } = await createCompany(server);

@@ -5,7 +5,7 @@ import {
   createBasicPhone,
   createTracker,
 } from '../support/tracking-factories.ts';
-import { buildXlsx, previewFile } from './import-requests.ts';
+import { buildXlsx, previewFile } from './support/import-requests.ts';
 
 const server = await startTestServer();
 let admin;

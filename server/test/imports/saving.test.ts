@@ -14,7 +14,7 @@ import {
   importFile,
   postFile,
   previewFile,
-} from './import-requests.ts';
+} from './support/import-requests.ts';
 
 const SAMPLE_URL = new URL(
   '../../dev/import-samples/new-branch.csv',

@@ -1,9 +1,9 @@
 import type { AppContext } from '../app-context.ts';
-import { requestConsent } from '../basic-phones/basic-phone-service.ts';
 import { addMilliseconds, MINUTE_MS } from '../clock.ts';
 import { ApiError } from '../http/api-error.ts';
 import type { UnitKey } from '../units/unit-schemas.ts';
 import { getUnit } from '../units/unit-view-repository.ts';
+import { requestConsent } from './basic-phone-service.ts';
 import {
   claimConsentRequests,
   deleteConsentRequest,
@@ -18,11 +18,12 @@ async function sendQueuedRequest(
 ): Promise<void> {
   const { database, clock } = context;
   const unit = await getUnit(database, companyId, unitId, clock.now());
-  try {
-    if (unit.consentState === 'pending' && !unit.archivedAt) {
-      await requestConsent(context, { companyId, userId: null }, unitId);
-    }
+  if (unit.consentState !== 'pending' || unit.archivedAt) {
     await deleteConsentRequest(database, companyId, unitId);
+    return;
+  }
+  try {
+    await requestConsent(context, { companyId, userId: null }, unitId);
   } catch (error) {
     // After a gateway failure or the hourly limit, the request stays queued.
     if (!(error instanceof ApiError)) {

@@ -51,7 +51,7 @@ export const alertReadInputSchema = z
   })
   .meta({ id: 'AlertReadInput' });
 
-export type AlertKind = z.output<typeof alertKindSchema>;
+type AlertKind = z.output<typeof alertKindSchema>;
 export type AlertSettings = z.output<typeof alertSettingsSchema>;
 export type AlertSettingsChanges = z.output<typeof alertSettingsChangesSchema>;
 export type AlertPage = z.output<typeof alertPageSchema>;

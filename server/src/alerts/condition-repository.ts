@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { addMilliseconds, DAY_MS } from '../clock.ts';
 import type { Database } from '../database/connection.ts';
 import { getExpiryCutoff } from '../shifts/shift-rules.ts';
+import { IS_TASK_OPEN } from '../tasks/task-list-repository.ts';
 import { OFFLINE_THRESHOLD_MS } from '../units/unit-status.ts';
 import type { NewAlert } from './alert-schemas.ts';
 
@@ -13,7 +14,7 @@ const RECHARGED_BATTERY_PCT = 30;
 /** Without a limit, a task would be reported again once retention has deleted its alert. */
 const MAX_OVERDUE_AGE_MS = DAY_MS;
 
-export interface ConditionAlert extends NewAlert {
+interface ConditionAlert extends NewAlert {
   companyId: string;
 }
 
@@ -91,7 +92,7 @@ export async function listOverdueAlerts(
   const { rows } = await sql<ConditionAlert>`
     SELECT company_id, unit_id, 'taskOverdue' AS kind, id AS task_id, id AS episode_key, due_at AS occurred_at
     FROM tasks
-    WHERE state IN ('sent', 'accepted', 'arrived')
+    WHERE ${IS_TASK_OPEN}
       AND coalesce(due_at, 'infinity') BETWEEN ${addMilliseconds(now, -MAX_OVERDUE_AGE_MS)} AND ${now}
       AND NOT EXISTS (SELECT FROM alerts WHERE company_id = tasks.company_id AND task_id = tasks.id)`.execute(
     database,

@@ -34,30 +34,6 @@ export async function listStaleMarks(
   return rows;
 }
 
-/**
- * A mark stays if its unit changed after `listStaleMarks`, or is changing now.
- * Call this last in `transaction`, because ingest waits for the cleared rows.
- */
-export async function clearStaleMarks(
-  transaction: Database,
-  companyId: string,
-  column: StaleColumn,
-  marks: StaleMark[],
-): Promise<void> {
-  await sql`
-    UPDATE latest_positions SET ${sql.ref(column)} = NULL
-    WHERE company_id = ${companyId} AND unit_id IN (
-      SELECT unit_id
-      FROM latest_positions AS latest
-      JOIN unnest(
-        ${marks.map(mark => mark.unitId)}::uuid[],
-        ${marks.map(mark => mark.version)}::integer[]
-      ) AS marks (unit_id, version) USING (unit_id, version)
-      WHERE company_id = ${companyId}
-      FOR UPDATE OF latest SKIP LOCKED
-    )`.execute(transaction);
-}
-
 /** For a change other than a new fix, such as a shift's pause or end. */
 export async function markHistoryStale(
   transaction: Database,

@@ -25,7 +25,7 @@ const XLSX_CELL_FORMATS = {
 
 const DEFAULT_COLUMN_WIDTH = 18;
 
-export type CellValue = string | number | Date | null;
+type CellValue = string | number | Date | null;
 
 export interface SheetColumn<Row> {
   header: string;

@@ -3,7 +3,7 @@ import type { Database } from '../database/connection.ts';
 import type { TaskPage, TaskQuery } from './task-schemas.ts';
 
 // These expressions repeat the partial indexes on `tasks`, so that PostgreSQL uses them.
-const IS_TASK_OPEN = sql<boolean>`tasks.state IN ('sent', 'accepted', 'arrived')`;
+export const IS_TASK_OPEN = sql<boolean>`tasks.state IN ('sent', 'accepted', 'arrived')`;
 const IS_TASK_CLOSED = sql<boolean>`tasks.state IN ('done', 'cancelled')`;
 const OPEN_SORT_KEY = sql`coalesce(due_at, 'infinity'), created_at, id`;
 const CLOSED_SORT_KEY = sql`updated_at, id`;

@@ -7,7 +7,10 @@ import type { ArchivedUnit, UnitInput, UnitKey } from './unit-schemas.ts';
 export type StoredUnit = Selectable<Units>;
 export type NewUnit = UnitInput & { id: string; teamId?: string };
 
-/** Waits for the unit's running ingest, and blocks further ingest until `transaction` ends. */
+/**
+ * Waits for the unit's running ingest, and blocks further ingest until `transaction` ends.
+ * To avoid deadlocks, lock rows in this order: company, unit, task, conversation.
+ */
 export function lockUnit(
   transaction: Database,
   companyId: string,

@@ -1,10 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { SECOND_MS } from '../../src/clock.ts';
-import {
-  clearStaleMarks,
-  listStaleMarks,
-} from '../../src/fixes/stale-mark-repository.ts';
+import { listStaleMarks } from '../../src/fixes/stale-mark-repository.ts';
 import {
   claimStaleMarks,
   clearClaimedMarks,
@@ -144,26 +141,5 @@ describe('visit evaluation', () => {
     expect(
       await listStaleMarks(database, companyId, 'visitsReplayFrom', unitIds),
     ).toMatchObject([{ staleFrom: new Date(toTimestamp('11:00')) }]);
-  });
-});
-
-describe('clearStaleMarks', () => {
-  it('keeps the mark of a unit that has uploaded since it was listed', async () => {
-    const { companyId, employee } = await createVisitScenario(server);
-    const listMarks = database =>
-      listStaleMarks(database, companyId, 'totalsStaleFrom', [
-        employee.user.unitId,
-      ]);
-    await uploadFixes(server, employee, buildInsideFixes('10:00'));
-
-    await server.database.transaction().execute(async transaction => {
-      const marks = await listMarks(transaction);
-      await uploadFixes(server, employee, buildInsideFixes('09:00'));
-      await clearStaleMarks(transaction, companyId, 'totalsStaleFrom', marks);
-    });
-
-    expect(await listMarks(server.database)).toMatchObject([
-      { staleFrom: new Date(toTimestamp('09:00')) },
-    ]);
   });
 });

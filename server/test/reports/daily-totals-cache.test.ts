@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { listStaleMarks } from '../../src/fixes/stale-mark-repository.ts';
 import {
+  clearTotalsMarks,
   completeLeases,
   insertLeases,
   listStoredTotals,
@@ -9,7 +11,7 @@ import { buildPeriod, toTimestamp } from '../support/test-times.ts';
 import { createShift, uploadFixes } from '../support/tracking-factories.ts';
 import {
   buildRoute,
-  createScenario,
+  createReportScenario,
   DAY,
   getReport,
   uploadRoute,
@@ -22,7 +24,7 @@ const getDistanceM = async client =>
 
 /** The van drives 1 km at 02:00 UTC on DAY. */
 async function createDrive() {
-  const scenario = await createScenario(server);
+  const scenario = await createReportScenario(server);
   await uploadRoute(server, scenario.van, toTimestamp('02:00'), [0, 1_000]);
   return scenario;
 }
@@ -64,7 +66,7 @@ describe('cached daily totals', () => {
   });
 
   it('exclude a pause that is uploaded later', async () => {
-    const { admin, employee } = await createScenario(server);
+    const { admin, employee } = await createReportScenario(server);
     const period = buildPeriod('08:00', '16:00');
     const shift = await createShift(server, employee, period);
     await uploadFixes(
@@ -148,5 +150,23 @@ describe('cached daily totals', () => {
     );
 
     expect(distancesM).toEqual(Array(20).fill(1_000));
+  });
+});
+
+describe('clearTotalsMarks', () => {
+  it('keeps the mark of a unit that uploaded after it was listed', async () => {
+    const { companyId, van } = await createDrive();
+    const listMarks = database =>
+      listStaleMarks(database, companyId, 'totalsStaleFrom', [van.id]);
+
+    await server.database.transaction().execute(async transaction => {
+      const marks = await listMarks(transaction);
+      await uploadRoute(server, van, toTimestamp('01:00'), [0]);
+      await clearTotalsMarks(transaction, companyId, marks);
+    });
+
+    expect(await listMarks(server.database)).toMatchObject([
+      { staleFrom: new Date(toTimestamp('01:00')) },
+    ]);
   });
 });

@@ -13,7 +13,7 @@ import {
   uploadFixes,
 } from '../support/tracking-factories.ts';
 import {
-  createScenario,
+  createReportScenario,
   DAY,
   TWO_DAYS,
   uploadRoute,
@@ -51,7 +51,7 @@ async function downloadGpx(client, unitId) {
 
 describe('spreadsheet export', () => {
   it('writes a timesheet to XLSX with local dates and decimal hours', async () => {
-    const { manager, employee } = await createScenario(server);
+    const { manager, employee } = await createReportScenario(server);
     await createShift(server, employee, SHIFT_WITH_PAUSE);
 
     expect(await downloadXlsxRows(manager, 'timesheet')).toEqual([
@@ -79,7 +79,7 @@ describe('spreadsheet export', () => {
   });
 
   it('writes one line per employee in the unitTotals view', async () => {
-    const { manager, employee } = await createScenario(server);
+    const { manager, employee } = await createReportScenario(server);
     await createShift(server, employee, buildPeriod('12:00'));
 
     expect(
@@ -94,7 +94,7 @@ describe('spreadsheet export', () => {
   });
 
   it('writes distances in miles on request', async () => {
-    const { manager, van } = await createScenario(server);
+    const { manager, van } = await createReportScenario(server);
     await uploadRoute(server, van, toTimestamp('08:00'), [0, 2_000]);
 
     expect(
@@ -106,7 +106,7 @@ describe('spreadsheet export', () => {
   });
 
   it('writes a visit with its geofence', async () => {
-    const { manager, van } = await createScenario(server);
+    const { manager, van } = await createReportScenario(server);
     await createGeofence(server, manager);
     await uploadRoute(server, van, toTimestamp('08:00'), Array(16).fill(0));
     await server.runJob('evaluate-visits');
@@ -118,7 +118,7 @@ describe('spreadsheet export', () => {
   });
 
   it('keeps a name and a title that start with = as text in both formats', async () => {
-    const { companyId, manager } = await createScenario(
+    const { companyId, manager } = await createReportScenario(
       server,
       toTimestamp('08:00'),
     );
@@ -137,7 +137,7 @@ describe('spreadsheet export', () => {
 
 describe('GPX export', () => {
   it('is a GPX 1.1 document with the position and time of each fix', async () => {
-    const { manager, van } = await createScenario(server);
+    const { manager, van } = await createReportScenario(server);
     await uploadRoute(server, van, toTimestamp('08:00'), [0]);
 
     expect(
@@ -159,7 +159,7 @@ describe('GPX export', () => {
   });
 
   it('starts a new segment after a pause', async () => {
-    const { employee } = await createScenario(server);
+    const { employee } = await createReportScenario(server);
     await createShift(server, employee, SHIFT_WITH_PAUSE);
     await uploadFixes(
       server,
@@ -175,7 +175,7 @@ describe('GPX export', () => {
   });
 
   it('omits an outlier', async () => {
-    const { manager, van } = await createScenario(server);
+    const { manager, van } = await createReportScenario(server);
     await uploadRoute(server, van, toTimestamp('08:00'), [0, 50_000, 100]);
 
     expect((await downloadGpx(manager, van.id)).match(/<trkpt /g)).toHaveLength(
@@ -184,7 +184,7 @@ describe('GPX export', () => {
   });
 
   it('has every fix of a track that exceeds the write buffer', async () => {
-    const { manager, van } = await createScenario(server);
+    const { manager, van } = await createReportScenario(server);
     await uploadRoute(server, van, DAY.from, Array(1_000).fill(0));
 
     expect((await downloadGpx(manager, van.id)).match(/<trkpt /g)).toHaveLength(
@@ -193,7 +193,7 @@ describe('GPX export', () => {
   });
 
   it("escapes markup and replaces control characters in the unit's name", async () => {
-    const { admin } = await createScenario(server);
+    const { admin } = await createReportScenario(server);
     const tracker = await createTracker(admin, { name: 'Smit & Son\u0001<1>' });
 
     expect(await downloadGpx(admin, tracker.id)).toContain(
@@ -202,7 +202,7 @@ describe('GPX export', () => {
   });
 
   it("returns 404 to an employee for another unit's track", async () => {
-    const { employee, van } = await createScenario(server);
+    const { employee, van } = await createReportScenario(server);
 
     expect(
       (await employee.get(`/units/${van.id}/track/export`, DAY)).status,

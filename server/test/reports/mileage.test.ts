@@ -8,7 +8,7 @@ import {
   uploadFixes,
 } from '../support/tracking-factories.ts';
 import {
-  createScenario,
+  createReportScenario,
   DAY,
   getReport,
   TWO_DAYS,
@@ -19,7 +19,7 @@ const server = await startTestServer();
 
 describe('mileage report', () => {
   it("has History's figures for a day", async () => {
-    const { manager, van } = await createScenario(server);
+    const { manager, van } = await createReportScenario(server);
     await uploadRoute(
       server,
       van,
@@ -39,7 +39,7 @@ describe('mileage report', () => {
   });
 
   it('sums the rows by unit, by day and overall', async () => {
-    const { admin, van } = await createScenario(server);
+    const { admin, van } = await createReportScenario(server);
     const truck = await createTracker(admin, { name: 'Truck' });
     await uploadRoute(server, van, '2027-01-12T08:00Z', [0, 1_000]);
     await uploadRoute(server, van, '2027-01-13T08:00Z', [0, 200]);
@@ -61,7 +61,10 @@ describe('mileage report', () => {
   });
 
   it('counts the last hour of a 25-hour day in that day', async () => {
-    const { manager, van } = await createScenario(server, '2026-10-26T12:00Z');
+    const { manager, van } = await createReportScenario(
+      server,
+      '2026-10-26T12:00Z',
+    );
     const day = {
       from: '2026-10-24T22:00:00.000Z',
       to: '2026-10-25T23:00:00.000Z',
@@ -76,7 +79,7 @@ describe('mileage report', () => {
   });
 
   it('includes a removed unit', async () => {
-    const { admin, van } = await createScenario(server);
+    const { admin, van } = await createReportScenario(server);
     await uploadRoute(server, van, toTimestamp('08:00'), [0, 1_000]);
     await admin.delete(`/units/${van.id}`).expect(204);
 
@@ -88,7 +91,7 @@ describe('mileage report', () => {
   });
 
   it('has no row for a day whose fixes are all too coarse to draw', async () => {
-    const { manager, employee } = await createScenario(server);
+    const { manager, employee } = await createReportScenario(server);
     await createShift(server, employee, buildPeriod('08:00', '16:00'));
     await uploadFixes(server, employee, [
       buildFix('09:00', 0, { accuracyM: 800 }),

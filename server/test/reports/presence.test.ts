@@ -10,7 +10,7 @@ import {
   uploadTrackerRecords,
 } from '../support/tracking-factories.ts';
 import {
-  createScenario,
+  createReportScenario,
   DAY,
   getReport,
   uploadRoute,
@@ -25,7 +25,7 @@ const searchPresence = (client, query = {}) =>
 
 /** Returns the passages of a van that reports `offsetsM` north of ORIGIN, one a minute from 08:00. */
 async function listPassages(offsetsM, query = {}) {
-  const { manager, van } = await createScenario(server);
+  const { manager, van } = await createReportScenario(server);
   await uploadRoute(server, van, toTimestamp('08:00'), offsetsM);
   return (await searchPresence(manager, query)).flatMap(
     presence => presence.passages,
@@ -97,7 +97,7 @@ describe('presence search', () => {
   });
 
   it('assumes no path through a gap', async () => {
-    const { manager, van } = await createScenario(server);
+    const { manager, van } = await createReportScenario(server);
     await uploadRoute(server, van, toTimestamp('08:00'), [-600]);
     await uploadRoute(server, van, toTimestamp('08:30'), [600]);
 
@@ -105,7 +105,7 @@ describe('presence search', () => {
   });
 
   it('assumes no path through a pause', async () => {
-    const { manager, employee } = await createScenario(server);
+    const { manager, employee } = await createReportScenario(server);
     await createShift(server, employee, {
       ...buildPeriod('08:00', '16:00'),
       pauses: [buildPeriod('09:01', '09:02')],
@@ -119,7 +119,7 @@ describe('presence search', () => {
   });
 
   it('finds a unit across the antimeridian', async () => {
-    const { manager, van } = await createScenario(server);
+    const { manager, van } = await createReportScenario(server);
     await uploadTrackerRecords(server, van, [
       { lat: -16.8, lon: 179.9998, ts: toTimestamp('08:00') },
     ]);
@@ -130,7 +130,7 @@ describe('presence search', () => {
   });
 
   it('finds a removed unit', async () => {
-    const { admin, van } = await createScenario(server);
+    const { admin, van } = await createReportScenario(server);
     await uploadRoute(server, van, toTimestamp('08:00'), [0]);
     await admin.delete(`/units/${van.id}`).expect(204);
 
@@ -149,7 +149,7 @@ describe('presence search', () => {
     ['radiusM', 0],
     ['radiusM', 5_001],
   ])('rejects %s=%s', async (field, value) => {
-    const { manager } = await createScenario(server);
+    const { manager } = await createReportScenario(server);
 
     const response = await manager.get('/reports/presence', {
       ...DAY,

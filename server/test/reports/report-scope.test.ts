@@ -11,7 +11,7 @@ import {
   uploadFixes,
 } from '../support/tracking-factories.ts';
 import {
-  createScenario,
+  createReportScenario,
   DAY,
   getReport,
   uploadRoute,
@@ -25,7 +25,7 @@ const server = await startTestServer();
 
 /** The van and a truck both drive on DAY. Only the van is in `team`. */
 async function createFleet() {
-  const { admin, van } = await createScenario(server);
+  const { admin, van } = await createReportScenario(server);
   const truck = await createTracker(admin, { name: 'Truck' });
   await uploadRoute(server, van, toTimestamp('08:00'), [0, 1_000]);
   await uploadRoute(server, truck, toTimestamp('08:00'), [0, 1_000]);
@@ -36,7 +36,7 @@ async function createFleet() {
 }
 
 async function createLocatedEmployee() {
-  const scenario = await createScenario(server);
+  const scenario = await createReportScenario(server);
   await createShift(server, scenario.employee, buildPeriod('08:00', '16:00'));
   await uploadFixes(server, scenario.employee, [buildFix('09:00')]);
   return scenario;
@@ -94,7 +94,7 @@ describe('report scope', () => {
     ['rangeReversed', { from: DAY.to, to: DAY.from }],
     ['rangeTooLong', { from: DECEMBER.from, to: DAY.to }],
   ])('rejects a range with %s', async (code, range) => {
-    const { manager } = await createScenario(server);
+    const { manager } = await createReportScenario(server);
 
     expect(await manager.get('/reports/timesheet', range)).toMatchObject({
       status: 400,
@@ -103,7 +103,7 @@ describe('report scope', () => {
   });
 
   it('rejects more than 1,000 units for 31 days', async () => {
-    const { companyId, manager } = await createScenario(server);
+    const { companyId, manager } = await createReportScenario(server);
     const unit = { companyId, name: 'Van', kind: 'vehicle', source: 'tracker' };
     await server.database
       .insertInto('units')
@@ -121,7 +121,7 @@ describe('report access', () => {
   it.each([...REPORT_NAMES, 'timesheet/export', 'presence'])(
     'refuses %s to an employee',
     async name => {
-      const { employee } = await createScenario(server);
+      const { employee } = await createReportScenario(server);
 
       expect((await employee.get(`/reports/${name}`, FULL_QUERY)).status).toBe(
         403,
@@ -131,7 +131,7 @@ describe('report access', () => {
 
   it("omits another company's units", async () => {
     await createFleet();
-    const { manager } = await createScenario(server);
+    const { manager } = await createReportScenario(server);
 
     expect((await getReport(manager, 'mileage')).rows).toEqual([]);
   });
@@ -141,7 +141,7 @@ describe('report access', () => {
     async parameter => {
       const { truck, team } = await createFleet();
       const ids = { unitId: truck.id, teamId: team.id };
-      const { manager } = await createScenario(server);
+      const { manager } = await createReportScenario(server);
 
       const response = await manager.get('/reports/mileage', {
         ...DAY,

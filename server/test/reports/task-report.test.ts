@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../../src/clock.ts';
 import { applyTaskStates, createTask } from '../support/chat-factories.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { toTimestamp } from '../support/test-times.ts';
-import { createScenario, getReport } from './support/report-scenario.ts';
+import { createReportScenario, getReport } from './support/report-scenario.ts';
 
 const ALL_STEPS = ['accepted', 'arrived', 'done'];
 
@@ -44,7 +44,7 @@ describe('task report', () => {
   ])(
     'reports $outcome at 09:00 for due time $dueTime and states $states',
     async ({ outcome, dueTime, states, totals }) => {
-      const company = await createScenario(server, toTimestamp('08:00'));
+      const company = await createReportScenario(server, toTimestamp('08:00'));
       const task = await createTask(company, {
         dueAt: dueTime && toTimestamp(dueTime),
       });
@@ -59,7 +59,7 @@ describe('task report', () => {
   );
 
   it('does not count a cancelled task as late', async () => {
-    const company = await createScenario(server, toTimestamp('08:00'));
+    const company = await createReportScenario(server, toTimestamp('08:00'));
     const task = await createTask(company, { dueAt: toTimestamp('08:30') });
     server.clock.setTime(toTimestamp('09:00'));
     await applyTaskStates(company.manager, task, ['cancelled']);
@@ -71,7 +71,7 @@ describe('task report', () => {
   });
 
   it('judges an offline completion by the time of the tap', async () => {
-    const company = await createScenario(server, toTimestamp('08:00'));
+    const company = await createReportScenario(server, toTimestamp('08:00'));
     const task = await createTask(company, { dueAt: toTimestamp('09:00') });
     await applyTaskStates(company.employee, task, ['accepted', 'arrived']);
     server.clock.setTime(toTimestamp('12:00'));
@@ -89,7 +89,7 @@ describe('task report', () => {
   });
 
   it('averages the time to arrive over the tasks with an arrival', async () => {
-    const company = await createScenario(server, toTimestamp('08:00'));
+    const company = await createReportScenario(server, toTimestamp('08:00'));
     await createTask(company);
     for (const minuteCount of [20, 40]) {
       const task = await createTask(company);

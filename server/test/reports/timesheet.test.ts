@@ -3,7 +3,7 @@ import { startTestServer } from '../support/test-server.ts';
 import { buildPeriod, toTimestamp } from '../support/test-times.ts';
 import { createShift } from '../support/tracking-factories.ts';
 import {
-  createScenario,
+  createReportScenario,
   DAY,
   getReport,
   TWO_DAYS,
@@ -14,7 +14,7 @@ const HOUR_S = 3_600;
 const server = await startTestServer();
 
 async function listRows(shifts, { now = undefined, range = TWO_DAYS } = {}) {
-  const { manager, employee } = await createScenario(server, now);
+  const { manager, employee } = await createReportScenario(server, now);
   for (const shift of shifts) {
     await createShift(server, employee, shift);
   }
@@ -133,7 +133,7 @@ describe('timesheet', () => {
   });
 
   it('flags an expired shift before the job has ended it', async () => {
-    const { manager, employee } = await createScenario(
+    const { manager, employee } = await createReportScenario(
       server,
       toTimestamp('03:00'),
     );

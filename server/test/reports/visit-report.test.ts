@@ -3,7 +3,7 @@ import { createGeofence } from '../support/geofence-factories.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { toTimestamp } from '../support/test-times.ts';
 import {
-  createScenario,
+  createReportScenario,
   DAY,
   getReport,
   TWO_DAYS,
@@ -19,7 +19,7 @@ async function createVisit(
   clockTime,
   offsetsM = [...TEN_MINUTE_STOP, ...DEPARTURE],
 ) {
-  const scenario = await createScenario(server);
+  const scenario = await createReportScenario(server);
   const geofence = await createGeofence(server, scenario.manager);
   await uploadRoute(server, scenario.van, toTimestamp(clockTime), offsetsM);
   await server.runJob('evaluate-visits');

@@ -6,7 +6,7 @@ import type { DetectedVisit } from './visit-detector.ts';
 import type { UnitReplay } from './visit-replay.ts';
 import type { StoredVisit } from './visit-repository.ts';
 
-export interface VisitChanges {
+interface VisitChanges {
   changedVisits: StoredVisit[];
   /** The stored visits that late fixes or a late pause merged into another or disproved. */
   obsoleteVisitIds: string[];

@@ -1,10 +1,7 @@
 import type { AppContext } from '../../app-context.ts';
 import { addMilliseconds, DAY_MS } from '../../clock.ts';
 import type { Database } from '../../database/connection.ts';
-import {
-  clearStaleMarks,
-  listStaleMarks,
-} from '../../fixes/stale-mark-repository.ts';
+import { listStaleMarks } from '../../fixes/stale-mark-repository.ts';
 import { getHistoryScope } from '../../tracks/history-access.ts';
 import { analyzeTrack } from '../../tracks/track-service.ts';
 import {
@@ -18,6 +15,7 @@ import type { ReportScope } from '../report-definition.ts';
 import type { ReportUnit } from '../report-schemas.ts';
 import { listReportUnits } from '../report-unit-repository.ts';
 import {
+  clearTotalsMarks,
   completeLeases,
   deleteStaleTotals,
   insertLeases,
@@ -57,7 +55,7 @@ function readCache(
       unitIds,
       days,
     );
-    await clearStaleMarks(transaction, companyId, 'totalsStaleFrom', marks);
+    await clearTotalsMarks(transaction, companyId, marks);
     return storedTotals;
   });
 }

@@ -111,3 +111,26 @@ export async function completeLeases(
     WHERE company_id = ${companyId} AND unit_id = ${unitId}
       AND daily_totals.lease_id = leases.lease_id`.execute(database);
 }
+
+/**
+ * A mark stays if its unit changed after `listStaleMarks`, or is changing now.
+ * Call this last in `transaction`, because ingest waits for the cleared rows.
+ */
+export async function clearTotalsMarks(
+  transaction: Database,
+  companyId: string,
+  marks: StaleMark[],
+): Promise<void> {
+  await sql`
+    UPDATE latest_positions SET totals_stale_from = NULL
+    WHERE company_id = ${companyId} AND unit_id IN (
+      SELECT unit_id
+      FROM latest_positions AS latest
+      JOIN unnest(
+        ${marks.map(mark => mark.unitId)}::uuid[],
+        ${marks.map(mark => mark.version)}::integer[]
+      ) AS marks (unit_id, version) USING (unit_id, version)
+      WHERE company_id = ${companyId}
+      FOR UPDATE OF latest SKIP LOCKED
+    )`.execute(transaction);
+}

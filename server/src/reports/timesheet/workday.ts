@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { SECOND_MS } from '../../clock.ts';
 import { timestampSchema } from '../../http/common-schemas.ts';
 import { getSharingPeriods } from '../../shifts/sharing-periods.ts';
-import { getExpiryTime } from '../../shifts/shift-rules.ts';
+import { getEndTime, getExpiryTime } from '../../shifts/shift-rules.ts';
 import type { Shift } from '../../shifts/shift-schemas.ts';
 import type { TimeRange } from '../../tracks/time-range.ts';
 
@@ -26,10 +26,10 @@ interface Interval {
   endMs: number;
 }
 
-function getShiftInterval({ startedAt, endedAt }: Shift): Interval {
+function getShiftInterval(shift: Shift): Interval {
   return {
-    startMs: startedAt.getTime(),
-    endMs: (endedAt ?? getExpiryTime(startedAt)).getTime(),
+    startMs: shift.startedAt.getTime(),
+    endMs: getEndTime(shift).getTime(),
   };
 }
 

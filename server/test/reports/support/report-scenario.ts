@@ -15,7 +15,10 @@ export const DAY = {
 export const TWO_DAYS = { ...DAY, to: '2027-01-13T23:00:00.000Z' };
 
 /** Sets the clock, by default to the day after DAY, and creates a company with the tracker `van`. */
-export async function createScenario(server, now = '2027-01-13T12:00:00Z') {
+export async function createReportScenario(
+  server,
+  now = '2027-01-13T12:00:00Z',
+) {
   server.clock.setTime(now);
   const company = await createCompany(server);
   return { ...company, van: await createTracker(company.admin) };

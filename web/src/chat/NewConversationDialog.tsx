@@ -7,11 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import { Avatar } from '../components/Avatar';
 import { Dialog } from '../components/Dialog';
+import { MAX_LISTED_COUNT, OmittedCount } from '../components/OmittedCount';
 import { QueryView } from '../components/QueryView';
 import { TwoLineText } from '../components/TwoLineText';
 import { getConversationPath } from './chat-route';
 import { NoPeopleState } from './NoPeopleState';
-import { MAX_LISTED_COUNT, OmittedCount } from './OmittedCount';
 
 export function NewConversationDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ImportRow } from '@crewlight/client-core/api/generated-api';
 import { Van } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { NameCell } from '../admin/NameCell';
+import { NameCell } from '../components/table/NameCell';
 import { SortableTable } from '../components/table/SortableTable';
 import type { TableColumn } from '../components/table/table-columns';
 

@@ -19,7 +19,7 @@ import {
 } from '@mantine/core';
 import { ChevronRight } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { createActionColumn } from '../admin/action-column';
+import { createActionColumn } from '../components/table/action-column';
 import { SortableTable } from '../components/table/SortableTable';
 import type { TableColumn } from '../components/table/table-columns';
 import classes from './ReportTable.module.css';

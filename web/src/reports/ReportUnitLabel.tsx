@@ -2,7 +2,7 @@ import type { ReportUnit } from '@crewlight/client-core/api/generated-api';
 import { joinDetails } from '@crewlight/client-core/format/text';
 import { Van } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { NameCell } from '../admin/NameCell';
+import { NameCell } from '../components/table/NameCell';
 
 interface ReportUnitLabelProps {
   unit: ReportUnit;

@@ -8,7 +8,7 @@ import { ActionIcon, Tooltip } from '@mantine/core';
 import { History } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { createActionColumn } from '../admin/action-column';
+import { createActionColumn } from '../components/table/action-column';
 import type { TableColumn } from '../components/table/table-columns';
 import { getHistoryPath } from '../history/history-path';
 import { MetricCell } from './MetricCell';

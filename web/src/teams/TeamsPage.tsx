@@ -11,10 +11,13 @@ import {
 import { Button, Text } from '@mantine/core';
 import { Plus, UsersRound } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { NoMatchesState, SearchToolbar } from '../admin/SearchToolbar';
 import { ConfirmDialog } from '../components/ConfirmDialog';
 import { EmptyState } from '../components/EmptyState';
 import { QueryView } from '../components/QueryView';
+import {
+  NoMatchesState,
+  SearchToolbar,
+} from '../components/table/SearchToolbar';
 import { showSuccessToast } from '../components/toasts';
 import { useUrlDialog } from '../hooks/use-url-dialog';
 import { useUrlText } from '../hooks/use-url-text';

@@ -9,11 +9,11 @@ import {
 } from '@crewlight/client-core/privacy/deletion-requests';
 import { Badge, Button, Group, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
+import { createActionColumn } from '../../components/table/action-column';
+import { NameCell } from '../../components/table/NameCell';
 import { SortableTable } from '../../components/table/SortableTable';
 import type { TableColumn } from '../../components/table/table-columns';
 import { DELETION_STATE_STYLES } from '../../privacy/deletion-state-styles';
-import { createActionColumn } from '../action-column';
-import { NameCell } from '../NameCell';
 
 export type Decision = 'complete' | 'reject';
 

@@ -11,8 +11,8 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components/Dialog';
 import { FormError } from '../../components/form/FormError';
 import { QueryView } from '../../components/QueryView';
+import { NameCell } from '../../components/table/NameCell';
 import { UnitPicker } from '../../units/UnitPicker';
-import { NameCell } from '../NameCell';
 
 interface DriverDialogProps {
   vehicle: Unit;

@@ -8,13 +8,16 @@ import { Van } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
+import { createActionColumn } from '../../components/table/action-column';
+import { NameCell } from '../../components/table/NameCell';
+import {
+  NoMatchesState,
+  SearchToolbar,
+} from '../../components/table/SearchToolbar';
 import { SortableTable } from '../../components/table/SortableTable';
 import type { TableColumn } from '../../components/table/table-columns';
 import { useUrlDialog } from '../../hooks/use-url-dialog';
 import { useUrlText } from '../../hooks/use-url-text';
-import { createActionColumn } from '../action-column';
-import { NameCell } from '../NameCell';
-import { NoMatchesState, SearchToolbar } from '../SearchToolbar';
 import { AddButton } from '../units/AddDialogs';
 import { DriverDialog } from './DriverDialog';
 

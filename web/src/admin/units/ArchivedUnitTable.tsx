@@ -8,13 +8,13 @@ import { Archive, Trash } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
+import { createActionColumn } from '../../components/table/action-column';
 import { RowMenu } from '../../components/table/RowMenu';
+import { NoMatchesState } from '../../components/table/SearchToolbar';
 import { SortableTable } from '../../components/table/SortableTable';
 import type { TableColumn } from '../../components/table/table-columns';
 import { useUrlDialog } from '../../hooks/use-url-dialog';
-import { createActionColumn } from '../action-column';
 import { RequestDeletionDialog } from '../deletion/RequestDeletionDialog';
-import { NoMatchesState } from '../SearchToolbar';
 import { createUnitColumns } from './unit-columns';
 
 export function ArchivedUnitTable({ searchText }: { searchText: string }) {

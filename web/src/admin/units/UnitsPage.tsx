@@ -1,10 +1,10 @@
 import { SegmentedControl } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
+import { SearchToolbar } from '../../components/table/SearchToolbar';
 import { useUrlParams } from '../../hooks/use-url-params';
 import { useUrlText } from '../../hooks/use-url-text';
 import { TeamPicker } from '../../teams/TeamPicker';
 import { useUrlTeamId } from '../../teams/use-url-team-id';
-import { SearchToolbar } from '../SearchToolbar';
 import { ActiveUnitTable } from './ActiveUnitTable';
 import { AddButton } from './AddDialogs';
 import { ArchivedUnitTable } from './ArchivedUnitTable';

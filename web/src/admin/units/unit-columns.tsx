@@ -5,8 +5,8 @@ import type {
 import { Text } from '@mantine/core';
 import type { TFunction } from 'i18next';
 import { Van } from 'lucide-react';
+import { NameCell } from '../../components/table/NameCell';
 import type { TableColumn } from '../../components/table/table-columns';
-import { NameCell } from '../NameCell';
 
 type UnitRow = Unit | ArchivedUnit;
 

@@ -8,12 +8,15 @@ import { useSession } from '@crewlight/client-core/session/session-context';
 import { Badge } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/QueryView';
+import { createActionColumn } from '../../components/table/action-column';
+import { NameCell } from '../../components/table/NameCell';
+import {
+  NoMatchesState,
+  SearchToolbar,
+} from '../../components/table/SearchToolbar';
 import { SortableTable } from '../../components/table/SortableTable';
 import type { TableColumn } from '../../components/table/table-columns';
 import { useUrlText } from '../../hooks/use-url-text';
-import { createActionColumn } from '../action-column';
-import { NameCell } from '../NameCell';
-import { NoMatchesState, SearchToolbar } from '../SearchToolbar';
 import { AddButton } from '../units/AddDialogs';
 import { UserDialogs } from './UserDialogs';
 import { UserMenu } from './UserMenu';

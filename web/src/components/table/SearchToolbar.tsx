@@ -2,8 +2,8 @@ import { Box, Group } from '@mantine/core';
 import { SearchX } from 'lucide-react';
 import type { ComponentProps, PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../components/EmptyState';
-import { SearchInput } from '../components/SearchInput';
+import { EmptyState } from '../EmptyState';
+import { SearchInput } from '../SearchInput';
 
 /** The search box above a table. `children` are its filters and actions. */
 export function SearchToolbar({

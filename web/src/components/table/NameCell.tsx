@@ -1,7 +1,7 @@
 import { Group } from '@mantine/core';
 import type { LucideIcon } from 'lucide-react';
-import { Avatar } from '../components/Avatar';
-import { TwoLineText } from '../components/TwoLineText';
+import { Avatar } from '../Avatar';
+import { TwoLineText } from '../TwoLineText';
 
 interface NameCellProps {
   name: string;

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { TableColumn } from '../components/table/table-columns';
+import type { TableColumn } from './table-columns';
 
 export function createActionColumn<Row>(
   t: TFunction,

@@ -50,16 +50,27 @@ function waitForRehydration(persistor: Persistor): Promise<void> {
   });
 }
 
-/** Returns an instance whose language follows the preference in `store`. */
-function createStoreI18n(store: AppStore, { locale }: AppServices): i18n {
-  const deviceLanguage = resolveLanguage(locale.getLanguageTags());
+/** Returns an instance whose language follows the preference in `store`, or else the device. */
+function createStoreI18n(
+  store: AppStore,
+  { locale, appState }: AppServices,
+): i18n {
+  let deviceLanguage = resolveLanguage(locale.getLanguageTags());
   const instance = createI18n(deviceLanguage);
-  store.subscribe(() => {
+
+  function applyLanguage(): void {
     const language =
       selectPreferences(store.getState()).language ?? deviceLanguage;
     if (language !== instance.language) {
       void instance.changeLanguage(language);
     }
+  }
+
+  store.subscribe(applyLanguage);
+  // Android keeps the process alive across a change of the system's language.
+  appState.onForegroundChange(() => {
+    deviceLanguage = resolveLanguage(locale.getLanguageTags());
+    applyLanguage();
   });
   return instance;
 }

@@ -12,23 +12,29 @@ export function createNoticeController(
   onChange: () => void,
 ) {
   let requestedVariant: NoticeVariant | null = null;
-  let shownVariant: NoticeVariant | null = null;
+  // A title identifies both the variant and the language of a notice.
+  let shownTitle: string | null = null;
   let hasFailed = false;
 
+  function getTitle(variant: NoticeVariant): string {
+    return t(`sharing.systemNotice.${variant}.title`);
+  }
+
   async function hideNotice(): Promise<void> {
-    shownVariant = null;
+    shownTitle = null;
     await notifications.hideSharingNotice();
   }
 
   async function showNotice(variant: NoticeVariant): Promise<void> {
+    const title = getTitle(variant);
     try {
       await notifications.showSharingNotice({
-        title: t(`sharing.systemNotice.${variant}.title`),
+        title,
         body: t(`sharing.systemNotice.${variant}.body`),
         stopLabel: t('sharing.stopShift'),
         channelName: t('sharing.systemNotice.channelName'),
       });
-      shownVariant = variant;
+      shownTitle = title;
     } catch (error) {
       hasFailed = true;
       crashReporter.recordError(error);
@@ -38,11 +44,12 @@ export function createNoticeController(
   }
 
   const applyRequestedVariant = serializeTask(async () => {
-    if (requestedVariant === shownVariant) {
+    const requestedTitle = requestedVariant && getTitle(requestedVariant);
+    if (requestedTitle === shownTitle) {
       return;
     }
     // Android starts a foreground service only while the app is visible.
-    const canShow = shownVariant !== null || appState.isForeground();
+    const canShow = shownTitle !== null || appState.isForeground();
     if (requestedVariant === null) {
       await hideNotice();
       onChange();
@@ -63,7 +70,7 @@ export function createNoticeController(
 
   return {
     requestVariant,
-    isShown: () => shownVariant !== null && requestedVariant !== null,
+    isShown: () => shownTitle !== null && requestedVariant !== null,
     hasFailed: () => hasFailed,
   };
 }

@@ -1,0 +1,55 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { renderAppAs } from '../support/test-phone';
+import { pressButton, pressControl } from '../support/user-actions';
+import { openSettings } from './open-settings';
+
+/** Leaves the app for the system's settings, and returns. */
+async function changeDeviceLanguage({ services }, languageTag) {
+  await act(async () => services.appState.setForeground(false));
+  services.locale.getLanguageTags = () => [languageTag];
+  await act(async () => services.appState.setForeground(true));
+}
+
+it('shows the open screen in a newly chosen language', async () => {
+  await openSettings('manager');
+
+  await pressButton('Language');
+  await pressControl('radio', 'Español');
+
+  expect(await screen.findByText('Apariencia')).toBeOnTheScreen();
+});
+
+it('keeps the language across a restart', async () => {
+  const { phone } = await openSettings('manager');
+  await pressButton('Language');
+  await pressControl('radio', 'Русский');
+
+  await (await phone.restart()).render();
+
+  expect(await screen.findByRole('tab', { name: 'Карта' })).toBeOnTheScreen();
+});
+
+it("follows a change of the device's language", async () => {
+  const { phone } = await openSettings('manager');
+
+  await changeDeviceLanguage(phone, 'es-MX');
+
+  expect(await screen.findByText('Apariencia')).toBeOnTheScreen();
+});
+
+it('translates the sharing notice of a running shift', async () => {
+  const { phone } = await renderAppAs('employee');
+  const getNotice = () => phone.services.notifications.getState().sharingNotice;
+  await pressButton('Start shift');
+  await pressButton('Agree and start shift');
+  await waitFor(() => expect(getNotice()).not.toBeNull());
+
+  await changeDeviceLanguage(phone, 'ru-RU');
+
+  await waitFor(() =>
+    expect(getNotice()).toMatchObject({
+      title: 'Геопозиция передаётся',
+      stopLabel: 'Завершить смену',
+    }),
+  );
+});

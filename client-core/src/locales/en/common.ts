@@ -12,8 +12,6 @@ export const common = {
   remove: 'Remove',
   retry: 'Retry',
   save: 'Save',
-  saved: 'Saved',
-  search: 'Search',
   showMore: 'Show more',
   loadFailed: 'Could not load this',
   offline: 'Offline',
@@ -42,6 +40,12 @@ export const commonErrors = {
   forbidden: 'Your role does not allow this.',
   notFound: 'This no longer exists.',
   invalidInput: 'Check what you entered and try again.',
+  payloadTooLarge: 'This is too large to send.',
+  tlsRequired:
+    'This connection is not secure. Use an address that starts with https.',
+  crossOriginRequest: 'Open Crewlight at its own address, then try again.',
+  routeNotFound:
+    'The server does not support this. Update or reload Crewlight.',
   invalidToken: 'You were signed out. Sign in again.',
   companySuspended: 'Service is not active for your company.',
   invalidCredentials: 'Login or password is incorrect.',

@@ -6,14 +6,24 @@ import {
   useListDriverAssignmentsQuery,
   useUnassignDriverMutation,
 } from '../api/generated-api';
+import { useFormatters } from '../format/formatters';
 
 /** The driver assignments of a vehicle, and the actions that change them. */
 export function useVehicleDriver(unitId: string) {
   const { t } = useTranslation();
+  const { formatDayAndTime, formatInlineDayAndTime, formatSince } =
+    useFormatters();
   const { data: assignments = [] } = useListDriverAssignmentsQuery(unitId);
   const [assignDriver, assignResult] = useAssignDriverMutation();
   const [unassignDriver, unassignResult] = useUnassignDriverMutation();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  function formatPeriod(startedAt: string, endedAt: string): string {
+    return t('tasks.driver.period', {
+      start: formatDayAndTime(startedAt),
+      end: formatInlineDayAndTime(endedAt),
+    });
+  }
 
   /** A null `userId` leaves the vehicle without a driver. */
   async function changeDriver(userId: string | null): Promise<void> {
@@ -26,10 +36,19 @@ export function useVehicleDriver(unitId: string) {
     }
   }
 
+  const currentAssignment = assignments.find(({ endedAt }) => endedAt === null);
   return {
-    currentAssignment: assignments.find(({ endedAt }) => endedAt === null),
-    endedAssignments: assignments.flatMap(({ endedAt, ...assignment }) =>
-      endedAt ? { ...assignment, endedAt } : [],
+    /** "Since 08:00" */
+    currentPeriodLabel:
+      currentAssignment &&
+      t('tasks.driver.since', {
+        since: formatSince(currentAssignment.startedAt),
+      }),
+    endedAssignments: assignments.flatMap(
+      ({ id, driverName, startedAt, endedAt }) =>
+        endedAt
+          ? { id, driverName, periodLabel: formatPeriod(startedAt, endedAt) }
+          : [],
     ),
     isSaving: assignResult.isLoading || unassignResult.isLoading,
     errorMessage,

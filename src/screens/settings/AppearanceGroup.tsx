@@ -1,4 +1,8 @@
 import { LANGUAGE_NAMES } from '@crewlight/client-core/locales/i18n';
+import {
+  DISTANCE_UNITS,
+  THEMES,
+} from '@crewlight/client-core/settings/preference-options';
 import Globe from 'lucide-react-native/icons/globe';
 import Moon from 'lucide-react-native/icons/moon';
 import Ruler from 'lucide-react-native/icons/ruler';
@@ -12,9 +16,7 @@ import { OptionSheet } from '../../components/overlays/OptionSheet';
 import { usePreferences } from '../../hooks/use-preferences';
 import { LanguageSheet } from './LanguageSheet';
 
-const THEMES = ['dark', 'light', 'system'] as const;
 const THEME_ICONS = { dark: Moon, light: Sun, system: SunMoon };
-const DISTANCE_UNITS = ['kilometers', 'miles'] as const;
 
 export function AppearanceGroup() {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import type { Unit } from '@crewlight/client-core/api/generated-api';
 import { hasAppUser } from '@crewlight/client-core/chat/unit-recipient';
-import { useFormatters } from '@crewlight/client-core/format/formatters';
 import { useVehicleDriver } from '@crewlight/client-core/tasks/use-vehicle-driver';
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import History from 'lucide-react-native/icons/history';
@@ -19,10 +18,8 @@ import { UnitPickerModal } from './UnitPickerModal';
 
 function VehicleDriver({ unit: { id, name, driver } }: { unit: Unit }) {
   const { t } = useTranslation();
-  const { formatDayAndTime, formatInlineDayAndTime, formatSince } =
-    useFormatters();
   const {
-    currentAssignment,
+    currentPeriodLabel,
     endedAssignments,
     isSaving,
     errorMessage,
@@ -42,12 +39,7 @@ function VehicleDriver({ unit: { id, name, driver } }: { unit: Unit }) {
         {driver ? (
           <Row
             title={driver.displayName}
-            subtitle={
-              currentAssignment &&
-              t('tasks.driver.since', {
-                since: formatSince(currentAssignment.startedAt),
-              })
-            }
+            subtitle={currentPeriodLabel}
             leading={<Avatar name={driver.displayName} size={40} />}
             value={t('tasks.driver.change')}
             isLoading={isSaving}
@@ -100,10 +92,7 @@ function VehicleDriver({ unit: { id, name, driver } }: { unit: Unit }) {
             <Row
               key={assignment.id}
               title={assignment.driverName}
-              subtitle={t('tasks.driver.period', {
-                start: formatDayAndTime(assignment.startedAt),
-                end: formatInlineDayAndTime(assignment.endedAt),
-              })}
+              subtitle={assignment.periodLabel}
               leading={<Avatar name={assignment.driverName} size={40} />}
             />
           ))}

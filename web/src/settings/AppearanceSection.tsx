@@ -1,4 +1,8 @@
 import {
+  DISTANCE_UNITS,
+  THEMES,
+} from '@crewlight/client-core/settings/preference-options';
+import {
   preferencesChanged,
   type Preferences,
 } from '@crewlight/client-core/settings/preferences-slice';
@@ -9,8 +13,6 @@ import { SettingsRow, SettingsSection } from '../components/SettingsSection';
 import { useConsoleDispatch, usePreferences } from '../store/hooks';
 import { LanguageSelect } from './LanguageSelect';
 
-const THEMES = ['dark', 'light', 'system'] as const;
-const DISTANCE_UNITS = ['kilometers', 'miles'] as const;
 const CONTROL_WIDTH_PX = 240;
 
 export function AppearanceSection() {

@@ -1,15 +1,9 @@
-import {
-  LANGUAGE_NAMES,
-  resolveLanguage,
-} from '@crewlight/client-core/locales/i18n';
+import { resolveLanguage } from '@crewlight/client-core/locales/i18n';
+import { LANGUAGE_OPTIONS } from '@crewlight/client-core/settings/preference-options';
 import { preferencesChanged } from '@crewlight/client-core/settings/preferences-slice';
 import { Select, type SelectProps } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useConsoleDispatch, usePreferences } from '../store/hooks';
-
-const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(
-  ([value, label]) => ({ value, label }),
-);
 
 export function LanguageSelect(props: Pick<SelectProps, 'w' | 'leftSection'>) {
   const { t } = useTranslation();

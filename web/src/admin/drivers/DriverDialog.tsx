@@ -3,7 +3,6 @@ import {
   type Unit,
 } from '@crewlight/client-core/api/generated-api';
 import { hasAppUser } from '@crewlight/client-core/chat/unit-recipient';
-import { useFormatters } from '@crewlight/client-core/format/formatters';
 import { useVehicleDriver } from '@crewlight/client-core/tasks/use-vehicle-driver';
 import { useUnit } from '@crewlight/client-core/units/use-units';
 import { Button, Divider, Group, Skeleton, Stack, Text } from '@mantine/core';
@@ -22,10 +21,8 @@ interface DriverDialogProps {
 /** A choice is saved at once. */
 export function DriverDialog({ vehicle, onClose }: DriverDialogProps) {
   const { t } = useTranslation();
-  const { formatDayAndTime, formatInlineDayAndTime, formatSince } =
-    useFormatters();
   const {
-    currentAssignment,
+    currentPeriodLabel,
     endedAssignments,
     isSaving,
     errorMessage,
@@ -69,11 +66,9 @@ export function DriverDialog({ vehicle, onClose }: DriverDialogProps) {
               />
             )}
           </QueryView>
-          {currentAssignment && (
+          {currentPeriodLabel && (
             <Text size="xs" c="dimmed">
-              {t('tasks.driver.since', {
-                since: formatSince(currentAssignment.startedAt),
-              })}
+              {currentPeriodLabel}
             </Text>
           )}
         </Stack>
@@ -81,15 +76,8 @@ export function DriverDialog({ vehicle, onClose }: DriverDialogProps) {
         {endedAssignments.length > 0 && (
           <Divider labelPosition="left" label={t('tasks.driver.previous')} />
         )}
-        {endedAssignments.map(({ id, driverName, startedAt, endedAt }) => (
-          <NameCell
-            key={id}
-            name={driverName}
-            detail={t('tasks.driver.period', {
-              start: formatDayAndTime(startedAt),
-              end: formatInlineDayAndTime(endedAt),
-            })}
-          />
+        {endedAssignments.map(({ id, driverName, periodLabel }) => (
+          <NameCell key={id} name={driverName} detail={periodLabel} />
         ))}
         <Group justify="flex-end" gap="sm" mt="sm">
           {vehicle.driver && (

@@ -57,7 +57,9 @@ test('acceptance 6: a 10-minute walk on an offline shift reaches the manager in 
   await managerPage.getByRole('tab', { name: 'Units' }).click();
   await managerPage.getByRole('button', { name: /Jonas Weber/ }).click();
   await managerPage.getByRole('button', { name: 'History' }).click();
-  await expect(managerPage.getByText(/^9\d\d m$/).first()).toBeVisible();
+  await expect(
+    managerPage.getByText(/^9\d\d m$/).filter({ visible: true }),
+  ).toBeVisible();
 });
 
 test('acceptance 10: with location denied, the shift does not start and the settings hint is shown', async ({

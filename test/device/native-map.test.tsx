@@ -44,7 +44,7 @@ it('reports a press on a label marker as a press on the map', async () => {
       <NativeMarker point={POINT} accessibilityLabel="Van 04" />
     </TestMap>,
   );
-  await fireEventAsync(screen.UNSAFE_getByType(MapView), 'mapReady');
+  await fireEventAsync(screen.root, 'mapReady');
 
   await fireEventAsync.press(screen.UNSAFE_getByType(Marker));
 
@@ -58,7 +58,7 @@ it('defers a camera move until the padding leaves a visible area', async () => {
   const animateToRegion = jest
     .spyOn(map.instance, 'animateToRegion')
     .mockImplementation();
-  await fireEventAsync(map, 'mapReady');
+  await fireEventAsync(screen.root, 'mapReady');
   ref.current.moveCamera({ center: POINT, zoom: 15 }, 400);
   expect(animateToRegion).not.toHaveBeenCalled();
 

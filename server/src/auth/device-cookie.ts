@@ -21,7 +21,7 @@ async function signDeviceId(
   const account = await findActiveLogin(database, login);
   return account?.passwordHash
     ? createHmac('sha256', account.passwordHash)
-        .update(deviceId)
+        .update(`${deviceId}.${login}`)
         .digest('base64url')
     : undefined;
 }

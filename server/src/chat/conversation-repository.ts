@@ -166,15 +166,23 @@ export async function updateReadSequence(
     .execute();
 }
 
+/** Locks the rows in the order of `upsertConversations`, or a group message could deadlock with it. */
 export async function incrementPurgeCounts(
   database: Database,
   companyId: string,
   userId: string,
 ): Promise<void> {
+  const lockedIds = database
+    .selectFrom('conversations')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where('id', 'in', selectUserConversationIds(database, companyId, userId))
+    .orderBy('memberIds')
+    .forNoKeyUpdate();
   await database
     .updateTable('conversations')
     .set({ purgeCount: sql`purge_count + 1`, version: sql`version + 1` })
     .where('companyId', '=', companyId)
-    .where('id', 'in', selectUserConversationIds(database, companyId, userId))
+    .where('id', 'in', lockedIds)
     .execute();
 }

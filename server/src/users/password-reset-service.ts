@@ -4,7 +4,10 @@ import {
   createActivationCode,
   saveActivationCodes,
 } from '../auth/activation-service.ts';
-import { updatePasswordHash } from '../auth/credential-repository.ts';
+import {
+  deleteActivationCode,
+  updatePasswordHash,
+} from '../auth/credential-repository.ts';
 import { deleteUserSessions } from '../auth/session-repository.ts';
 import { ApiError } from '../http/api-error.ts';
 import { getManagerRoom, getUserRoom } from '../realtime/rooms.ts';
@@ -24,6 +27,8 @@ export async function resetPassword(
   const { companyId } = actor;
   const now = clock.now();
   const invitation = await database.transaction().execute(async transaction => {
+    // Activation locks the code before the user. The reverse order would deadlock.
+    await deleteActivationCode(transaction, companyId, userId);
     await updatePasswordHash(transaction, companyId, userId, null);
     const user = await getUser(transaction, companyId, userId);
     if (user.state === 'deactivated') {

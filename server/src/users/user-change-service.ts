@@ -91,6 +91,10 @@ async function writeUserChanges(
   const { companyId } = actor;
   await lockCompany(transaction, companyId);
   const previous = await getUser(transaction, companyId, userId);
+  if (changes.isActive === false) {
+    // Activation locks the code before the user. The reverse order would deadlock.
+    await deleteActivationCode(transaction, companyId, userId);
+  }
   const { displayName = previous.displayName, role = previous.role } = changes;
   await updateUser(transaction, companyId, userId, { displayName, role });
   if (changes.isActive !== undefined) {
@@ -104,7 +108,6 @@ async function writeUserChanges(
   const updated = await getUser(transaction, companyId, userId);
   if (!isActive(updated)) {
     await deleteUserSessions(transaction, companyId, userId);
-    await deleteActivationCode(transaction, companyId, userId);
   }
   for (const action of getAuditActions(previous, updated)) {
     await recordAuditEvent(transaction, actor, {

@@ -1,5 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { createCompany, signIn } from '../support/account-factories.ts';
+import {
+  createCompany,
+  PASSWORD,
+  signIn,
+} from '../support/account-factories.ts';
+import { sendOverlappingRequests } from '../support/database-locks.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const server = await startTestServer();
@@ -31,6 +36,21 @@ describe('POST /users/:id/password-resets', () => {
     await resetPassword(admin, employee);
 
     await expect.poll(() => socket.connected).toBe(false);
+  });
+
+  it('invalidates an earlier code that is being used, without a deadlock', async () => {
+    const { admin, employee } = await createCompany(server);
+    const { activationCode } = (await resetPassword(admin, employee)).body;
+
+    const responses = await sendOverlappingRequests(server, 'sessions', [
+      admin.post(`/users/${employee.user.id}/password-resets`),
+      server.anonymousClient.post('/auth/activate', {
+        activationCode,
+        password: PASSWORD,
+      }),
+    ]);
+
+    expect(responses.map(({ status }) => status)).toEqual([201, 400]);
   });
 
   it('returns a code that sets a new password', async () => {

@@ -2,8 +2,10 @@ import { describe, expect, it } from 'vitest';
 import {
   createCompany,
   createUser,
+  PASSWORD,
   signIn,
 } from '../support/account-factories.ts';
+import { sendOverlappingRequests } from '../support/database-locks.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { createShift, createTracker } from '../support/tracking-factories.ts';
 
@@ -39,6 +41,21 @@ describe('deactivation', () => {
     await deactivateUser(admin, manager);
 
     expect((await signIn(server, manager)).status).toBe(401);
+  });
+
+  it('invalidates a code that is being used, without a deadlock', async () => {
+    const { admin, manager } = await createCompany(server);
+    const reset = await admin.post(`/users/${manager.user.id}/password-resets`);
+
+    const responses = await sendOverlappingRequests(server, 'sessions', [
+      changeUser(admin, manager, { isActive: false }),
+      server.anonymousClient.post('/auth/activate', {
+        activationCode: reset.body.activationCode,
+        password: PASSWORD,
+      }),
+    ]);
+
+    expect(responses.map(({ status }) => status)).toEqual([200, 400]);
   });
 
   it("archives an employee's unit", async () => {

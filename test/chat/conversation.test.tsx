@@ -44,6 +44,18 @@ describe('an open conversation', () => {
     );
   });
 
+  it('catches up when the server reports lost events', async () => {
+    const { conversation, manager, socketServer } = await renderConversation();
+    conversation.addMessage(manager, 'Line 2');
+
+    socketServer.replayEvents({
+      name: 'cache:resync',
+      payload: { isPurgeRequired: false },
+    });
+
+    await waitFor(() => expect(getLines()).toEqual(['Line 1', 'Line 2']));
+  });
+
   it('catches up after a reconnect', async () => {
     const { api, conversation, manager } = await renderConversation();
     api.setReachable(false);

@@ -25,7 +25,7 @@ async function sendRequest(
   );
   const response = await client
     .sendRequest(method, `${filledPath}?${new URLSearchParams(queryEntries)}`)
-    // The console's sign-in requires an Origin that matches Host.
+    // The console's own routes require its Origin and its cookie.
     .use(request => request.set('origin', new URL(request.url).origin))
     .set('cookie', client.token ? `crewlight_session=${client.token}` : '')
     .type(file ? 'application/octet-stream' : 'json')

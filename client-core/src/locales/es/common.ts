@@ -12,8 +12,6 @@ export const common = {
   remove: 'Quitar',
   retry: 'Reintentar',
   save: 'Guardar',
-  saved: 'Guardado',
-  search: 'Buscar',
   showMore: 'Ver más',
   loadFailed: 'No se pudo cargar',
   offline: 'Sin conexión',
@@ -41,6 +39,13 @@ export const commonErrors = {
   forbidden: 'Tu rol no permite hacer esto.',
   notFound: 'Esto ya no existe.',
   invalidInput: 'Revisa los datos e inténtalo de nuevo.',
+  payloadTooLarge: 'Es demasiado grande para enviarlo.',
+  tlsRequired:
+    'Esta conexión no es segura. Usa una dirección que empiece por https.',
+  crossOriginRequest:
+    'Abre Crewlight en su propia dirección e inténtalo de nuevo.',
+  routeNotFound:
+    'El servidor no admite esta acción. Actualiza o recarga Crewlight.',
   invalidToken: 'Tu sesión se cerró. Vuelve a iniciarla.',
   companySuspended: 'El servicio no está activo para tu empresa.',
   invalidCredentials: 'El usuario o la contraseña no son correctos.',

@@ -12,8 +12,6 @@ export const common = {
   remove: 'Удалить',
   retry: 'Повторить',
   save: 'Сохранить',
-  saved: 'Сохранено',
-  search: 'Поиск',
   showMore: 'Показать ещё',
   loadFailed: 'Не удалось загрузить',
   offline: 'Нет сети',
@@ -41,6 +39,13 @@ export const commonErrors = {
   forbidden: 'Для вашей роли это недоступно.',
   notFound: 'Этих данных больше нет.',
   invalidInput: 'Проверьте данные и повторите попытку.',
+  payloadTooLarge: 'Слишком много данных для отправки.',
+  tlsRequired:
+    'Соединение не защищено. Используйте адрес, который начинается с https.',
+  crossOriginRequest:
+    'Откройте Crewlight по его собственному адресу и повторите попытку.',
+  routeNotFound:
+    'Сервер не поддерживает это действие. Обновите или перезагрузите Crewlight.',
   invalidToken: 'Сеанс завершён. Войдите снова.',
   companySuspended: 'Услуга не активна для вашей компании.',
   invalidCredentials: 'Неверный логин или пароль.',

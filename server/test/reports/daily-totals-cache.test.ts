@@ -48,6 +48,20 @@ describe('cached daily totals', () => {
     expect(await getDistanceM(admin)).toBe(1_000);
   });
 
+  it('are combined with the uncached days on both sides', async () => {
+    const { admin, van } = await createDrive();
+    await uploadRoute(server, van, '2027-01-11T08:00Z', [0, 200]);
+    await uploadRoute(server, van, '2027-01-13T08:00Z', [0, 400]);
+    await getReport(admin, 'mileage');
+
+    const { rows } = await getReport(admin, 'mileage', {
+      from: '2027-01-11T08:00:00Z',
+      to: '2027-01-13T08:00:00Z',
+    });
+
+    expect(rows.map(row => row.distanceM)).toEqual([200, 1_000, 400]);
+  });
+
   it('include a late upload', async () => {
     const { admin, van } = await createCachedDrive();
 

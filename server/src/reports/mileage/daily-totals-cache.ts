@@ -2,8 +2,6 @@ import type { AppContext } from '../../app-context.ts';
 import { addMilliseconds, DAY_MS } from '../../clock.ts';
 import type { Database } from '../../database/connection.ts';
 import { listStaleMarks } from '../../fixes/stale-mark-repository.ts';
-import { getHistoryScope } from '../../tracks/history-access.ts';
-import { analyzeTrack } from '../../tracks/track-service.ts';
 import {
   groupBy,
   mapConcurrently,
@@ -23,6 +21,7 @@ import {
   lockDailyTotals,
   type StoredTotals,
 } from './daily-totals-repository.ts';
+import { analyzeDays } from './day-analysis.ts';
 
 /** Shift changes wait for the units of a running transaction, so it covers few enough to be short. */
 const TRANSACTION_UNIT_COUNT = 100;
@@ -60,36 +59,21 @@ function readCache(
   });
 }
 
-/** Returns `storedTotals` with its leased days computed, each exactly as History computes that day. */
+/** Returns `storedTotals` with its leased days computed and stored. */
 async function computeLeasedDays(
   { database }: AppContext,
   unit: ReportUnit & { companyId: string },
   storedTotals: StoredTotals[],
 ): Promise<StoredTotals[]> {
   const leasedDays = storedTotals.filter(day => day.leaseId !== null);
-  const from = leasedDays[0]?.startedAt;
-  const to = leasedDays.at(-1)?.endedAt;
-  if (!from || !to) {
+  if (leasedDays.length === 0) {
     return storedTotals;
   }
-  const scope = await getHistoryScope(database, unit, { from, to });
-  const results = new Map<StoredTotals, StoredTotals>();
-  for (const day of leasedDays) {
-    const { summary, firstWaypoint } = await analyzeTrack(database, {
-      ...scope,
-      from: day.startedAt,
-      to: day.endedAt,
-    });
-    results.set(day, {
-      ...day,
-      ...summary,
-      hasTrack: firstWaypoint !== undefined,
-    });
-  }
-  await completeLeases(database, unit.companyId, unit.id, [
-    ...results.values(),
-  ]);
-  return storedTotals.map(day => results.get(day) ?? day);
+  const results = await analyzeDays(database, unit, leasedDays);
+  await completeLeases(database, unit.companyId, unit.id, results);
+  return storedTotals.map(
+    day => results.find(result => result.leaseId === day.leaseId) ?? day,
+  );
 }
 
 /** Returns the totals of each unit's days that have a fix, oldest first. */

@@ -5,7 +5,10 @@ import {
   signInToConsole,
 } from '../support/console-app';
 import { expect, test } from '../support/fixtures';
-import { addLocatedTracker, addTrackerWithTrip } from './tracker-factories';
+import {
+  addLocatedTracker,
+  addTrackerWithTrip,
+} from '../support/tracker-factories';
 
 for (const theme of ['dark', 'light']) {
   test(`the map, history and sign-in have no serious axe violation in the ${theme} theme`, async ({

@@ -2,35 +2,27 @@ import {
   activateAccount,
   createCompany,
   generateLogin,
-  PASSWORD,
+  generatePhoneNumber,
   runOperatorCommand,
 } from '../support/accounts';
-import { getRail, signInToConsole } from '../support/console-app';
-import { expect, getConsoleUrl, test } from '../support/fixtures';
-import { openPhoneApp } from '../support/phone-app';
 import {
   chooseRowAction,
+  getRail,
+  signInToConsole,
+} from '../support/console-app';
+import { addEmployeeWithFix, countFixes } from '../support/employee-factories';
+import { expect, getConsoleUrl, test } from '../support/fixtures';
+import { openPhoneApp } from '../support/phone-app';
+import { reportPositions } from '../support/tracker-factories';
+import {
   clickButton,
   fillField,
+  submitActivationForm,
   submitDialog,
-} from './console-actions';
-import {
-  addEmployeeWithFix,
-  countFixes,
-  generatePhoneNumber,
-} from './people-factories';
-import { reportPositions } from './tracker-factories';
+} from '../support/user-actions';
 
 const readInvitationCode = page =>
   page.getByLabel('Invitation code').innerText();
-
-async function submitActivationForm(page, activationCode) {
-  await page
-    .getByRole('textbox', { name: 'Invitation code' })
-    .fill(activationCode);
-  await page.getByLabel('New password').fill(PASSWORD);
-  await clickButton(page, 'Activate and sign in');
-}
 
 async function fillAddForm(page, optionName, fields) {
   await page.getByRole('button', { name: 'Add a unit' }).first().click();

@@ -1,8 +1,8 @@
-import { startChatClient } from '../protocol/chat-client';
 import { createCompany } from '../support/accounts';
+import { startChatClient } from '../support/chat-client';
 import { getRail, signInToConsole } from '../support/console-app';
 import { expect, test } from '../support/fixtures';
-import { clickButton, submitDialog } from './console-actions';
+import { clickButton, submitDialog } from '../support/user-actions';
 
 let company, employee, employeeClient, conversationPath;
 

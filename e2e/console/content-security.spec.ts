@@ -1,7 +1,7 @@
 import { createCompany } from '../support/accounts';
 import { signInToConsole } from '../support/console-app';
 import { expect, getConsoleUrl, test } from '../support/fixtures';
-import { addTrackerWithTrip } from './tracker-factories';
+import { addTrackerWithTrip } from '../support/tracker-factories';
 
 test('runs under the content security policy and requests only its own host', async ({
   page,

@@ -9,7 +9,7 @@ import {
   addLocatedTracker,
   addTrackerWithTrip,
   reportPositions,
-} from './tracker-factories';
+} from '../support/tracker-factories';
 
 const getDetailPanel = page =>
   page.getByRole('region', { name: 'Site details' });

@@ -1,7 +1,7 @@
 import { createCompany } from '../support/accounts';
 import { signInToConsole } from '../support/console-app';
 import { expect, test } from '../support/fixtures';
-import { addTrackerWithTrip } from './tracker-factories';
+import { addTrackerWithTrip } from '../support/tracker-factories';
 
 test.beforeEach(async ({ page }) => {
   const company = await createCompany();

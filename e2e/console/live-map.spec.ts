@@ -1,8 +1,11 @@
 import { createCompany } from '../support/accounts';
 import { signInToConsole } from '../support/console-app';
+import { addEmployeeWithFix } from '../support/employee-factories';
 import { expect, test } from '../support/fixtures';
-import { addEmployeeWithFix } from './people-factories';
-import { addLocatedTracker, reportPositions } from './tracker-factories';
+import {
+  addLocatedTracker,
+  reportPositions,
+} from '../support/tracker-factories';
 
 const getDetailPanel = page =>
   page.getByRole('region', { name: 'Unit details' });

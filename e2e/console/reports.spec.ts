@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createCompany } from '../support/accounts';
 import { findSeriousViolations, signInToConsole } from '../support/console-app';
 import { expect, test } from '../support/fixtures';
-import { reportPositions } from './tracker-factories';
+import { reportPositions } from '../support/tracker-factories';
 
 const DAY_S = 86_400;
 

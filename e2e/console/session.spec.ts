@@ -8,10 +8,10 @@ import {
   chooseAccountMenuItem,
   getRail,
   signInToConsole,
-  submitSignInForm,
 } from '../support/console-app';
 import { expect, getConsoleUrl, test } from '../support/fixtures';
-import { addTrackerWithTrip } from './tracker-factories';
+import { addTrackerWithTrip } from '../support/tracker-factories';
+import { submitSignInForm } from '../support/user-actions';
 
 /** Drops what a browser forgets when it quits, and opens the console in a new tab. */
 async function reopenConsole(page) {

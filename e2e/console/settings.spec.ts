@@ -2,9 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { createCompany, PASSWORD } from '../support/accounts';
 import { createApiClient } from '../support/api-client';
 import { signInToConsole } from '../support/console-app';
+import { addEmployeeWithFix } from '../support/employee-factories';
 import { expect, test } from '../support/fixtures';
-import { clickButton, fillField, submitDialog } from './console-actions';
-import { addEmployeeWithFix } from './people-factories';
+import { clickButton, fillField, submitDialog } from '../support/user-actions';
 
 let company, employee;
 

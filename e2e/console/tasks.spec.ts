@@ -2,7 +2,7 @@ import { createCompany } from '../support/accounts';
 import { signInToConsole } from '../support/console-app';
 import { expect, test } from '../support/fixtures';
 import { signInOnPhone } from '../support/phone-app';
-import { clickButton, fillField, submitDialog } from './console-actions';
+import { clickButton, fillField, submitDialog } from '../support/user-actions';
 
 const TITLE = 'Replace boiler valve';
 

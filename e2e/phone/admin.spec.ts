@@ -1,12 +1,8 @@
-import { createCompany, generateLogin, PASSWORD } from '../support/accounts';
+import { createCompany, generateLogin } from '../support/accounts';
+import { addEmployeeWithFix, countFixes } from '../support/employee-factories';
 import { expect, test } from '../support/fixtures';
 import { openPhoneApp, signInOnPhone } from '../support/phone-app';
-
-const getPastTime = minuteCount =>
-  new Date(Date.now() - minuteCount * 60_000).toISOString();
-
-const clickButton = (scope, name) =>
-  scope.getByRole('button', { name }).click();
+import { clickButton, submitActivationForm } from '../support/user-actions';
 
 test('acceptance check 4: an empty company shows "No units yet" and Add', async ({
   page,
@@ -27,8 +23,8 @@ test('an invited employee activates with the code from Admin', async ({
 }) => {
   const company = await createCompany();
   await signInOnPhone(page, company.admin);
-  await clickButton(page, /^Add$/);
-  await clickButton(page, 'Invite a person');
+  await clickButton(page, 'Add');
+  await clickButton(page, /^Invite a person/);
   await page.getByRole('textbox', { name: 'Name' }).fill('Nora Klein');
   await page.getByRole('textbox', { name: 'Login' }).fill(generateLogin());
   await clickButton(page, 'Create invitation');
@@ -39,11 +35,7 @@ test('an invited employee activates with the code from Admin', async ({
   const employeePage = await createPhonePage();
   await openPhoneApp(employeePage);
   await clickButton(employeePage, 'I have an invitation code');
-  await employeePage
-    .getByRole('textbox', { name: 'Invitation code' })
-    .fill(activationCode);
-  await employeePage.getByLabel('New password').fill(PASSWORD);
-  await clickButton(employeePage, 'Activate and sign in');
+  await submitActivationForm(employeePage, activationCode);
 
   await expect(
     employeePage.getByRole('tab', { name: 'My Day', selected: true }),
@@ -55,41 +47,26 @@ test("acceptance check 11: a completed deletion request removes the employee's f
   createPhonePage,
 }) => {
   const company = await createCompany();
-  const employee = await company.addEmployee('Jonas Weber');
-  await employee.api.put(`/shifts/${crypto.randomUUID()}`, {
-    startedAt: getPastTime(30),
-    endedAt: getPastTime(10),
-  });
-  await employee.api.post('/fixes', {
-    fixes: [
-      { lat: 52.05, lon: 7.35, accuracyM: 8, recordedAt: getPastTime(20) },
-    ],
-  });
-  async function listFixes() {
-    const range = { from: getPastTime(60), to: getPastTime(0) };
-    return (
-      await company.admin.api.get(`/units/${employee.user.unitId}/fixes`, range)
-    ).fixes;
-  }
+  const employee = await addEmployeeWithFix(company);
 
   const employeePage = await createPhonePage();
   await signInOnPhone(employeePage, employee);
   await employeePage.getByRole('tab', { name: 'Settings' }).click();
-  await clickButton(employeePage, 'Delete my data');
+  await clickButton(employeePage, /^Delete my data/);
   await clickButton(employeePage, 'Request deletion');
   await clickButton(employeePage, 'Send request');
 
   await signInOnPhone(page, company.admin);
   await clickButton(page, 'Settings');
   await clickButton(page, /^Admin/);
-  await clickButton(page, 'Deletion requests');
+  await clickButton(page, /^Deletion requests/);
   const pendingItem = page.getByRole('group', { name: 'Jonas Weber' });
   await expect(pendingItem).toContainText('30 days left');
-  expect(await listFixes()).toHaveLength(1);
+  expect(await countFixes(company, employee)).toBe(1);
 
   await clickButton(pendingItem, 'Delete data');
   await clickButton(page, 'Delete permanently');
 
   await expect(employeePage.getByText('Your data was deleted')).toBeVisible();
-  expect(await listFixes()).toEqual([]);
+  expect(await countFixes(company, employee)).toBe(0);
 });

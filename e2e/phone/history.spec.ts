@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import {
-  addTrackerWithTrip,
-  reportPositions,
-} from '../console/tracker-factories';
 import { createCompany } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { signInOnPhone } from '../support/phone-app';
+import {
+  addTrackerWithTrip,
+  reportPositions,
+} from '../support/tracker-factories';
 
 async function openHistoryFromMap(page, unitName) {
   await page.getByRole('button', { name: `${unitName},` }).click();

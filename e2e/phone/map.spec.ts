@@ -1,10 +1,10 @@
-import {
-  addLocatedTracker,
-  reportPositions,
-} from '../console/tracker-factories';
 import { createCompany } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { signInOnPhone } from '../support/phone-app';
+import {
+  addLocatedTracker,
+  reportPositions,
+} from '../support/tracker-factories';
 
 const OFFLINE_GREY = '#9A9A9A';
 

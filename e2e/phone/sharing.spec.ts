@@ -11,7 +11,7 @@ function getRecentRange() {
   };
 }
 
-test('acceptance 6: a 10-minute walk on an offline shift reaches the manager in order', async ({
+test('acceptance check 6: a 10-minute walk on an offline shift reaches the manager in order', async ({
   page,
   createPhonePage,
 }) => {
@@ -62,7 +62,7 @@ test('acceptance 6: a 10-minute walk on an offline shift reaches the manager in 
   ).toBeVisible();
 });
 
-test('acceptance 10: with location denied, the shift does not start and the settings hint is shown', async ({
+test('acceptance check 10: with location denied, the shift does not start and the settings hint is shown', async ({
   page,
 }) => {
   const company = await createCompany();

@@ -4,8 +4,8 @@ import {
   openPhoneApp,
   setPhoneOnline,
   signInOnPhone,
-  submitSignInForm,
 } from '../support/phone-app';
+import { submitSignInForm } from '../support/user-actions';
 
 test('acceptance check 1: a suspended company is refused', async ({ page }) => {
   const company = await createCompany();

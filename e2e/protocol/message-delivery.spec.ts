@@ -1,7 +1,7 @@
 import { createCompany } from '../support/accounts';
+import { startChatClient } from '../support/chat-client';
 import { expect, test } from '../support/fixtures';
-import { startChatClient } from './chat-client';
-import { startRestartableServer } from './restartable-server';
+import { startRestartableServer } from '../support/restartable-server';
 
 const MESSAGE_COUNT = 1_000;
 

@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomInt } from 'node:crypto';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { createApiClient } from './api-client';
@@ -8,6 +8,9 @@ import { ROOT_DIRECTORY } from './vite-builds';
 export const PASSWORD = 'correct horse battery';
 
 export const generateLogin = () => `user.${randomBytes(4).toString('hex')}`;
+
+/** The last digit is fixed, because the fake gateway withholds consent for numbers that end in 000. */
+export const generatePhoneNumber = () => `+49151${randomInt(1e6, 1e7)}1`;
 
 /** Runs the operator's command line and returns its parsed output, if any. */
 export async function runOperatorCommand(...commandArguments) {

@@ -1,11 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { getConsoleUrl } from './fixtures';
-
-export async function submitSignInForm(page, { login, password }) {
-  await page.getByLabel('Login').fill(login);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
-}
+import { clickButton, submitSignInForm } from './user-actions';
 
 export const getRail = page =>
   page.getByRole('navigation', { name: 'Sections' });
@@ -21,6 +16,11 @@ export async function chooseAccountMenuItem(page, name) {
   await page.getByRole('button', { name: /^Account:/ }).click();
   await page.getByRole('menuitem', { name }).click();
   await page.getByRole('menu').waitFor({ state: 'hidden' });
+}
+
+export async function chooseRowAction(page, rowName, actionName) {
+  await clickButton(page, `Actions for ${rowName}`);
+  await page.getByRole('menuitem', { name: actionName }).click();
 }
 
 /** Returns one line per element that has a serious or critical axe violation. */

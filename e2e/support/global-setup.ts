@@ -1,21 +1,12 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { PREVIEW_CONFIG_PATH, ROOT_DIRECTORY } from './vite-builds';
+import { forkServerScript } from './server-process';
+import { PREVIEW_CONFIG_PATH } from './vite-builds';
 
 /** Forks the server and adds its addresses to `process.env`, which the workers inherit. */
-async function startApiServer() {
-  const serverProcess = fork('test/support/e2e-server.ts', {
-    cwd: path.join(ROOT_DIRECTORY, 'server'),
-    execArgv: ['--import', 'tsx'],
-  });
-  const exit = once(serverProcess, 'exit');
-  const [message] = await Promise.race([once(serverProcess, 'message'), exit]);
-  if (!serverProcess.connected) {
-    throw new Error(`The server exited with status ${message}`);
-  }
+async function startApiServer(scriptPath) {
+  const { serverProcess, message, exit } = await forkServerScript(scriptPath);
   Object.assign(process.env, message);
   return async () => {
     serverProcess.disconnect();
@@ -36,17 +27,22 @@ async function startPreviewServer() {
   return () => server.close();
 }
 
-export default async function startServers() {
+/** `serverScriptPath` is relative to server/. Returns the function that stops the servers. */
+export async function startServers(serverScriptPath) {
   const buildDirectory = await mkdtemp(path.join(tmpdir(), 'crewlight-e2e-'));
   process.env.E2E_CONSOLE_DIRECTORY = path.join(buildDirectory, 'console');
   process.env.E2E_PREVIEW_DIRECTORY = path.join(buildDirectory, 'preview');
   await mkdir(process.env.E2E_PREVIEW_DIRECTORY);
 
-  const stopApiServer = await startApiServer();
+  const stopApiServer = await startApiServer(serverScriptPath);
   const stopPreviewServer = await startPreviewServer();
   return async () => {
     await stopPreviewServer();
     await stopApiServer();
     await rm(buildDirectory, { recursive: true });
   };
+}
+
+export default function startTestServers() {
+  return startServers('test/support/e2e-server.ts');
 }

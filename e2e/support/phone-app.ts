@@ -1,14 +1,9 @@
 import { expect, getPreviewUrl } from './fixtures';
+import { submitSignInForm } from './user-actions';
 
 /** Opens the phone app without the preview's frame. Reloading the page restarts the app. */
 export async function openPhoneApp(page) {
   await page.goto(new URL('/preview/app.html', getPreviewUrl()).href);
-}
-
-export async function submitSignInForm(page, { login, password }) {
-  await page.getByLabel('Login', { exact: true }).fill(login);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
 }
 
 /** Opens the app and waits for the home screen of `account`. */

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openAdmin } from '../settings/open-settings';
+import { openAdmin } from '../support/open-settings';
 import { fillField, pressButton, pressControl } from '../support/user-actions';
 
 async function selectRetention(label) {

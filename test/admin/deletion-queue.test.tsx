@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildDeletionRequest } from '../../dev/api-stand-in/factories';
-import { openAdmin } from '../settings/open-settings';
+import { openAdmin } from '../support/open-settings';
 import { fillField, pressButton } from '../support/user-actions';
 
 async function openQueue() {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildUnit } from '../../dev/api-stand-in/factories';
 import { StandInError } from '../../dev/api-stand-in/handler';
-import { openAdmin } from '../settings/open-settings';
+import { openAdmin } from '../support/open-settings';
 import {
   fillField,
   pressButton,

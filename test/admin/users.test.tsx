@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { StandInError } from '../../dev/api-stand-in/handler';
 import { ACTIVATION_CODE } from '../../dev/api-stand-in/handlers/admin-handlers';
-import { openAdmin } from '../settings/open-settings';
+import { openAdmin } from '../support/open-settings';
 import { addUser } from '../support/test-api';
 import {
   fillField,

@@ -1,7 +1,7 @@
 import { selectSocketState } from '@crewlight/client-core/realtime/connection-slice';
 import { screen, waitFor } from '@testing-library/react-native';
 import { startFakeSocketServer } from '../fakes/fake-socket-server';
-import { openSettings } from '../settings/open-settings';
+import { openSettings } from '../support/open-settings';
 import { pressButton } from '../support/user-actions';
 
 const getSocketState = ({ runtime }) =>

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { openSettings } from '../support/open-settings';
 import { renderAppAs } from '../support/test-phone';
 import { pressButton, pressControl } from '../support/user-actions';
-import { openSettings } from './open-settings';
 
 /** Leaves the app for the system's settings, and returns. */
 async function changeDeviceLanguage({ services }, languageTag) {

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildDeletionRequest } from '../../dev/api-stand-in/factories';
+import { openSettings } from '../support/open-settings';
 import { pressButton } from '../support/user-actions';
-import { openSettings } from './open-settings';
 
 const HISTORY_VIEW = {
   id: '1',

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { openSettings } from '../support/open-settings';
 import { PASSWORD } from '../support/test-api';
 import {
   fillField,
@@ -6,7 +7,6 @@ import {
   pressControl,
   pressSheetButton,
 } from '../support/user-actions';
-import { openSettings } from './open-settings';
 
 async function submitPasswordChange(currentPassword) {
   await pressButton('Change password');

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@crewlight/client-core/format/durations';
-import { createRequestError } from './support/fake-shift-server';
+import { createRequestError } from '../fakes/fake-shift-server';
 import { createPhoneOnShift, USER_ID } from './support/simulated-phone';
 
 function listRequests(phone, resource) {

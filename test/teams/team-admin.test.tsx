@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 import { buildUnit } from '../../dev/api-stand-in/factories';
 import { StandInError } from '../../dev/api-stand-in/handler';
-import { openAdmin } from '../settings/open-settings';
+import { openAdmin } from '../support/open-settings';
 import {
   fillField,
   pressButton,

@@ -4,8 +4,11 @@ import { createMemoryStorage } from '../../../dev/fakes/fake-storage';
 import { createFakeSharingServices } from '../../../dev/fakes/sharing/fake-sharing-services';
 import { createSharingEngine } from '../../../src/services/sharing/sharing-engine';
 import { createSyncScheduler } from '../../../src/services/sync/sync-scheduler';
+import {
+  createFakeShiftServer,
+  createRequestError,
+} from '../../fakes/fake-shift-server';
 import { addCleanup } from '../../support/cleanup';
-import { createFakeShiftServer, createRequestError } from './fake-shift-server';
 
 export const START_TIME_MS = Date.parse('2027-01-12T08:00:00Z');
 export const USER_ID = 'jonas';

@@ -1,13 +1,10 @@
+import { PASSWORD } from './accounts';
+
 export const clickButton = (scope, name) =>
   scope.getByRole('button', { name, exact: true }).click();
 
 export const fillField = (scope, label, text) =>
   scope.getByLabel(label, { exact: true }).fill(text);
-
-export async function chooseRowAction(page, rowName, actionName) {
-  await clickButton(page, `Actions for ${rowName}`);
-  await page.getByRole('menuitem', { name: actionName }).click();
-}
 
 /** Clicks a button of the open dialog and waits until the dialog closes. */
 export async function submitDialog(page, buttonName) {
@@ -16,4 +13,18 @@ export async function submitDialog(page, buttonName) {
     .getByRole('button', { name: buttonName, exact: true });
   await button.click();
   await button.waitFor({ state: 'detached' });
+}
+
+export async function submitSignInForm(page, { login, password }) {
+  await fillField(page, 'Login', login);
+  await fillField(page, 'Password', password);
+  await clickButton(page, 'Sign in');
+}
+
+export async function submitActivationForm(page, activationCode) {
+  await page
+    .getByRole('textbox', { name: 'Invitation code' })
+    .fill(activationCode);
+  await page.getByLabel('New password').fill(PASSWORD);
+  await clickButton(page, 'Activate and sign in');
 }

@@ -1,4 +1,4 @@
-import { createGatewayClient } from '../support/api-client';
+import { createGatewayClient } from './api-client';
 
 const ORIGIN = { lat: 52.05, lon: 7.35 };
 const METERS_PER_LAT_DEGREE = 111_195;

@@ -1,6 +1,6 @@
-import { addUser, startTestApi } from '../support/test-api';
-import { renderSignedIn } from '../support/test-phone';
-import { pressButton, pressControl } from '../support/user-actions';
+import { addUser, startTestApi } from './test-api';
+import { renderSignedIn } from './test-phone';
+import { pressButton, pressControl } from './user-actions';
 
 /** `arrangeApi(api, user)` runs before the app's first request. */
 export async function openSettings(role, arrangeApi?) {

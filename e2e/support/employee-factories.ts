@@ -1,12 +1,7 @@
-import { randomInt } from 'node:crypto';
-
 const MINUTES_PER_DAY = 24 * 60;
 
 const getPastTime = minuteCount =>
   new Date(Date.now() - minuteCount * 60_000).toISOString();
-
-/** The last digit is fixed, because the fake gateway withholds consent for numbers that end in 000. */
-export const generatePhoneNumber = () => `+49151${randomInt(1e6, 1e7)}1`;
 
 export async function addEmployeeWithFix(
   company,

@@ -10,7 +10,7 @@ import { history, historyErrors } from './en/history';
 import { imports, importsErrors } from './en/imports';
 import { map } from './en/map';
 import { navigation } from './en/navigation';
-import { privacy, privacyErrors } from './en/privacy';
+import { privacy } from './en/privacy';
 import { reports, reportsErrors } from './en/reports';
 import { settings } from './en/settings';
 import { sharing, sharingErrors } from './en/sharing';
@@ -48,7 +48,6 @@ export const en = {
     ...geofencesErrors,
     ...historyErrors,
     ...importsErrors,
-    ...privacyErrors,
     ...reportsErrors,
     ...sharingErrors,
     ...tasksErrors,

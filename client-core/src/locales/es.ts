@@ -10,7 +10,7 @@ import { history, historyErrors } from './es/history';
 import { imports, importsErrors } from './es/imports';
 import { map } from './es/map';
 import { navigation } from './es/navigation';
-import { privacy, privacyErrors } from './es/privacy';
+import { privacy } from './es/privacy';
 import { reports, reportsErrors } from './es/reports';
 import { settings } from './es/settings';
 import { sharing, sharingErrors } from './es/sharing';
@@ -49,7 +49,6 @@ export const es: Translation<'many'> = {
     ...geofencesErrors,
     ...historyErrors,
     ...importsErrors,
-    ...privacyErrors,
     ...reportsErrors,
     ...sharingErrors,
     ...tasksErrors,

@@ -10,7 +10,7 @@ import { history, historyErrors } from './ru/history';
 import { imports, importsErrors } from './ru/imports';
 import { map } from './ru/map';
 import { navigation } from './ru/navigation';
-import { privacy, privacyErrors } from './ru/privacy';
+import { privacy } from './ru/privacy';
 import { reports, reportsErrors } from './ru/reports';
 import { settings } from './ru/settings';
 import { sharing, sharingErrors } from './ru/sharing';
@@ -49,7 +49,6 @@ export const ru: Translation<'few' | 'many'> = {
     ...geofencesErrors,
     ...historyErrors,
     ...importsErrors,
-    ...privacyErrors,
     ...reportsErrors,
     ...sharingErrors,
     ...tasksErrors,

@@ -69,5 +69,3 @@ export const privacy = {
     },
   },
 } as const;
-
-export const privacyErrors = {} as const;

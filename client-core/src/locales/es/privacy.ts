@@ -71,5 +71,3 @@ export const privacy = {
     },
   },
 };
-
-export const privacyErrors = {};

@@ -68,5 +68,3 @@ export const privacy = {
     },
   },
 };
-
-export const privacyErrors = {};

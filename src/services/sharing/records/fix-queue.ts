@@ -2,7 +2,7 @@ import type { FixInput } from '@crewlight/client-core/api/generated-api';
 import type { KeyValueStorage } from '../../app-services';
 import { createStoredValue } from '../../stored-value';
 
-export const MAX_QUEUED_FIX_COUNT = 5_000;
+const MAX_QUEUED_FIX_COUNT = 5_000;
 
 export interface RecordedFix {
   shiftId: string;
@@ -16,8 +16,6 @@ export interface FixBatch {
   /** The queue index that follows the batch. */
   endIndex: number;
 }
-
-export type FixQueue = ReturnType<typeof createFixQueue>;
 
 /**
  * Stores each fix under its own key, so appending takes constant time. The

@@ -82,8 +82,6 @@ function endPauses(pauses: Period[], timeMs: number): Period[] {
     }));
 }
 
-export type ShiftLog = ReturnType<typeof createShiftLog>;
-
 /** The latest shift, preceded by those that are not completely uploaded. */
 export function createShiftLog(
   storage: KeyValueStorage,

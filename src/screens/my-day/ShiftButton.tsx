@@ -27,14 +27,14 @@ export function ShiftButton() {
           icon={Square}
           isIconFilled
           variant="inverse"
-          label={t('sharing.stopShift')}
+          label={t('navigation.stopShift')}
           onPress={() => setStoppingShiftId(openShiftId)}
         />
       ) : (
         <CenterTabButton
           icon={Play}
           isIconFilled
-          label={t('sharing.startShift')}
+          label={t('navigation.startShift')}
           isLoading={isStarting}
           onPress={requestStart}
         />

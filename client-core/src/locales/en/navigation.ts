@@ -10,7 +10,10 @@ export const navigation = {
   },
   tabWithUnread_one: '{{label}}, {{count}} unread',
   tabWithUnread_other: '{{label}}, {{count}} unread',
+  // The center tab has room for about 10 characters.
   newTask: 'New task',
+  startShift: 'Start shift',
+  stopShift: 'Stop shift',
   crash: {
     title: 'Something went wrong',
     description: 'This screen stopped working. Restart Crewlight to carry on.',

@@ -1,5 +1,4 @@
 export const sharing = {
-  startShift: 'Start shift',
   stopShift: 'Stop shift',
   switchLabel: 'Share my location',
   openSettings: 'Open settings',

@@ -11,7 +11,9 @@ export const navigation = {
   tabWithUnread_one: '{{label}}, {{count}} sin leer',
   tabWithUnread_many: '{{label}}, {{count}} sin leer',
   tabWithUnread_other: '{{label}}, {{count}} sin leer',
-  newTask: 'Nueva tarea',
+  newTask: 'Asignar',
+  startShift: 'Iniciar',
+  stopShift: 'Terminar',
   crash: {
     title: 'Algo salió mal',
     description:

@@ -1,5 +1,4 @@
 export const sharing = {
-  startShift: 'Iniciar turno',
   stopShift: 'Terminar turno',
   switchLabel: 'Compartir mi ubicación',
   openSettings: 'Abrir ajustes',

@@ -12,7 +12,9 @@ export const navigation = {
   tabWithUnread_few: '{{label}}, непрочитанных: {{count}}',
   tabWithUnread_many: '{{label}}, непрочитанных: {{count}}',
   tabWithUnread_other: '{{label}}, непрочитанных: {{count}}',
-  newTask: 'Новая задача',
+  newTask: 'Поручить',
+  startShift: 'На смену',
+  stopShift: 'Закончить',
   crash: {
     title: 'Что-то пошло не так',
     description: 'Этот экран перестал работать. Перезапустите Crewlight.',

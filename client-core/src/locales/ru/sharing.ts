@@ -1,5 +1,4 @@
 export const sharing = {
-  startShift: 'Начать смену',
   stopShift: 'Завершить смену',
   switchLabel: 'Передавать геопозицию',
   openSettings: 'Открыть настройки',

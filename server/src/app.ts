@@ -12,6 +12,7 @@ import { createEventPublisher } from './realtime/event-publisher.ts';
 import { acceptSocketConnections } from './realtime/socket-connections.ts';
 import { createSocketServer } from './realtime/socket-server.ts';
 import { createSocketSupervisorJobs } from './realtime/socket-supervisor.ts';
+import { subscribeToUnitChanges } from './units/unit-updates.ts';
 
 /** The clients' request timeout: none of them waits longer for a response. */
 const DRAIN_TIMEOUT_MS = 15 * SECOND_MS;
@@ -62,6 +63,7 @@ export function createApp(options: AppOptions): App {
     events,
     options.transportPolicy,
   );
+  subscribeToUnitChanges(context);
 
   let jobRunner: JobRunner | undefined;
   return {

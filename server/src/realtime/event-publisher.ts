@@ -5,13 +5,27 @@ import type { ResourceTag } from '../http/resource-tags.ts';
 import { resourceChangeEvent } from './realtime-events.ts';
 import type { ServerEvent } from './socket-event.ts';
 
+export interface UnitChange {
+  companyId: string;
+  unitIds: string[];
+}
+
+/** Passes between server processes only. */
+const UNIT_CHANGE_EVENT_NAME = 'unit-change';
+
 /** Reaches the sockets of every server process. Call it after the transaction commits. */
 export interface EventPublisher {
+  /** With `isLocal`, reaches this process's sockets only. */
   publish<Payload extends z.ZodType>(
     event: ServerEvent<Payload>,
     rooms: string[],
     payload: z.output<Payload>,
+    options?: { isLocal: boolean },
   ): void;
+  hasLocalSocket(room: string): boolean;
+  /** Calls the `onUnitChange` listeners of the other processes. */
+  relayUnitChange(change: UnitChange): void;
+  onUnitChange(listener: (change: UnitChange) => void): void;
   /** Makes the clients in `rooms` refetch the routes that carry `tags`. */
   invalidateTags(rooms: string[], tags: ResourceTag[]): void;
   /** Closes the sockets in `room`. Their clients authenticate again to reconnect. */
@@ -19,14 +33,24 @@ export interface EventPublisher {
 }
 
 export function createEventPublisher(socketServer: Server): EventPublisher {
-  const publish: EventPublisher['publish'] = (event, rooms, payload) => {
+  const publish: EventPublisher['publish'] = (
+    event,
+    rooms,
+    payload,
+    options,
+  ) => {
     // Socket.IO treats an empty room list as "every socket".
     if (rooms.length > 0) {
-      socketServer.to(rooms).emit(event.name, payload);
+      const emitter = options?.isLocal ? socketServer.local : socketServer;
+      emitter.to(rooms).emit(event.name, payload);
     }
   };
   return {
     publish,
+    hasLocalSocket: room => socketServer.sockets.adapter.rooms.has(room),
+    relayUnitChange: change =>
+      socketServer.serverSideEmit(UNIT_CHANGE_EVENT_NAME, change),
+    onUnitChange: listener => socketServer.on(UNIT_CHANGE_EVENT_NAME, listener),
     invalidateTags: (rooms, tags) =>
       publish(resourceChangeEvent, rooms, { tags }),
     // Unlike the server's method, the adapter's resolves once the other processes are notified.

@@ -2,6 +2,8 @@ import express, { type RequestHandler, type Router } from 'express';
 import type { AppContext } from '../app-context.ts';
 import { authorizeRequest } from '../auth/authorize-request.ts';
 import { limitRequestRate } from '../auth/rate-limits.ts';
+import { groupBy } from '../collections.ts';
+import { sendJson } from './json-response.ts';
 import { parseInput } from './parse-input.ts';
 import type { Route } from './route.ts';
 import { assertStructureLimits } from './structure-limits.ts';
@@ -47,14 +49,14 @@ function createHandler(context: AppContext, route: Route): RequestHandler {
       response,
     });
     if ('schema' in route.response) {
-      response.json(result);
+      await sendJson(response, result);
     } else if (!('contentTypes' in route.response)) {
       response.end();
     }
   };
 }
 
-export function createApiRouter(context: AppContext, routes: Route[]): Router {
+function createRouter(context: AppContext, routes: Route[]): Router {
   const router = express.Router();
   for (const route of routes) {
     // Authorization precedes parsing, so an anonymous body is never buffered.
@@ -66,4 +68,25 @@ export function createApiRouter(context: AppContext, routes: Route[]): Router {
     );
   }
   return router;
+}
+
+function getFirstSegment(path: string): string | undefined {
+  return path.split('/', 2)[1]?.toLowerCase();
+}
+
+/** A router tries its routes in turn, so each first path segment has its own. */
+export function createApiRouter(
+  context: AppContext,
+  routes: Route[],
+): RequestHandler {
+  const routersBySegment = new Map<string | undefined, Router>();
+  for (const [segment, group] of groupBy(routes, ({ path }) =>
+    getFirstSegment(path),
+  )) {
+    routersBySegment.set(segment, createRouter(context, group));
+  }
+  return (request, response, next) => {
+    const router = routersBySegment.get(getFirstSegment(request.path));
+    return router ? router(request, response, next) : next();
+  };
 }

@@ -16,8 +16,11 @@ type RouteResponse =
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
 
+/** A handler can return a long array as an async iterable. */
+type Streamed<Body> = Body extends (infer Item)[] ? AsyncIterable<Item> : never;
+
 type HandlerResult<Reply> = Reply extends { schema: infer Schema }
-  ? Parsed<Schema>
+  ? Parsed<Schema> | Streamed<Parsed<Schema>>
   : unknown;
 
 interface HandlerInput<RouteCaller, Params, Query, Body> {

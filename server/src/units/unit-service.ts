@@ -7,7 +7,7 @@ import {
   createNotFoundError,
 } from '../http/api-error.ts';
 import type { Unit } from './unit-schemas.ts';
-import { getUnit, listUnits } from './unit-view-repository.ts';
+import { getUnit, streamUnits } from './unit-view-repository.ts';
 
 type ReadContext = Pick<AppContext, 'database' | 'clock'>;
 
@@ -49,9 +49,9 @@ export async function viewUnit(
 export async function listVisibleUnits(
   context: ReadContext,
   caller: Caller,
-): Promise<Unit[]> {
+): Promise<Unit[] | AsyncIterable<Unit>> {
   if (isManager(caller)) {
-    return listUnits(context.database, caller.companyId, context.clock.now());
+    return streamUnits(context.database, caller.companyId, context.clock.now());
   }
   const unit = await getAccessibleUnit(context, caller, getOwnUnitId(caller));
   return unit.archivedAt ? [] : [unit];

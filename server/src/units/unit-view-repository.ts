@@ -12,6 +12,8 @@ import { getExpiryCutoff } from '../shifts/shift-rules.ts';
 import type { Unit, UnitSharing } from './unit-schemas.ts';
 import { getOfflineTime, getUnitStatus } from './unit-status.ts';
 
+const STREAM_CHUNK_ROW_COUNT = 500;
+
 /** With LIMIT the planner looks up the fix by key, and never scans the company's fixes. */
 function selectFixAt(timeColumn: 'latest.lastFixAt' | 'latest.lastDrawnFixAt') {
   return expressionBuilder<DB & { latest: DB['latestPositions'] }, 'latest'>()
@@ -201,18 +203,39 @@ function toUnit(row: UnitRow, now: Date): Unit {
   };
 }
 
+function selectActiveUnitRows(
+  database: Database,
+  companyId: string,
+  now: Date,
+) {
+  return selectUnitRows(database, companyId, now)
+    .where('units.archivedAt', 'is', null)
+    .orderBy('units.name')
+    .orderBy('units.id');
+}
+
 /** Returns the units that are not archived, by name. */
 export async function listUnits(
   database: Database,
   companyId: string,
   now: Date,
 ): Promise<Unit[]> {
-  const rows = await selectUnitRows(database, companyId, now)
-    .where('units.archivedAt', 'is', null)
-    .orderBy('units.name')
-    .orderBy('units.id')
-    .execute();
+  const rows = await selectActiveUnitRows(database, companyId, now).execute();
   return rows.map(row => toUnit(row, now));
+}
+
+/** Yields the units of `listUnits` without holding them all in memory. */
+export async function* streamUnits(
+  database: Database,
+  companyId: string,
+  now: Date,
+): AsyncIterable<Unit> {
+  const rows = selectActiveUnitRows(database, companyId, now).stream(
+    STREAM_CHUNK_ROW_COUNT,
+  );
+  for await (const row of rows) {
+    yield toUnit(row, now);
+  }
 }
 
 /** Includes archived units. */

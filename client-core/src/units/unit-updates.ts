@@ -1,4 +1,4 @@
-import { freeze } from '@reduxjs/toolkit';
+import { addListener, freeze, removeListener } from '@reduxjs/toolkit';
 import { api, type Unit } from '../api/generated-api';
 import { SECOND_MS } from '../format/durations';
 import { selectClockOffsetMs } from '../realtime/connection-slice';
@@ -45,6 +45,7 @@ export function startUnitUpdates(): SharedThunk<() => void> {
     }
 
     function flushUpdates() {
+      clearTimeout(flushTimer);
       flushTimer = undefined;
       const { unitIndexesById } = selectUnitIndex(getState());
       dispatch(
@@ -56,17 +57,17 @@ export function startUnitUpdates(): SharedThunk<() => void> {
           ),
         ),
       );
-      if (selectUnitListQuery(getState()).isLoading) {
-        // The response in flight can be older than these updates, so they are applied to it too.
-        scheduleFlush();
-      } else {
+      if (!selectUnitListQuery(getState()).isLoading) {
         discardAppliedUpdates();
       }
     }
 
-    function scheduleFlush() {
-      flushTimer ??= setTimeout(flushUpdates, FLUSH_DELAY_MS);
-    }
+    // A list can be older than the updates that arrived while it was in flight.
+    const listListener = {
+      matcher: api.endpoints.listUnits.matchFulfilled,
+      effect: flushUpdates,
+    };
+    dispatch(addListener(listListener));
 
     const unsubscribe = socketClient.onEvent('unit:update', ({ units }) => {
       for (const unit of units) {
@@ -75,7 +76,7 @@ export function startUnitUpdates(): SharedThunk<() => void> {
           updatesById.set(unit.id, unit);
         }
       }
-      scheduleFlush();
+      flushTimer ??= setTimeout(flushUpdates, FLUSH_DELAY_MS);
     });
     const expiryTimer = setInterval(
       () => dispatch(updateCachedUnits(expireUnits)),
@@ -86,6 +87,7 @@ export function startUnitUpdates(): SharedThunk<() => void> {
 
     return () => {
       unsubscribe();
+      dispatch(removeListener(listListener));
       clearInterval(expiryTimer);
       clearTimeout(flushTimer);
     };

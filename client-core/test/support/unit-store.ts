@@ -29,7 +29,6 @@ export async function createUnitStore(units: Unit[]) {
       return async (responseUnits: Unit[]) => {
         resolveResponse(responseUnits);
         await request;
-        jest.advanceTimersByTime(FLUSH_DELAY_MS);
       };
     },
   };

@@ -28,8 +28,9 @@ CREATE TABLE fixes (
   source position_source NOT NULL,
   battery_pct smallint,
   -- Live ingest scatters a unit's rows over the table. INCLUDE lets a track be read from the index alone.
-  PRIMARY KEY (company_id, unit_id, recorded_at) INCLUDE (lat, lon, accuracy_m, speed_kmh),
-  FOREIGN KEY (company_id, unit_id) REFERENCES units
+  PRIMARY KEY (company_id, unit_id, recorded_at) INCLUDE (lat, lon, accuracy_m, speed_kmh)
+  -- No foreign key, because its check per row takes a quarter of an insert's time. The only
+  -- statement that inserts fixes copies company_id and unit_id from a locked row of units.
 );
 
 -- The keys of each unit's newest fix and newest drawn fix. Both only move forward.

@@ -1,7 +1,7 @@
-import DataLoader from 'dataloader';
 import type { Pool } from 'pg';
 import { DAY_MS, HOUR_MS, type Clock } from '../clock.ts';
 import { assertServiceActive } from '../companies/service-status.ts';
+import { createBatchLoader } from '../database/batch-loader.ts';
 import type { Database } from '../database/connection.ts';
 import { ApiError } from '../http/api-error.ts';
 import type { Caller } from './caller.ts';
@@ -48,20 +48,17 @@ export function createAuthenticator({
   gatewayToken,
 }: AuthenticatorOptions): Authenticator {
   // Concurrent lookups share one query. Nothing is cached, so revocation is immediate.
-  const sessionLoader = new DataLoader(
-    async (tokenHashes: readonly string[]) => {
-      const sessions = await findSessions(pool, tokenHashes);
-      const sessionsByHash = new Map(
-        sessions.map(session => [session.tokenHash, session]),
-      );
-      return tokenHashes.map(tokenHash => sessionsByHash.get(tokenHash));
-    },
-    { cache: false, batchScheduleFn: callback => setImmediate(callback) },
-  );
+  const loadSessions = createBatchLoader(async (tokenHashes: string[]) => {
+    const sessions = await findSessions(pool, tokenHashes);
+    const sessionsByHash = new Map(
+      sessions.map(session => [session.tokenHash, session]),
+    );
+    return tokenHashes.map(tokenHash => sessionsByHash.get(tokenHash));
+  });
 
   return {
     async authenticateUser(token) {
-      const session = token && (await sessionLoader.load(hashToken(token)));
+      const [session] = token ? await loadSessions([hashToken(token)]) : [];
       if (!session) {
         throw createInvalidTokenError();
       }

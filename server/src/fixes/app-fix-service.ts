@@ -48,10 +48,9 @@ export function ingestAppFixes(
   caller: Caller,
   { fixes }: FixBatch,
 ): Promise<IngestResult> {
-  const { companyId } = caller;
-  const unitId = getOwnUnitId(caller);
+  const unit = { companyId: caller.companyId, unitId: getOwnUnitId(caller) };
   return ingestSharedFixes(
     context,
-    fixes.map(fix => (isRejected(fix) ? fix : { companyId, unitId, ...fix })),
+    fixes.map(fix => (isRejected(fix) ? fix : Object.assign(fix, unit))),
   );
 }

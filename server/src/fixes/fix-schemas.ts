@@ -7,7 +7,11 @@ import {
   timestampSchema,
 } from '../http/common-schemas.ts';
 import { timeRangeSchema } from '../tracks/time-range.ts';
-import { catchInvalidRecord, limitRecordCount } from './ingest-schemas.ts';
+import {
+  catchInvalidRecord,
+  createRecordSchema,
+  limitRecordCount,
+} from './ingest-schemas.ts';
 
 const MAX_ACCURACY_M = 1_000_000;
 const MAX_REPORTED_SPEED_KMH = 1_200;
@@ -33,17 +37,15 @@ export const accuracySchema = z.number().min(0).max(MAX_ACCURACY_M);
 export const speedReadingSchema = createReadingSchema(MAX_REPORTED_SPEED_KMH);
 export const headingReadingSchema = createReadingSchema(360);
 
-const fixInputSchema = z
-  .object({
-    lat: latitudeSchema,
-    lon: longitudeSchema,
-    accuracyM: accuracySchema,
-    speedKmh: speedReadingSchema,
-    headingDeg: headingReadingSchema,
-    batteryPct: createReadingSchema(100),
-    recordedAt: timestampInputSchema,
-  })
-  .meta({ id: 'FixInput' });
+const fixInputSchema = createRecordSchema('FixInput', {
+  lat: latitudeSchema,
+  lon: longitudeSchema,
+  accuracyM: accuracySchema,
+  speedKmh: speedReadingSchema,
+  headingDeg: headingReadingSchema,
+  batteryPct: createReadingSchema(100),
+  recordedAt: timestampInputSchema,
+});
 
 export const fixBatchSchema = z
   .object({

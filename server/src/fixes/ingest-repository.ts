@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import type { UnitRange } from '../tracks/time-range.ts';
+import type { UnitKey } from '../units/unit-schemas.ts';
 import { MAX_DRAWN_ACCURACY_M } from './fix-rules.ts';
 import type { IngestOutcome, NewFix } from './new-fix.ts';
 
@@ -42,27 +43,34 @@ export async function findPrecedingFixes(
  * Both inserts are in key order, or concurrent batches would deadlock.
  */
 const INSERT_FIXES_SQL = `
-  WITH checked AS (
-    SELECT input.*, recorded_at, gen_random_uuid() AS id, units.source,
+  WITH locked_units AS (
+    SELECT unit_number, unit.*
+    FROM unnest($1::uuid[], $2::uuid[]) WITH ORDINALITY AS keys (company_id, unit_id, unit_number),
+    LATERAL (
+      SELECT company_id, id AS unit_id, source, archived_at, consent_state, deleted_before
+      FROM units
+      WHERE company_id = keys.company_id AND id = keys.unit_id
+      FOR KEY SHARE
+    ) AS unit
+  ), checked AS (
+    SELECT input.*, company_id, unit_id, source, recorded_at, gen_random_uuid() AS id,
       CASE
-        WHEN units.archived_at IS NOT NULL THEN 'unitRemoved'
-        WHEN units.consent_state <> 'granted' THEN 'consentMissing'
-        WHEN recorded_at < units.deleted_before THEN 'dataDeleted'
+        WHEN archived_at IS NOT NULL THEN 'unitRemoved'
+        WHEN consent_state <> 'granted' THEN 'consentMissing'
+        WHEN recorded_at < deleted_before THEN 'dataDeleted'
       END AS rejection_code
     FROM unnest(
-      $1::uuid[], $2::uuid[], $3::float8[], $4::float8[], $5::float8[],
-      $6::float8[], $7::float8[], $8::float8[], $9::float8[]
+      $3::bigint[], $4::float8[], $5::float8[], $6::float8[],
+      $7::float8[], $8::float8[], $9::float8[], $10::float8[]
     ) WITH ORDINALITY AS input (
-      company_id, unit_id, time_ms, lat, lon,
-      accuracy_m, speed_kmh, heading_deg, battery_pct, ordinal
+      unit_number, time_ms, lat, lon, accuracy_m, speed_kmh, heading_deg, battery_pct, ordinal
     )
     CROSS JOIN LATERAL (SELECT to_timestamp(time_ms / 1000)::timestamptz(3)) AS times (recorded_at)
-    JOIN units ON units.company_id = input.company_id AND units.id = input.unit_id
-    FOR KEY SHARE OF units
+    JOIN locked_units USING (unit_number)
   ), inserted AS (
     INSERT INTO fixes (company_id, unit_id, recorded_at, id, received_at, lat, lon,
       accuracy_m, speed_kmh, heading_deg, battery_pct, source)
-    SELECT company_id, unit_id, recorded_at, id, $10, lat, lon,
+    SELECT company_id, unit_id, recorded_at, id, $11, lat, lon,
       accuracy_m, speed_kmh, heading_deg, battery_pct, source
     FROM checked
     WHERE rejection_code IS NULL
@@ -94,18 +102,32 @@ function toArrayLiteral(values: (string | number | null)[]): string {
   return `{${JSON.stringify(values).slice(1, -1)}}`;
 }
 
+/** Returns the distinct units, and for each fix its unit's position among them, from 1. */
+function numberUnits(fixes: NewFix[]) {
+  const units: UnitKey[] = [];
+  const numbersByUnitId = new Map<string, number>();
+  const unitNumbers = fixes.map(fix => {
+    const unitNumber = numbersByUnitId.get(fix.unitId) ?? units.push(fix);
+    numbersByUnitId.set(fix.unitId, unitNumber);
+    return unitNumber;
+  });
+  return { units, unitNumbers };
+}
+
 /** Stores `fixes`, advances the latest positions and sets the stale marks. Returns the fixes that were skipped, with the reason. */
 export async function insertFixes(
   pool: Pool,
   fixes: NewFix[],
   receivedAt: Date,
 ): Promise<Map<NewFix | undefined, IngestOutcome>> {
+  const { units, unitNumbers } = numberUnits(fixes);
   const { rows } = await pool.query<{ index: number; outcome: IngestOutcome }>({
     name: 'insert-fixes',
     text: INSERT_FIXES_SQL,
     values: [
-      toArrayLiteral(fixes.map(fix => fix.companyId)),
-      toArrayLiteral(fixes.map(fix => fix.unitId)),
+      toArrayLiteral(units.map(unit => unit.companyId)),
+      toArrayLiteral(units.map(unit => unit.unitId)),
+      toArrayLiteral(unitNumbers),
       toArrayLiteral(fixes.map(fix => fix.recordedAt.getTime())),
       toArrayLiteral(fixes.map(fix => fix.lat)),
       toArrayLiteral(fixes.map(fix => fix.lon)),

@@ -47,6 +47,16 @@ const REJECTION_CODES_BY_FIELD = new Map<unknown, RejectionCode>([
   ['phoneNumber', 'unknownUnit'],
 ]);
 
+/** Compiled, because it runs for every record. `meta` would return an uncompiled copy. */
+export function createRecordSchema<Shape extends z.ZodRawShape>(
+  id: string,
+  shape: Shape,
+) {
+  const recordSchema = z.compile(z.object(shape), { strict: true });
+  z.globalRegistry.add(recordSchema, { id });
+  return recordSchema;
+}
+
 /** Parses an invalid record to its rejection code, so that it does not fail its batch. */
 export function catchInvalidRecord<Output>(recordSchema: z.ZodType<Output>) {
   return recordSchema

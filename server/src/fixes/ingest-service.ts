@@ -1,7 +1,7 @@
 import { defineSingleton, type AppContext } from '../app-context.ts';
+import { createBatchLoader } from '../database/batch-loader.ts';
 import { getMetrics } from '../metrics/metrics.ts';
 import { scheduleUnitUpdate } from '../units/unit-updates.ts';
-import { createBatchLoader } from './batch-loader.ts';
 import { isInFuture, isTooOld } from './fix-rules.ts';
 import { insertFixes } from './ingest-repository.ts';
 import type { IngestResult, RejectionCode } from './ingest-schemas.ts';

@@ -8,6 +8,7 @@ import {
 } from '../fixes/fix-schemas.ts';
 import {
   catchInvalidRecord,
+  createRecordSchema,
   limitRecordCount,
 } from '../fixes/ingest-schemas.ts';
 import {
@@ -43,27 +44,23 @@ const gatewayTimeSchema = z
   .union([timestampInputSchema, epochTimeSchema, epochTextSchema])
   .meta({ description: 'ISO 8601, epoch seconds or epoch milliseconds.' });
 
-const trackerRecordSchema = z
-  .object({
-    deviceId: deviceIdSchema,
-    lat: latitudeSchema,
-    lon: longitudeSchema,
-    speedKmh: speedReadingSchema,
-    headingDeg: headingReadingSchema,
-    satellites: createReadingSchema(MAX_SATELLITE_COUNT),
-    ts: gatewayTimeSchema,
-  })
-  .meta({ id: 'TrackerRecord' });
+const trackerRecordSchema = createRecordSchema('TrackerRecord', {
+  deviceId: deviceIdSchema,
+  lat: latitudeSchema,
+  lon: longitudeSchema,
+  speedKmh: speedReadingSchema,
+  headingDeg: headingReadingSchema,
+  satellites: createReadingSchema(MAX_SATELLITE_COUNT),
+  ts: gatewayTimeSchema,
+});
 
-const networkPositionSchema = z
-  .object({
-    phoneNumber: phoneNumberSchema,
-    lat: latitudeSchema,
-    lon: longitudeSchema,
-    radiusM: accuracySchema,
-    ts: gatewayTimeSchema,
-  })
-  .meta({ id: 'NetworkPosition' });
+const networkPositionSchema = createRecordSchema('NetworkPosition', {
+  phoneNumber: phoneNumberSchema,
+  lat: latitudeSchema,
+  lon: longitudeSchema,
+  radiusM: accuracySchema,
+  ts: gatewayTimeSchema,
+});
 
 /** Parses one record or an array of records to an array. */
 function createBatchSchema<Output>(recordSchema: z.ZodType<Output>) {

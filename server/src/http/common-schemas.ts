@@ -15,7 +15,9 @@ const ISO_TIME_PATTERN =
  * and an unescaped `+` in a query string arrives as a space.
  */
 function toRfc3339(time: string): string {
-  const match = ISO_TIME_PATTERN.exec(time);
+  // The clients' own form is valid already, and is parsed for every fix.
+  const isUtcWithSeconds = time.endsWith('Z') && time[16] === ':';
+  const match = !isUtcWithSeconds && ISO_TIME_PATTERN.exec(time);
   if (!match) {
     return time;
   }

@@ -1,5 +1,5 @@
 import { expect, it, vi } from 'vitest';
-import { createBatchLoader } from '../../src/fixes/batch-loader.ts';
+import { createBatchLoader } from '../../src/database/batch-loader.ts';
 
 it('processes concurrent calls as one batch and returns each its own outputs', async () => {
   const negateValues = vi.fn(async values => values.map(value => -value));

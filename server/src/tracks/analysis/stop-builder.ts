@@ -15,16 +15,20 @@ export class StopBuilder {
   private estimate: { position: Coordinates; fixCount: number } | undefined;
 
   constructor(fixes: TrackFix[]) {
-    this.addFixes(fixes);
+    fixes.forEach(fix => this.addFix(fix));
   }
 
-  addFixes(fixes: TrackFix[]): void {
-    for (const { lat, lon, timeMs } of fixes) {
-      this.latitudes.push(lat);
-      this.longitudes.push(unwrapLongitude(lon, this.longitudes[0] ?? lon));
-      this.startMs = Math.min(this.startMs, timeMs);
-      this.endMs = timeMs;
-    }
+  addFix({ lat, lon, timeMs }: TrackFix): void {
+    this.addPosition(lat, lon);
+    this.startMs = Math.min(this.startMs, timeMs);
+    this.endMs = timeMs;
+  }
+
+  appendStop({ latitudes, longitudes, endMs }: StopBuilder): void {
+    latitudes.forEach((lat, index) =>
+      this.addPosition(lat, longitudes[index] ?? NaN),
+    );
+    this.endMs = endMs;
   }
 
   /** Returns the median position of at least 95% of the fixes. */
@@ -43,6 +47,11 @@ export class StopBuilder {
     const { lat, lon } = this.getMedianPosition();
     const { startMs, endMs } = this;
     return { isStop: true, lat, lon, startMs, endMs, speedKmh: null };
+  }
+
+  private addPosition(lat: number, lon: number): void {
+    this.latitudes.push(lat);
+    this.longitudes.push(unwrapLongitude(lon, this.longitudes[0] ?? lon));
   }
 
   private getMedianPosition(): Coordinates {

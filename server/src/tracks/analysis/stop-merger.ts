@@ -1,5 +1,5 @@
 import { getDistanceM } from '../../geometry/distance.ts';
-import { StopBuilder } from './stop-builder.ts';
+import type { StopBuilder } from './stop-builder.ts';
 import { STOP_RADIUS_M, type StopListener } from './stop-detector.ts';
 import type { TrackFix, Waypoint } from './track-types.ts';
 
@@ -24,11 +24,12 @@ export class StopMerger implements StopListener {
     this.onWaypoint = onWaypoint;
   }
 
-  addStopFixes(fixes: TrackFix[]): void {
-    const stop = new StopBuilder(fixes);
+  addStop(stop: StopBuilder): void {
     if (this.pendingStop && isSameLocation(this.pendingStop, stop)) {
-      this.pendingStop.addFixes(this.fixesAfterStop.concat(fixes));
-      this.fixesAfterStop = [];
+      for (const fix of this.fixesAfterStop.splice(0)) {
+        this.pendingStop.addFix(fix);
+      }
+      this.pendingStop.appendStop(stop);
     } else {
       this.flushWaypoints();
       this.pendingStop = stop;

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Database } from '../database/connection.ts';
 import type { IdentifierColumn } from './import-schemas.ts';
 
@@ -75,4 +76,11 @@ export function listCodeOwners(
     .orderBy('teams.name')
     .orderBy('users.displayName')
     .execute();
+}
+
+/** While its statistics show a company as empty, PostgreSQL joins the company's rows in quadratic time. */
+export async function updateTableStatistics(database: Database): Promise<void> {
+  await sql`
+    ANALYZE units (company_id), users (company_id), teams (company_id), activation_codes (company_id)
+  `.execute(database);
 }

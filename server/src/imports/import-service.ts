@@ -12,6 +12,7 @@ import { registerUnits } from '../units/unit-admin-service.ts';
 import { insertInvitedUsers } from '../users/invitation-service.ts';
 import type { Invitation } from '../users/user-schemas.ts';
 import { planImport, type ImportPlan, type PlannedRow } from './import-plan.ts';
+import { updateTableStatistics } from './import-repository.ts';
 import type {
   ImportOptions,
   ImportPreview,
@@ -22,6 +23,7 @@ import { readImportTable } from './import-table.ts';
 
 /** Rows per INSERT. PostgreSQL accepts 65,535 parameters in a statement. */
 const BATCH_SIZE = 1_000;
+const MIN_ANALYZED_ROW_COUNT = 500;
 
 function toImportRow({
   rowNumber,
@@ -133,7 +135,11 @@ export async function importFile(
     await lockCompany(transaction, companyId);
     const plan = await planImport(transaction, companyId, table, options);
     assertNoErrors(plan);
-    return savePlan(transaction, actor, plan, clock.now());
+    const savedResult = await savePlan(transaction, actor, plan, clock.now());
+    if (plan.rows.length >= MIN_ANALYZED_ROW_COUNT) {
+      await updateTableStatistics(transaction);
+    }
+    return savedResult;
   });
   publisher.invalidateTags(
     [getManagerRoom(companyId)],

@@ -1,5 +1,5 @@
 import type { Response } from 'express';
-import { createCB } from 'xmlbuilder2';
+import { fragment } from 'xmlbuilder2';
 import type { AppContext } from '../app-context.ts';
 import type { Caller } from '../auth/caller.ts';
 import type { Database } from '../database/connection.ts';
@@ -21,54 +21,49 @@ const GPX_NAMESPACE = 'http://www.topografix.com/GPX/1/1';
 const COORDINATE_DIGIT_COUNT = 7;
 /** XML 1.0 cannot represent most of these, even as character references. */
 const NON_XML_CHARACTERS = /[\p{Control}\p{Noncharacter_Code_Point}]/gu;
+/** Compression makes each write costly. */
 const WRITE_BUFFER_LENGTH = 65_536;
 
-type XmlWriter = ReturnType<typeof createCB>;
-
-/** The builder emits each tag separately, and compression makes each write costly. */
-function createResponseWriter(response: Response): XmlWriter {
-  let bufferedText = '';
-  return createCB({
-    data: (text: string) => {
-      bufferedText += text;
-      if (bufferedText.length >= WRITE_BUFFER_LENGTH) {
-        response.write(bufferedText);
-        bufferedText = '';
-      }
-    },
-    end: () => response.end(bufferedText),
-    error: (error: Error) => response.destroy(error),
-  });
+/** Holds no user text, so it needs no XML builder, which is slow per element. */
+function formatPoint({ lat, lon, timeMs }: TrackFix): string {
+  const latText = lat.toFixed(COORDINATE_DIGIT_COUNT);
+  const lonText = lon.toFixed(COORDINATE_DIGIT_COUNT);
+  const time = new Date(timeMs).toISOString();
+  return `<trkpt lat="${latText}" lon="${lonText}"><time>${time}</time></trkpt>`;
 }
 
-function writePoint(writer: XmlWriter, { lat, lon, timeMs }: TrackFix): void {
-  writer.ele('trkpt', {
-    lat: lat.toFixed(COORDINATE_DIGIT_COUNT),
-    lon: lon.toFixed(COORDINATE_DIGIT_COUNT),
-  });
-  writer.ele('time').txt(new Date(timeMs).toISOString()).up();
-  writer.up();
+function formatTrackStart(name: string): string {
+  const nameElement = fragment()
+    .ele('name')
+    .txt(name.replaceAll(NON_XML_CHARACTERS, ' '))
+    .end();
+  return `<?xml version="1.0" encoding="UTF-8"?><gpx xmlns="${GPX_NAMESPACE}" version="1.1" creator="Crewlight"><trk>${nameElement}`;
 }
 
 /** Writes one `trkseg` per sharing period, so that no line spans a pause or two shifts. */
 async function writeSegments(
   database: Database,
   scope: HistoryScope,
-  writer: XmlWriter,
+  response: Response,
 ): Promise<void> {
   let openPeriod: SharingPeriod | undefined;
+  let bufferedText = '';
   const filter = new DrawnFixFilter(scope.periods, (fix, period) => {
     if (period !== openPeriod) {
-      if (openPeriod) {
-        writer.up();
-      }
-      writer.ele('trkseg');
+      bufferedText += openPeriod ? '</trkseg><trkseg>' : '<trkseg>';
       openPeriod = period;
     }
-    writePoint(writer, fix);
+    bufferedText += formatPoint(fix);
+    if (bufferedText.length >= WRITE_BUFFER_LENGTH) {
+      response.write(bufferedText);
+      bufferedText = '';
+    }
   });
   await readTrackFixes(database, scope, fix => filter.addFix(fix));
   filter.flushFixes();
+  if (openPeriod) {
+    response.write(`${bufferedText}</trkseg>`);
+  }
 }
 
 /** Sends the fixes that History draws as a GPX 1.1 attachment, and records the export. */
@@ -87,16 +82,7 @@ export async function sendGpxTrack(
   );
   const { name } = await getAccessibleUnit(context, caller, unitId);
   response.attachment('track.gpx').type(GPX_CONTENT_TYPE);
-  const writer = createResponseWriter(response);
-  writer.dec({ version: '1.0', encoding: 'UTF-8' });
-  writer.ele('gpx', {
-    xmlns: GPX_NAMESPACE,
-    version: '1.1',
-    creator: 'Crewlight',
-  });
-  writer.ele('trk');
-  writer.ele('name').txt(name.replaceAll(NON_XML_CHARACTERS, ' ')).up();
-  await writeSegments(context.database, scope, writer);
-  // Also closes the open elements.
-  writer.end();
+  response.write(formatTrackStart(name));
+  await writeSegments(context.database, scope, response);
+  response.end('</trk></gpx>');
 }

@@ -17,8 +17,8 @@ const runtime = createAppRuntime(services);
 // A phone moves an app to the background, where it saves its cache, before killing it.
 addEventListener('pagehide', () => void runtime.flushStore());
 
-// End-to-end tests drive the stand-ins through this global.
-Object.assign(window, { previewServices: services });
+// End-to-end tests and the screenshot run drive the app through these globals.
+Object.assign(window, { previewServices: services, previewRuntime: runtime });
 
 document.documentElement.style.setProperty(
   '--text-scale',

@@ -1,0 +1,81 @@
+import { untrackRequest } from './capture';
+
+/** The pages, the session, the clock and the base map keep working in every state. */
+const UNAFFECTED_PATH =
+  /^\/(console|preview|auth|time|socket\.io|geo\/(map|tiles))(\/|$)/;
+
+const NAME_SUFFIX = ' Featherstonehaugh-Oyelaran de la Fuente';
+const ADDRESS_SUFFIX =
+  ', Rear Building, Entrance C, Industrial Estate North-West';
+const SENTENCE_SUFFIX =
+  ' and check the circulation pump in the second basement before the caretaker leaves';
+const LONG_SUFFIXES = {
+  name: NAME_SUFFIX,
+  displayName: NAME_SUFFIX,
+  unitName: NAME_SUFFIX,
+  actorName: NAME_SUFFIX,
+  subjectName: NAME_SUFFIX,
+  geofenceName: NAME_SUFFIX,
+  address: ADDRESS_SUFFIX,
+  formattedAddress: ADDRESS_SUFFIX,
+  targetAddress: ADDRESS_SUFFIX,
+  title: SENTENCE_SUFFIX,
+  note: SENTENCE_SUFFIX.repeat(3),
+  text: SENTENCE_SUFFIX.repeat(3),
+};
+
+function lengthenField(key, value) {
+  return typeof value === 'string' ? value + (LONG_SUFFIXES[key] ?? '') : value;
+}
+
+function clearField(key, value) {
+  if (Array.isArray(value)) {
+    return [];
+  }
+  if (['nextCursor', 'firstPosition', 'lastPosition'].includes(key)) {
+    return null;
+  }
+  return typeof value === 'number' ? 0 : value;
+}
+
+/** Answers with the server's response, each field of which passes through `transformField`. */
+async function transformResponse(route, transformField) {
+  const response = await route.fetch();
+  const json = JSON.parse(await response.text(), transformField);
+  await route.fulfill({ status: response.status(), json });
+}
+
+const ROUTE_HANDLERS = {
+  loading: (route, page) => untrackRequest(page, route.request()),
+  error: route =>
+    route.fulfill({
+      status: 503,
+      json: { code: 'databaseUnavailable', message: 'Injected failure' },
+    }),
+  empty: route => transformResponse(route, clearField),
+  long: route => transformResponse(route, lengthenField),
+};
+
+/** Returns the names of the states that `interceptReads` can put `scene` in. */
+export function listResponseStates({ isStatic, emptyPath }) {
+  if (isStatic) {
+    return [];
+  }
+  return ['long', ...(emptyPath ? ['empty'] : []), 'error', 'loading'];
+}
+
+/** Applies `stateName` to the page's next GET requests. `empty` affects only `scene.emptyPath`. */
+export async function interceptReads(page, stateName, scene) {
+  const isAffected = ({ pathname }) =>
+    !UNAFFECTED_PATH.test(pathname) &&
+    (stateName !== 'empty' || scene.emptyPath.test(pathname));
+  await page.route(isAffected, route =>
+    route.request().method() === 'GET'
+      ? ROUTE_HANDLERS[stateName](route, page)
+      : route.fallback(),
+  );
+}
+
+export function restoreReads(page) {
+  return page.unrouteAll({ behavior: 'ignoreErrors' });
+}

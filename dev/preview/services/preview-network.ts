@@ -16,6 +16,12 @@ function createPreviewNetwork(): FakeConnectivity {
   window.XMLHttpRequest = class extends XMLHttpRequest {
     override send(body?: XMLHttpRequestBodyInit | null) {
       if (connectivity.isOnline()) {
+        const removeListener = connectivity.addListener(isOnline => {
+          if (!isOnline) {
+            this.abort();
+          }
+        });
+        this.addEventListener('loadend', removeListener);
         super.send(body);
       } else {
         queueMicrotask(() => this.dispatchEvent(new ProgressEvent('error')));

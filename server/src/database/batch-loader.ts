@@ -19,7 +19,7 @@ export function createBatchLoader<Input, Output>(
     async (calls: readonly Input[][]) => {
       runningBatchCount += 1;
       try {
-        const outputs = await processBatch(calls.flat());
+        const outputs = await processBatch(new Array<Input>().concat(...calls));
         return calls.map(inputs => outputs.splice(0, inputs.length));
       } finally {
         runningBatchCount -= 1;

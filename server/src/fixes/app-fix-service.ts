@@ -6,7 +6,7 @@ import {
   getSharingPeriods,
   type SharingPeriod,
 } from '../shifts/sharing-periods.ts';
-import { listShiftsInRanges } from '../shifts/shift-repository.ts';
+import { listShiftsOfUploads } from '../shifts/shift-repository.ts';
 import { getOwnUnitId } from '../units/unit-service.ts';
 import type { FixBatch } from './fix-schemas.ts';
 import type { IngestResult } from './ingest-schemas.ts';
@@ -19,11 +19,11 @@ import {
 } from './new-fix.ts';
 
 async function rejectUnsharedFixes(
-  { database, clock }: AppContext,
+  context: AppContext,
   items: IngestItem[],
 ): Promise<IngestItem[]> {
   const ranges = groupFixesByUnit(omitRejected(items));
-  const shifts = await listShiftsInRanges(database, ranges);
+  const shifts = await listShiftsOfUploads(context, ranges);
   const periodsByUnitId = new Map<string, SharingPeriod[]>();
   for (const [unitId, unitShifts] of groupBy(shifts, shift => shift.unitId)) {
     periodsByUnitId.set(unitId, unitShifts.flatMap(getSharingPeriods));
@@ -37,7 +37,7 @@ async function rejectUnsharedFixes(
       return item;
     }
     // A wrong time is outside every shift too, and is the more useful reason.
-    return findRejectionCode(item, clock.now()) ?? 'sharingOff';
+    return findRejectionCode(item, context.clock.now()) ?? 'sharingOff';
   });
 }
 

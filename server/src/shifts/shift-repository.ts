@@ -1,6 +1,7 @@
 import { sql, type InferResult } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import type { Database } from '../database/connection.ts';
+import type { Database, DatabaseConnection } from '../database/connection.ts';
+import { definePreparedQuery } from '../database/prepared-query.ts';
 import { createNotFoundError } from '../http/api-error.ts';
 import type { UnitRange } from '../tracks/time-range.ts';
 import type { UnitKey } from '../units/unit-schemas.ts';
@@ -116,26 +117,55 @@ export async function listShifts(
   return rows.map(toShift);
 }
 
-/** Returns, oldest first, the shifts that can overlap each range. `ranges` has at most one range per unit. */
-export async function listShiftsInRanges(
+function toRangeColumns(ranges: UnitRange[]): unknown[] {
+  return [
+    ranges.map(range => range.companyId),
+    ranges.map(range => range.unitId),
+    ranges.map(range => getExpiryCutoff(range.from)),
+    ranges.map(range => range.to),
+  ];
+}
+
+function selectShiftsInRanges(
   database: Database,
-  ranges: UnitRange[],
-): Promise<Shift[]> {
+  [companyIds, unitIds, minStartTimes, maxStartTimes]: unknown[],
+) {
   const rangeRows = sql`unnest(
-    ${ranges.map(range => range.companyId)}::uuid[],
-    ${ranges.map(range => range.unitId)}::uuid[],
-    ${ranges.map(range => getExpiryCutoff(range.from))}::timestamptz[],
-    ${ranges.map(range => range.to)}::timestamptz[]
+    ${companyIds}::uuid[], ${unitIds}::uuid[], ${minStartTimes}::timestamptz[], ${maxStartTimes}::timestamptz[]
   )`.as<'ranges'>(sql`ranges (company_id, unit_id, min_start, max_start)`);
-  const rows = await selectShifts(database)
-    // A join uses the index. With EXISTS, PostgreSQL scans every company's shifts.
+  // A join uses the index. With EXISTS, PostgreSQL scans every company's shifts.
+  return selectShifts(database)
     .innerJoin(rangeRows, join =>
       join.on(sql<boolean>`
         ranges.company_id = shifts.company_id AND ranges.unit_id = shifts.unit_id
         AND shifts.started_at BETWEEN min_start AND max_start`),
     )
-    .orderBy('startedAt')
-    .execute();
+    .orderBy('startedAt');
+}
+
+/** Returns, oldest first, the shifts that can overlap each range. `ranges` has at most one range per unit. */
+export async function listShiftsInRanges(
+  database: Database,
+  ranges: UnitRange[],
+): Promise<Shift[]> {
+  const rows = await selectShiftsInRanges(
+    database,
+    toRangeColumns(ranges),
+  ).execute();
+  return rows.map(toShift);
+}
+
+const queryShiftsInRanges = definePreparedQuery(
+  'list-shifts-in-ranges',
+  selectShiftsInRanges,
+);
+
+/** `listShiftsInRanges` as a prepared statement, because it runs for every upload. */
+export async function listShiftsOfUploads(
+  connection: DatabaseConnection,
+  ranges: UnitRange[],
+): Promise<Shift[]> {
+  const rows = await queryShiftsInRanges(connection, toRangeColumns(ranges));
   return rows.map(toShift);
 }
 

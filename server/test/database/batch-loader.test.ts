@@ -14,3 +14,14 @@ it('processes concurrent calls as one batch and returns each its own outputs', a
   expect(negateValues.mock.calls).toEqual([[[1, 2, 3]]]);
   expect(results).toEqual([[-1, -2], [], [-3]]);
 });
+
+it('processes a call while an earlier batch is blocked', async () => {
+  const negateValues = vi
+    .fn(async values => values.map(value => -value))
+    .mockReturnValueOnce(new Promise(() => {}));
+  const loadValues = createBatchLoader(negateValues);
+  loadValues([1]);
+  await expect.poll(() => negateValues).toHaveBeenCalledOnce();
+
+  expect(await loadValues([2])).toEqual([-2]);
+});

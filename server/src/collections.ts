@@ -38,8 +38,15 @@ export async function mapConcurrently<Item, Result>(
   mapItem: (item: Item) => Promise<Result>,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  for (const batch of splitIntoBatches(items, MAX_CONCURRENCY)) {
-    results.push(...(await Promise.all(batch.map(mapItem))));
+  // A generator, so that the loop that fails ends it for the other loops too.
+  const entries = (function* () {
+    yield* items.entries();
+  })();
+  async function mapRemainingItems(): Promise<void> {
+    for (const [index, item] of entries) {
+      results[index] = await mapItem(item);
+    }
   }
+  await Promise.all(Array.from({ length: MAX_CONCURRENCY }, mapRemainingItems));
   return results;
 }

@@ -27,7 +27,8 @@ export async function getHistoryScope(
   { from, to }: TimeRange,
 ): Promise<HistoryScope> {
   const range = { companyId, unitId, from, to };
-  const shifts = await listShiftsInRanges(database, [range]);
+  const shifts =
+    source === 'app' ? await listShiftsInRanges(database, [range]) : [];
   return { ...range, periods: getUnitSharingPeriods(source, shifts) };
 }
 

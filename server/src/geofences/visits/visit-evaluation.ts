@@ -17,12 +17,11 @@ import {
   listStaleCompanies,
   type StaleCompany,
 } from './replay-repository.ts';
+import { selectRunLimits } from './run-limits.ts';
 import { getVisitChanges } from './visit-changes.ts';
 import { replayUnits } from './visit-replay.ts';
 import { deleteVisits, upsertVisits } from './visit-repository.ts';
 
-/** Per company and run. In a larger fleet, a unit's fixes accumulate for a few runs. */
-const MAX_BATCH_UNIT_COUNT = 500;
 const MAX_CACHED_INDEX_COUNT = 500;
 
 const getIndexCache = defineSingleton(
@@ -53,6 +52,7 @@ async function updateVisits(
   context: AppContext,
   transaction: Database,
   { companyId, unitIds }: StaleCompany,
+  maxFixCount: number,
 ) {
   const now = context.clock.now();
   const index = await getGeofenceIndex(context, transaction, companyId);
@@ -64,7 +64,7 @@ async function updateVisits(
   );
   const replays = await replayUnits(
     transaction,
-    { companyId, index, marks },
+    { companyId, index, marks, maxFixCount },
     now,
   );
   const changes = replays.map(replay => getVisitChanges(index, replay));
@@ -113,6 +113,7 @@ function runIfUnlocked<Result>(
 async function evaluateCompany(
   context: AppContext,
   company: StaleCompany,
+  maxFixCount: number,
 ): Promise<void> {
   const { database } = context;
   const { companyId, unitIds } = company;
@@ -120,7 +121,7 @@ async function evaluateCompany(
     claimStaleMarks(transaction, companyId, unitIds),
   );
   const result = await runIfUnlocked(database, companyId, transaction =>
-    updateVisits(context, transaction, company),
+    updateVisits(context, transaction, company, maxFixCount),
   );
   publishInboxChange(context, result?.recipientIds ?? []);
   if (result?.hasArrivalOrDeparture) {
@@ -130,10 +131,11 @@ async function evaluateCompany(
 
 export async function evaluateVisits(context: AppContext): Promise<void> {
   const { database, logger } = context;
-  const companies = await listStaleCompanies(database, MAX_BATCH_UNIT_COUNT);
+  const { maxUnitCount, maxFixCount } = selectRunLimits(context);
+  const companies = await listStaleCompanies(database, maxUnitCount);
   for (const company of companies) {
     try {
-      await evaluateCompany(context, company);
+      await evaluateCompany(context, company, maxFixCount);
     } catch (error) {
       // The marks stay for the next run, and the other companies still get this one.
       logger.error(

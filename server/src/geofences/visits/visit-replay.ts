@@ -16,13 +16,11 @@ import {
 } from './visit-detector.ts';
 import { listVisitsFrom, type StoredVisit } from './visit-repository.ts';
 
-/** Bounds the time for which one run holds its locks. */
-const MAX_RUN_FIX_COUNT = 100_000;
-
 interface ReplayInput {
   companyId: string;
   index: GeofenceIndex;
   marks: StaleMark[];
+  maxFixCount: number;
 }
 
 /** A unit's visits from `from` on: as they are stored, and as its fixes now give them. */
@@ -68,7 +66,7 @@ function getStaysBefore(visits: StoredVisit[], time: Date): Stay[] {
 
 /**
  * Runs the marked units' fixes through the detector again. Live and late fixes differ only in
- * where that starts. The result leaves out the units that follow MAX_RUN_FIX_COUNT fixes.
+ * where that starts. The result leaves out the units that follow `maxFixCount` fixes.
  */
 export async function replayUnits(
   transaction: Database,
@@ -87,7 +85,7 @@ export async function replayUnits(
   // Short ranges go first, so that a backfill does not delay live units.
   ranges.sort((first, second) => second.from.getTime() - first.from.getTime());
   for (const range of ranges) {
-    if (fixCount >= MAX_RUN_FIX_COUNT) {
+    if (fixCount >= input.maxFixCount) {
       break;
     }
     const { unitId, source, from } = range;

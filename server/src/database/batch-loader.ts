@@ -2,13 +2,15 @@ import DataLoader from 'dataloader';
 
 /** Bounds the size of one SQL statement. */
 const MAX_JOINED_CALL_COUNT = 128;
+/** Larger calls gain more from running on separate connections than from sharing a statement. */
+const MAX_JOINED_CALL_SIZE = 50;
 /** Under load, fewer and larger statements save more time than this wait adds. */
 const BUSY_JOIN_DELAY_MS = 2;
 
 type BatchFunction<Input, Output> = (inputs: Input[]) => Promise<Output[]>;
 
 /**
- * Joins concurrent calls into one call of `processBatch`, which must return one output
+ * Joins small concurrent calls into one call of `processBatch`, which must return one output
  * for each input, in order. No batch waits for another, so a row lock delays only its own.
  */
 export function createBatchLoader<Input, Output>(
@@ -19,7 +21,7 @@ export function createBatchLoader<Input, Output>(
     async (calls: readonly Input[][]) => {
       runningBatchCount += 1;
       try {
-        const outputs = await processBatch(new Array<Input>().concat(...calls));
+        const outputs = await processBatch(calls.flat());
         return calls.map(inputs => outputs.splice(0, inputs.length));
       } finally {
         runningBatchCount -= 1;
@@ -35,5 +37,8 @@ export function createBatchLoader<Input, Output>(
           : setImmediate(callback),
     },
   );
-  return inputs => loader.load(inputs);
+  return inputs =>
+    inputs.length > MAX_JOINED_CALL_SIZE
+      ? processBatch(inputs)
+      : loader.load(inputs);
 }

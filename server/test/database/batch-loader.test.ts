@@ -25,3 +25,14 @@ it('processes a call while an earlier batch is blocked', async () => {
 
   expect(await loadValues([2])).toEqual([-2]);
 });
+
+it('processes a large call on its own', async () => {
+  const copyValues = vi.fn(async values => [...values]);
+  const loadValues = createBatchLoader(copyValues);
+
+  await Promise.all([loadValues(Array(100).fill(1)), loadValues([2])]);
+
+  expect(copyValues.mock.calls.map(([values]) => values.length)).toEqual([
+    100, 1,
+  ]);
+});

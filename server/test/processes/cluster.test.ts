@@ -95,22 +95,29 @@ describe('two processes on one database', () => {
     await expect.poll(() => socket.getEvents('message:new')).toEqual([result]);
   });
 
-  it("deliver a fix to the other process's socket", async () => {
-    const { manager, employee } = await createCompanyOn(firstServer);
-    const socket = await secondServer.createClient(manager).connectSocket();
-    await createShift(firstServer, employee);
+  it.each(['manager', 'employee'])(
+    "deliver a fix to the %s's socket on the other process",
+    async role => {
+      const company = await createCompanyOn(firstServer);
+      const { employee } = company;
+      const socket = await secondServer
+        .createClient(company[role])
+        .connectSocket();
+      await createShift(firstServer, employee);
 
-    await uploadFixes(firstServer, employee);
+      await uploadFixes(firstServer, employee);
 
-    await expect
-      .poll(() => listLocatedUnitIds(socket))
-      .toEqual(new Set([employee.user.unitId]));
-  });
+      await expect
+        .poll(() => listLocatedUnitIds(socket))
+        .toEqual(new Set([employee.user.unitId]));
+    },
+  );
 
   it('deliver an event that is too large for NOTIFY', async () => {
     const { admin } = await createCompanyOn(firstServer);
+    // A relayed id takes 39 bytes, and NOTIFY allows 8,000.
     const trackers = await Promise.all(
-      Array.from({ length: 20 }, () => createTracker(admin)),
+      Array.from({ length: 210 }, () => createTracker(admin)),
     );
     const socket = await secondServer.createClient(admin).connectSocket();
     const records = trackers.map(({ deviceId }) => ({
@@ -121,7 +128,7 @@ describe('two processes on one database', () => {
 
     await firstServer.gatewayClient.post('/gateway/tracker-records', records);
 
-    await expect.poll(() => listLocatedUnitIds(socket).size).toBe(20);
+    await expect.poll(() => listLocatedUnitIds(socket).size).toBe(210);
   });
 
   it("close the other process's socket at sign-out", async () => {

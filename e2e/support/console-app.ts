@@ -10,6 +10,8 @@ export async function signInToConsole(page, account, path = '/') {
   await page.goto(getConsoleUrl(path));
   await submitSignInForm(page, account);
   await getRail(page).waitFor();
+  // The root path redirects to the role's first page once that page's chunk has loaded.
+  await page.waitForURL(/\/console\/\w/);
 }
 
 export async function chooseAccountMenuItem(page, name) {

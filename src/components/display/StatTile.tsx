@@ -22,7 +22,7 @@ interface StatTileProps {
   isRaised?: boolean;
 }
 
-/** Fills an equal share of a row. */
+/** As wide as its text, plus an equal share of the row's free space. */
 export function StatTile({
   label,
   value,
@@ -65,7 +65,9 @@ export function StatTile({
 
 const useStyles = createThemedStyles(colors => ({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '20%',
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
     borderRadius: radii.card,
@@ -74,7 +76,7 @@ const useStyles = createThemedStyles(colors => ({
   compact: {
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: 2,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.md,
   },
   raised: { backgroundColor: colors.surfaceRaised },

@@ -6,6 +6,7 @@ import {
   useUnitDescription,
 } from '@crewlight/client-core/units/use-unit-description';
 import { StyleSheet, View } from 'react-native';
+import { DetailLine } from '../display/DetailLine';
 import { Text } from '../display/Text';
 import { BatteryLevel } from './BatteryLevel';
 import { UnitAvatar } from './UnitAvatar';
@@ -43,17 +44,15 @@ export function UnitSummary({ unit, isCompact = false }: UnitSummaryProps) {
         <Text isStrong numberOfLines={2}>
           {unit.name}
         </Text>
-        <View style={styles.status}>
+        <DetailLine>
           <Text variant="label" color={statusColor}>
             {statusLabel}
           </Text>
-          <Text variant="label" color="textSecondary">
-            ·
-          </Text>
+
           <Text variant="label" color="textSecondary">
             {ageLabel}
           </Text>
-        </View>
+        </DetailLine>
         <View style={styles.details}>
           <Text variant="caption" color="textSecondary">
             {joinDetails(
@@ -87,7 +86,6 @@ export function UnitSummary({ unit, isCompact = false }: UnitSummaryProps) {
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1, gap: 1, marginLeft: spacing.sm },
-  status: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -22,27 +22,20 @@ export function TrackTotals({ summary, isRaised }: TrackTotalsProps) {
         label={t('history.summary.distance')}
         value={[getDistanceQuantity(summary.distanceM)]}
       />
-      <View style={styles.movingTime}>
-        <StatTile
-          isRaised={isRaised}
-          label={t('history.summary.movingTime')}
-          value={getDurationQuantities(summary.movingTimeS)}
-        />
-      </View>
-      <View style={styles.stopCount}>
-        <StatTile
-          isRaised={isRaised}
-          label={t('history.summary.stops')}
-          value={formatInteger(summary.stopCount)}
-        />
-      </View>
+      <StatTile
+        isRaised={isRaised}
+        label={t('history.summary.movingTime')}
+        value={getDurationQuantities(summary.movingTimeS)}
+      />
+      <StatTile
+        isRaised={isRaised}
+        label={t('history.summary.stops')}
+        value={formatInteger(summary.stopCount)}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: spacing.sm },
-  // Unequal widths leave room for "12 h 45 min" on a 360 pt screen.
-  movingTime: { width: '40%', flexDirection: 'row' },
-  stopCount: { width: '22%', flexDirection: 'row' },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -100,6 +100,6 @@ const styles = StyleSheet.create({
   touchable: { marginBottom: spacing.md, borderRadius: radii.card },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   titles: { flex: 1 },
-  totals: { flexDirection: 'row', gap: spacing.sm },
-  total: { flexGrow: 1, minWidth: '30%' },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+  total: { flexGrow: 1, minWidth: '20%' },
 });

@@ -12,6 +12,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/display/Card';
+import { DetailLine } from '../../components/display/DetailLine';
 import { Icon } from '../../components/display/Icon';
 import { StatTile } from '../../components/display/StatTile';
 import { Text } from '../../components/display/Text';
@@ -33,20 +34,19 @@ function UnitHeading({ unit, description }: SectionProps) {
         <Text role="heading" variant="title">
           {unit.name}
         </Text>
-        <View style={styles.states}>
+        <DetailLine>
           <Text variant="label" color="textSecondary">
-            {`${kindLabel} · `}
-            <Text variant="label" color={statusColor}>
-              {statusLabel}
-            </Text>
-            {sharingLabel && ' ·'}
+            {kindLabel}
+          </Text>
+          <Text variant="label" color={statusColor}>
+            {statusLabel}
           </Text>
           {sharingLabel ? (
             <Text variant="label" color="textSecondary">
               {sharingLabel}
             </Text>
           ) : null}
-        </View>
+        </DetailLine>
       </View>
     </View>
   );
@@ -101,13 +101,11 @@ function ReadingTiles({ unit, description }: SectionProps) {
         label={t('units.reading.accuracy')}
         value={description.accuracyLabel ?? unknown}
       />
-      <View style={styles.sourceTile}>
-        <StatTile
-          icon={SOURCE_ICONS[unit.source]}
-          label={t('units.reading.source')}
-          value={description.sourceLabel}
-        />
-      </View>
+      <StatTile
+        icon={SOURCE_ICONS[unit.source]}
+        label={t('units.reading.source')}
+        value={description.sourceLabel}
+      />
     </View>
   );
 }
@@ -129,7 +127,6 @@ export function UnitOverview({ unit }: { unit: Unit }) {
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   texts: { flex: 1 },
-  states: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   cards: { gap: spacing.sm },
   position: {
     flexDirection: 'row',
@@ -137,7 +134,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   addressSkeleton: { marginVertical: spacing.xs },
-  tiles: { flexDirection: 'row', gap: spacing.sm },
-  // Wider than the others, so that "Phone app" fits on a 360 pt screen.
-  sourceTile: { width: '26%', flexDirection: 'row' },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -38,20 +38,20 @@ export function PendingRequestCard({
         </View>
         <Text variant="title">{request.subjectName}</Text>
       </View>
-      <View style={styles.row}>
+      <View style={styles.actions}>
         <Button
           label={t('admin.deletion.reject.action')}
           variant="neutral"
           size="small"
           onPress={onReject}
-          style={styles.growing}
+          style={styles.action}
         />
         <Button
           label={t('admin.deletion.complete.action')}
           variant="danger"
           size="small"
           onPress={onComplete}
-          style={styles.growing}
+          style={styles.action}
         />
       </View>
     </Card>
@@ -61,4 +61,6 @@ export function PendingRequestCard({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   growing: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  action: { flexGrow: 1 },
 });

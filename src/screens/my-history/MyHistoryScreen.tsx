@@ -15,7 +15,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { Notice } from '../../components/feedback/Notice';
 import { PullToRefresh } from '../../components/feedback/PullToRefresh';
 import { QueryContent } from '../../components/feedback/QueryContent';
-import { Skeleton } from '../../components/feedback/Skeleton';
+import { TextCardSkeleton } from '../../components/feedback/TextCardSkeleton';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { useBottomInset } from '../../components/layout/use-bottom-inset';
@@ -34,9 +34,9 @@ function DayCardsSkeleton() {
       aria-label={t('common.loading')}
       style={styles.skeleton}
     >
-      <Skeleton height={CARD_HEIGHT} />
-      <Skeleton height={CARD_HEIGHT} />
-      <Skeleton height={CARD_HEIGHT} />
+      <TextCardSkeleton height={CARD_HEIGHT} />
+      <TextCardSkeleton height={CARD_HEIGHT} />
+      <TextCardSkeleton height={CARD_HEIGHT} />
     </View>
   );
 }
@@ -109,7 +109,9 @@ export function MyHistoryScreen() {
           </Text>
         }
         ListFooterComponent={
-          query.isFetchingNextPage ? <Skeleton height={CARD_HEIGHT} /> : null
+          query.isFetchingNextPage ? (
+            <TextCardSkeleton height={CARD_HEIGHT} />
+          ) : null
         }
         onEndReached={() => loadNextPage(query)}
         maintainVisibleContentPosition={{ disabled: true }}

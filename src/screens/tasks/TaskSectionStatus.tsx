@@ -8,7 +8,7 @@ import { IconCircle } from '../../components/display/IconCircle';
 import { Row } from '../../components/display/Row';
 import { RowGroup } from '../../components/display/RowGroup';
 import { Notice } from '../../components/feedback/Notice';
-import { Skeleton } from '../../components/feedback/Skeleton';
+import { TextCardSkeleton } from '../../components/feedback/TextCardSkeleton';
 
 interface TaskSectionStatusProps {
   list: TaskListViewModel;
@@ -31,7 +31,7 @@ export function TaskSectionStatus({
         action={{ label: t('common.retry'), onPress: query.refetch }}
       />
     ) : (
-      <Skeleton height={74} />
+      <TextCardSkeleton height={74} lineCount={1} />
     );
   }
   if (query.hasNextPage) {

@@ -16,7 +16,7 @@ import { Chip } from '../../components/buttons/Chip';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { PullToRefresh } from '../../components/feedback/PullToRefresh';
 import { QueryContent } from '../../components/feedback/QueryContent';
-import { Skeleton } from '../../components/feedback/Skeleton';
+import { TextCardSkeleton } from '../../components/feedback/TextCardSkeleton';
 import { Spinner } from '../../components/feedback/Spinner';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
@@ -59,9 +59,9 @@ function TaskListSkeleton() {
       aria-label={t('common.loading')}
       style={styles.skeleton}
     >
-      <Skeleton height={148} />
-      <Skeleton height={148} />
-      <Skeleton height={148} />
+      <TextCardSkeleton height={148} />
+      <TextCardSkeleton height={148} />
+      <TextCardSkeleton height={148} />
     </View>
   );
 }

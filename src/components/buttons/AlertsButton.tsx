@@ -33,5 +33,5 @@ export function AlertsButton() {
 }
 
 const styles = StyleSheet.create({
-  badge: { position: 'absolute', top: 2, right: 1, pointerEvents: 'none' },
+  badge: { position: 'absolute', top: -1, right: -2, pointerEvents: 'none' },
 });

@@ -95,8 +95,8 @@ export function SharingCard({ limit, nowMs }: SharingCardProps) {
         />
       </View>
       {shift && state !== 'offShift' && <ShiftTimer shift={shift} />}
-      {otherPhoneShift && <OtherPhoneSection shift={otherPhoneShift} />}
       {limit && <LimitSection limit={limit} />}
+      {otherPhoneShift && <OtherPhoneSection shift={otherPhoneShift} />}
       {(shift || vehicleName) && (
         <>
           {!limit && !otherPhoneShift && <Divider />}

@@ -50,8 +50,11 @@ export function InvitationCodeScreen({
           <Text selectable variant="display" color="accentText" align="center">
             {activationCode}
           </Text>
+          <Text variant="caption" align="center">
+            {t('admin.code.warning')}
+          </Text>
         </View>
-        <RowGroup footnote={t('admin.code.warning')}>
+        <RowGroup>
           <Row icon={AtSign} title={t('auth.login')} subtitle={user.login} />
           <Row
             icon={Clock}
@@ -79,8 +82,9 @@ export function InvitationCodeScreen({
 const useStyles = createThemedStyles(colors => ({
   introduction: { alignItems: 'center', gap: spacing.sm },
   codeBox: {
+    gap: spacing.xs,
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xl,
+    paddingVertical: spacing.lg,
     borderRadius: radii.card,
     borderWidth: 1,
     borderStyle: 'dashed',

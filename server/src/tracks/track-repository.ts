@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection.ts';
 import type { TrackFix } from './analysis/track-types.ts';
@@ -59,29 +60,34 @@ function unpackFixes(chunk: Buffer): TrackFix[] {
   return fixes;
 }
 
+async function readChunk(
+  database: Database,
+  range: UnitRange,
+): Promise<TrackFix[]> {
+  const { chunk } = await database
+    .selectNoFrom(selectChunk(range, CHUNK_FIX_COUNT).as('chunk'))
+    .executeTakeFirstOrThrow();
+  return unpackFixes(chunk);
+}
+
 /** Streams a range of any size to `onFix`, oldest first. */
 export async function readTrackFixes(
   database: Database,
-  { companyId, unitId, from, to }: UnitRange,
+  range: UnitRange,
   onFix: (fix: TrackFix) => void,
 ): Promise<void> {
-  let chunkStart = from;
-  while (chunkStart < to) {
-    const { chunk } = await database
-      .selectNoFrom(
-        selectChunk(
-          { companyId, unitId, from: chunkStart, to },
-          CHUNK_FIX_COUNT,
-        ).as('chunk'),
-      )
-      .executeTakeFirstOrThrow();
-    const fixes = unpackFixes(chunk);
-    fixes.forEach(fix => onFix(fix));
-    const lastFixOfFullChunk = fixes[CHUNK_FIX_COUNT - 1];
-    chunkStart = lastFixOfFullChunk
-      ? new Date(lastFixOfFullChunk.timeMs + 1)
-      : to;
+  let fixes = await readChunk(database, range);
+  let lastFixOfFullChunk = fixes[CHUNK_FIX_COUNT - 1];
+  while (lastFixOfFullChunk) {
+    const from = new Date(lastFixOfFullChunk.timeMs + 1);
+    [fixes] = await Promise.all([
+      readChunk(database, { ...range, from }),
+      // Runs once the query is sent, so PostgreSQL reads the next chunk meanwhile.
+      setImmediate(fixes).then(chunk => chunk.forEach(fix => onFix(fix))),
+    ]);
+    lastFixOfFullChunk = fixes[CHUNK_FIX_COUNT - 1];
   }
+  fixes.forEach(fix => onFix(fix));
 }
 
 /**

@@ -48,6 +48,14 @@ describe("an employee's task", () => {
     );
   });
 
+  it('is marked as saved data on My Day while offline', async () => {
+    const { phone } = await renderMyDay();
+
+    phone.setOnline(false);
+
+    expect(await screen.findByText(/^Showing saved data/)).toBeOnTheScreen();
+  });
+
   it('opens in full while offline', async () => {
     const { phone, task } = await renderMyDay();
     phone.setOnline(false);

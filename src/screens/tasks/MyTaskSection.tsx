@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RowGroup } from '../../components/display/RowGroup';
 import { Notice } from '../../components/feedback/Notice';
+import { StaleDataNotice } from '../../components/feedback/StaleDataNotice';
 import { CancellationNotice } from './CancellationNotice';
 import { NextTaskCard } from './NextTaskCard';
 import { TaskActionButton } from './TaskActionButton';
@@ -28,6 +29,7 @@ export function MyTaskSection({ isOnShift }: { isOnShift: boolean }) {
         <CancellationNotice key={taskId} taskId={taskId} />
       ))}
       {nextTask && <NextTaskCard task={nextTask} isOnShift={isOnShift} />}
+      <StaleDataNotice query={list.query} />
       {waitingActionCount > 0 && (
         <Notice
           icon={CloudUpload}

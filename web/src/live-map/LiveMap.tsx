@@ -9,6 +9,7 @@ import { formatPointParam } from '../map/point-params';
 import { useUrlCamera } from '../map/use-url-camera';
 import { TeamCamera } from '../teams/TeamCamera';
 import { MapStatusBar } from './MapStatusBar';
+import { PointHint } from './PointHint';
 import { PointPopover } from './PointPopover';
 import { SelectedUnitLayers } from './SelectedUnitLayers';
 import { UnitMarkers } from './UnitMarkers';
@@ -22,7 +23,8 @@ export const LiveMap = memo(function LiveMap({
 }) {
   const cameraProps = useUrlCamera();
   const readUnits = useFilteredUnitsReader();
-  const { point, isRouting, selectPoint, setDestination } = useMapSelection();
+  const { unitId, point, isRouting, selectPoint, setDestination } =
+    useMapSelection();
   const pointerProps = isRouting
     ? { onClick: setDestination, cursor: 'crosshair' as const }
     : { onContextMenu: selectPoint };
@@ -46,6 +48,7 @@ export const LiveMap = memo(function LiveMap({
         />
       )}
       <MapStatusBar filter={filter} />
+      {!point && !unitId && <PointHint />}
     </BaseMap>
   );
 });

@@ -63,6 +63,7 @@ export const webConsole = {
       hint: 'Or click the map to see the distance and time by road.',
       close: 'Close the route',
     },
+    pointHint: 'Right-click a place to send a task',
     mapFailed: 'The map is unavailable, so your units are shown as a table.',
     column: { name: 'Name', position: 'Last position', actions: 'Actions' },
   },

@@ -74,6 +74,7 @@ export const webConsole = {
       hint: 'O haz clic en el mapa para ver la distancia y el tiempo por carretera.',
       close: 'Cerrar la ruta',
     },
+    pointHint: 'Clic derecho para enviar una tarea',
     mapFailed:
       'El mapa no está disponible; tus unidades se muestran en una tabla.',
     column: {

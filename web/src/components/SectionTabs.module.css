@@ -1,8 +1,8 @@
 .tabs {
   display: flex;
   flex: none;
-  gap: var(--mantine-spacing-xl);
-  overflow-x: auto;
+  flex-wrap: wrap;
+  column-gap: var(--mantine-spacing-xl);
   box-shadow: inset 0 -1px var(--color-border);
 }
 

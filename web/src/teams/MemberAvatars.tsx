@@ -10,7 +10,7 @@ export function MemberAvatars({ members }: { members: Unit[] }) {
   const { t } = useTranslation();
   const omittedCount = members.length - MAX_AVATAR_COUNT;
   return (
-    <Group gap="xs" wrap="nowrap">
+    <Group gap="xs">
       {members.slice(0, MAX_AVATAR_COUNT).map(({ id, name, kind }) => (
         <Tooltip key={id} label={name}>
           <Box display="flex" role="img" aria-label={name}>

@@ -1,7 +1,7 @@
 export const admin = {
   title: 'Управление',
   summary: 'Пользователи, объекты и данные',
-  manage: 'Управление',
+  manage: 'Разделы',
   name: 'Имя',
   rename: 'Переименовать',
   filter: 'Показать',

@@ -7,7 +7,7 @@ export const tasks = {
   nextTask: 'Следующая задача',
   new: 'Новая',
   state: {
-    sent: 'Отправлена',
+    sent: 'Выдана',
     accepted: 'Принята',
     arrived: 'На месте',
     done: 'Выполнена',

@@ -5,12 +5,12 @@ import { defineScenes } from './support/scenes';
 const selectOption = name => page =>
   page.getByRole('option', { name }).first().click();
 
-async function clickMap(page) {
+const clickMap = button => async page => {
   await waitUntilIdle(page);
   await page
     .locator('canvas')
-    .click({ position: { x: 300, y: 380 }, force: true });
-}
+    .click({ position: { x: 120, y: 180 }, button, force: true });
+};
 
 const selectUnit = selectOption('Amira Haddad');
 
@@ -23,11 +23,16 @@ defineScenes(consoleClient, 'marta.roth', [
     steps: [selectOption('Oskar Lund')],
     isStatic: true,
   },
-  { name: 'map-point', path: '/map', steps: [clickMap], isStatic: true },
+  {
+    name: 'map-point',
+    path: '/map',
+    steps: [clickMap('right')],
+    isStatic: true,
+  },
   {
     name: 'map-route',
     path: '/map',
-    steps: [selectUnit, 'Route', clickMap],
+    steps: [selectUnit, 'Route', clickMap('left')],
     isStatic: true,
   },
   { name: 'history-start', path: '/history', isStatic: true },

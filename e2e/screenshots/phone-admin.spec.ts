@@ -16,7 +16,7 @@ defineScenes(phoneClientWithoutMap, 'ines.vogel', [
   { name: 'settings', steps: ['Settings'], isStatic: true },
   {
     name: 'change-password',
-    steps: ['Settings', 'Change password', 'Save password'],
+    steps: ['Settings', 'Change password'],
     isStatic: true,
   },
   { name: 'language-sheet', steps: ['Settings', 'Language'], isStatic: true },

@@ -17,7 +17,7 @@ defineScenes(phoneClient, null, [
   },
   {
     name: 'activation',
-    steps: ['I have an invitation code', 'Activate and sign in'],
+    steps: ['I have an invitation code'],
     isStatic: true,
   },
 ]);

@@ -17,13 +17,11 @@ function chooseFile(page, { login, deviceId }) {
     `Luca Moretti;${login};;North`,
     `Van 12;;${deviceId};North`,
   ];
-  return page
-    .locator('input[type=file]')
-    .setInputFiles({
-      name: 'intake.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(lines.join('\r\n')),
-    });
+  return page.locator('input[type=file]').setInputFiles({
+    name: 'intake.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(lines.join('\r\n')),
+  });
 }
 
 test('imports a corrected file, and its downloaded code activates the account', async ({

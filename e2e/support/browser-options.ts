@@ -18,8 +18,14 @@ function findChromiumPath() {
 
 export const BROWSER_OPTIONS = {
   executablePath: findChromiumPath(),
-  // Software WebGL, for MapLibre on a machine without a GPU.
-  args: ['--enable-unsafe-swiftshader', '--disable-quic', '--disable-sync'],
+  args: [
+    // Software WebGL, for MapLibre on a machine without a GPU.
+    '--enable-unsafe-swiftshader',
+    // Compositing whole pages through the software GPU is slower than without one.
+    '--disable-gpu-compositing',
+    '--disable-quic',
+    '--disable-sync',
+  ],
 };
 
 export const PHONE_PAGE_OPTIONS = {

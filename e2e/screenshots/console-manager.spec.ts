@@ -50,7 +50,12 @@ defineScenes(consoleClient, 'marta.roth', [
     name: 'conversation',
     path: '/chats',
     steps: ['Jonas Weber'],
-    emptyPath: /messages/,
+  },
+  {
+    name: 'conversation-empty',
+    path: '/chats?dialog=new',
+    steps: ['Nora Klein'],
+    isStatic: true,
   },
   { name: 'new-conversation', path: '/chats?dialog=new', isStatic: true },
   { name: 'group-message', path: '/chats?dialog=group', isStatic: true },

@@ -21,6 +21,7 @@ const openCluster = page =>
 const UNIT_DETAIL = openUnit('Amira Haddad');
 const HISTORY = [...UNIT_DETAIL, 'History'];
 
+// The two detail screens keep their record in the error and loading states.
 defineScenes(phoneClient, 'marta.roth', [
   { name: 'map', emptyPath: /^\/units$/ },
   { name: 'map-sheet', steps: [openCluster], isStatic: true },
@@ -52,7 +53,6 @@ defineScenes(phoneClient, 'marta.roth', [
   {
     name: 'task-detail',
     steps: ['Tasks', 'Accepted'],
-    refetchSteps: [reloadMessaging],
   },
   {
     name: 'task-place-picker',

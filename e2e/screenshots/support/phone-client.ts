@@ -38,7 +38,7 @@ async function setOnline(page, isOnline) {
 const changePreferences = (page, changes) =>
   dispatchAction(page, 'preferences/preferencesChanged', changes);
 
-/** Chats and tasks are stored outside the API cache. A new session clears them, and a reconnection requests them. */
+/** Chats are stored outside the API cache. A new session clears them, and a reconnection requests them. */
 export async function reloadMessaging(page) {
   await setOnline(page, false);
   await page.evaluate(() => {

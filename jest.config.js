@@ -17,7 +17,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedOptions = {
-  setupFiles: ['<rootDir>/test/support/unref-long-timers.js'],
+  setupFiles: ['<rootDir>/test/support/unref-timers.js'],
   transform: { '\\.(js|mjs|ts|tsx)$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,

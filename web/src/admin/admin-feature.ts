@@ -7,7 +7,7 @@ import { PendingDeletionBadge } from './deletion/PendingDeletionBadge';
 export const adminFeature: ConsoleFeature = {
   roles: ['admin'],
   routes: [
-    { path: '/admin', loader: () => redirect('/admin/users') },
+    { path: '/admin', element: null, loader: () => redirect('/admin/users') },
     {
       lazy: {
         Component: async () => (await import('./AdminLayout')).AdminLayout,

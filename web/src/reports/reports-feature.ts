@@ -5,7 +5,11 @@ import { MANAGER_ROLES, type ConsoleFeature } from '../app/feature';
 export const reportsFeature: ConsoleFeature = {
   roles: MANAGER_ROLES,
   routes: [
-    { path: '/reports', loader: () => redirect('/reports/mileage') },
+    {
+      path: '/reports',
+      element: null,
+      loader: () => redirect('/reports/mileage'),
+    },
     {
       path: '/reports/presence',
       lazy: {

@@ -8,11 +8,7 @@ export default defineConfig({
   reporter: 'list',
   timeout: 120_000,
   use: {
-    launchOptions: {
-      ...BROWSER_OPTIONS,
-      // Without a GPU, software compositing is faster than an emulated GPU.
-      args: [...BROWSER_OPTIONS.args, '--disable-gpu-compositing'],
-    },
+    launchOptions: BROWSER_OPTIONS,
     actionTimeout: 30_000,
   },
 });

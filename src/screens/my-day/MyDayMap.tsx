@@ -59,7 +59,11 @@ export function MyDayMap() {
     <MapCanvas
       initialPoints={cameraPoints}
       fitKey={cameraPoints.map(({ lat, lon }) => `${lat},${lon}`).join(';')}
-      insets={{ ...insets, top: insets.top + spacing.md }}
+      insets={{
+        ...insets,
+        top: insets.top + spacing.md,
+        bottom: insets.bottom + spacing.lg,
+      }}
       isInteractive={false}
     >
       <MapLine points={readings} color={colors.accent} width={4} />

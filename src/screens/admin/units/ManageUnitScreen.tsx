@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { ErrorState } from '../../../components/feedback/ErrorState';
+import { QueryContent } from '../../../components/feedback/QueryContent';
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import type { StackScreenProps } from '../../../navigation/navigators';
@@ -20,7 +21,12 @@ function UnitSettings({ unitId }: { unitId: string }) {
   const unit = useUnit(unitId);
 
   if (unit && unit.source !== 'app') {
-    return <DeviceSettings unit={unit} source={unit.source} />;
+    const { source } = unit;
+    return (
+      <QueryContent query={listQuery}>
+        {() => <DeviceSettings unit={unit} source={source} />}
+      </QueryContent>
+    );
   }
   if (unit?.userId) {
     // A phone-app unit is renamed and removed together with its user.

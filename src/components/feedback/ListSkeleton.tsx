@@ -1,12 +1,11 @@
 import { radii, spacing } from '@crewlight/client-core/theme/tokens';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { LoadingRegion } from './LoadingRegion';
 import { Skeleton } from './Skeleton';
 
 export function ListSkeleton({ rowCount = 6 }: { rowCount?: number }) {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')}>
+    <LoadingRegion>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <Skeleton width={44} height={44} radius={radii.full} />
@@ -16,7 +15,7 @@ export function ListSkeleton({ rowCount = 6 }: { rowCount?: number }) {
           </View>
         </View>
       ))}
-    </View>
+    </LoadingRegion>
   );
 }
 

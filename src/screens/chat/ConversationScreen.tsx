@@ -16,12 +16,13 @@ import ClipboardPlus from 'lucide-react-native/icons/clipboard-plus';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Avatar } from '../../components/display/Avatar';
 import { Divider } from '../../components/display/Divider';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ErrorState } from '../../components/feedback/ErrorState';
+import { LoadingRegion } from '../../components/feedback/LoadingRegion';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -65,19 +66,13 @@ function ConversationHeader({ peer }: { peer: Contact }) {
 }
 
 function ConversationSkeleton() {
-  const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={styles.skeleton}
-    >
+    <LoadingRegion style={styles.skeleton}>
       <Skeleton width="58%" height={38} />
       <Skeleton width="44%" height={38} style={styles.ownSkeleton} />
       <Skeleton width="76%" height={60} />
       <Skeleton width="62%" height={38} style={styles.ownSkeleton} />
-    </View>
+    </LoadingRegion>
   );
 }
 

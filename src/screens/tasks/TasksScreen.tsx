@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/buttons/Chip';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { LoadingRegion } from '../../components/feedback/LoadingRegion';
 import { PullToRefresh } from '../../components/feedback/PullToRefresh';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { TextCardSkeleton } from '../../components/feedback/TextCardSkeleton';
@@ -51,18 +52,12 @@ function NoTasks({ filter }: { filter: TaskFilter }) {
 }
 
 function TaskListSkeleton() {
-  const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={styles.skeleton}
-    >
+    <LoadingRegion style={styles.skeleton}>
       <TextCardSkeleton height={148} />
       <TextCardSkeleton height={148} />
       <TextCardSkeleton height={148} />
-    </View>
+    </LoadingRegion>
   );
 }
 

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/display/Text';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { LoadingRegion } from '../../components/feedback/LoadingRegion';
 import { Notice } from '../../components/feedback/Notice';
 import { PullToRefresh } from '../../components/feedback/PullToRefresh';
 import { QueryContent } from '../../components/feedback/QueryContent';
@@ -27,17 +28,12 @@ import { useListShiftPagesInfiniteQuery } from './shift-pages-api';
 const CARD_HEIGHT = 144;
 
 function DayCardsSkeleton() {
-  const { t } = useTranslation();
   return (
-    <View
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={styles.skeleton}
-    >
+    <LoadingRegion style={styles.skeleton}>
       <TextCardSkeleton height={CARD_HEIGHT} />
       <TextCardSkeleton height={CARD_HEIGHT} />
       <TextCardSkeleton height={CARD_HEIGHT} />
-    </View>
+    </LoadingRegion>
   );
 }
 

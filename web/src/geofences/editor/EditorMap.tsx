@@ -25,7 +25,8 @@ export function EditorMap({
   cameraShape,
 }: EditorMapProps) {
   const { t } = useTranslation();
-  const cameraProps = useUrlCamera();
+  // Writing the camera to the URL is a navigation, which would dismiss the discard dialog.
+  const { initialCamera } = useUrlCamera();
   const getOverviewBounds = useOverviewBounds();
   const { type, points } = draft;
   const outline = useMemo(
@@ -36,7 +37,7 @@ export function EditorMap({
 
   return (
     <BaseMap
-      {...cameraProps}
+      initialCamera={initialCamera}
       cursor="crosshair"
       getContentBounds={getOverviewBounds}
       onClick={point => setDraft(addPoint(draft, point))}

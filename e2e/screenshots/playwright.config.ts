@@ -11,4 +11,28 @@ export default defineConfig({
     launchOptions: BROWSER_OPTIONS,
     actionTimeout: 30_000,
   },
+  projects: [
+    {
+      name: 'build-preview',
+      testDir: '../support',
+      testMatch: 'build-preview.ts',
+      timeout: 0,
+    },
+    {
+      name: 'build-console',
+      testDir: '../support',
+      testMatch: 'build-console.ts',
+      timeout: 0,
+    },
+    {
+      name: 'phone',
+      testMatch: 'phone-*.spec.ts',
+      dependencies: ['build-preview'],
+    },
+    {
+      name: 'console',
+      testMatch: 'console-*.spec.ts',
+      dependencies: ['build-console'],
+    },
+  ],
 });

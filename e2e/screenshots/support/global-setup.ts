@@ -1,7 +1,6 @@
 import moment from 'moment-timezone';
 import { createApiClient } from '../../support/api-client';
 import { startServers } from '../../support/global-setup';
-import { buildConsole, buildPreview } from '../../support/vite-builds';
 
 const LOCAL_HOUR = 10;
 
@@ -31,10 +30,6 @@ async function addRemovedUnit() {
 export default async function startDemoServers() {
   process.env.TZ = findMorningTimeZone();
   const stopServers = await startServers('test/support/screenshot-server.ts');
-  await Promise.all([
-    addRemovedUnit(),
-    buildConsole(process.env.E2E_CONSOLE_DIRECTORY),
-    buildPreview(process.env.E2E_PREVIEW_DIRECTORY),
-  ]);
+  await addRemovedUnit();
   return stopServers;
 }

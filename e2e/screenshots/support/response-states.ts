@@ -56,14 +56,6 @@ const ROUTE_HANDLERS = {
   long: route => transformResponse(route, lengthenField),
 };
 
-/** Returns the names of the states that `interceptReads` can put `scene` in. */
-export function listResponseStates({ isStatic, emptyPath }) {
-  if (isStatic) {
-    return [];
-  }
-  return ['long', ...(emptyPath ? ['empty'] : []), 'error', 'loading'];
-}
-
 /** Applies `stateName` to the page's next GET requests. `empty` affects only `scene.emptyPath`. */
 export async function interceptReads(page, stateName, scene) {
   const isAffected = ({ pathname }) =>

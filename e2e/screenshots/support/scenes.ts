@@ -1,15 +1,13 @@
 import { expect, test as base } from '@playwright/test';
 import { createPage, saveScreenshot, waitUntilIdle } from './capture';
-import {
-  interceptReads,
-  listResponseStates,
-  restoreReads,
-} from './response-states';
+import { interceptReads, restoreReads } from './response-states';
 
 const TRANSLATED_LANGUAGES = ['es', 'ru'];
 
 /** The text or label of an element to click, or a function of the page. */
 type Step = string | RegExp | ((page) => Promise<unknown>);
+
+type DataState = 'offline' | 'long' | 'empty' | 'error' | 'loading';
 
 interface Scene {
   name: string;
@@ -22,6 +20,19 @@ interface Scene {
   emptyPath?: RegExp;
   /** True when the scene has no loading, error, offline or long-content state of its own. */
   isStatic?: boolean;
+  /** For a scene that has only some of the states. */
+  states?: DataState[];
+  /** Replaces the client's layouts. */
+  layouts?: object[];
+}
+
+function listDataStates({ states, isStatic, emptyPath }: Scene): DataState[] {
+  if (states || isStatic) {
+    return states ?? [];
+  }
+  return emptyPath
+    ? ['offline', 'long', 'empty', 'error', 'loading']
+    : ['offline', 'long', 'error', 'loading'];
 }
 
 const test = base.extend({
@@ -63,12 +74,14 @@ async function runSteps(page, steps: Step[] = []) {
 }
 
 function defineScene(client, login, scene: Scene) {
+  const layouts = scene.layouts ?? client.layouts;
+  const dataStates = listDataStates(scene);
   let page;
   const pageErrors = [];
   const recordPageError = error => pageErrors.push(error);
 
-  async function captureLayouts(stateName, layouts = client.layouts) {
-    for (const layout of layouts) {
+  async function captureLayouts(stateName, stateLayouts = layouts) {
+    for (const layout of stateLayouts) {
       await client.applyLayout(page, layout);
       await saveScreenshot(
         page,
@@ -80,11 +93,11 @@ function defineScene(client, login, scene: Scene) {
   test.beforeAll(async ({ getPage }) => {
     page = await getPage(client, login);
     page.on('pageerror', recordPageError);
-    await client.applyLayout(page, client.layouts[0]);
+    await client.applyLayout(page, layouts[0]);
     await client.open(page, scene.path);
     await runSteps(page, scene.steps);
   });
-  test.beforeEach(() => client.applyLayout(page, client.layouts[0]));
+  test.beforeEach(() => client.applyLayout(page, layouts[0]));
   test.afterEach(() => expect(pageErrors.splice(0)).toEqual([]));
   test.afterAll(async () => {
     page.off('pageerror', recordPageError);
@@ -93,7 +106,7 @@ function defineScene(client, login, scene: Scene) {
 
   test('normal', () => captureLayouts('normal'));
 
-  if (!scene.isStatic) {
+  if (dataStates.includes('offline')) {
     test('offline', async () => {
       await waitUntilIdle(page);
       await client.setOnline(page, false);
@@ -109,10 +122,10 @@ function defineScene(client, login, scene: Scene) {
     });
   }
 
-  for (const stateName of listResponseStates(scene)) {
+  for (const stateName of dataStates.filter(name => name !== 'offline')) {
     test(stateName, async () => {
       await interceptReads(page, stateName, scene);
-      await client.reloadData(page, 'en');
+      await client.reloadData(page, 'en', stateName);
       await runSteps(page, scene.refetchSteps);
       await captureLayouts(stateName);
       await restoreReads(page);

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
-import { en } from '../locales/en';
+import { errors } from '../locales/en/errors';
 import { toApiFailure } from './api-failure';
 
-function isTranslatedCode(code: string): code is keyof typeof en.errors {
-  return code in en.errors;
+function isTranslatedCode(code: string): code is keyof typeof errors {
+  return code in errors;
 }
 
 /** Returns the user-facing text for a failed query, mutation or request. */

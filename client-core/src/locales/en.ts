@@ -1,22 +1,23 @@
-import { admin, adminErrors } from './en/admin';
+import { admin } from './en/admin';
 import { alerts } from './en/alerts';
 import { auth } from './en/auth';
-import { chat, chatErrors } from './en/chat';
-import { common, commonErrors } from './en/common';
+import { chat } from './en/chat';
+import { common } from './en/common';
+import { errors } from './en/errors';
 import { format } from './en/format';
-import { geo, geoErrors } from './en/geo';
-import { geofences, geofencesErrors } from './en/geofences';
-import { history, historyErrors } from './en/history';
-import { imports, importsErrors } from './en/imports';
+import { geo } from './en/geo';
+import { geofences } from './en/geofences';
+import { history } from './en/history';
+import { imports } from './en/imports';
 import { map } from './en/map';
 import { navigation } from './en/navigation';
 import { privacy } from './en/privacy';
-import { reports, reportsErrors } from './en/reports';
+import { reports } from './en/reports';
 import { settings } from './en/settings';
-import { sharing, sharingErrors } from './en/sharing';
-import { tasks, tasksErrors } from './en/tasks';
-import { teams, teamsErrors } from './en/teams';
-import { units, unitsErrors } from './en/units';
+import { sharing } from './en/sharing';
+import { tasks } from './en/tasks';
+import { teams } from './en/teams';
+import { units } from './en/units';
 import { webConsole } from './en/web-console';
 
 export const en = {
@@ -25,6 +26,7 @@ export const en = {
   auth,
   chat,
   common,
+  errors,
   format,
   geo,
   geofences,
@@ -40,18 +42,4 @@ export const en = {
   teams,
   units,
   webConsole,
-  errors: {
-    ...adminErrors,
-    ...chatErrors,
-    ...commonErrors,
-    ...geoErrors,
-    ...geofencesErrors,
-    ...historyErrors,
-    ...importsErrors,
-    ...reportsErrors,
-    ...sharingErrors,
-    ...tasksErrors,
-    ...teamsErrors,
-    ...unitsErrors,
-  },
 } as const;

@@ -1,22 +1,23 @@
-import { admin, adminErrors } from './es/admin';
+import { admin } from './es/admin';
 import { alerts } from './es/alerts';
 import { auth } from './es/auth';
-import { chat, chatErrors } from './es/chat';
-import { common, commonErrors } from './es/common';
+import { chat } from './es/chat';
+import { common } from './es/common';
+import { errors } from './es/errors';
 import { format } from './es/format';
-import { geo, geoErrors } from './es/geo';
-import { geofences, geofencesErrors } from './es/geofences';
-import { history, historyErrors } from './es/history';
-import { imports, importsErrors } from './es/imports';
+import { geo } from './es/geo';
+import { geofences } from './es/geofences';
+import { history } from './es/history';
+import { imports } from './es/imports';
 import { map } from './es/map';
 import { navigation } from './es/navigation';
 import { privacy } from './es/privacy';
-import { reports, reportsErrors } from './es/reports';
+import { reports } from './es/reports';
 import { settings } from './es/settings';
-import { sharing, sharingErrors } from './es/sharing';
-import { tasks, tasksErrors } from './es/tasks';
-import { teams, teamsErrors } from './es/teams';
-import { units, unitsErrors } from './es/units';
+import { sharing } from './es/sharing';
+import { tasks } from './es/tasks';
+import { teams } from './es/teams';
+import { units } from './es/units';
 import { webConsole } from './es/web-console';
 import type { Translation } from './translation';
 
@@ -26,6 +27,7 @@ export const es: Translation<'many'> = {
   auth,
   chat,
   common,
+  errors,
   format,
   geo,
   geofences,
@@ -41,18 +43,4 @@ export const es: Translation<'many'> = {
   teams,
   units,
   webConsole,
-  errors: {
-    ...adminErrors,
-    ...chatErrors,
-    ...commonErrors,
-    ...geoErrors,
-    ...geofencesErrors,
-    ...historyErrors,
-    ...importsErrors,
-    ...reportsErrors,
-    ...sharingErrors,
-    ...tasksErrors,
-    ...teamsErrors,
-    ...unitsErrors,
-  },
 };

@@ -1,22 +1,23 @@
-import { admin, adminErrors } from './ru/admin';
+import { admin } from './ru/admin';
 import { alerts } from './ru/alerts';
 import { auth } from './ru/auth';
-import { chat, chatErrors } from './ru/chat';
-import { common, commonErrors } from './ru/common';
+import { chat } from './ru/chat';
+import { common } from './ru/common';
+import { errors } from './ru/errors';
 import { format } from './ru/format';
-import { geo, geoErrors } from './ru/geo';
-import { geofences, geofencesErrors } from './ru/geofences';
-import { history, historyErrors } from './ru/history';
-import { imports, importsErrors } from './ru/imports';
+import { geo } from './ru/geo';
+import { geofences } from './ru/geofences';
+import { history } from './ru/history';
+import { imports } from './ru/imports';
 import { map } from './ru/map';
 import { navigation } from './ru/navigation';
 import { privacy } from './ru/privacy';
-import { reports, reportsErrors } from './ru/reports';
+import { reports } from './ru/reports';
 import { settings } from './ru/settings';
-import { sharing, sharingErrors } from './ru/sharing';
-import { tasks, tasksErrors } from './ru/tasks';
-import { teams, teamsErrors } from './ru/teams';
-import { units, unitsErrors } from './ru/units';
+import { sharing } from './ru/sharing';
+import { tasks } from './ru/tasks';
+import { teams } from './ru/teams';
+import { units } from './ru/units';
 import { webConsole } from './ru/web-console';
 import type { Translation } from './translation';
 
@@ -26,6 +27,7 @@ export const ru: Translation<'few' | 'many'> = {
   auth,
   chat,
   common,
+  errors,
   format,
   geo,
   geofences,
@@ -41,18 +43,4 @@ export const ru: Translation<'few' | 'many'> = {
   teams,
   units,
   webConsole,
-  errors: {
-    ...adminErrors,
-    ...chatErrors,
-    ...commonErrors,
-    ...geoErrors,
-    ...geofencesErrors,
-    ...historyErrors,
-    ...importsErrors,
-    ...reportsErrors,
-    ...sharingErrors,
-    ...tasksErrors,
-    ...teamsErrors,
-    ...unitsErrors,
-  },
 };

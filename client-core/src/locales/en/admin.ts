@@ -272,15 +272,3 @@ export const admin = {
     },
   },
 } as const;
-
-export const adminErrors = {
-  loginTaken: 'This login is taken. Choose another.',
-  deviceIdTaken: 'A tracker with this ID is already registered.',
-  phoneNumberTaken: 'This number is already registered.',
-  lastAdmin: 'Your company needs an admin. Make someone else an admin first.',
-  userDeactivated: 'This account is deactivated. Reactivate it first.',
-  consentRequestTooSoon:
-    'A consent text can be sent once an hour. Try again later.',
-  consentAlreadyGranted: 'The owner of this phone has already agreed.',
-  deletionRequestResolved: 'Another admin has already answered this request.',
-} as const;

@@ -85,8 +85,3 @@ export const chat = {
     taskCancellation: '{{name}} cancelled a task',
   },
 } as const;
-
-export const chatErrors = {
-  recipientDeactivated: 'This account is deactivated.',
-  noRecipient: 'Nobody can get this right now. Choose someone else.',
-} as const;

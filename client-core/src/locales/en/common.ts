@@ -31,29 +31,3 @@ export const common = {
     range: 'Enter a number from {{minimum}} to {{maximum}}.',
   },
 } as const;
-
-/** Keys are the `code` values of failed requests. */
-export const commonErrors = {
-  unknown: 'Something went wrong on our side. Try again.',
-  timeout: 'The server is taking too long to answer.',
-  unreachable: 'Cannot reach the server. Check your connection.',
-  forbidden: 'Your role does not allow this.',
-  notFound: 'This no longer exists.',
-  invalidInput: 'Check what you entered and try again.',
-  payloadTooLarge: 'This is too large to send.',
-  tlsRequired:
-    'This connection is not secure. Use an address that starts with https.',
-  crossOriginRequest: 'Open Crewlight at its own address, then try again.',
-  routeNotFound:
-    'The server does not support this. Update or reload Crewlight.',
-  invalidToken: 'You were signed out. Sign in again.',
-  companySuspended: 'Service is not active for your company.',
-  invalidCredentials: 'Login or password is incorrect.',
-  invalidActivationCode:
-    'This code is wrong, used or expired. Ask your admin for a new one.',
-  wrongPassword: 'This is not your current password.',
-  databaseUnavailable:
-    'Crewlight is unavailable right now. Try again in a moment.',
-  tooManyRequests: 'Too many requests. Wait a few seconds and try again.',
-  tooManyAttempts: 'Too many attempts. Try again in 15 minutes.',
-} as const;

@@ -82,12 +82,3 @@ export const geofences = {
     },
   },
 } as const;
-
-export const geofencesErrors = {
-  polygonSelfIntersects:
-    'The outline crosses itself. Move a corner to untangle it.',
-  polygonTooSmall: 'The outline is too small. Move its corners further apart.',
-  polygonTooLarge: 'A site can be at most 20 km across.',
-  geofenceLimitReached:
-    'Your company has 5,000 sites, which is the limit. Remove one first.',
-} as const;

@@ -57,8 +57,3 @@ export const history = {
     offShift: 'Off shift for {{duration}}',
   },
 } as const;
-
-export const historyErrors = {
-  rangeReversed: 'The end must be after the start.',
-  rangeTooLong: 'Choose 31 days or fewer.',
-} as const;

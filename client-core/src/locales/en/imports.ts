@@ -153,25 +153,3 @@ export const imports = {
     cancel: 'Stay',
   },
 } as const;
-
-export const importsErrors = {
-  importColumnDuplicated:
-    'Two headings stand for the same column, such as Phone and Mobile. Remove or rename one of them.',
-  importEmpty: 'This file has no rows to import.',
-  importHeaderMissing:
-    'No heading row was found. It needs Name, and at least one of Login, Device ID and Phone number.',
-  importRowsInvalid:
-    'Some of these rows have been added since the file was checked. Choose the file again to see which.',
-  importTooManyRows:
-    'This file has more than 10,000 rows. Split it into smaller files.',
-  spreadsheetContentTooLarge:
-    'This file is too large once opened. Copy only your rows into the template.',
-  spreadsheetDamaged:
-    'This file is damaged. Open it in your spreadsheet program and save it again.',
-  spreadsheetLegacyOrEncrypted:
-    'This is an old XLS file, or it has a password. Save it as XLSX without a password.',
-  spreadsheetNotUtf8:
-    'This file isn’t UTF-8 text, so names could come out wrong. Save it as “CSV UTF-8” or as XLSX.',
-  spreadsheetTypeUnsupported:
-    'This type of file can’t be imported. Save it as XLSX or CSV.',
-} as const;

@@ -113,8 +113,3 @@ export const reports = {
     showMore_other: 'Show {{count, number}} more times',
   },
 } as const;
-
-export const reportsErrors = {
-  reportTooLarge:
-    'This is too much to show at once. Choose a shorter period or fewer units.',
-} as const;

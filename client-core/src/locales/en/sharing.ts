@@ -200,9 +200,3 @@ export const sharing = {
     openHint: 'Opens the track of this day',
   },
 } as const;
-
-export const sharingErrors = {
-  timeInFuture:
-    'This phone’s clock is wrong. Set it automatically, then try again.',
-  dataDeleted: 'This shift was deleted with the rest of your data.',
-} as const;

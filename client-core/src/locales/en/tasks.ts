@@ -128,12 +128,3 @@ export const tasks = {
       'The driver gets this vehicle’s messages and tasks, and is told that it reports its position at all hours.',
   },
 } as const;
-
-export const tasksErrors = {
-  taskCancelled: 'This task was cancelled.',
-  invalidTransition: 'This task has already moved on.',
-  notTaskCreator: 'Only the person who sent this task can cancel it.',
-  notTaskAssignee: 'This task is assigned to someone else.',
-  notVehicle: 'Only a vehicle can have a driver.',
-  notEmployee: 'Only an active employee can be a driver.',
-} as const;

@@ -47,7 +47,3 @@ export const teams = {
     done: '{{name}} deleted',
   },
 } as const;
-
-export const teamsErrors = {
-  teamNameTaken: 'Another team already has this name.',
-} as const;

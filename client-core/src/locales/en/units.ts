@@ -78,11 +78,3 @@ export const units = {
     arrival: 'Arrival',
   },
 } as const;
-
-export const unitsErrors = {
-  positionRequestTooSoon: 'This phone was located less than 5 minutes ago.',
-  consentMissing: 'The owner of this phone has not agreed to be located.',
-  gatewayUnavailable: 'The mobile network did not answer. Try again.',
-  notBasicPhone: 'Only a basic phone can be located by the network.',
-  unitRemoved: 'This unit has been removed.',
-} as const;

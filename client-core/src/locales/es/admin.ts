@@ -293,17 +293,3 @@ export const admin = {
     },
   },
 };
-
-export const adminErrors = {
-  loginTaken: 'Este usuario ya existe. Elige otro.',
-  deviceIdTaken: 'Ya hay un localizador registrado con este ID.',
-  phoneNumberTaken: 'Este número ya está registrado.',
-  lastAdmin:
-    'Tu empresa necesita a alguien con el rol Admin. Dáselo antes a otra persona.',
-  userDeactivated: 'Esta cuenta está desactivada. Reactívala primero.',
-  consentRequestTooSoon:
-    'Solo se puede enviar un SMS de permiso por hora. Inténtalo más tarde.',
-  consentAlreadyGranted:
-    'Su titular ya aceptó la localización de este teléfono.',
-  deletionRequestResolved: 'Otra persona ya respondió a esta solicitud.',
-};

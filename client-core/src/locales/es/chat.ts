@@ -96,8 +96,3 @@ export const chat = {
     taskCancellation: '{{name}} canceló una tarea',
   },
 };
-
-export const chatErrors = {
-  recipientDeactivated: 'Esta cuenta está desactivada.',
-  noRecipient: 'Ahora nadie puede recibirlo. Elige a otra persona.',
-};

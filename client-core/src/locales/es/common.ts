@@ -31,30 +31,3 @@ export const common = {
     range: 'Escribe un número entre {{minimum}} y {{maximum}}.',
   },
 };
-
-export const commonErrors = {
-  unknown: 'Algo falló por nuestra parte. Inténtalo de nuevo.',
-  timeout: 'El servidor tarda demasiado en responder.',
-  unreachable: 'No se puede conectar con el servidor. Revisa tu conexión.',
-  forbidden: 'Tu rol no permite hacer esto.',
-  notFound: 'Esto ya no existe.',
-  invalidInput: 'Revisa los datos e inténtalo de nuevo.',
-  payloadTooLarge: 'Es demasiado grande para enviarlo.',
-  tlsRequired:
-    'Esta conexión no es segura. Usa una dirección que empiece por https.',
-  crossOriginRequest:
-    'Abre Crewlight en su propia dirección e inténtalo de nuevo.',
-  routeNotFound:
-    'El servidor no admite esta acción. Actualiza o recarga Crewlight.',
-  invalidToken: 'Tu sesión se cerró. Vuelve a iniciarla.',
-  companySuspended: 'El servicio no está activo para tu empresa.',
-  invalidCredentials: 'El usuario o la contraseña no son correctos.',
-  invalidActivationCode:
-    'El código es incorrecto, ya se usó o caducó. Pide otro a administración.',
-  wrongPassword: 'Esta no es tu contraseña actual.',
-  databaseUnavailable:
-    'Crewlight no está disponible ahora. Inténtalo en un momento.',
-  tooManyRequests:
-    'Demasiadas solicitudes. Espera unos segundos e inténtalo de nuevo.',
-  tooManyAttempts: 'Demasiados intentos. Vuelve a probar en 15 minutos.',
-};

@@ -87,12 +87,3 @@ export const geofences = {
     },
   },
 };
-
-export const geofencesErrors = {
-  polygonSelfIntersects:
-    'El contorno se cruza consigo mismo. Mueve un vértice para corregirlo.',
-  polygonTooSmall: 'El contorno es demasiado pequeño. Separa más sus vértices.',
-  polygonTooLarge: 'Un sitio puede medir como máximo 20 km de lado a lado.',
-  geofenceLimitReached:
-    'Tu empresa alcanzó el límite de 5000 sitios. Quita uno primero.',
-};

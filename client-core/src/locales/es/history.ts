@@ -52,8 +52,3 @@ export const history = {
     offShift: '{{duration}} fuera de turno',
   },
 };
-
-export const historyErrors = {
-  rangeReversed: 'El fin debe ser posterior al inicio.',
-  rangeTooLong: 'Elige 31 días o menos.',
-};

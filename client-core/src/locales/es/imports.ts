@@ -173,25 +173,3 @@ export const imports = {
     cancel: 'Quedarme',
   },
 };
-
-export const importsErrors = {
-  importColumnDuplicated:
-    'Dos encabezados designan la misma columna, como Phone y Mobile. Quita uno o cámbiale el nombre.',
-  importEmpty: 'Este archivo no tiene filas que importar.',
-  importHeaderMissing:
-    'No se encontró la fila de encabezados. Debe tener Name y al menos uno de estos: Login, Device ID o Phone number.',
-  importRowsInvalid:
-    'Algunas filas se añadieron después de revisar el archivo. Elígelo de nuevo para ver cuáles.',
-  importTooManyRows:
-    'Este archivo tiene más de 10.000 filas. Divídelo en varios.',
-  spreadsheetContentTooLarge:
-    'Este archivo ocupa demasiado al abrirlo. Copia solo tus filas en la plantilla.',
-  spreadsheetDamaged:
-    'Este archivo está dañado. Ábrelo en tu programa de hojas de cálculo y guárdalo de nuevo.',
-  spreadsheetLegacyOrEncrypted:
-    'Es un archivo XLS antiguo o tiene contraseña. Guárdalo como XLSX sin contraseña.',
-  spreadsheetNotUtf8:
-    'Este archivo no está en UTF-8 y los nombres podrían salir mal. Guárdalo como «CSV UTF-8» o XLSX.',
-  spreadsheetTypeUnsupported:
-    'Este tipo de archivo no se puede importar. Guárdalo como XLSX o CSV.',
-};

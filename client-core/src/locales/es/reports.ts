@@ -120,8 +120,3 @@ export const reports = {
     showMore_other: 'Ver {{count, number}} veces más',
   },
 };
-
-export const reportsErrors = {
-  reportTooLarge:
-    'Son demasiados datos a la vez. Elige un periodo más corto o menos unidades.',
-};

@@ -205,9 +205,3 @@ export const sharing = {
     openHint: 'Abre el recorrido de este día',
   },
 };
-
-export const sharingErrors = {
-  timeInFuture:
-    'El reloj de este teléfono está mal. Activa la hora automática e inténtalo de nuevo.',
-  dataDeleted: 'Este turno se eliminó con el resto de tus datos.',
-};

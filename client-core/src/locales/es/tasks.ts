@@ -133,12 +133,3 @@ export const tasks = {
       'Quien conduce recibe los mensajes y las tareas de este vehículo, y un aviso de que transmite su posición a todas horas.',
   },
 };
-
-export const tasksErrors = {
-  taskCancelled: 'Esta tarea se canceló.',
-  invalidTransition: 'Esta tarea ya cambió de estado.',
-  notTaskCreator: 'Solo quien envió esta tarea puede cancelarla.',
-  notTaskAssignee: 'Esta tarea está asignada a otra persona.',
-  notVehicle: 'Solo se puede asignar quién conduce a un vehículo.',
-  notEmployee: 'Solo puede conducir el personal con una cuenta activa.',
-};

@@ -51,7 +51,3 @@ export const teams = {
     done: 'Se eliminó el equipo {{name}}',
   },
 };
-
-export const teamsErrors = {
-  teamNameTaken: 'Ya hay otro equipo con este nombre.',
-};

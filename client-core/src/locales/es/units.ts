@@ -81,11 +81,3 @@ export const units = {
     arrival: 'Llegada',
   },
 };
-
-export const unitsErrors = {
-  positionRequestTooSoon: 'Este teléfono se localizó hace menos de 5 minutos.',
-  consentMissing: 'Su titular no ha aceptado la localización de este teléfono.',
-  gatewayUnavailable: 'La red móvil no respondió. Inténtalo de nuevo.',
-  notBasicPhone: 'La red solo puede localizar teléfonos básicos.',
-  unitRemoved: 'Esta unidad se retiró.',
-};

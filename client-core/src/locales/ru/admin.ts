@@ -294,15 +294,3 @@ export const admin = {
     },
   },
 };
-
-export const adminErrors = {
-  loginTaken: 'Этот логин занят. Выберите другой.',
-  deviceIdTaken: 'Трекер с таким ID уже зарегистрирован.',
-  phoneNumberTaken: 'Этот номер уже зарегистрирован.',
-  lastAdmin: 'Компании нужен администратор. Сначала назначьте другого.',
-  userDeactivated: 'Этот аккаунт отключён. Сначала включите его.',
-  consentRequestTooSoon:
-    'Запрашивать согласие можно раз в час. Повторите позже.',
-  consentAlreadyGranted: 'Согласие для этого телефона уже получено.',
-  deletionRequestResolved: 'Этот запрос уже рассмотрен другим администратором.',
-};

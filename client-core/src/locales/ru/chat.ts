@@ -100,8 +100,3 @@ export const chat = {
     taskCancellation: '{{name}}: задача отменена',
   },
 };
-
-export const chatErrors = {
-  recipientDeactivated: 'Этот аккаунт отключён.',
-  noRecipient: 'Сейчас это некому получить. Выберите другого получателя.',
-};

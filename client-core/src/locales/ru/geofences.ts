@@ -90,12 +90,3 @@ export const geofences = {
     },
   },
 };
-
-export const geofencesErrors = {
-  polygonSelfIntersects:
-    'Контур пересекает сам себя. Передвиньте одну из вершин.',
-  polygonTooSmall: 'Контур слишком мал. Раздвиньте его вершины.',
-  polygonTooLarge: 'Геозона может быть не больше 20 км в поперечнике.',
-  geofenceLimitReached:
-    'У компании уже 5\u00a0000 геозон, это предел. Сначала удалите одну.',
-};

@@ -57,8 +57,3 @@ export const history = {
     offShift: 'Не на смене {{duration}}',
   },
 };
-
-export const historyErrors = {
-  rangeReversed: 'Конец должен быть позже начала.',
-  rangeTooLong: 'Выберите не больше 31 дня.',
-};

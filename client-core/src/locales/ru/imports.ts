@@ -178,25 +178,3 @@ export const imports = {
     cancel: 'Остаться',
   },
 };
-
-export const importsErrors = {
-  importColumnDuplicated:
-    'Два заголовка означают один столбец, например Phone и Mobile. Удалите или переименуйте один из них.',
-  importEmpty: 'В файле нет строк для импорта.',
-  importHeaderMissing:
-    'Строка заголовков не найдена. В ней нужен столбец Name и хотя бы один из столбцов Login, Device ID и Phone number.',
-  importRowsInvalid:
-    'Часть этих строк уже добавили после проверки файла. Выберите его снова, чтобы увидеть какие.',
-  importTooManyRows:
-    'В файле больше 10\u00a0000 строк. Разделите его на части.',
-  spreadsheetContentTooLarge:
-    'В открытом виде файл слишком велик. Скопируйте в шаблон только нужные строки.',
-  spreadsheetDamaged:
-    'Файл повреждён. Откройте его в редакторе таблиц и сохраните заново.',
-  spreadsheetLegacyOrEncrypted:
-    'Это старый формат XLS или файл с паролем. Сохраните его как XLSX без пароля.',
-  spreadsheetNotUtf8:
-    'Файл не в кодировке UTF-8, имена могут исказиться. Сохраните его как «CSV UTF-8» или XLSX.',
-  spreadsheetTypeUnsupported:
-    'Такой файл нельзя импортировать. Сохраните его как XLSX или CSV.',
-};

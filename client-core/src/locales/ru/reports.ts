@@ -119,8 +119,3 @@ export const reports = {
     showMore_other: 'Показать ещё {{count, number}}',
   },
 };
-
-export const reportsErrors = {
-  reportTooLarge:
-    'Слишком много данных. Сократите период или выберите меньше объектов.',
-};

@@ -55,7 +55,3 @@ export const teams = {
     done: 'Команда «{{name}}» удалена',
   },
 };
-
-export const teamsErrors = {
-  teamNameTaken: 'Команда с таким названием уже есть.',
-};

@@ -80,11 +80,3 @@ export const units = {
     arrival: 'Прибытие',
   },
 };
-
-export const unitsErrors = {
-  positionRequestTooSoon: 'Этот телефон искали меньше 5 минут назад.',
-  consentMissing: 'Нет согласия на определение геопозиции этого телефона.',
-  gatewayUnavailable: 'Сотовая сеть не ответила. Повторите попытку.',
-  notBasicPhone: 'По сотовой сети можно найти только простой телефон.',
-  unitRemoved: 'Этот объект в архиве.',
-};

@@ -70,13 +70,14 @@ await writeSource(
   ),
 );
 
-const requestSchemaEntries = Object.entries(document.components?.schemas ?? {})
-  .filter(([name]) => /(Input|Changes|Credentials)$/.test(name))
+// The requests, and UnitPosition, whose largest accuracy radius is the limit for drawing a fix.
+const constraintEntries = Object.entries(document.components?.schemas ?? {})
+  .filter(([name]) => /(Input|Changes|Credentials|UnitPosition)$/.test(name))
   .map(([name, schema]) => [
     name,
     getPropertyConstraints(schema as ObjectSchema),
   ]);
 await writeSource(
   'src/api/generated-constraints.ts',
-  `export const constraints = ${JSON.stringify(Object.fromEntries(requestSchemaEntries))} as const;`,
+  `export const constraints = ${JSON.stringify(Object.fromEntries(constraintEntries))} as const;`,
 );

@@ -1428,9 +1428,9 @@ export type Fix = {
 export type UnitPosition = {
   lat: number;
   lon: number;
-  accuracyM: number;
   headingDeg: number | null;
   recordedAt: string;
+  accuracyM: number;
 };
 export type SharingState = 'onShift' | 'paused' | 'offShift';
 export type UnitSharing = {

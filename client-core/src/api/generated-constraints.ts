@@ -79,6 +79,11 @@ export const constraints = {
     displayName: { minLength: 1, maxLength: 80 },
   },
   UserChanges: { displayName: { minLength: 1, maxLength: 80 } },
+  UnitPosition: {
+    lat: { minimum: -90, maximum: 90 },
+    lon: { minimum: -180, maximum: 180 },
+    accuracyM: { maximum: 500 },
+  },
   MessageInput: { text: { minLength: 1, maxLength: 2000 } },
   ReadMarkInput: { sequence: { minimum: 0, maximum: 2147483647 } },
 } as const;

@@ -416,10 +416,10 @@ export interface components {
     UnitPosition: {
       lat: number;
       lon: number;
-      accuracyM: number;
       headingDeg: number | null;
       /** Format: date-time */
       recordedAt: string;
+      accuracyM: number;
     };
     /** @description Only for the source app. */
     UnitSharing: {

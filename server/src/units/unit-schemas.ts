@@ -1,5 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
+import { MAX_DRAWN_ACCURACY_M } from '../fixes/fix-rules.ts';
 import { fixSchema, positionSourceSchema } from '../fixes/fix-schemas.ts';
 import {
   idSchema,
@@ -41,13 +42,8 @@ const unitStatusSchema = z
   .meta({ id: 'UnitStatus' });
 
 const unitPositionSchema = fixSchema
-  .pick({
-    lat: true,
-    lon: true,
-    accuracyM: true,
-    headingDeg: true,
-    recordedAt: true,
-  })
+  .pick({ lat: true, lon: true, headingDeg: true, recordedAt: true })
+  .extend({ accuracyM: z.number().max(MAX_DRAWN_ACCURACY_M) })
   .meta({ id: 'UnitPosition', description: 'The last drawn fix.' });
 
 const unitSharingSchema = z

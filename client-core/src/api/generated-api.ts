@@ -1774,6 +1774,7 @@ export type ImportErrorCode =
   | 'tooLong'
   | 'invalidValue'
   | 'dateCell'
+  | 'formulaError'
   | 'roundedNumber'
   | 'formattedNumber'
   | 'plusMissing'

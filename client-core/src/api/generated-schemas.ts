@@ -755,6 +755,7 @@ export interface components {
       | 'tooLong'
       | 'invalidValue'
       | 'dateCell'
+      | 'formulaError'
       | 'roundedNumber'
       | 'formattedNumber'
       | 'plusMissing'

@@ -12,11 +12,13 @@ type ParsedCell = { text: string } | { errorCode: ImportError['code'] };
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+E\+?|E\+)\d+$/i;
 /** `3.56938E+14` after its cell was given a number format. */
 const ZERO_FILLED_IMEI_PATTERN = /^[1-9]\d{5}0{9}$/;
-/** Digit groups, as in `356.938.035.643.809`. A device id can contain dots, so removing them would be a guess. */
+/** Digit groups, as in `356.938.035.643.809`. A device id can contain dots, so the value is ambiguous. */
 const GROUPED_NUMBER_PATTERN = /^\d{1,3}([.,' ]\d{3}){2,}([.,]0+)?$/;
 const NUMBER_WITHOUT_PLUS_PATTERN = /^[1-9]\d{6,14}$/;
+/** `#N/A`, `#REF!`, `#NAME?` and their translations. A name such as `#12` does not match. */
+const FORMULA_ERROR_PATTERN = /^#(NV|\p{Lu}\/\p{Lu}|[\p{Lu}¡¿/0]+[!?])$/u;
 
-/** Pasted text can have full-width or invisible characters, which nobody would type again. */
+/** Removes the full-width forms and invisible characters of pasted text, which a typed identifier would not match. */
 function normalizeIdentifier(text: string): string {
   return text.normalize('NFKC').replaceAll(/\p{Format}/gu, '');
 }
@@ -52,7 +54,7 @@ function parsePhoneNumber(
     return { text };
   }
   // A number cell drops a leading 0 too, so 16012345678 is either +1 601 in the
-  // United States or 0160 in Germany. A wrong guess would text a stranger.
+  // United States or 0160 in Germany. The consent text could reach another subscriber.
   return missingPlus === 'restore'
     ? { text: `+${text}` }
     : { errorCode: 'plusMissing' };
@@ -66,6 +68,9 @@ export function parseCell(
 ): ParsedCell {
   if (cell instanceof Date) {
     return { errorCode: 'dateCell' };
+  }
+  if (FORMULA_ERROR_PATTERN.test(cell)) {
+    return { errorCode: 'formulaError' };
   }
   switch (column) {
     case 'deviceId':

@@ -47,6 +47,7 @@ const importErrorSchema = z
         'tooLong',
         'invalidValue',
         'dateCell',
+        'formulaError',
         'roundedNumber',
         'formattedNumber',
         'plusMissing',

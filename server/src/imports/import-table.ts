@@ -13,12 +13,20 @@ import {
   type ImportError,
 } from './import-schemas.ts';
 
+interface Header {
+  cells: SheetCell[];
+  /** The column of each cell, or undefined for an ignored one. */
+  columns: (ImportColumn | undefined)[];
+  /** Values at a lower index, such as row numbers, are outside the table. */
+  startIndex: number;
+}
+
 export interface TableRow {
   rowNumber: number;
   /** Has no entry for an empty cell. */
   cells: Partial<Record<ImportColumn, SheetCell>>;
-  /** A value to the right of the last header, as an unquoted delimiter in a CSV cell causes. */
-  cellWithoutHeader: SheetCell | undefined;
+  /** A value under an empty header cell, as a merged header or an unquoted CSV delimiter causes. */
+  cellWithoutHeader?: SheetCell;
 }
 
 export interface ImportTable {
@@ -38,29 +46,23 @@ function removeEmptyRows(sheet: SheetContent): SheetContent {
   };
 }
 
-/** Finds the first header row. Title rows can precede it, and so can other sheets. */
-function findHeader(sheets: SheetContent[]): {
-  sheet: SheetContent;
-  headerRow: SheetRow;
-} {
-  for (const sheet of sheets) {
-    const headerRow = sheet.rows.find(({ cells }) => isHeader(cells));
-    if (headerRow) {
-      return { sheet, headerRow };
-    }
-  }
-  throw new ApiError(
-    422,
-    'importHeaderMissing',
-    'No row has the header Name and at least one of Login, Device ID and Phone number',
+/** Returns the first sheet that has a header row. */
+function findTableSheet(sheets: SheetContent[]): SheetContent {
+  const sheet = sheets.find(({ rows }) =>
+    rows.some(({ cells }) => isHeader(cells)),
   );
+  if (!sheet) {
+    throw new ApiError(
+      422,
+      'importHeaderMissing',
+      'No row has the header Name and at least one of Login, Device ID and Phone number',
+    );
+  }
+  return sheet;
 }
 
-/** Returns the column at each index up to the last header, or undefined for an ignored one. */
-function parseHeader({ cells }: SheetRow): (ImportColumn | undefined)[] {
-  const columns = cells
-    .slice(0, cells.findLastIndex(hasValue) + 1)
-    .map(findColumn);
+function parseHeader({ cells }: SheetRow): Header {
+  const columns = cells.map(findColumn);
   const duplicate = columns.find(
     (column, index) => column && columns.indexOf(column) < index,
   );
@@ -72,26 +74,47 @@ function parseHeader({ cells }: SheetRow): (ImportColumn | undefined)[] {
       { field: duplicate },
     );
   }
-  return columns;
+  return { cells, columns, startIndex: cells.findIndex(hasValue) };
 }
 
-function toTableRow(
-  row: SheetRow,
-  columns: (ImportColumn | undefined)[],
-): TableRow {
-  const cells: TableRow['cells'] = {};
-  row.cells.forEach((cell, index) => {
-    const column = columns[index];
-    if (column && hasValue(cell)) {
-      cells[column] =
-        cell instanceof Date ? cell : cell.trim().replaceAll(/\s+/g, ' ');
+function toTableRow({ rowNumber, cells }: SheetRow, header: Header): TableRow {
+  const row: TableRow = { rowNumber, cells: {} };
+  for (const [index, cell] of cells.entries()) {
+    if (index < header.startIndex || !hasValue(cell)) {
+      continue;
     }
-  });
-  return {
-    rowNumber: row.rowNumber,
-    cells,
-    cellWithoutHeader: row.cells.slice(columns.length).find(hasValue),
-  };
+    const column = header.columns[index];
+    if (column) {
+      row.cells[column] =
+        cell instanceof Date ? cell : cell.trim().replaceAll(/\s+/g, ' ');
+    } else if (!hasValue(header.cells[index] ?? '')) {
+      row.cellWithoutHeader ??= cell;
+    }
+  }
+  return row;
+}
+
+/** Each header applies up to the next one, as in concatenated exports. Rows before the first are titles. */
+function splitHeadersAndRows(sheet: SheetContent) {
+  const headers: Header[] = [];
+  const rows: TableRow[] = [];
+  for (const row of sheet.rows) {
+    const header = headers.at(-1);
+    if (isHeader(row.cells)) {
+      headers.push(parseHeader(row));
+    } else if (header) {
+      rows.push(toTableRow(row, header));
+    }
+  }
+  return { headers, rows };
+}
+
+function listIgnoredColumnNames(headers: Header[]): string[] {
+  const names = headers
+    .flatMap(({ cells }) => cells)
+    .filter(cell => hasValue(cell) && !findColumn(cell))
+    .map(describeCell);
+  return [...new Set(names)];
 }
 
 function createEmptyFileError(): ApiError {
@@ -105,31 +128,24 @@ export async function readImportTable(content: Buffer): Promise<ImportTable> {
   if (sheets.length === 0) {
     throw createEmptyFileError();
   }
-  const { sheet, headerRow } = findHeader(sheets);
-  const columns = parseHeader(headerRow);
-  // Joined or paginated exports repeat the header.
-  const dataRows = sheet.rows.filter(
-    ({ rowNumber, cells }) =>
-      rowNumber > headerRow.rowNumber && !isHeader(cells),
-  );
-  if (dataRows.length > MAX_IMPORT_ROW_COUNT) {
+  const sheet = findTableSheet(sheets);
+  const { headers, rows } = splitHeadersAndRows(sheet);
+  if (rows.length > MAX_IMPORT_ROW_COUNT) {
     throw new ApiError(
       413,
       'importTooManyRows',
-      `The file has ${dataRows.length} rows, and the limit is ${MAX_IMPORT_ROW_COUNT}`,
+      `The file has ${rows.length} rows, and the limit is ${MAX_IMPORT_ROW_COUNT}`,
     );
   }
-  if (dataRows.length === 0 && !sheet.unclosedQuoteRowNumber) {
+  if (rows.length === 0 && !sheet.unclosedQuoteRowNumber) {
     throw createEmptyFileError();
   }
   return {
-    rows: dataRows.map(row => toTableRow(row, columns)),
+    rows,
     syntaxErrors: sheet.unclosedQuoteRowNumber
       ? [createImportError(sheet.unclosedQuoteRowNumber, 'unclosedQuote')]
       : [],
-    ignoredColumnNames: headerRow.cells
-      .filter(cell => hasValue(cell) && !findColumn(cell))
-      .map(describeCell),
+    ignoredColumnNames: listIgnoredColumnNames(headers),
     ignoredSheetNames: sheets
       .filter(otherSheet => otherSheet !== sheet)
       .map(({ name }) => name),

@@ -31,22 +31,29 @@ function findDelimiter(
   );
 }
 
+/** `relax_quotes` ends an unclosed quote at the next quote mark, also in a later row, and keeps both marks. */
+function isUnclosedQuoteCell(cell: string): boolean {
+  return cell.startsWith('"') && /[\r\n]/.test(cell);
+}
+
 export function readCsv(
   content: Buffer,
   isHeader: HeaderPredicate,
 ): SheetContent {
   const text = decodeUtf8(content);
-  let hasUnclosedQuote = false;
+  let endsInsideQuotes = false;
   const records = parse(text, {
     delimiter: findDelimiter(text, isHeader),
     record_delimiter: ['\r\n', '\n', '\r'],
     to: MAX_RECORD_COUNT + 1,
+    // Recognizes a quoted cell after a delimiter and a space.
+    ltrim: true,
     relax_column_count: true,
     relax_quotes: true,
     // With both rules relaxed, an unclosed quote is the only remaining error.
     skip_records_with_error: true,
     on_skip: () => {
-      hasUnclosedQuote = true;
+      endsInsideQuotes = true;
     },
   });
   if (records.length > MAX_RECORD_COUNT) {
@@ -54,9 +61,16 @@ export function readCsv(
       `${MAX_RECORD_COUNT} rows, including empty ones`,
     );
   }
+  const unclosedIndex = records.findIndex(cells =>
+    cells.some(isUnclosedQuoteCell),
+  );
+  const rows = records
+    .slice(0, unclosedIndex < 0 ? undefined : unclosedIndex)
+    .map((cells, index) => ({ rowNumber: index + 1, cells }));
+  const hasUnclosedQuote = endsInsideQuotes || unclosedIndex >= 0;
   return {
     name: '',
-    rows: records.map((cells, index) => ({ rowNumber: index + 1, cells })),
-    unclosedQuoteRowNumber: hasUnclosedQuote ? records.length + 1 : undefined,
+    rows,
+    unclosedQuoteRowNumber: hasUnclosedQuote ? rows.length + 1 : undefined,
   };
 }

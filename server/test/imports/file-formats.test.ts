@@ -45,6 +45,22 @@ describe('files as spreadsheets save them', () => {
       3,
     ],
     [
+      'a second header with other columns',
+      ['Name,Login', 'Device ID,Name', `${IMEI},Kühlwagen`],
+      3,
+    ],
+    [
+      'a space before a quoted cell',
+      ['Device ID, Name', `${IMEI}, "Kühlwagen"`],
+      2,
+    ],
+    [
+      'tabs around an empty cell',
+      ['Name\tLogin\tDevice ID', `Kühlwagen\t\t${IMEI}`],
+      2,
+    ],
+    ['row numbers', [',Name,Device ID', `1,Kühlwagen,${IMEI}`], 2],
+    [
       'an id protected as a formula',
       ['Name,Device ID', `Kühlwagen,="${IMEI}"`],
       2,

@@ -47,6 +47,8 @@ describe('invalid rows', () => {
       'Van,,356.938.035.643.809',
       { code: 'formattedNumber', column: 'deviceId' },
     ],
+    ['Anna,#N/A', { code: 'formulaError', column: 'login', value: '#N/A' }],
+    ['#¡REF!,anna', { code: 'formulaError', column: 'name' }],
     ['Anna,,,4.91511E+12', { code: 'roundedNumber', column: 'phoneNumber' }],
     ['Anna,,,4915112345678', { code: 'plusMissing', column: 'phoneNumber' }],
     ['Anna,,,0151 12345678', { code: 'invalidValue', column: 'phoneNumber' }],
@@ -57,9 +59,18 @@ describe('invalid rows', () => {
     ],
     ['Van,,A1,,,,spare', { code: 'cellWithoutHeader', value: 'spare' }],
     ['"Van,,A1', { code: 'unclosedQuote' }],
+    ['"Van 01,,A1\n"Van 02",,A2', { code: 'unclosedQuote' }],
   ])('reports the row %j as %j', async (line, expectedError) => {
     expect(await findErrors(line)).toMatchObject([
       { rowNumber: 2, ...expectedError },
+    ]);
+  });
+
+  it('reports a value under an empty header between two columns', async () => {
+    const preview = await previewFile(admin, ['Name,,Login', 'Anna,Berg,anna']);
+
+    expect(preview.errors).toMatchObject([
+      { code: 'cellWithoutHeader', value: 'Berg' },
     ]);
   });
 

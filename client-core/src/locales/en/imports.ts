@@ -104,6 +104,8 @@ export const imports = {
     tooLong: 'Too long. Use at most {{lengthLimit}} characters.',
     dateCell:
       'The spreadsheet turned this into a date. Format the column as Text and type it again.',
+    formulaError:
+      'A formula in the spreadsheet failed here. Type the value or clear the cell.',
     roundedNumber:
       'The spreadsheet rounded this number, and its last digits are lost. Format the column as Text and type it again.',
     formattedNumber:

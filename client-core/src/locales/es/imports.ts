@@ -123,6 +123,8 @@ export const imports = {
     tooLong: 'Demasiado largo. Usa como máximo {{lengthLimit}} caracteres.',
     dateCell:
       'La hoja de cálculo lo convirtió en fecha. Da formato de texto a la columna y escríbelo de nuevo.',
+    formulaError:
+      'Aquí falló una fórmula de la hoja de cálculo. Escribe el valor o vacía la celda.',
     roundedNumber:
       'La hoja de cálculo redondeó este número y se perdieron sus últimas cifras. Da formato de texto a la columna y escríbelo de nuevo.',
     formattedNumber:

@@ -1,12 +1,12 @@
 import type { AppContext } from '../app-context.ts';
 import { isManager, type Caller } from '../auth/caller.ts';
 import { addMilliseconds, MINUTE_MS } from '../clock.ts';
+import { acquireAdvisoryLock } from '../database/advisory-locks.ts';
 import type { Database } from '../database/connection.ts';
 import type { LocationViewAction } from './audit-actions.ts';
 import {
   insertAuditEvents,
   insertMissingViews,
-  lockActorViews,
   type NewAuditEvent,
 } from './audit-repository.ts';
 
@@ -54,8 +54,8 @@ export async function recordLocationViews(
   const { companyId, userId } = caller;
   const now = clock.now();
   await database.transaction().execute(async transaction => {
-    // One screen sends several requests at once.
-    await lockActorViews(transaction, userId);
+    // Concurrent requests of one screen would each insert the view.
+    await acquireAdvisoryLock(transaction, 'location_views', userId);
     await insertMissingViews(transaction, companyId, {
       actorId: userId,
       action,

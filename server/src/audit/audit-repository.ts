@@ -36,16 +36,6 @@ export async function insertAuditEvents(
     .execute();
 }
 
-/** Serializes one actor's `insertMissingViews` until `transaction` ends. */
-export async function lockActorViews(
-  transaction: Database,
-  actorId: string,
-): Promise<void> {
-  await sql`SELECT pg_advisory_xact_lock(hashtext('location_views'), hashtext(${actorId}))`.execute(
-    transaction,
-  );
-}
-
 /** Skips each unit for which the actor has an event with `action` after `windowStart`. */
 export async function insertMissingViews(
   transaction: Database,

@@ -1,4 +1,8 @@
 import { sql, type Insertable } from 'kysely';
+import {
+  acquireAdvisoryLock,
+  tryAcquireAdvisoryLock,
+} from '../database/advisory-locks.ts';
 import type { Database } from '../database/connection.ts';
 import type { Geofences } from '../database/generated-tables.ts';
 import { createNotFoundError } from '../http/api-error.ts';
@@ -7,30 +11,22 @@ import type { Geofence, GeofenceShape } from './geofence-schemas.ts';
 
 type NewGeofence = Omit<Insertable<Geofences>, 'companyId'>;
 
-function getLockKey(companyId: string) {
-  return sql`hashtext('geofences'), hashtext(${companyId})`;
-}
+const LOCK_NAME = 'geofences';
 
-/** Serializes the company's geofence changes and visit evaluations, across processes. */
-export async function lockGeofences(
+/** Serializes the company's geofence changes and visit evaluations. */
+export function lockGeofences(
   transaction: Database,
   companyId: string,
 ): Promise<void> {
-  await sql`SELECT pg_advisory_xact_lock(${getLockKey(companyId)})`.execute(
-    transaction,
-  );
+  return acquireAdvisoryLock(transaction, LOCK_NAME, companyId);
 }
 
 /** Like `lockGeofences`, but returns false instead of waiting. */
-export async function tryLockGeofences(
+export function tryLockGeofences(
   transaction: Database,
   companyId: string,
 ): Promise<boolean> {
-  const { rows } = await sql<{ isLocked: boolean }>`
-    SELECT pg_try_advisory_xact_lock(${getLockKey(companyId)}) AS is_locked`.execute(
-    transaction,
-  );
-  return rows[0]?.isLocked ?? false;
+  return tryAcquireAdvisoryLock(transaction, LOCK_NAME, companyId);
 }
 
 function selectBoundaries(database: Database, companyId: string) {

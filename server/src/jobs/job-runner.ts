@@ -1,9 +1,9 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import { sql } from 'kysely';
 import type { Pool, QueryResult } from 'pg';
 import PgBoss from 'pg-boss';
 import type { AppContext } from '../app-context.ts';
 import { SECOND_MS } from '../clock.ts';
+import { acquireAdvisoryLock } from '../database/advisory-locks.ts';
 import { isDatabaseUnavailable } from '../database/database-errors.ts';
 import { getMetrics } from '../metrics/metrics.ts';
 import type { Job, PollingJob, ScheduledJob } from './job.ts';
@@ -82,9 +82,7 @@ async function startScheduledJobs(
   );
   // Concurrent queue creation can deadlock, so processes that start together are serialized.
   await context.database.transaction().execute(async transaction => {
-    await sql`SELECT pg_advisory_xact_lock(hashtext('start-scheduled-jobs'))`.execute(
-      transaction,
-    );
+    await acquireAdvisoryLock(transaction, 'job_queue_creation');
     await boss.start();
     for (const { name, cron } of jobs) {
       await boss.createQueue(name, {

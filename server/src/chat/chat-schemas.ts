@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { roleSchema } from '../auth/caller.ts';
 import {
+  createNumericParameter,
   createTextSchema,
   idSchema,
   timestampSchema,
@@ -10,7 +11,7 @@ import { taskSchema } from '../tasks/task-schemas.ts';
 const MAX_GROUP_SIZE = 1_000;
 
 const sequenceSchema = z.int32().min(0);
-const sequenceParameterSchema = z.coerce.number().pipe(sequenceSchema);
+const sequenceParameterSchema = createNumericParameter(sequenceSchema);
 const messageTextSchema = createTextSchema(1, 2_000);
 const messageIdSchema = idSchema.meta({
   description: 'Created by the client, so that a resend is stored once.',

@@ -1,8 +1,6 @@
 import type { AppContext } from '../app-context.ts';
 import type { Caller } from '../auth/caller.ts';
-import type { Database } from '../database/connection.ts';
 import { getUserRoom } from '../realtime/rooms.ts';
-import { deleteAssignedTasks } from '../tasks/task-repository.ts';
 import { messageReadEvent } from './chat-events.ts';
 import type {
   Conversation,
@@ -12,13 +10,9 @@ import type {
 } from './chat-schemas.ts';
 import {
   getUserConversation,
-  incrementPurgeCounts,
   updateReadSequence,
 } from './conversation-repository.ts';
-import {
-  deleteSentMessages,
-  listMessagesInRange,
-} from './message-repository.ts';
+import { listMessagesInRange } from './message-repository.ts';
 
 const PAGE_SIZE = 50;
 
@@ -83,15 +77,4 @@ export async function markConversationRead(
   const rooms = conversation.memberIds.map(getUserRoom);
   publisher.publish(messageReadEvent, rooms, conversation);
   return conversation;
-}
-
-/** Deletes the messages that the user sent, and the tasks assigned to them with their cards. */
-export async function deleteMessagesAndTasks(
-  transaction: Database,
-  companyId: string,
-  userId: string,
-): Promise<void> {
-  await deleteAssignedTasks(transaction, companyId, userId);
-  await incrementPurgeCounts(transaction, companyId, userId);
-  await deleteSentMessages(transaction, companyId, userId);
 }

@@ -2,7 +2,8 @@ import type { AppContext } from '../app-context.ts';
 import type { AuditAction } from '../audit/audit-actions.ts';
 import { recordAuditEvent } from '../audit/audit-recorder.ts';
 import { ADMIN_ROLES, assertRole, type Caller } from '../auth/caller.ts';
-import { deleteMessagesAndTasks } from '../chat/conversation-service.ts';
+import { incrementPurgeCounts } from '../chat/conversation-repository.ts';
+import { deleteSentMessages } from '../chat/message-repository.ts';
 import { lockCompany } from '../companies/company-repository.ts';
 import type { Database } from '../database/connection.ts';
 import { ApiError } from '../http/api-error.ts';
@@ -12,6 +13,7 @@ import {
   getManagerRoom,
   getUserRoom,
 } from '../realtime/rooms.ts';
+import { deleteAssignedTasks } from '../tasks/task-repository.ts';
 import {
   deleteLatestPosition,
   lockUnit,
@@ -116,7 +118,9 @@ async function deleteSubjectData(
     await deleteLocationHistory(transaction, companyId, unitId);
   }
   if (userId) {
-    await deleteMessagesAndTasks(transaction, companyId, userId);
+    await deleteAssignedTasks(transaction, companyId, userId);
+    await incrementPurgeCounts(transaction, companyId, userId);
+    await deleteSentMessages(transaction, companyId, userId);
   }
 }
 

@@ -13,7 +13,7 @@ import {
 } from './export-ticket-repository.ts';
 import {
   readFixPages,
-  selectPersonalRecords,
+  readPersonalRecords,
 } from './personal-data-repository.ts';
 
 /** Short-lived instead of single-use, because a phone's download manager can request a URL twice. */
@@ -55,9 +55,9 @@ export async function* serializePersonalData(
   user: User,
 ): AsyncGenerator<string> {
   yield `{\n"user": ${JSON.stringify(user, null, 2)}`;
-  const queries = selectPersonalRecords(database, user);
-  for (const [name, query] of Object.entries(queries)) {
-    yield `,\n"${name}": ${JSON.stringify(await query.execute(), null, 2)}`;
+  const sections = readPersonalRecords(database, user);
+  for await (const { sectionName, rows } of sections) {
+    yield `,\n"${sectionName}": ${JSON.stringify(rows, null, 2)}`;
   }
   yield ',\n"fixes": [';
   let separator = '\n';

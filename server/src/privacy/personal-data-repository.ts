@@ -3,8 +3,8 @@ import type { User } from '../users/user-schemas.ts';
 
 const FIX_PAGE_SIZE = 2_000;
 
-/** Returns one query per section of the user's export, except fixes. Secrets' hashes are left out. */
-export function selectPersonalRecords(database: Database, user: User) {
+/** Returns one query per section. Secrets' hashes are left out. */
+function selectPersonalRecords(database: Database, user: User) {
   const { companyId, id: userId, unitId } = user;
   const shifts = database
     .selectFrom('shifts')
@@ -106,6 +106,14 @@ export function selectPersonalRecords(database: Database, user: User) {
       )
       .orderBy('id'),
   };
+}
+
+/** Yields each section of the user's export, except fixes. */
+export async function* readPersonalRecords(database: Database, user: User) {
+  const queries = selectPersonalRecords(database, user);
+  for (const [sectionName, query] of Object.entries(queries)) {
+    yield { sectionName, rows: await query.execute() };
+  }
 }
 
 /** Pages by key instead of with a cursor, so that a slow download holds no connection. */

@@ -2,7 +2,11 @@ import { pipeline } from 'node:stream/promises';
 import { z } from 'zod';
 import { ADMIN_ROLES, ALL_ROLES } from '../auth/caller.ts';
 import { retentionDaysSchema } from '../companies/company-schemas.ts';
-import { idParamsSchema, timestampSchema } from '../http/common-schemas.ts';
+import {
+  createNumericParameter,
+  idParamsSchema,
+  timestampSchema,
+} from '../http/common-schemas.ts';
 import { defineRoute } from '../http/route.ts';
 import type { ServerModule } from '../server-module.ts';
 import { listDeletionRequests } from './deletion-request-repository.ts';
@@ -104,7 +108,7 @@ export const privacyModule: ServerModule = {
       tags: [],
       access: ADMIN_ROLES,
       query: z.object({
-        retentionDays: z.coerce.number().pipe(retentionDaysSchema),
+        retentionDays: createNumericParameter(retentionDaysSchema),
       }),
       response: { status: 200, schema: retentionPreviewSchema },
       handler: ({ context, caller, query }) =>

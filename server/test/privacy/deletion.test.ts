@@ -1,6 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { createCompany, createUser } from '../support/account-factories.ts';
-import { sendMessages } from '../support/chat-factories.ts';
+import {
+  createTask,
+  listLatestMessages,
+  sendMessages,
+} from '../support/chat-factories.ts';
 import { dumpCompanyRows, filterRows } from '../support/database-dump.ts';
 import { sendOverlappingRequests } from '../support/database-locks.ts';
 import { createPersonalData } from '../support/personal-data-factory.ts';
@@ -76,6 +80,31 @@ describe('completed deletion', () => {
     await completeDeletion(admin, { userId: employee.user.id });
 
     expect(await getColleagueRows()).toEqual(expectedRows);
+  });
+
+  it("keeps only the other member's text messages", async () => {
+    const company = await createCompany(server);
+    const { admin, manager, employee } = company;
+    await sendMessages(manager, employee);
+    await createTask(company);
+    await sendMessages(employee, manager);
+
+    await completeDeletion(admin, { userId: employee.user.id });
+
+    expect(await listLatestMessages(manager)).toMatchObject([
+      { sequence: 1, kind: 'text', senderId: manager.user.id },
+    ]);
+  });
+
+  it("clears a conversation's preview and increments its purgeCount", async () => {
+    const { admin, manager, employee } = await createCompany(server);
+    await sendMessages(employee, manager);
+
+    await completeDeletion(admin, { userId: employee.user.id });
+
+    expect((await manager.get('/conversations')).body).toMatchObject([
+      { lastMessage: null, purgeCount: 1 },
+    ]);
   });
 
   it('returns the unit to noFix', async () => {

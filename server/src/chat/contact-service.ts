@@ -12,6 +12,7 @@ import {
   createForbiddenError,
   createNotFoundError,
 } from '../http/api-error.ts';
+import type { Unit } from '../units/unit-schemas.ts';
 import { findUnits } from '../units/unit-view-repository.ts';
 import { getUser } from '../users/user-repository.ts';
 import type { Contact } from './chat-schemas.ts';
@@ -19,7 +20,6 @@ import { listActiveUsers } from './contact-repository.ts';
 
 interface UnitRecipient {
   unitId: string;
-  /** The unit's employee or the vehicle's driver. Null when it has neither. */
   userId: string | null;
 }
 
@@ -60,6 +60,11 @@ export async function assertRecipient(
   }
 }
 
+/** Returns the user who receives a unit's messages and tasks: its employee or driver, if it has one. */
+export function findRecipientId(unit: Unit): string | null {
+  return unit.archivedAt ? null : (unit.userId ?? unit.driver?.userId ?? null);
+}
+
 /** Throws a 404 when one of `unitIds` is not a unit of the company. */
 export async function getUnitRecipients(
   { database, clock }: AppContext,
@@ -72,25 +77,8 @@ export async function getUnitRecipients(
   if (unknownUnitId) {
     throw createNotFoundError('Unit', unknownUnitId);
   }
-  return units.map(({ id, userId, driver, archivedAt }) => ({
-    unitId: id,
-    userId: archivedAt ? null : (userId ?? driver?.userId ?? null),
+  return units.map(unit => ({
+    unitId: unit.id,
+    userId: findRecipientId(unit),
   }));
-}
-
-export async function getUnitRecipientId(
-  context: AppContext,
-  companyId: string,
-  unitId: string,
-): Promise<string> {
-  const [recipient] = await getUnitRecipients(context, companyId, [unitId]);
-  if (!recipient?.userId) {
-    throw new ApiError(
-      409,
-      'noRecipient',
-      `Unit ${unitId} has no active user or driver`,
-      { field: 'unitId' },
-    );
-  }
-  return recipient.userId;
 }

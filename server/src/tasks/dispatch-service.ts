@@ -1,10 +1,12 @@
 import type { AppContext } from '../app-context.ts';
 import type { Caller } from '../auth/caller.ts';
+import { findRecipientId } from '../chat/contact-service.ts';
 import { addMilliseconds, SECOND_MS } from '../clock.ts';
 import { findTravelEstimates } from '../geo/route-service.ts';
 import { getDistanceM } from '../geometry/distance.ts';
 import type { Coordinates } from '../http/common-schemas.ts';
 import type { Unit } from '../units/unit-schemas.ts';
+import { OFFLINE_THRESHOLD_MS } from '../units/unit-status.ts';
 import { getUnit, listUnits } from '../units/unit-view-repository.ts';
 import { countOpenTasksByAssignee } from './task-list-repository.ts';
 import { getVisibleTask } from './task-query-service.ts';
@@ -14,20 +16,22 @@ const SUGGESTION_COUNT = 4;
 /** Only the employees nearest in a straight line are routed. */
 const ROUTED_CANDIDATE_COUNT = 20;
 
-/** Returns null for a unit that is offline, paused or off shift: it can be anywhere by now. */
-function getLivePosition({
-  status,
-  sharing,
-  position,
-}: Unit): Coordinates | null {
-  const isReporting = sharing === null || sharing.state === 'onShift';
-  return isReporting && status !== 'offline' ? position : null;
+/** Returns null while sharing is off, and for an old position, which approximate fixes do not replace. */
+function getLivePosition(
+  { sharing, position }: Unit,
+  now: Date,
+): Coordinates | null {
+  const isSharing = sharing === null || sharing.state === 'onShift';
+  const minRecordedAt = addMilliseconds(now, -OFFLINE_THRESHOLD_MS);
+  return isSharing && position && position.recordedAt >= minRecordedAt
+    ? position
+    : null;
 }
 
-function findNearestEmployees(units: Unit[], target: Coordinates) {
+function findNearestEmployees(units: Unit[], target: Coordinates, now: Date) {
   return units
     .flatMap(unit => {
-      const position = getLivePosition(unit);
+      const position = getLivePosition(unit, now);
       if (!unit.userId || !position) {
         return [];
       }
@@ -45,8 +49,9 @@ export async function suggestAssignees(
   target: Coordinates,
 ): Promise<AssigneeSuggestion[]> {
   const { database, clock } = context;
-  const units = await listUnits(database, companyId, clock.now());
-  const candidates = findNearestEmployees(units, target);
+  const now = clock.now();
+  const units = await listUnits(database, companyId, now);
+  const candidates = findNearestEmployees(units, target, now);
   const estimates = await findTravelEstimates(
     context,
     candidates.map(({ position }) => position),
@@ -89,9 +94,9 @@ export async function estimateArrival(
     task.unitId,
     now,
   );
-  const origin = getLivePosition(unit);
-  // A vehicle says nothing about the assignee once it has another driver.
-  if (!origin || (unit.userId ?? unit.driver?.userId) !== task.assigneeId) {
+  const origin = getLivePosition(unit, now);
+  // After a change of driver, the vehicle's position is not the assignee's.
+  if (!origin || findRecipientId(unit) !== task.assigneeId) {
     return null;
   }
   const [estimate] = await findTravelEstimates(context, [origin], { lat, lon });

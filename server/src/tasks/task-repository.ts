@@ -68,12 +68,21 @@ export async function listTasksByIds(
   }));
 }
 
+export async function findTask(
+  database: Database,
+  companyId: string,
+  taskId: string,
+): Promise<Task | undefined> {
+  const [task] = await listTasksByIds(database, companyId, [taskId]);
+  return task;
+}
+
 export async function getTask(
   database: Database,
   companyId: string,
   taskId: string,
 ): Promise<Task> {
-  const [task] = await listTasksByIds(database, companyId, [taskId]);
+  const task = await findTask(database, companyId, taskId);
   if (!task) {
     throw createNotFoundError('Task', taskId);
   }
@@ -94,19 +103,15 @@ export async function lockTask(
     .execute();
 }
 
-/** Returns false when a task with this id exists. */
 export async function insertTask(
   database: Database,
   companyId: string,
   task: Omit<Insertable<Tasks>, 'companyId'>,
-): Promise<boolean> {
-  const insertedTask = await database
+): Promise<void> {
+  await database
     .insertInto('tasks')
     .values({ companyId, ...task })
-    .onConflict(conflict => conflict.columns(['companyId', 'id']).doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  return insertedTask !== undefined;
+    .execute();
 }
 
 export async function insertTransition(

@@ -2,15 +2,18 @@ import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../app-context.ts';
 import type { Caller } from '../auth/caller.ts';
 import type { MessageDelivery } from '../chat/chat-schemas.ts';
-import { getUnitRecipientId } from '../chat/contact-service.ts';
+import { findRecipientId } from '../chat/contact-service.ts';
 import { upsertConversation } from '../chat/conversation-repository.ts';
 import { appendMessage, publishDeliveries } from '../chat/message-service.ts';
+import { acquireAdvisoryLock } from '../database/advisory-locks.ts';
 import type { Database } from '../database/connection.ts';
 import { ApiError } from '../http/api-error.ts';
 import { getManagerRoom, getUserRoom } from '../realtime/rooms.ts';
 import { lockUnitsForShare } from '../units/unit-repository.ts';
+import { getUnit } from '../units/unit-view-repository.ts';
 import { taskUpdateEvent } from './task-events.ts';
 import {
+  findTask,
   getTask,
   insertTask,
   insertTransition,
@@ -61,47 +64,77 @@ async function commitTaskWrite(
   return task;
 }
 
-/** Creates the task and its card in the conversation between the caller and the assignee. */
-export async function createTask(
-  context: AppContext,
+async function getAssigneeId(
+  transaction: Database,
+  companyId: string,
+  unitId: string,
+  now: Date,
+): Promise<string> {
+  const unit = await getUnit(transaction, companyId, unitId, now);
+  const assigneeId = findRecipientId(unit);
+  if (!assigneeId) {
+    throw new ApiError(
+      409,
+      'noRecipient',
+      `Unit ${unitId} has no active user or driver`,
+      { field: 'unitId' },
+    );
+  }
+  return assigneeId;
+}
+
+async function storeNewTask(
+  transaction: Database,
   { companyId, userId }: Caller,
+  input: TaskInput & { id: string },
+  now: Date,
+): Promise<Task> {
+  const { id, unitId } = input;
+  // A data deletion locks the unit before the conversation. The reverse order would deadlock.
+  await lockUnitsForShare(transaction, companyId, [unitId]);
+  const assigneeId = await getAssigneeId(transaction, companyId, unitId, now);
+  const conversationId = await upsertConversation(
+    transaction,
+    companyId,
+    userId,
+    assigneeId,
+  );
+  await insertTask(transaction, companyId, {
+    ...input,
+    note: input.note || null,
+    targetAddress: input.targetAddress || null,
+    assigneeId,
+    createdBy: userId,
+    conversationId,
+    createdAt: now,
+    updatedAt: now,
+  });
+  await insertTransition(transaction, companyId, id, {
+    state: 'sent',
+    userId,
+    occurredAt: now,
+  });
+  return getTask(transaction, companyId, id);
+}
+
+/** Creates the task and its card in the assignee's conversation. Repeating an id returns the stored task. */
+export function createTask(
+  context: AppContext,
+  caller: Caller,
   { id = randomUUID(), ...input }: TaskInput,
 ): Promise<Task> {
+  const { companyId, userId } = caller;
   const now = context.clock.now();
-  const assigneeId = await getUnitRecipientId(context, companyId, input.unitId);
   return commitTaskWrite(context, companyId, async transaction => {
-    // A data deletion locks the unit before the conversation. The reverse order would deadlock.
-    await lockUnitsForShare(transaction, companyId, [input.unitId]);
-    const conversationId = await upsertConversation(
-      transaction,
-      companyId,
-      userId,
-      assigneeId,
-    );
-    const isInserted = await insertTask(transaction, companyId, {
-      ...input,
-      id,
-      note: input.note || null,
-      targetAddress: input.targetAddress || null,
-      assigneeId,
-      createdBy: userId,
-      conversationId,
-      createdAt: now,
-      updatedAt: now,
-    });
-    if (!isInserted) {
-      const task = await getTask(transaction, companyId, id);
-      if (task.createdBy !== userId) {
-        throw new ApiError(409, 'idTaken', `Task id ${id} is in use`);
-      }
-      return { task, deliveries: [] };
+    await acquireAdvisoryLock(transaction, 'task_creation', id);
+    const storedTask = await findTask(transaction, companyId, id);
+    if (storedTask?.createdBy === userId) {
+      return { task: storedTask, deliveries: [] };
     }
-    await insertTransition(transaction, companyId, id, {
-      state: 'sent',
-      userId,
-      occurredAt: now,
-    });
-    const task = await getTask(transaction, companyId, id);
+    if (storedTask) {
+      throw new ApiError(409, 'idTaken', `Task id ${id} is in use`);
+    }
+    const task = await storeNewTask(transaction, caller, { ...input, id }, now);
     return {
       task,
       deliveries: await appendTaskMessage(transaction, companyId, task, 'task'),

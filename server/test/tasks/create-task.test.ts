@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createCompany } from '../support/account-factories.ts';
 import { createTask, listLatestMessages } from '../support/chat-factories.ts';
 import { startTestServer } from '../support/test-server.ts';
+import { createBasicPhone } from '../support/tracking-factories.ts';
 
 const server = await startTestServer();
 
@@ -85,6 +86,18 @@ describe('POST /tasks', () => {
       expect(body.field).toBe(field);
     },
   );
+
+  it('refuses a basic phone', async () => {
+    const { admin, manager, employee } = await createCompany(server);
+    const { id: unitId } = await createBasicPhone(admin);
+
+    const response = await postTask(manager, employee, { unitId });
+
+    expect(response).toMatchObject({
+      status: 409,
+      body: { code: 'noRecipient' },
+    });
+  });
 
   it('returns 403 to an employee', async () => {
     const { employee } = await createCompany(server);

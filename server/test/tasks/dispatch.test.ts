@@ -143,6 +143,15 @@ describe('without a map', () => {
     expect(await listSuggestions(company)).toEqual([]);
   });
 
+  it('does not suggest an employee whose last drawn fix is 11 minutes old', async () => {
+    const company = await createLocatedCompany(serverWithoutMap);
+    serverWithoutMap.clock.advanceBy(11 * MINUTE_MS);
+
+    await uploadFixes(serverWithoutMap, company.employee, [{ accuracyM: 800 }]);
+
+    expect(await listSuggestions(company)).toEqual([]);
+  });
+
   it('has no arrival estimate', async () => {
     expect(
       await getArrivalEstimate(await createLocatedCompany(serverWithoutMap)),

@@ -29,11 +29,11 @@ const stepArbitrary = fc.record({
   accuracyM: fc.constantFrom(10, 10, 10, 60, 800),
 });
 
-/** Consecutive uploads. Those with a higher `lateness` reach the server after the others. */
+/** Consecutive uploads. Those with a higher `arrivalOrder` reach the server after the others. */
 const uploadsArbitrary = fc.array(
   fc.record({
     steps: fc.array(stepArbitrary, { minLength: 1, maxLength: 5 }),
-    lateness: fc.constantFrom(0, 0, 1, 2),
+    arrivalOrder: fc.constantFrom(0, 0, 1, 2),
   }),
   { minLength: 6, maxLength: 10 },
 );
@@ -49,11 +49,11 @@ function buildBatches(uploads) {
     };
   };
   return uploads
-    .map(({ steps, lateness }) => ({
+    .map(({ steps, arrivalOrder }) => ({
       fixes: steps.map(buildNextFix),
-      lateness,
+      arrivalOrder,
     }))
-    .toSorted((first, second) => first.lateness - second.lateness)
+    .toSorted((first, second) => first.arrivalOrder - second.arrivalOrder)
     .map(batch => batch.fixes);
 }
 

@@ -91,17 +91,17 @@ describe.each([buildCircle(), buildSquare()])(
 );
 
 describe('VisitDetector', () => {
-  it('finds no visit in the notch of a concave polygon', () => {
-    const arrowhead = buildPolygon([
+  it('finds no visit in the concavity of a polygon', () => {
+    const concavePolygon = buildPolygon([
       [-300, 300],
       [0, -100],
       [300, 300],
       [0, -300],
     ]);
 
-    expect(detectVisits([arrowhead], [100, 100].map(getPointNorth))).toEqual(
-      [],
-    );
+    expect(
+      detectVisits([concavePolygon], [100, 100].map(getPointNorth)),
+    ).toEqual([]);
   });
 
   it('finds a visit to each of two overlapping geofences', () => {

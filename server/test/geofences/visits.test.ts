@@ -129,6 +129,22 @@ describe('a visit', () => {
     expect(await scenario.listVisitTimes()).toEqual([['09:00', '09:10']]);
   });
 
+  it('of a removed unit is sorted by its last fix', async () => {
+    const scenario = await createVisitScenario(server);
+    const tracker = await createParkedTracker(scenario.admin);
+    await scenario.admin.delete(`/units/${tracker.id}`).expect(204);
+
+    await scenario.uploadAndEvaluate(
+      buildInsideFixes('10:00', '10:20'),
+      buildOutsideFixes('10:30'),
+    );
+
+    expect(await scenario.listVisitTimes()).toEqual([
+      ['09:00', '09:10'],
+      ['10:00', '10:20'],
+    ]);
+  });
+
   it("counts towards its geofence's occupancy while open", async () => {
     const { admin, geofence } = await createVisitScenario(server);
 

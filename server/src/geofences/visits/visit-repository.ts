@@ -22,7 +22,8 @@ export function listRecentVisits(
   companyId: string,
   geofenceId: string,
 ): Promise<Visit[]> {
-  return selectVisitsWithUnits(database, companyId)
+  // Limited by the stored departure, which has an index, and then sorted by the reported one.
+  const recentVisits = selectVisitsWithUnits(database, companyId)
     .select([
       'visits.id',
       'unitId',
@@ -38,7 +39,12 @@ export function listRecentVisits(
     .where('geofenceId', '=', geofenceId)
     .orderBy(sql`coalesce(visits.departed_at, 'infinity')`, 'desc')
     .orderBy('arrivedAt', 'desc')
-    .limit(RECENT_VISIT_COUNT)
+    .limit(RECENT_VISIT_COUNT);
+  return database
+    .selectFrom(recentVisits.as('recentVisits'))
+    .selectAll()
+    .orderBy('departedAt', order => order.desc().nullsFirst())
+    .orderBy('arrivedAt', 'desc')
     .execute();
 }
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../app-context.ts';
 import type { AuditAction } from '../audit/audit-actions.ts';
 import { recordAuditEvent, type Actor } from '../audit/audit-recorder.ts';
+import { isManager } from '../auth/caller.ts';
 import { deleteActivationCode } from '../auth/credential-repository.ts';
 import { deleteUserSessions } from '../auth/session-repository.ts';
 import { lockCompany } from '../companies/company-repository.ts';
@@ -11,7 +12,11 @@ import {
   findDriverAssignment,
 } from '../drivers/driver-repository.ts';
 import { ApiError } from '../http/api-error.ts';
-import { getManagerRoom, getUserRoom } from '../realtime/rooms.ts';
+import {
+  getCompanyRoom,
+  getManagerRoom,
+  getUserRoom,
+} from '../realtime/rooms.ts';
 import { endOpenShift } from '../shifts/shift-service.ts';
 import {
   incrementUnitVersion,
@@ -21,6 +26,12 @@ import {
 import { scheduleUnitUpdate } from '../units/unit-updates.ts';
 import { countActiveAdmins, getUser, updateUser } from './user-repository.ts';
 import type { User, UserChanges } from './user-schemas.ts';
+
+interface UserWrite {
+  changedUnitIds: string[];
+  /** Employees have managers as contacts, but not each other. */
+  isVisibleToEmployees: boolean;
+}
 
 const isActive = (user: User) => user.state !== 'deactivated';
 const isTracked = (user: User) => user.role === 'employee' && isActive(user);
@@ -87,7 +98,7 @@ async function writeUserChanges(
   userId: string,
   changes: UserChanges,
   now: Date,
-): Promise<string[]> {
+): Promise<UserWrite> {
   const { companyId } = actor;
   await lockCompany(transaction, companyId);
   const previous = await getUser(transaction, companyId, userId);
@@ -116,7 +127,10 @@ async function writeUserChanges(
       subjectUserId: userId,
     });
   }
-  return syncUserUnits(transaction, previous, updated, now);
+  return {
+    changedUnitIds: await syncUserUnits(transaction, previous, updated, now),
+    isVisibleToEmployees: isManager(previous) || isManager(updated),
+  };
 }
 
 export async function changeUser(
@@ -127,7 +141,7 @@ export async function changeUser(
 ): Promise<User> {
   const { database, clock, publisher } = context;
   const { companyId } = actor;
-  const changedUnitIds = await database
+  const { changedUnitIds, isVisibleToEmployees } = await database
     .transaction()
     .execute(transaction =>
       writeUserChanges(transaction, actor, userId, changes, clock.now()),
@@ -137,9 +151,10 @@ export async function changeUser(
   for (const unitId of changedUnitIds) {
     scheduleUnitUpdate(context, companyId, unitId);
   }
+  const getRoom = isVisibleToEmployees ? getCompanyRoom : getManagerRoom;
   publisher.invalidateTags(
-    [getManagerRoom(companyId)],
-    ['Users', 'Drivers', 'Conversations', 'Audit'],
+    [getRoom(companyId)],
+    ['Users', 'Drivers', 'Conversations', 'Tasks', 'Audit'],
   );
   return getUser(database, companyId, userId);
 }

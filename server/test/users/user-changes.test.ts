@@ -35,6 +35,17 @@ describe('deactivation', () => {
     await expect.poll(() => socket.connected).toBe(false);
   });
 
+  it("of a manager refreshes the employees' conversations", async () => {
+    const { admin, manager, employee } = await createCompany(server);
+    const socket = await employee.connectSocket();
+
+    await deactivateUser(admin, manager);
+
+    await expect
+      .poll(() => socket.getEvents('resource:change').at(-1)?.tags)
+      .toContain('Conversations');
+  });
+
   it('prevents sign-in', async () => {
     const { admin, manager } = await createCompany(server);
 

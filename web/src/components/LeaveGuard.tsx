@@ -1,6 +1,7 @@
 import { useWindowEvent } from '@mantine/hooks';
 import { useRef } from 'react';
-import { useBlocker, type BlockerFunction } from 'react-router';
+import type { BlockerFunction } from 'react-router';
+import { useBlockedNavigation } from '../hooks/use-blocked-navigation';
 import { ConfirmDialog } from './ConfirmDialog';
 
 interface LeaveGuardProps {
@@ -20,20 +21,20 @@ export function LeaveGuard({
   ...dialogProps
 }: LeaveGuardProps) {
   const isConfirmedRef = useRef(false);
-  const blocker = useBlocker(isLeaving);
+  const navigation = useBlockedNavigation(isLeaving);
   useWindowEvent('beforeunload', event => event.preventDefault());
 
   return (
-    blocker.state === 'blocked' && (
+    navigation && (
       <ConfirmDialog
         {...dialogProps}
         isDestructive
         onConfirm={() => {
           isConfirmedRef.current = true;
         }}
-        // The dialog also closes after a confirmation, and a blocker accepts only one answer.
+        // The dialog also closes after a confirmation, and a navigation accepts only one answer.
         onClose={() =>
-          isConfirmedRef.current ? blocker.proceed() : blocker.reset()
+          isConfirmedRef.current ? navigation.proceed() : navigation.reset()
         }
       />
     )

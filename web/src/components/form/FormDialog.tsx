@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { NavigationType, type BlockerFunction } from 'react-router';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { Dialog } from '../Dialog';
+import { getDiscardTexts } from './discard-texts';
 import { DiscardGuard } from './DiscardGuard';
 import { FormError } from './FormError';
 
@@ -61,13 +62,12 @@ export function FormDialog<Values extends FieldValues>({
           </Stack>
         </form>
       </Dialog>
-      {isDirty && <DiscardGuard isLeaving={isHistoryTraversal} />}
+      {isDirty && !isSubmitting && (
+        <DiscardGuard isLeaving={isHistoryTraversal} />
+      )}
       {isConfirmingDiscard && (
         <ConfirmDialog
-          title={t('common.discard.title')}
-          description={t('common.discard.description')}
-          confirmLabel={t('common.discard.confirm')}
-          cancelLabel={t('common.discard.cancel')}
+          {...getDiscardTexts(t)}
           isDestructive
           onConfirm={onClose}
           onClose={() => setIsConfirmingDiscard(false)}

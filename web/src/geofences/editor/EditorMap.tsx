@@ -25,8 +25,7 @@ export function EditorMap({
   cameraShape,
 }: EditorMapProps) {
   const { t } = useTranslation();
-  // Writing the camera to the URL is a navigation, which would dismiss the discard dialog.
-  const { initialCamera } = useUrlCamera();
+  const cameraProps = useUrlCamera();
   const getOverviewBounds = useOverviewBounds();
   const { type, points } = draft;
   const outline = useMemo(
@@ -37,7 +36,7 @@ export function EditorMap({
 
   return (
     <BaseMap
-      initialCamera={initialCamera}
+      {...cameraProps}
       cursor="crosshair"
       getContentBounds={getOverviewBounds}
       onClick={point => setDraft(addPoint(draft, point))}

@@ -17,7 +17,7 @@ import { subscribeToUnitChanges } from './units/unit-updates.ts';
 /** The clients' request timeout: none of them waits longer for a response. */
 const DRAIN_TIMEOUT_MS = 15 * SECOND_MS;
 
-export interface AppOptions
+interface AppOptions
   extends
     Pick<AppContext, 'database' | 'pool' | 'gateway' | 'clock' | 'logger'>,
     HttpOptions {
@@ -25,7 +25,7 @@ export interface AppOptions
   tls?: TlsFiles;
 }
 
-export interface App {
+interface App {
   context: AppContext;
   /** Resolves to the base URL. Port 0 selects a free port. */
   listen(port: number, host: string): Promise<string>;

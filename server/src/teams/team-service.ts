@@ -38,7 +38,7 @@ async function assertNameAvailable(
   }
 }
 
-/** Archived members stay. Returns the ids of the units that joined or left. */
+/** Archived members stay. Returns the ids of the members and of the units that left. */
 async function replaceMembers(
   transaction: Database,
   companyId: string,

@@ -1,7 +1,6 @@
-import { execFile } from 'node:child_process';
 import { PassThrough } from 'node:stream';
-import { promisify } from 'node:util';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { runOperatorCommand } from '../support/operator-command.ts';
 import { startMapServer } from './support/map-server.ts';
 import {
   createMinimalMap,
@@ -19,11 +18,11 @@ async function getStreetName() {
 
 async function runImportCommand(content, ...options) {
   const filePath = await writeTemporaryFile(content);
-  return promisify(execFile)(
-    process.execPath,
-    ['--import=tsx', 'src/cli/operator.ts', 'import-map', filePath, ...options],
-    { env: { ...process.env, DATABASE_URL: server.databaseUrl } },
-  );
+  return runOperatorCommand(server.databaseUrl, [
+    'import-map',
+    filePath,
+    ...options,
+  ]);
 }
 
 /** Starts an import that waits for its entities, and returns a function that completes it. */

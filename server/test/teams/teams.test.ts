@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createCompany } from '../support/account-factories.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { createTracker } from '../support/tracking-factories.ts';
+import { fetchUnit } from '../support/tracking-queries.ts';
 
 const server = await startTestServer();
 let admin, manager, employee, van;
@@ -13,8 +14,7 @@ beforeEach(async () => {
 
 const createTeam = async (name, unitIds = []) =>
   (await admin.post('/teams', { name, unitIds }).expect(201)).body;
-const fetchTeamId = async unitId =>
-  (await admin.get(`/units/${unitId}`).expect(200)).body.teamId;
+const fetchTeamId = async unitId => (await fetchUnit(admin, unitId)).teamId;
 const fetchTeamNames = async () =>
   (await manager.get('/teams').expect(200)).body.map(({ name }) => name);
 

@@ -20,6 +20,27 @@ export async function findMissingExtensions(pool: Pool): Promise<string[]> {
   return MAP_EXTENSIONS.filter(name => !rows.some(row => row.name === name));
 }
 
+/** Uses a pg client, because Kysely's transactions do not support COPY. */
+export async function withImportTransaction<Result>(
+  pool: Pool,
+  callback: (client: PoolClient) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    await client.query('BEGIN');
+    const result = await callback(client);
+    await client.query('COMMIT');
+    return result;
+  } catch (error) {
+    // Frees the import lock before the caller can retry. It fails only on a lost connection, which frees the lock too.
+    await Promise.allSettled([client.query('ROLLBACK')]);
+    throw error;
+  } finally {
+    // Closing the connection drops its temporary tables.
+    client.release(true);
+  }
+}
+
 /** The lock lasts until the transaction ends. */
 export async function tryLockImport(client: PoolClient): Promise<boolean> {
   const { rows } = await client.query(

@@ -2,7 +2,6 @@ import type { Pool, PoolClient } from 'pg';
 import type { AppContext } from '../../app-context.ts';
 import { BUILD_ADDRESSES_SQL } from './address-sql.ts';
 import type { AddressFormat } from './entity-attributes.ts';
-import { loadEntities } from './entity-loader.ts';
 import { BUILD_GEOMETRIES_SQL } from './geometry-sql.ts';
 import {
   countImportedRows,
@@ -11,11 +10,13 @@ import {
   hasDrivableRoad,
   replaceMapSchema,
   tryLockImport,
+  withImportTransaction,
   type ImportSummary,
 } from './import-repository.ts';
 import type { OsmStream } from './osm-entities.ts';
 import { readPbfFile } from './pbf-reader.ts';
 import { BUILD_ROAD_GRAPH_SQL } from './road-graph-sql.ts';
+import { loadEntities } from './staging-repository.ts';
 import { BUILD_TILE_FEATURES_SQL } from './tile-feature-sql.ts';
 
 const OSM_ATTRIBUTION = '© OpenStreetMap contributors';
@@ -94,23 +95,14 @@ export async function importMap(
   options: ImportOptions = {},
 ): Promise<ImportSummary> {
   await assertMapExtensionsAvailable(pool);
-  const client = await pool.connect();
-  try {
-    await client.query('BEGIN');
+  const summary = await withImportTransaction(pool, async client => {
     await buildMap(client, entities, options);
-    const summary = await countImportedRows(client);
+    const rowCounts = await countImportedRows(client);
     await replaceMapSchema(client, attribution, clock.now());
-    await client.query('COMMIT');
-    options.onProgress?.(1, 'Done');
-    return summary;
-  } catch (error) {
-    // Frees the import lock before the caller can retry. It fails only on a lost connection, which frees the lock too.
-    await Promise.allSettled([client.query('ROLLBACK')]);
-    throw error;
-  } finally {
-    // Closing the connection drops its temporary tables.
-    client.release(true);
-  }
+    return rowCounts;
+  });
+  options.onProgress?.(1, 'Done');
+  return summary;
 }
 
 export function importMapFile(

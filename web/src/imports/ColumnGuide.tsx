@@ -1,19 +1,42 @@
 import type { ImportColumn } from '@crewlight/client-core/api/generated-api';
 import { Box, Group, Text, Title } from '@mantine/core';
+import {
+  AtSign,
+  Hash,
+  Phone,
+  ShieldCheck,
+  Tag,
+  UsersRound,
+  Van,
+  type LucideIcon,
+} from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { DownloadButton } from '../components/DownloadButton';
 import { SortableTable } from '../components/table/SortableTable';
 import type { TableColumn } from '../components/table/table-columns';
+import { getColorVariable } from '../theme/css-variables';
 
-const IMPORT_COLUMNS: ImportColumn[] = [
-  'name',
-  'login',
-  'deviceId',
-  'phoneNumber',
-  'role',
-  'kind',
-  'team',
-];
+/** In the template's order. The generated type requires an entry for each of the server's columns. */
+const COLUMN_ICONS: Record<ImportColumn, LucideIcon> = {
+  name: Tag,
+  login: AtSign,
+  deviceId: Hash,
+  phoneNumber: Phone,
+  role: ShieldCheck,
+  kind: Van,
+  team: UsersRound,
+};
+
+function ColumnName({ column }: { column: ImportColumn }) {
+  const { t } = useTranslation();
+  const Icon = COLUMN_ICONS[column];
+  return (
+    <Group fw={600} wrap="nowrap">
+      <Icon size={16} color={getColorVariable('textSecondary')} />
+      {t(`imports.column.${column}`)}
+    </Group>
+  );
+}
 
 export function ColumnGuide() {
   const { t } = useTranslation();
@@ -21,12 +44,8 @@ export function ColumnGuide() {
     {
       id: 'column',
       header: t('imports.table.column'),
-      width: 160,
-      renderCell: column => (
-        <Text inherit fw={600}>
-          {t(`imports.column.${column}`)}
-        </Text>
-      ),
+      width: 190,
+      renderCell: column => <ColumnName column={column} />,
     },
     {
       id: 'content',
@@ -67,7 +86,7 @@ export function ColumnGuide() {
       <SortableTable
         label={t('imports.guide.title')}
         columns={columns}
-        rows={IMPORT_COLUMNS}
+        rows={Object.keys(COLUMN_ICONS) as ImportColumn[]}
         getRowKey={String}
       />
     </>

@@ -7,6 +7,7 @@ import { useFormatters } from '@crewlight/client-core/format/formatters';
 import { ThemeIcon, VisuallyHidden } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { LinkRow } from '../components/LinkSections';
+import { getUnitPath } from '../live-map/unit-path';
 import { useTaskParams } from '../tasks/use-task-params';
 import { ALERT_ICONS } from './alert-icons';
 import classes from './AlertRow.module.css';
@@ -27,7 +28,7 @@ export function AlertRow({
   const tone = ALERT_TONES[kind];
   return (
     <LinkRow
-      to={taskId ? getDetailLink(taskId) : `/map?unit=${unitId}`}
+      to={taskId ? getDetailLink(taskId) : getUnitPath(unitId)}
       onClick={onOpen}
     >
       <ThemeIcon

@@ -10,7 +10,7 @@ interface DetailPanelProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-/** The right column of a split page. It must directly follow the ListPanel, in a positioned flex parent. */
+/** The right column of a split page. It must directly follow the ListPanel. */
 export function DetailPanel({ label, onClose, children }: DetailPanelProps) {
   const { t } = useTranslation();
   useFocusRestore();

@@ -1,5 +1,4 @@
 import { getFailureMessage } from '@crewlight/client-core/api/failure-message';
-import { Button } from '@mantine/core';
 import { CircleAlert } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from './Notice';
@@ -17,11 +16,7 @@ export function FailureNotice({ error, onRetry }: FailureNoticeProps) {
       icon={CircleAlert}
       color="danger"
       message={getFailureMessage(t, error)}
-      action={
-        <Button variant="default" size="xs" onClick={() => onRetry()}>
-          {t('common.retry')}
-        </Button>
-      }
+      onRetry={onRetry}
     />
   );
 }

@@ -1,15 +1,17 @@
-import { Group, Text } from '@mantine/core';
+import { Button, Group, Text } from '@mantine/core';
 import type { LucideIcon } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 interface NoticeProps {
   icon: LucideIcon;
   color: 'gray' | 'accent' | 'warning' | 'danger';
   message: string;
-  action?: ReactNode;
+  /** Adds a Retry button. */
+  onRetry?: () => unknown;
 }
 
-export function Notice({ icon: Icon, color, message, action }: NoticeProps) {
+export function Notice({ icon: Icon, color, message, onRetry }: NoticeProps) {
+  const { t } = useTranslation();
   return (
     <Group
       role={color === 'danger' ? 'alert' : 'status'}
@@ -23,7 +25,16 @@ export function Notice({ icon: Icon, color, message, action }: NoticeProps) {
       <Text flex={1} size="sm" fw={500}>
         {message}
       </Text>
-      {action}
+      {onRetry && (
+        <Button
+          variant="default"
+          size="xs"
+          flex="none"
+          onClick={() => onRetry()}
+        >
+          {t('common.retry')}
+        </Button>
+      )}
     </Group>
   );
 }

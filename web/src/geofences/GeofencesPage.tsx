@@ -1,6 +1,5 @@
 import { useListGeofencesQuery } from '@crewlight/client-core/api/generated-api';
 import { useUnitCountQuery } from '@crewlight/client-core/units/use-units';
-import { Flex } from '@mantine/core';
 import { MapSkeleton } from '../map/MapSkeleton';
 import { GeofenceEditor } from './editor/GeofenceEditor';
 import { GeofenceDetailPanel } from './GeofenceDetailPanel';
@@ -18,14 +17,10 @@ export function GeofencesPage() {
   const isLoaded = geofences !== undefined && !isLoadingUnits;
 
   if (isEditing && isLoaded) {
-    return (
-      <Flex pos="relative" flex={1} miw={0}>
-        <GeofenceEditor key={selectedId} geofence={selectedGeofence} />
-      </Flex>
-    );
+    return <GeofenceEditor key={selectedId} geofence={selectedGeofence} />;
   }
   return (
-    <Flex pos="relative" flex={1} miw={0}>
+    <>
       <GeofenceListPanel />
       {selectedGeofence && (
         <GeofenceDetailPanel key={selectedId} geofence={selectedGeofence} />
@@ -35,6 +30,6 @@ export function GeofencesPage() {
       ) : (
         <MapSkeleton isAnimated={!error} />
       )}
-    </Flex>
+    </>
   );
 }

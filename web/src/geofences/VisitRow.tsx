@@ -5,12 +5,12 @@ import { getDaysRange } from '@crewlight/client-core/history/history-range';
 import { useSession } from '@crewlight/client-core/session/session-context';
 import { useUnit } from '@crewlight/client-core/units/use-units';
 import { Text } from '@mantine/core';
-import { Van } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../components/Avatar';
 import { LinkRow } from '../components/LinkSections';
 import { TwoLineText } from '../components/TwoLineText';
 import { getHistoryPath } from '../history/history-path';
+import { KIND_ICONS } from '../units/unit-icons';
 
 function usePeriodText({
   unitId,
@@ -55,11 +55,7 @@ export function VisitRow({ visit }: { visit: Visit }) {
   const durationMs = Date.parse(lastSeenAt) - Date.parse(arrivedAt);
   return (
     <LinkRow to={getHistoryPath(unitId, range, arrivedAt)}>
-      <Avatar
-        name={unitName}
-        icon={unitKind === 'vehicle' ? Van : undefined}
-        size={36}
-      />
+      <Avatar name={unitName} icon={KIND_ICONS[unitKind]} size={36} />
       <TwoLineText title={unitName} subtitle={periodText} />
       <Text span flex="none" size="sm">
         {formatDuration(durationMs / SECOND_MS)}

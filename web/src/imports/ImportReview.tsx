@@ -1,5 +1,5 @@
 import { listPreviewNotes } from '@crewlight/client-core/imports/import-text';
-import { Button, Card, Group, Switch, Text } from '@mantine/core';
+import { Card, Group, Switch, Text } from '@mantine/core';
 import { CircleAlert, Info, Phone } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { ListSkeleton } from '../components/ListSkeleton';
@@ -43,11 +43,6 @@ export function ImportReview({ state }: { state: ImportState }) {
   const hasInvitations = preview?.validRows.some(row => row.source === 'app');
   const alertMessage =
     errors.length > 0 ? t('imports.preview.fixHint') : errorMessage;
-  const retryButton = (
-    <Button variant="default" size="xs" onClick={() => state.repeatPreview()}>
-      {t('common.retry')}
-    </Button>
-  );
 
   function renderContent() {
     if (!preview) {
@@ -80,7 +75,7 @@ export function ImportReview({ state }: { state: ImportState }) {
           icon={CircleAlert}
           color="danger"
           message={alertMessage}
-          action={state.canRetryPreview && retryButton}
+          onRetry={state.canRetryPreview ? state.repeatPreview : undefined}
         />
       )}
       {(state.isPlusRestored ||

@@ -1,9 +1,9 @@
 import type { ImportRow } from '@crewlight/client-core/api/generated-api';
-import { Van } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { NameCell } from '../components/table/NameCell';
 import { SortableTable } from '../components/table/SortableTable';
 import type { TableColumn } from '../components/table/table-columns';
+import { KIND_ICONS } from '../units/unit-icons';
 
 export function RowTable({ rows }: { rows: ImportRow[] }) {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function RowTable({ rows }: { rows: ImportRow[] }) {
         <NameCell
           name={name}
           detail={role ? t(`common.role.${role}`) : t(`units.kind.${kind}`)}
-          icon={kind === 'vehicle' ? Van : undefined}
+          icon={KIND_ICONS[kind]}
         />
       ),
       getSortValue: row => row.name,

@@ -14,7 +14,7 @@ import { PointPopover } from './PointPopover';
 import { SelectedUnitLayers } from './SelectedUnitLayers';
 import { UnitMarkers } from './UnitMarkers';
 import { UnitTable } from './UnitTable';
-import { useMapSelection } from './use-live-map-params';
+import { useMapSelection } from './use-map-selection';
 
 export const LiveMap = memo(function LiveMap({
   filter,

@@ -3,9 +3,9 @@ import { useDeferredValue } from 'react';
 import { MapSkeleton } from '../map/MapSkeleton';
 import { UnitDetailPanel } from './detail/UnitDetailPanel';
 import { LiveMap } from './LiveMap';
-import classes from './LiveMapPage.module.css';
 import { UnitListPanel } from './UnitListPanel';
-import { useMapSelection, useUrlUnitFilter } from './use-live-map-params';
+import { useMapSelection } from './use-map-selection';
+import { useUrlUnitFilter } from './use-url-unit-filter';
 
 export function LiveMapPage() {
   const [filter, setFilter] = useUrlUnitFilter();
@@ -14,7 +14,7 @@ export function LiveMapPage() {
   const { unitId } = useMapSelection();
   const { data: unitCount, error } = useUnitCountQuery();
   return (
-    <div className={classes.page}>
+    <>
       <UnitListPanel filter={filter} onFilterChange={setFilter} />
       {/* Precedes the map, so that Tab goes from the list to the selected unit. */}
       {unitId && <UnitDetailPanel key={unitId} unitId={unitId} />}
@@ -24,6 +24,6 @@ export function LiveMapPage() {
       ) : (
         <LiveMap filter={mapFilter} />
       )}
-    </div>
+    </>
   );
 }

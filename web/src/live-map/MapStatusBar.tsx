@@ -12,7 +12,7 @@ import { TwoLineText } from '../components/TwoLineText';
 import { useConsoleSelector } from '../store/hooks';
 import classes from './MapStatusBar.module.css';
 import { UnitActionList } from './UnitActionList';
-import { useMapSelection } from './use-live-map-params';
+import { useMapSelection } from './use-map-selection';
 
 function ConnectionPill() {
   const { t } = useTranslation();

@@ -30,7 +30,7 @@ import { PresenceButton } from '../reports/presence/PresenceButton';
 import { SendTaskHereButton } from '../tasks/SendTaskHereButton';
 import { NearestUnits } from './NearestUnits';
 import { UnitActionList } from './UnitActionList';
-import { useMapSelection } from './use-live-map-params';
+import { useMapSelection } from './use-map-selection';
 
 /** Lists every unit at `point`, or the nearest ones when there is none. */
 export function PointPopover({

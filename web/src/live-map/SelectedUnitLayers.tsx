@@ -10,7 +10,7 @@ import { MapArea } from '../map/MapArea';
 import { MapLines } from '../map/MapLines';
 import { PinMarker } from '../map/PinMarker';
 import { UnitTaskMarkers } from '../tasks/UnitTaskMarkers';
-import { useMapSelection } from './use-live-map-params';
+import { useMapSelection } from './use-map-selection';
 import { useSelectionCamera } from './use-selection-camera';
 
 /** Draws the unit's way since its last stop. */

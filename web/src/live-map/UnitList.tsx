@@ -7,7 +7,7 @@ import { EmptyState } from '../components/EmptyState';
 import { VirtualListbox } from '../components/VirtualListbox';
 import type { UnitFilterProps } from './unit-filter-props';
 import { UnitRow } from './UnitRow';
-import { useMapSelection } from './use-live-map-params';
+import { useMapSelection } from './use-map-selection';
 
 export function UnitList({ filter, onFilterChange }: UnitFilterProps) {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { getLabelSides } from '../map/label-layout';
 import { useViewport } from '../map/use-viewport';
 import { ClusterMarker } from './ClusterMarker';
 import { UnitMarker } from './UnitMarker';
-import { useMapSelection } from './use-live-map-params';
+import { useMapSelection } from './use-map-selection';
 
 const MARKER_SIZE_PX = 42;
 /** With more markers, labels would hide the map. */

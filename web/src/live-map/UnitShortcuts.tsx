@@ -3,7 +3,7 @@ import { ActionIcon, Group, Tooltip } from '@mantine/core';
 import { History } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { UnitMessageShortcut } from '../chat/MessageShortcut';
+import { UnitMessageShortcut } from '../chat/UnitMessageShortcut';
 import { getHistoryPath } from '../history/history-path';
 
 /** The icon buttons at the end of a unit's row. */

@@ -3,7 +3,7 @@ import { formatCoordinates } from '@crewlight/client-core/format/text';
 import type { UnitFilter } from '@crewlight/client-core/units/unit-filter';
 import { selectFilteredUnits } from '@crewlight/client-core/units/unit-selectors';
 import { useUnitAddress } from '@crewlight/client-core/units/use-unit-description';
-import { Button, Stack } from '@mantine/core';
+import { Stack } from '@mantine/core';
 import { MapPinOff } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../components/Notice';
@@ -66,11 +66,7 @@ export function UnitTable({ filter, onRetry }: UnitTableProps) {
         icon={MapPinOff}
         color="warning"
         message={t('webConsole.liveMap.mapFailed')}
-        action={
-          <Button variant="default" size="xs" onClick={onRetry}>
-            {t('common.retry')}
-          </Button>
-        }
+        onRetry={onRetry}
       />
       <SortableTable
         label={t('units.title')}

@@ -1,8 +1,8 @@
 import type { ReportUnit } from '@crewlight/client-core/api/generated-api';
 import { joinDetails } from '@crewlight/client-core/format/text';
-import { Van } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { NameCell } from '../components/table/NameCell';
+import { KIND_ICONS } from '../units/unit-icons';
 
 interface ReportUnitLabelProps {
   unit: ReportUnit;
@@ -15,7 +15,7 @@ export function ReportUnitLabel({ unit, detail }: ReportUnitLabelProps) {
   return (
     <NameCell
       name={unit.name}
-      icon={unit.kind === 'vehicle' ? Van : undefined}
+      icon={KIND_ICONS[unit.kind]}
       detail={joinDetails(
         unit.isArchived ? t('units.removed') : null,
         detail ?? unit.teamName ?? t(`units.kind.${unit.kind}`),

@@ -13,8 +13,6 @@ export function LanguageSelect(props: Pick<SelectProps, 'w' | 'leftSection'>) {
     <Select
       {...props}
       aria-label={t('settings.language.title')}
-      allowDeselect={false}
-      checkIconPosition="right"
       data={LANGUAGE_OPTIONS}
       value={language}
       onChange={value =>

@@ -25,7 +25,7 @@ export function createConsoleStore() {
   const store = configureStore({
     reducer: rootReducer,
     preloadedState: { preferences: loadPreferences() },
-    devTools: import.meta.env.DEV,
+    devTools: import.meta.env.MODE !== 'production',
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: connection },

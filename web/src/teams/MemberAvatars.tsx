@@ -1,8 +1,8 @@
 import type { Unit } from '@crewlight/client-core/api/generated-api';
 import { Box, Group, Text, Tooltip } from '@mantine/core';
-import { Van } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../components/Avatar';
+import { KIND_ICONS } from '../units/unit-icons';
 
 const MAX_AVATAR_COUNT = 8;
 
@@ -14,11 +14,7 @@ export function MemberAvatars({ members }: { members: Unit[] }) {
       {members.slice(0, MAX_AVATAR_COUNT).map(({ id, name, kind }) => (
         <Tooltip key={id} label={name}>
           <Box display="flex" role="img" aria-label={name}>
-            <Avatar
-              name={name}
-              icon={kind === 'vehicle' ? Van : undefined}
-              size={32}
-            />
+            <Avatar name={name} icon={KIND_ICONS[kind]} size={32} />
           </Box>
         </Tooltip>
       ))}

@@ -1,9 +1,9 @@
 import { useTeamFilter } from '@crewlight/client-core/teams/use-team-filter';
-import { Button, Menu, Text, type ButtonProps } from '@mantine/core';
+import { Button, Menu, Text } from '@mantine/core';
 import { Check, ChevronDown, UsersRound } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 
-interface TeamPickerProps extends Pick<ButtonProps, 'size'> {
+interface TeamPickerProps {
   /** A team id, or null for every unit. */
   value: string | null;
   onChange: (teamId: string | null) => void;
@@ -14,7 +14,6 @@ interface TeamPickerProps extends Pick<ButtonProps, 'size'> {
 export function TeamPicker({
   value,
   onChange,
-  size,
   isFullWidth = false,
 }: TeamPickerProps) {
   const { t } = useTranslation();
@@ -33,7 +32,6 @@ export function TeamPicker({
       <Menu.Target>
         <Button
           variant={value ? 'light' : 'default'}
-          size={size}
           fw={500}
           fullWidth={isFullWidth}
           maw={isFullWidth ? undefined : '16rem'}

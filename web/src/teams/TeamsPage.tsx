@@ -1,7 +1,3 @@
-import {
-  useRemoveTeamMutation,
-  type Team,
-} from '@crewlight/client-core/api/generated-api';
 import { searchItems } from '@crewlight/client-core/format/search-items';
 import { toEditedTeam } from '@crewlight/client-core/teams/use-team-form';
 import {
@@ -11,45 +7,15 @@ import {
 import { Button, Text } from '@mantine/core';
 import { Plus, UsersRound } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../components/ConfirmDialog';
 import { EmptyState } from '../components/EmptyState';
 import { QueryView } from '../components/QueryView';
-import {
-  NoMatchesState,
-  SearchToolbar,
-} from '../components/table/SearchToolbar';
-import { showSuccessToast } from '../components/toasts';
+import { NoMatchesState } from '../components/table/NoMatchesState';
+import { SearchToolbar } from '../components/table/SearchToolbar';
 import { useUrlDialog } from '../hooks/use-url-dialog';
 import { useUrlText } from '../hooks/use-url-text';
+import { DeleteTeamDialog } from './DeleteTeamDialog';
 import { TeamDialog } from './TeamDialog';
 import { TeamTable } from './TeamTable';
-
-function DeleteTeamDialog({
-  team: { id, name },
-  onClose,
-}: {
-  team: Team;
-  onClose: () => void;
-}) {
-  const { t } = useTranslation();
-  const [removeTeam] = useRemoveTeamMutation();
-
-  async function handleConfirm() {
-    await removeTeam(id).unwrap();
-    showSuccessToast(t('teams.removal.done', { name }));
-  }
-
-  return (
-    <ConfirmDialog
-      title={t('teams.removal.title', { name })}
-      description={t('teams.removal.description')}
-      confirmLabel={t('teams.removal.action')}
-      isDestructive
-      onConfirm={handleConfirm}
-      onClose={onClose}
-    />
-  );
-}
 
 export function TeamsPage() {
   const { t } = useTranslation();

@@ -135,7 +135,6 @@ export const mantineTheme = createTheme({
       },
     },
     Notification: { defaultProps: { radius: 'lg', withBorder: true, p: 'md' } },
-    Pagination: { defaultProps: { radius: radii.full, autoContrast: true } },
     Popover: { defaultProps: { radius: 'lg', shadow: 'lg' } },
     Radio: {
       defaultProps: { iconColor: dark.onAccent },
@@ -147,6 +146,9 @@ export const mantineTheme = createTheme({
         indicator: classes.segmentIndicator,
         label: classes.segmentLabel,
       },
+    },
+    Select: {
+      defaultProps: { allowDeselect: false, checkIconPosition: 'right' },
     },
     Switch: {
       defaultProps: { withThumbIndicator: false },

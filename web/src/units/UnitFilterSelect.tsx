@@ -29,7 +29,6 @@ export function UnitFilterSelect(props: UnitFilterSelectProps) {
       limit={MAX_OPTION_COUNT}
       searchable
       clearable
-      checkIconPosition="right"
       clearButtonProps={{ 'aria-label': t('common.clear') }}
       nothingFoundMessage={t('units.noMatches.title')}
       {...props}

@@ -8,6 +8,7 @@ import {
   RadioTower,
   Satellite,
   Smartphone,
+  Van,
   type LucideIcon,
 } from 'lucide-react';
 
@@ -22,4 +23,9 @@ export const BATTERY_ICONS: Record<BatteryState, LucideIcon> = {
   low: BatteryLow,
   medium: BatteryMedium,
   full: BatteryFull,
+};
+
+/** The `icon` of an Avatar. A person has none, and shows initials. */
+export const KIND_ICONS: Partial<Record<Unit['kind'], LucideIcon>> = {
+  vehicle: Van,
 };

@@ -49,8 +49,6 @@ export function RetentionRow({
       <Select
         w={240}
         aria-label={t('admin.company.retention.title')}
-        allowDeselect={false}
-        checkIconPosition="right"
         rightSection={isPending ? <Loader size={16} /> : undefined}
         data={getRetentionOptions(t, retentionDays).map(({ value, label }) => ({
           value: toOptionValue(value),

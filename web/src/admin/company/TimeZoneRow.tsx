@@ -35,8 +35,6 @@ export function TimeZoneRow({ timeZone }: { timeZone: string }) {
         placeholder={t('admin.company.timeZone.search')}
         nothingFoundMessage={t('admin.noMatches.title')}
         searchable
-        allowDeselect={false}
-        checkIconPosition="right"
         comboboxProps={{ keepMounted: false }}
         data={options}
         value={proposedZone ?? timeZone}

@@ -10,15 +10,13 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
 import { createActionColumn } from '../../components/table/action-column';
 import { NameCell } from '../../components/table/NameCell';
-import {
-  NoMatchesState,
-  SearchToolbar,
-} from '../../components/table/SearchToolbar';
+import { NoMatchesState } from '../../components/table/NoMatchesState';
+import { SearchToolbar } from '../../components/table/SearchToolbar';
 import { SortableTable } from '../../components/table/SortableTable';
 import type { TableColumn } from '../../components/table/table-columns';
 import { useUrlDialog } from '../../hooks/use-url-dialog';
 import { useUrlText } from '../../hooks/use-url-text';
-import { AddButton } from '../units/AddDialogs';
+import { AddButton } from '../units/AddButton';
 import { DriverDialog } from './DriverDialog';
 
 export function DriversPage() {

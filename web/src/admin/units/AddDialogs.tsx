@@ -1,6 +1,6 @@
 import type { PositionSource } from '@crewlight/client-core/api/generated-api';
-import { Button, Stack, Text, ThemeIcon, UnstyledButton } from '@mantine/core';
-import { ChevronRight, Plus } from 'lucide-react';
+import { Stack, Text, ThemeIcon, UnstyledButton } from '@mantine/core';
+import { ChevronRight } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components/Dialog';
 import { TwoLineText } from '../../components/TwoLineText';
@@ -11,7 +11,7 @@ import { InviteDialog } from '../users/InviteDialog';
 import { DeviceDialog } from './DeviceDialog';
 
 /** `add` asks for the source, and a source opens its form. */
-type AddDialogName = 'add' | PositionSource;
+export type AddDialogName = 'add' | PositionSource;
 
 const SOURCES: PositionSource[] = ['app', 'tracker', 'network'];
 
@@ -35,20 +35,6 @@ function SourceButton({ source }: { source: PositionSource }) {
       />
       <ChevronRight size={18} />
     </UnstyledButton>
-  );
-}
-
-/** Opens one of the AddDialogs, which are mounted on every Admin page. */
-export function AddButton({ source }: { source?: PositionSource }) {
-  const { t } = useTranslation();
-  const { openDialog } = useUrlDialog<AddDialogName>();
-  return (
-    <Button
-      leftSection={<Plus size={18} />}
-      onClick={() => openDialog(source ?? 'add')}
-    >
-      {source ? t(`admin.add.${source}.title`) : t('admin.add.title')}
-    </Button>
   );
 }
 

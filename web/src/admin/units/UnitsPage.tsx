@@ -6,7 +6,7 @@ import { useUrlText } from '../../hooks/use-url-text';
 import { TeamPicker } from '../../teams/TeamPicker';
 import { useUrlTeamId } from '../../teams/use-url-team-id';
 import { ActiveUnitTable } from './ActiveUnitTable';
-import { AddButton } from './AddDialogs';
+import { AddButton } from './AddButton';
 import { ArchivedUnitTable } from './ArchivedUnitTable';
 
 export function UnitsPage() {

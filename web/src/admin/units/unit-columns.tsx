@@ -4,9 +4,9 @@ import type {
 } from '@crewlight/client-core/api/generated-api';
 import { Text } from '@mantine/core';
 import type { TFunction } from 'i18next';
-import { Van } from 'lucide-react';
 import { NameCell } from '../../components/table/NameCell';
 import type { TableColumn } from '../../components/table/table-columns';
+import { KIND_ICONS } from '../../units/unit-icons';
 
 type UnitRow = Unit | ArchivedUnit;
 
@@ -22,7 +22,7 @@ export function createUnitColumns(t: TFunction): TableColumn<UnitRow>[] {
         <NameCell
           name={name}
           detail={t(`units.kind.${kind}`)}
-          icon={kind === 'vehicle' ? Van : undefined}
+          icon={KIND_ICONS[kind]}
         />
       ),
       getSortValue: unit => unit.name,

@@ -2,7 +2,6 @@ import { getRoleOptions } from '@crewlight/client-core/admin/roles';
 import { Radio, Stack } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { TwoLineText } from '../../components/TwoLineText';
-import { getColorVariable } from '../../theme/css-variables';
 import classes from '../OptionCard.module.css';
 
 /** The children of a Radio.Group whose value is a role. */
@@ -12,7 +11,7 @@ export function RoleOptions() {
     <Stack gap={6}>
       {getRoleOptions(t).map(({ value, label, description }) => (
         <label key={value} className={classes.card}>
-          <Radio value={value} iconColor={getColorVariable('onAccent')} />
+          <Radio value={value} />
           <TwoLineText title={label} subtitle={description} isWrapped />
         </label>
       ))}

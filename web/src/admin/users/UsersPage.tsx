@@ -10,14 +10,12 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/QueryView';
 import { createActionColumn } from '../../components/table/action-column';
 import { NameCell } from '../../components/table/NameCell';
-import {
-  NoMatchesState,
-  SearchToolbar,
-} from '../../components/table/SearchToolbar';
+import { NoMatchesState } from '../../components/table/NoMatchesState';
+import { SearchToolbar } from '../../components/table/SearchToolbar';
 import { SortableTable } from '../../components/table/SortableTable';
 import type { TableColumn } from '../../components/table/table-columns';
 import { useUrlText } from '../../hooks/use-url-text';
-import { AddButton } from '../units/AddDialogs';
+import { AddButton } from '../units/AddButton';
 import { UserDialogs } from './UserDialogs';
 import { UserMenu } from './UserMenu';
 

@@ -9,6 +9,7 @@ import { ClipboardPlus, MapPin } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { Avatar } from '../../components/Avatar';
+import { getUnitPath } from '../../live-map/unit-path';
 import { useTaskParams } from '../../tasks/use-task-params';
 import { UnitAvatar } from '../../units/UnitAvatar';
 
@@ -40,7 +41,7 @@ export function ConversationHeader({ peer, unit }: ConversationHeaderProps) {
           <Tooltip label={t('chat.conversation.showUnit')}>
             <ActionIcon
               component={Link}
-              to={`/map?unit=${unit.id}`}
+              to={getUnitPath(unit.id)}
               aria-label={t('chat.conversation.showUnit')}
             >
               <MapPin size={18} />

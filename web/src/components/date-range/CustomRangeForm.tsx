@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormError } from '../form/FormError';
 import { fromRangeFields, toDateField, toRangeFields } from './range-fields';
+import { useCalendarProps } from './use-calendar-props';
 
 const TIME_FIELD_NAMES = ['startTime', 'endTime'] as const;
 
@@ -21,7 +22,8 @@ export function CustomRangeForm({
   hasTimeFields,
   onApply,
 }: CustomRangeFormProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const calendarProps = useCalendarProps();
   const { timeZone } = useSession().company;
   const [fields, setFields] = useState(() =>
     toRangeFields(controls.range, timeZone),
@@ -32,12 +34,10 @@ export function CustomRangeForm({
   return (
     <Stack w="min-content">
       <DatePicker
+        {...calendarProps}
         type="range"
         allowSingleDateInRange
-        hideOutsideDates
-        maxLevel="month"
-        locale={i18n.language}
-        weekendDays={[]}
+
         defaultDate={fields.firstDate}
         maxDate={toDateField(controls.getPresetRange('today').from, timeZone)}
         value={[fields.firstDate, fields.lastDate]}
@@ -48,10 +48,6 @@ export function CustomRangeForm({
             lastDate,
           })
         }
-        ariaLabels={{
-          previousMonth: t('webConsole.range.previousMonth'),
-          nextMonth: t('webConsole.range.nextMonth'),
-        }}
       />
       {hasTimeFields && (
         <Group grow gap="sm">

@@ -12,12 +12,5 @@ export function SelectField<
   ...inputProps
 }: FieldBinding<Values, Name> & SelectProps) {
   const fieldProps = useFieldProps({ control, name, rules });
-  return (
-    <Select
-      allowDeselect={false}
-      checkIconPosition="right"
-      {...fieldProps}
-      {...inputProps}
-    />
-  );
+  return <Select {...fieldProps} {...inputProps} />;
 }

@@ -1,8 +1,5 @@
 import { Box, Group } from '@mantine/core';
-import { SearchX } from 'lucide-react';
 import type { ComponentProps, PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../EmptyState';
 import { SearchInput } from '../SearchInput';
 
 /** The search box above a table. `children` are its filters and actions. */
@@ -17,16 +14,5 @@ export function SearchToolbar({
       </Box>
       {children}
     </Group>
-  );
-}
-
-export function NoMatchesState() {
-  const { t } = useTranslation();
-  return (
-    <EmptyState
-      icon={SearchX}
-      title={t('admin.noMatches.title')}
-      description={t('admin.noMatches.description')}
-    />
   );
 }

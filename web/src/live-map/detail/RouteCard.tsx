@@ -1,13 +1,13 @@
 import type { Unit } from '@crewlight/client-core/api/generated-api';
 import { useAddress } from '@crewlight/client-core/geo/use-address';
 import { useRoadRoute } from '@crewlight/client-core/geo/use-road-route';
-import { Button, Card, CloseButton, Group, Stack, Text } from '@mantine/core';
+import { Card, CloseButton, Group, Stack, Text } from '@mantine/core';
 import { Flag, RouteOff } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { TwoLineText } from '../../components/TwoLineText';
 import { AddressSearch } from '../../map/AddressSearch';
-import { useMapSelection } from '../use-live-map-params';
+import { useMapSelection } from '../use-map-selection';
 
 export function RouteCard({ unit }: { unit: Unit }) {
   const { t } = useTranslation();
@@ -54,13 +54,7 @@ export function RouteCard({ unit }: { unit: Unit }) {
             icon={RouteOff}
             color="warning"
             message={errorMessage}
-            action={
-              canRetry && (
-                <Button variant="default" size="xs" onClick={retry}>
-                  {t('common.retry')}
-                </Button>
-              )
-            }
+            onRetry={canRetry ? retry : undefined}
           />
         )}
       </Stack>

@@ -16,7 +16,7 @@ import { getConversationPath } from '../../chat/chat-route';
 import { RoundAction } from '../../components/RoundAction';
 import { getHistoryPath } from '../../history/history-path';
 import { useTaskParams } from '../../tasks/use-task-params';
-import { useMapSelection } from '../use-live-map-params';
+import { useMapSelection } from '../use-map-selection';
 
 export function UnitActions({ unit }: { unit: Unit }) {
   const { t } = useTranslation();

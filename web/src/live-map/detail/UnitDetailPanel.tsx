@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DetailPanel } from '../../components/DetailPanel';
 import { QueryView } from '../../components/QueryView';
 import { UnitTaskSection } from '../../tasks/UnitTaskSection';
-import { useMapSelection } from '../use-live-map-params';
+import { useMapSelection } from '../use-map-selection';
 import { LocateNowCard } from './LocateNowCard';
 import { RouteCard } from './RouteCard';
 import { TodaySection } from './TodaySection';

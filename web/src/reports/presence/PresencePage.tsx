@@ -4,13 +4,7 @@ import {
   parseRadiusM,
   RADIUS_OPTIONS_M,
 } from '@crewlight/client-core/reports/presence';
-import {
-  ActionIcon,
-  Flex,
-  Input,
-  SegmentedControl,
-  Tooltip,
-} from '@mantine/core';
+import { ActionIcon, Input, SegmentedControl, Tooltip } from '@mantine/core';
 import { Radar, X } from 'lucide-react';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -70,7 +64,7 @@ export function PresencePage() {
   );
 
   return (
-    <Flex pos="relative" flex={1} miw={0}>
+    <>
       <ListPanel
         title={t('reports.presence.title')}
         subtitle={t('reports.presence.subtitle')}
@@ -100,6 +94,6 @@ export function PresencePage() {
         )}
       </ListPanel>
       <PresenceMap center={center} radiusM={radiusM} onSelect={selectCenter} />
-    </Flex>
+    </>
   );
 }

@@ -11,6 +11,7 @@ import moment from 'moment-timezone';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toDateField } from '../../components/date-range/range-fields';
+import { useCalendarProps } from '../../components/date-range/use-calendar-props';
 import { ToggleChip } from '../../components/ToggleChip';
 
 /** The picker's values have no zone. They are read in the company's. */
@@ -21,7 +22,8 @@ export function DueTimeField({
 }: {
   taskForm: TaskForm;
 }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const calendarProps = useCalendarProps();
   const { timeZone } = useSession().company;
   const { formatDayAndTime } = useFormatters();
   const { errors } = useFormState({ control: form.control });
@@ -32,6 +34,7 @@ export function DueTimeField({
   return (
     <Stack gap="sm">
       <DateTimePicker
+        {...calendarProps}
         label={t('tasks.editor.dueLabel')}
         placeholder={t('tasks.editor.duePlaceholder')}
         leftSection={<CalendarClock size={18} />}
@@ -43,20 +46,13 @@ export function DueTimeField({
         minDate={toDateField(nowMs, timeZone)}
         // The picker would show this default instead of the chosen time.
         defaultTimeValue={dueAt ? undefined : '12:00'}
-        locale={i18n.language}
-        weekendDays={[]}
-        maxLevel="month"
-        hideOutsideDates
+
         clearable
         clearButtonProps={{ 'aria-label': t('tasks.editor.clearDueTime') }}
         submitButtonProps={{ 'aria-label': t('common.done') }}
         timePickerProps={{
           hoursInputLabel: t('tasks.editor.dueHour'),
           minutesInputLabel: t('tasks.editor.dueMinute'),
-        }}
-        ariaLabels={{
-          previousMonth: t('webConsole.range.previousMonth'),
-          nextMonth: t('webConsole.range.nextMonth'),
         }}
       />
       <Group gap="xs">

@@ -1,6 +1,0 @@
-.page {
-  position: relative;
-  display: flex;
-  flex: 1;
-  min-width: 0;
-}

@@ -10,5 +10,10 @@ defineScenes(consoleClient, 'amira.haddad', [
     emptyPath: /access-events/,
   },
   { name: 'my-data', path: '/settings/my-data' },
+  {
+    name: 'request-deletion',
+    path: '/settings/my-data?dialog=requestDeletion',
+    isStatic: true,
+  },
   { name: 'forbidden', path: '/admin/users', isStatic: true },
 ]);

@@ -20,7 +20,6 @@ export default defineConfig({
     },
     {
       name: 'build-console',
-      testDir: '../support',
       testMatch: 'build-console.ts',
       timeout: 0,
     },

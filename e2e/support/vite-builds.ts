@@ -23,6 +23,9 @@ export function buildPreview(outputDirectory) {
   ]);
 }
 
-export function buildConsole(outputDirectory) {
-  return runViteBuild(path.join(ROOT_DIRECTORY, 'web'), outputDirectory);
+export function buildConsole(outputDirectory, mode = 'production') {
+  return runViteBuild(path.join(ROOT_DIRECTORY, 'web'), outputDirectory, [
+    '--mode',
+    mode,
+  ]);
 }

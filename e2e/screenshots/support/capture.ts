@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { ROOT_DIRECTORY } from '../../support/vite-builds';
+import { drawMaps, suspendMapDrawing } from './map-drawing';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const IDLE_DURATION_MS = 150;
@@ -25,6 +26,7 @@ export async function createPage(browser, pageOptions) {
     reducedMotion: 'reduce',
     timezoneId: process.env.TZ,
   });
+  await suspendMapDrawing(page);
   await page.routeWebSocket(/socket\.io/, dropUnitUpdates);
   const network = { pendingRequests: new Set(), changedAtMs: 0 };
   networkStates.set(page, network);
@@ -64,5 +66,6 @@ export async function waitUntilIdle(page) {
 export async function saveScreenshot(page, name) {
   await page.mouse.move(0, 0);
   await waitUntilIdle(page);
+  await drawMaps(page);
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
 }

@@ -1,30 +1,58 @@
 import { CONSOLE_PAGE_OPTIONS } from '../../support/browser-options';
 import { signInToConsole } from '../../support/console-app';
 import { getConsoleUrl } from '../../support/fixtures';
+import { waitUntilIdle } from './capture';
+import { disableWebGl } from './map-drawing';
 
-const LAYOUTS = [
-  {
-    name: 'dark-1440',
-    colorScheme: 'dark',
-    viewport: { width: 1440, height: 900 },
-  },
-  {
-    name: 'light-820',
-    colorScheme: 'light',
-    viewport: { width: 820, height: 900 },
-  },
-];
+const createLayout = (theme, width) => ({
+  name: `${theme}-${width}`,
+  theme,
+  viewport: { width, height: 900 },
+});
 
-/** The next page load applies `language`. The system theme lets a layout switch it in place. */
-function savePreferences(page, language) {
+const LAYOUTS = [createLayout('dark', 1440), createLayout('light', 820)];
+
+/** Stands in for the Redux DevTools extension, and publishes the store as `window.consoleStore`. */
+function exposeStore() {
+  window.__REDUX_DEVTOOLS_EXTENSION_COMPOSE__ =
+    () =>
+    (...enhancers) =>
+    createStore =>
+    (...parameters) => {
+      const createEnhancedStore = enhancers.reduceRight(
+        (next, enhance) => enhance(next),
+        createStore,
+      );
+      window.consoleStore = createEnhancedStore(...parameters);
+      return window.consoleStore;
+    };
+}
+
+function changePreferences(page, changes) {
   return page.evaluate(
-    preferences =>
-      localStorage.setItem(
-        'crewlight.preferences',
-        JSON.stringify(preferences),
-      ),
-    { theme: 'system', language },
+    payload =>
+      void window.consoleStore.dispatch({
+        type: 'preferences/preferencesChanged',
+        payload,
+      }),
+    changes,
   );
+}
+
+/** Has the effect of loading `url` at a fraction of the cost: the page mounts again on an empty store. */
+function restartConsole(page, url) {
+  return page.evaluate(async nextUrl => {
+    const { dispatch } = window.consoleStore;
+    dispatch({
+      type: 'session/sessionEnded',
+      payload: { status: 'open', failure: null },
+    });
+    dispatch({ type: 'api/resetApiState' });
+    // An edited form blocks the navigation until it has unmounted.
+    await Promise.resolve();
+    window.history.replaceState(window.history.state, '', nextUrl);
+    window.dispatchEvent(new PopStateEvent('popstate'));
+  }, url);
 }
 
 export const consoleClient = {
@@ -32,28 +60,47 @@ export const consoleClient = {
   pageOptions: CONSOLE_PAGE_OPTIONS,
   layouts: LAYOUTS,
   translatedLayouts: LAYOUTS,
+  extraLayouts: [createLayout('dark', 820), createLayout('light', 1440)],
 
-  setOnline: (page, isOnline) => page.context().setOffline(!isOnline),
+  async setOnline(page, isOnline) {
+    await page.context().setOffline(!isOnline);
+    await page
+      .getByText('Connection lost')
+      .waitFor({ state: isOnline ? 'detached' : 'attached' });
+  },
 
   async start(page, account) {
+    await page.addInitScript(exposeStore);
     await (account
       ? signInToConsole(page, account, '/settings')
       : page.goto(getConsoleUrl('/sign-in')));
   },
 
   async open(page, path) {
-    await savePreferences(page, 'en');
-    await page.goto(getConsoleUrl(path));
+    await restartConsole(page, getConsoleUrl(path));
+    await changePreferences(page, { language: 'en' });
+    await waitUntilIdle(page);
   },
 
-  async applyLayout(page, { colorScheme, viewport }) {
+  async applyLayout(page, { theme, viewport }) {
     await page.setViewportSize(viewport);
-    await page.emulateMedia({ colorScheme });
+    await changePreferences(page, { theme });
   },
 
-  /** Every view has a URL, so a reload returns to it. */
-  async reloadData(page, language) {
-    await savePreferences(page, language);
-    await page.reload();
+  /** Only a response state needs an empty cache. Every view has a URL, so a restart returns to it. */
+  async reloadData(page, language, stateName?) {
+    if (stateName) {
+      await restartConsole(page, page.url());
+    }
+    await changePreferences(page, { language });
+  },
+};
+
+/** Has no WebGL, so that every map shows its fallback. */
+export const consoleClientWithoutMap = {
+  ...consoleClient,
+  async start(page, account) {
+    await disableWebGl(page);
+    await consoleClient.start(page, account);
   },
 };

@@ -11,8 +11,8 @@ function findMorningTimeZone() {
   );
 }
 
-/** The demo company has no removed unit of its own. */
-async function addRemovedUnit() {
+/** The demo company has no removed unit and no pending invitation of its own. */
+async function addMissingRecords() {
   const { token } = await createApiClient().post('/auth/login', {
     login: 'ines.vogel',
     password: process.env.E2E_DEMO_PASSWORD,
@@ -25,11 +25,16 @@ async function addRemovedUnit() {
     deviceId: 'VH-1001',
   });
   await api.delete(`/units/${unit.id}`);
+  await api.post('/invitations', {
+    login: 'bruno.keller',
+    displayName: 'Bruno Keller',
+    role: 'manager',
+  });
 }
 
 export default async function startDemoServers() {
   process.env.TZ = findMorningTimeZone();
   const stopServers = await startServers('test/support/screenshot-server.ts');
-  await addRemovedUnit();
+  await addMissingRecords();
   return stopServers;
 }

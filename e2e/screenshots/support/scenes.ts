@@ -104,7 +104,12 @@ function defineScene(client, login, scene: Scene) {
     await client.cleanUp?.(page);
   });
 
-  test('normal', () => captureLayouts('normal'));
+  test('normal', async () => {
+    await captureLayouts('normal');
+    if (!scene.isStatic) {
+      await captureLayouts('normal', client.extraLayouts ?? []);
+    }
+  });
 
   if (dataStates.includes('offline')) {
     test('offline', async () => {

@@ -9,9 +9,13 @@ function isForegroundStatus(status: AppStateStatus): boolean {
 export const appState: AppStateService = {
   isForeground: () => isForegroundStatus(AppState.currentState),
   onForegroundChange(listener) {
-    const subscription = AppState.addEventListener('change', status =>
-      listener(isForegroundStatus(status)),
-    );
+    let isForeground = isForegroundStatus(AppState.currentState);
+    const subscription = AppState.addEventListener('change', status => {
+      if (isForegroundStatus(status) !== isForeground) {
+        isForeground = !isForeground;
+        listener(isForeground);
+      }
+    });
     return () => subscription.remove();
   },
 };

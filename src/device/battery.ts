@@ -3,8 +3,8 @@ import type { BatteryService } from '../services/sharing/sharing-services';
 
 export const battery: BatteryService = {
   getLevelPct() {
-    // The level is 0 to 1, or -1 when unknown.
+    // The level is a fraction. An unknown level is -1 on iOS and 0 on Android.
     const level = getBatteryLevelSync();
-    return level >= 0 ? Math.round(level * 100) : null;
+    return level > 0 ? Math.round(level * 100) : null;
   },
 };

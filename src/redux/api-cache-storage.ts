@@ -1,6 +1,8 @@
-import { toApiFailure } from '@crewlight/client-core/api/api-failure';
+import {
+  isPermanentFailure,
+  toApiFailure,
+} from '@crewlight/client-core/api/api-failure';
 import type { api } from '@crewlight/client-core/api/generated-api';
-import { isPermanentFailure } from '@crewlight/client-core/store/sync-worker';
 import { QueryStatus } from '@reduxjs/toolkit/query';
 import type { KeyValueStorage } from '../services/app-services';
 import { createStoredValue } from '../services/stored-value';

@@ -45,6 +45,15 @@ export function isSessionFailure({ status, code }: ApiFailure): boolean {
 }
 
 /** True when the same request can succeed later. */
-export function isTransientFailure({ status }: ApiFailure): boolean {
-  return status === null || status === 408 || status === 429 || status >= 500;
+export function isTransientFailure({ status, code }: ApiFailure): boolean {
+  // The code is `unknown` when a proxy answered instead of the server.
+  if (status === null || code === 'unknown') {
+    return true;
+  }
+  return status === 408 || status === 429 || status >= 500;
+}
+
+/** True when neither a retry nor a new sign-in can make the request succeed. */
+export function isPermanentFailure(failure: ApiFailure): boolean {
+  return !isTransientFailure(failure) && !isSessionFailure(failure);
 }

@@ -1,8 +1,7 @@
-import { toApiFailure } from '../api/api-failure';
+import { isPermanentFailure, toApiFailure } from '../api/api-failure';
 import type { Conversation, MessagePage } from '../api/generated-api';
 import { cachePurged } from '../realtime/connection-slice';
 import type { SharedThunk } from '../store/shared-store';
-import { isPermanentFailure } from '../store/sync-worker';
 import {
   conversationListFailed,
   conversationListRequested,

@@ -3,12 +3,7 @@ import {
   removeListener,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import {
-  isSessionFailure,
-  isTransientFailure,
-  RequestError,
-  type ApiFailure,
-} from '../api/api-failure';
+import { isTransientFailure, RequestError } from '../api/api-failure';
 import { SECOND_MS } from '../format/durations';
 import { serializeTask } from './serialize-task';
 import type { SharedThunk } from './shared-store';
@@ -19,11 +14,6 @@ export interface SyncWorker {
   /** Resolves when a run has finished, also after a failed request. */
   run: () => Promise<void>;
   stop: () => void;
-}
-
-/** True when neither a retry nor a new sign-in can make the request succeed. */
-export function isPermanentFailure(failure: ApiFailure): boolean {
-  return !isTransientFailure(failure) && !isSessionFailure(failure);
 }
 
 /**

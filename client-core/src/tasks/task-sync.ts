@@ -1,13 +1,9 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { toApiFailure } from '../api/api-failure';
+import { isPermanentFailure, toApiFailure } from '../api/api-failure';
 import { api, type Task, type TaskChanges } from '../api/generated-api';
 import { resyncRequested } from '../realtime/connection-slice';
 import type { SharedThunk } from '../store/shared-store';
-import {
-  isPermanentFailure,
-  startSyncWorker,
-  type SyncWorker,
-} from '../store/sync-worker';
+import { startSyncWorker, type SyncWorker } from '../store/sync-worker';
 import {
   taskActionQueued,
   taskActionSettled,

@@ -1,4 +1,7 @@
-import { toApiFailure } from '@crewlight/client-core/api/api-failure';
+import {
+  isPermanentFailure,
+  toApiFailure,
+} from '@crewlight/client-core/api/api-failure';
 import type {
   FixInput,
   IngestResult,
@@ -30,9 +33,9 @@ type UploadStep = () => Promise<void> | void;
 
 /** Returns the code of a refusal that repeating cannot change, and throws any other error. */
 function getFinalRefusalCode(error: unknown): string {
-  const { status, code } = toApiFailure(error);
-  // The code is `unknown` when a proxy answered instead of the server.
-  if (code !== 'unknown' && (status === 400 || status === 409)) {
+  const failure = toApiFailure(error);
+  const { status, code } = failure;
+  if (isPermanentFailure(failure) && (status === 400 || status === 409)) {
     return code;
   }
   throw error;

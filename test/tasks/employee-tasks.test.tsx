@@ -135,7 +135,20 @@ describe('task actions taken offline', () => {
     await waitFor(() => expect(task.state).toBe('accepted'));
   });
 
-  it('give way to a cancellation, and the employee is told', async () => {
+  it('do not change what the next user of the phone sees', async () => {
+    const { employee, manager, phone } = await acceptOffline();
+    await phone.runtime.sessionService.signOut();
+    phone.setOnline(true);
+
+    await phone.signIn(manager);
+    await openConversation(employee);
+
+    expect(await screen.findByLabelText(/^Progress/)).toHaveAccessibleName(
+      'Progress: Sent',
+    );
+  });
+
+  it('are overridden by a cancellation, and the employee is told', async () => {
     const { phone, task, setTaskState } = await acceptOffline();
     setTaskState(task, 'cancelled');
 

@@ -6,11 +6,12 @@ import {
   type TaskListOptions,
 } from './task-pages-api';
 import { isTaskOpen } from './task-states';
+import { useQueuedTaskActions } from './use-queued-task-actions';
 
 export function useTaskList({ filter = 'open', unitId }: TaskListOptions) {
   const query = useListTaskPagesInfiniteQuery({ filter, unitId });
   const recentProgress = useSharedSelector(state => state.tasks.recentProgress);
-  const queuedActions = useSharedSelector(state => state.taskActions.queue);
+  const queuedActions = useQueuedTaskActions();
   const pages = query.currentData?.pages;
   const tasks = useMemo(
     () =>

@@ -1,20 +1,16 @@
 import { SECOND_MS } from '../format/durations';
 import { useDebouncedValue } from '../hooks/use-debounced-value';
 import { selectSocketState } from '../realtime/connection-slice';
-import { useSession } from '../session/session-context';
 import { useSharedSelector } from '../store/shared-store';
+import { useQueuedTaskActions } from './use-queued-task-actions';
 
 /** An upload that finishes within this time is not worth a notice. */
 const NOTICE_DELAY_MS = 2 * SECOND_MS;
 
 /** Counts the user's task actions that could not be sent at once. */
 export function useWaitingActionCount(): number {
-  const { user } = useSession();
   const isConnected = useSharedSelector(selectSocketState) === 'connected';
-  const queuedCount = useSharedSelector(
-    state =>
-      state.taskActions.queue.filter(({ userId }) => userId === user.id).length,
-  );
+  const queuedCount = useQueuedTaskActions().length;
   const isDelayed = useDebouncedValue(queuedCount > 0, NOTICE_DELAY_MS);
   return isConnected && !isDelayed ? 0 : queuedCount;
 }

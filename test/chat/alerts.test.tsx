@@ -47,6 +47,18 @@ describe('a message alert', () => {
     await waitForAlerts(phone, []);
   });
 
+  it('is removed at a sign-out that follows a restart', async () => {
+    const { phone } = await renderAlertedPhone();
+    const [alert] = getAlerts(phone);
+    const restartedPhone = await phone.restart();
+    // The system keeps an alert after its process has ended.
+    await restartedPhone.services.notifications.showAlert(alert);
+
+    await restartedPhone.runtime.sessionService.signOut();
+
+    expect(getAlerts(restartedPhone)).toEqual([]);
+  });
+
   it('is not repeated after a restart', async () => {
     const { phone } = await renderAlertedPhone();
     const restartedPhone = await phone.restart();

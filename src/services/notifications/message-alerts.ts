@@ -14,6 +14,7 @@ import {
 } from '@crewlight/client-core/store/sync-worker';
 import { isAnyOf } from '@reduxjs/toolkit';
 import type { CoreRuntime } from '../core-runtime';
+import { createStoredValue } from '../stored-value';
 import { createMessageAlerts } from './alert-content';
 
 function readReceivedMessages(
@@ -41,10 +42,15 @@ function readReceivedMessages(
 
 /** Alerts once for each unread message, task and cancellation, and removes the alerts once they are read. */
 export function startMessageAlerts(
-  { store, services: { notifications }, i18n }: CoreRuntime,
+  { store, services: { notifications, keyValueStorage }, i18n }: CoreRuntime,
   userId: string,
 ): SyncWorker {
-  const conversationIdsByAlertId = new Map<string, string>();
+  // Stored, because the system keeps an alert after its process has ended.
+  const conversationIdsByAlertId = createStoredValue<Record<string, string>>(
+    keyValueStorage,
+    'messageAlerts',
+    {},
+  );
 
   function showAlerts(
     conversation: ConversationView,
@@ -61,7 +67,10 @@ export function startMessageAlerts(
         readReceivedMessages(conversation, afterSequence, signal),
       );
       for (const alert of createMessageAlerts(i18n.t, conversation, messages)) {
-        conversationIdsByAlertId.set(alert.id, id);
+        conversationIdsByAlertId.write({
+          ...conversationIdsByAlertId.read(),
+          [alert.id]: id,
+        });
         await notifications.showAlert(alert);
       }
       dispatch(messagesAlerted({ conversationId: id, sequence: lastSequence }));
@@ -71,9 +80,13 @@ export function startMessageAlerts(
   async function cancelAlertsExcept(
     conversations: ConversationView[],
   ): Promise<void> {
-    for (const [alertId, conversationId] of conversationIdsByAlertId) {
-      if (!conversations.some(({ id }) => id === conversationId)) {
-        conversationIdsByAlertId.delete(alertId);
+    const keptIds = new Set(conversations.map(({ id }) => id));
+    const entries = Object.entries(conversationIdsByAlertId.read());
+    conversationIdsByAlertId.write(
+      Object.fromEntries(entries.filter(([, id]) => keptIds.has(id))),
+    );
+    for (const [alertId, conversationId] of entries) {
+      if (!keptIds.has(conversationId)) {
         await notifications.cancelAlert(alertId);
       }
     }

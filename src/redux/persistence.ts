@@ -1,3 +1,4 @@
+import type { Persistor } from 'redux-persist';
 import type { AppServices } from '../services/app-services';
 
 /** Returns the redux-persist options that save to the key-value storage. */
@@ -19,4 +20,15 @@ export function createStorageConfig({
     timeout: 0,
     writeFailHandler: crashReporter.recordError,
   };
+}
+
+export function waitForRehydration(persistor: Persistor): Promise<void> {
+  return new Promise(resolve => {
+    const unsubscribe = persistor.subscribe(() => {
+      if (persistor.getState().bootstrapped) {
+        unsubscribe();
+        resolve();
+      }
+    });
+  });
 }

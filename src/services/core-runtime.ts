@@ -1,18 +1,15 @@
 import { MINUTE_MS } from '@crewlight/client-core/format/durations';
-import {
-  createI18n,
-  resolveLanguage,
-} from '@crewlight/client-core/locales/i18n';
+import { invalidateSnapshots } from '@crewlight/client-core/privacy/logged-snapshots';
 import { socketStateChanged } from '@crewlight/client-core/realtime/connection-slice';
 import {
   resyncCache,
   startLiveUpdates,
 } from '@crewlight/client-core/realtime/live-updates';
-import { selectPreferences } from '@crewlight/client-core/settings/preferences-slice';
 import type { ServerConnection } from '@crewlight/client-core/store/server-connection';
 import type { i18n } from 'i18next';
-import { persistStore, type Persistor } from 'redux-persist';
+import { persistStore } from 'redux-persist';
 import { createApiCacheStorage } from '../redux/api-cache-storage';
+import { waitForRehydration } from '../redux/persistence';
 import { createAppStore, type AppStore } from '../redux/store';
 import type { AppServices } from './app-services';
 import { createAuthenticatedConnection } from './auth/authenticated-connection';
@@ -21,6 +18,8 @@ import {
   createSessionService,
   type SessionService,
 } from './auth/session-service';
+import { subscribeToHomeQueries } from './home-queries';
+import { createStoreI18n } from './store-i18n';
 import { createSyncScheduler, type SyncScheduler } from './sync/sync-scheduler';
 
 /** Limits what a crash loses. The cache is also saved when the app enters the background. */
@@ -39,42 +38,6 @@ export interface CoreRuntime extends ServerConnection {
   ready: Promise<void>;
 }
 
-function waitForRehydration(persistor: Persistor): Promise<void> {
-  return new Promise(resolve => {
-    const unsubscribe = persistor.subscribe(() => {
-      if (persistor.getState().bootstrapped) {
-        unsubscribe();
-        resolve();
-      }
-    });
-  });
-}
-
-/** Returns an instance whose language follows the preference in `store`, or else the device. */
-function createStoreI18n(
-  store: AppStore,
-  { locale, appState }: AppServices,
-): i18n {
-  let deviceLanguage = resolveLanguage(locale.getLanguageTags());
-  const instance = createI18n(deviceLanguage);
-
-  function applyLanguage(): void {
-    const language =
-      selectPreferences(store.getState()).language ?? deviceLanguage;
-    if (language !== instance.language) {
-      void instance.changeLanguage(language);
-    }
-  }
-
-  store.subscribe(applyLanguage);
-  // Android keeps the process alive across a change of the system's language.
-  appState.onForegroundChange(() => {
-    deviceLanguage = resolveLanguage(locale.getLanguageTags());
-    applyLanguage();
-  });
-  return instance;
-}
-
 export function createCoreRuntime(services: AppServices): CoreRuntime {
   const connection = createAuthenticatedConnection({
     serverUrl: services.serverUrl,
@@ -91,6 +54,8 @@ export function createCoreRuntime(services: AppServices): CoreRuntime {
     apiCacheStorage.loadCache(),
   );
   const persistor = persistStore(store);
+  // No resync drops a restored snapshot, so it would outlive a deletion that the phone missed.
+  store.dispatch(invalidateSnapshots());
 
   async function flushStore(): Promise<void> {
     apiCacheStorage.saveCache(store.getState().api);
@@ -112,7 +77,8 @@ export function createCoreRuntime(services: AppServices): CoreRuntime {
   });
   const syncScheduler = createSyncScheduler(services);
 
-  runDuringSessions(sessionService, () => [
+  runDuringSessions(sessionService, ({ user }) => [
+    subscribeToHomeQueries(store, user.role),
     store.dispatch(startLiveUpdates()),
     startPeriodicFlush(),
     connection.socketClient.onEvent('cache:resync', ({ isPurgeRequired }) => {

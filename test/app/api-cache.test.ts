@@ -11,18 +11,23 @@ const UNIT_NAME = 'Van 04';
 const readStorage = ({ services }) =>
   JSON.stringify(services.keyValueStorage.getValues());
 
+const waitForConnection = ({ runtime }) =>
+  waitFor(() =>
+    expect(selectSocketState(runtime.store.getState())).toBe('connected'),
+  );
+
 /** Returns a connected phone with a subscribed response that holds one unit. */
 async function startPhoneWithResponse() {
   const api = await startTestApi();
   const unit = buildUnit({ name: UNIT_NAME });
   api.data.units.push(unit);
+  // Every session also caches the list, which would be a second copy of the unit.
+  api.handlers.listUnits = () => [];
   const socketServer = startFakeSocketServer(api, {});
   const phone = await startPhone(api);
   await phone.signIn(addUser(api, 'manager'));
+  await waitForConnection(phone);
   const { store } = phone.runtime;
-  await waitFor(() =>
-    expect(selectSocketState(store.getState())).toBe('connected'),
-  );
   const query = store.dispatch(queryApi.endpoints.getUnit.initiate(unit.id));
   await query;
   return { api, phone, socketServer, unit, refetch: query.refetch };
@@ -92,4 +97,36 @@ it('keeps a stored response when its refetch fails offline', async () => {
   await phone.runtime.flushStore();
 
   expect(readStorage(phone)).toContain(UNIT_NAME);
+});
+
+describe('when the socket connects with no screen mounted', () => {
+  async function restartInBackground(phone) {
+    const backgroundPhone = await phone.restart();
+    await waitForConnection(backgroundPhone);
+    return backgroundPhone.runtime.store.getState();
+  }
+
+  it("keeps the Map's units", async () => {
+    const { listUnits } = queryApi.endpoints;
+    const api = await startTestApi();
+    api.data.units.push(buildUnit());
+    startFakeSocketServer(api, {});
+    const phone = await startPhone(api);
+    await phone.signIn(addUser(api, 'manager'));
+    await phone.runtime.store.dispatch(listUnits.initiate());
+
+    const state = await restartInBackground(phone);
+
+    expect(listUnits.select()(state).data).toEqual(api.data.units);
+  });
+
+  it('drops the unit that was open in the previous process', async () => {
+    const { phone, unit } = await startPhoneWithResponse();
+
+    const state = await restartInBackground(phone);
+
+    expect(
+      queryApi.endpoints.getUnit.select(unit.id)(state).data,
+    ).toBeUndefined();
+  });
 });

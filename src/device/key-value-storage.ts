@@ -1,5 +1,5 @@
 import { createMMKV, deleteMMKV, existsMMKV } from 'react-native-mmkv';
-import { v4 as createUuid } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 import type { KeyValueStorage } from '../services/app-services';
 import { clearSecureStorage, secureStorage } from './secure-storage';
 
@@ -14,7 +14,7 @@ async function getOrCreateEncryptionKey(): Promise<string> {
   // A file whose key is lost cannot be read.
   deleteMMKV(STORAGE_ID);
   // 32 hexadecimal digits: 122 random bits, at the key length limit of AES-256.
-  const encryptionKey = createUuid().replaceAll('-', '');
+  const encryptionKey = generateUuid().replaceAll('-', '');
   await secureStorage.setItem(ENCRYPTION_KEY_NAME, encryptionKey);
   return encryptionKey;
 }

@@ -8,7 +8,7 @@ import type {
 
 const KMH_PER_METER_PER_SECOND = 3.6;
 
-/** A distance filter would silence a still phone, so the sampler applies the distance rule. */
+/** With a distance filter a stationary phone reports nothing, so the sampler applies the distance rule. */
 const WATCH_OPTIONS = {
   enableHighAccuracy: true,
   distanceFilter: 0,

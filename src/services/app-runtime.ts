@@ -1,7 +1,7 @@
 import type { AppServices } from './app-services';
 import { createCoreRuntime } from './core-runtime';
-import { startMessaging } from './notifications/start-messaging';
 import { startSharingEngine } from './sharing/start-sharing';
+import { startMessaging } from './sync/start-messaging';
 
 /** Creates everything that runs without React. The entry point calls it once per process. */
 export function createAppRuntime(services: AppServices) {

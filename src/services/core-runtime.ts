@@ -18,8 +18,8 @@ import {
   createSessionService,
   type SessionService,
 } from './auth/session-service';
-import { subscribeToHomeQueries } from './home-queries';
 import { createStoreI18n } from './store-i18n';
+import { subscribeToHomeQueries } from './sync/home-queries';
 import { createSyncScheduler, type SyncScheduler } from './sync/sync-scheduler';
 
 /** Limits what a crash loses. The cache is also saved when the app enters the background. */
@@ -64,7 +64,7 @@ export function createCoreRuntime(services: AppServices): CoreRuntime {
 
   function startPeriodicFlush(): () => void {
     const timer = setInterval(
-      () => void flushStore(),
+      () => void flushStore().catch(services.crashReporter.recordError),
       API_CACHE_SAVE_INTERVAL_MS,
     );
     return () => clearInterval(timer);
@@ -100,7 +100,7 @@ export function createCoreRuntime(services: AppServices): CoreRuntime {
   services.appState.onForegroundChange(isForeground => {
     if (!isForeground) {
       // Timers stop in the background, and the system can end the process there.
-      void flushStore();
+      flushStore().catch(services.crashReporter.recordError);
     } else if (
       connection.socketClient.isConnected() &&
       services.connectivity.isOnline()

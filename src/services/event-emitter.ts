@@ -1,6 +1,6 @@
 export type Unsubscribe = () => void;
 
-export interface EventEmitter<Value> {
+interface EventEmitter<Value> {
   subscribe: (listener: (value: Value) => void) => Unsubscribe;
   emit: (value: Value) => void;
 }

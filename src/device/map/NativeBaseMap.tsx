@@ -67,7 +67,7 @@ export function NativeBaseMap({
     }
     setIsReady(true);
     if (Platform.OS === 'ios') {
-      // Apple Maps reports nothing about its tiles, so connectivity stands for them.
+      // Apple Maps reports nothing about its tiles, so no connectivity counts as a failure.
       const { isConnected } = await NetInfo.fetch();
       if (isConnected === false) {
         onFailure();

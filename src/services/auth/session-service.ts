@@ -21,7 +21,7 @@ import type { AppServices } from '../app-services';
 import { requestToken, revokeToken } from './auth-requests';
 import { createCredentialStorage } from './credential-storage';
 
-export interface SessionListener {
+interface SessionListener {
   /** Called after a sign-in, and at launch for a remembered session. */
   onStarted?(session: Session): void;
   /** Awaited while the session and its token are still set. */

@@ -42,9 +42,10 @@ function readReceivedMessages(
 
 /** Alerts once for each unread message, task and cancellation, and removes the alerts once they are read. */
 export function startMessageAlerts(
-  { store, services: { notifications, keyValueStorage }, i18n }: CoreRuntime,
+  { store, services, i18n }: CoreRuntime,
   userId: string,
 ): SyncWorker {
+  const { notifications, keyValueStorage, crashReporter } = services;
   // Stored, because the system keeps an alert after its process has ended.
   const conversationIdsByAlertId = createStoredValue<Record<string, string>>(
     keyValueStorage,
@@ -115,7 +116,7 @@ export function startMessageAlerts(
     run: worker.run,
     stop() {
       worker.stop();
-      void cancelAlertsExcept([]);
+      cancelAlertsExcept([]).catch(crashReporter.recordError);
     },
   };
 }

@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@crewlight/client-core/format/durations';
-import type { ShiftClock } from './records/shift-clock';
 import type { Unsubscribe } from '../event-emitter';
+import type { ShiftClock } from './records/shift-clock';
 import type { DevicePosition, LocationService } from './sharing-services';
 
 const CACHED_POSITION_WINDOW_MS = 10 * SECOND_MS;
@@ -16,7 +16,7 @@ interface PositionWatchOptions {
   onError: () => void;
 }
 
-/** A location watch that discards cached positions and restarts when it falls silent. */
+/** A location watch that discards cached positions and restarts after RESTART_TIMEOUT_MS without a position. */
 export function createPositionWatch({
   location,
   clock,
@@ -67,8 +67,8 @@ export function createPositionWatch({
   }
 
   function getSignalState(): SignalState {
-    const silenceMs = clock.getTimeMs() - (lastPositionAtMs ?? enabledAtMs);
-    if (clearWatch && silenceMs >= SIGNAL_TIMEOUT_MS) {
+    const idleTimeMs = clock.getTimeMs() - (lastPositionAtMs ?? enabledAtMs);
+    if (clearWatch && idleTimeMs >= SIGNAL_TIMEOUT_MS) {
       return 'lost';
     }
     return lastPositionAtMs === null ? 'searching' : 'receiving';

@@ -1,6 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@crewlight/client-core/format/durations';
 import { serializeTask } from '@crewlight/client-core/store/serialize-task';
-import { createUploadRunner } from '../sync/upload-runner';
 import { createFixRecorder } from './fix-recorder';
 import {
   createNoticeController,
@@ -19,6 +18,7 @@ import {
   isSharingRequested,
 } from './sharing-state';
 import { createShiftAlerts } from './shift-alerts';
+import { createUploadRunner } from './upload/upload-runner';
 
 const POLL_INTERVAL_MS = 30 * SECOND_MS;
 const INTERRUPTION_THRESHOLD_MS = 3 * MINUTE_MS;

@@ -1,3 +1,4 @@
+import type { AlertContent } from '../notifications/notification-service';
 import { addJumps } from './records/clock-jumps';
 import {
   SHIFT_REMINDER_DELAY_MS,
@@ -6,7 +7,6 @@ import {
 } from './records/shift-log';
 import type { UserRecords } from './records/user-records';
 import type { SharingDependencies } from './sharing-dependencies';
-import type { AlertContent } from '../notifications/notification-service';
 
 const REMINDER_ALERT_ID = 'shift-reminder';
 const INTERRUPTION_ALERT_ID = 'shift-interruption';

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../../app-services';
-import { DRIFT_TOLERANCE_MS, type ClockGap } from './clock-jumps';
 import { createStoredValue } from '../../stored-value';
+import { DRIFT_TOLERANCE_MS, type ClockGap } from './clock-jumps';
 
 /** Covers a 16-hour shift in which only background fetch wakes the app. */
 const MAX_GAP_COUNT = 100;

@@ -1,10 +1,10 @@
 import type { Pause } from '@crewlight/client-core/api/generated-api';
 import { HOUR_MS } from '@crewlight/client-core/format/durations';
-import { v4 as createUuid } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 import type { KeyValueStorage } from '../../app-services';
+import { createStoredValue } from '../../stored-value';
 import { addJumps, subtractJumps, type ClockJump } from './clock-jumps';
 import type { ShiftClock } from './shift-clock';
-import { createStoredValue } from '../../stored-value';
 
 export const SHIFT_REMINDER_DELAY_MS = 12 * HOUR_MS;
 const MAX_SHIFT_DURATION_MS = 16 * HOUR_MS;
@@ -116,7 +116,7 @@ export function createShiftLog(
       return;
     }
     const shift: LocalShift = {
-      id: createUuid(),
+      id: generateUuid(),
       startedAtMs: clock.createTimestampMs(),
       endedAtMs: null,
       pauses: [],

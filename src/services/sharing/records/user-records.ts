@@ -1,8 +1,8 @@
 import type { KeyValueStorage } from '../../app-services';
+import { createStoredValue } from '../../stored-value';
 import { createFixQueue } from './fix-queue';
 import { createShiftClock } from './shift-clock';
 import { createShiftLog } from './shift-log';
-import { createStoredValue } from '../../stored-value';
 
 export interface DisclosureAcceptance {
   /** The version of the company's tracking notice, or null when it could not be loaded. */

@@ -1,6 +1,6 @@
 import { api, type Role } from '@crewlight/client-core/api/generated-api';
-import type { AppStore } from '../redux/store';
-import type { Unsubscribe } from './event-emitter';
+import type { AppStore } from '../../redux/store';
+import type { Unsubscribe } from '../event-emitter';
 
 /** The resync of the first connection refetches a saved response. */
 const QUERY_OPTIONS = { forceRefetch: false };

@@ -11,7 +11,7 @@ import type {
 } from '@crewlight/client-core/api/generated-api';
 import type { HttpClient } from '@crewlight/client-core/api/http-client';
 import { MINUTE_MS } from '@crewlight/client-core/format/durations';
-import type { FixBatch } from '../sharing/records/fix-queue';
+import type { FixBatch } from '../records/fix-queue';
 import {
   isSynced,
   isUploaded,
@@ -20,8 +20,8 @@ import {
   toShiftTimeMs,
   type AutomaticEndReason,
   type SyncedShift,
-} from '../sharing/records/shift-log';
-import type { UserRecords } from '../sharing/records/user-records';
+} from '../records/shift-log';
+import type { UserRecords } from '../records/user-records';
 import { syncShiftClock } from './clock-sync';
 
 /** About 30 KB, which a weak connection carries within the request timeout. */

@@ -1,7 +1,7 @@
 import { RequestError } from '@crewlight/client-core/api/api-failure';
 import type { HttpClient } from '@crewlight/client-core/api/http-client';
 import { serializeTask } from '@crewlight/client-core/store/serialize-task';
-import type { UserRecords } from '../sharing/records/user-records';
+import type { UserRecords } from '../records/user-records';
 import { createShiftUploader } from './shift-uploader';
 
 /** Runs one user's uploads, one at a time, until `abortUploads`. */

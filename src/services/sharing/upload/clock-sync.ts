@@ -4,9 +4,9 @@ import {
   DRIFT_TOLERANCE_MS,
   findJumps,
   subtractJumps,
-} from '../sharing/records/clock-jumps';
-import type { LocalShift } from '../sharing/records/shift-log';
-import type { UserRecords } from '../sharing/records/user-records';
+} from '../records/clock-jumps';
+import type { LocalShift } from '../records/shift-log';
+import type { UserRecords } from '../records/user-records';
 
 /**
  * Compares the shift clock with the server's. The first result becomes the

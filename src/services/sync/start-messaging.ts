@@ -4,7 +4,7 @@ import { taskPagesApi } from '@crewlight/client-core/tasks/task-pages-api';
 import { startTaskSync } from '@crewlight/client-core/tasks/task-sync';
 import { runDuringSessions } from '../auth/run-during-sessions';
 import type { CoreRuntime } from '../core-runtime';
-import { startMessageAlerts } from './message-alerts';
+import { startMessageAlerts } from '../notifications/message-alerts';
 
 /** A suspended app's socket can still look connected, so checks continue at this interval. */
 const CONNECTED_CHECK_INTERVAL_MS = 5 * MINUTE_MS;

@@ -15,7 +15,7 @@ import type {
 } from '@crewlight/client-core/api/generated-api';
 import { COMPANY_ID } from './factories';
 
-export interface Account {
+interface Account {
   user: User;
   /** Null until the account is activated. */
   password: string | null;

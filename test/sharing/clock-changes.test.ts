@@ -82,7 +82,7 @@ it('corrects two clock changes that were made offline', async () => {
   expect(listFixMinutes(phone)).toEqual([0, 1, 2, 3]);
 });
 
-it('tells a clock change from a suspension in the same offline period', async () => {
+it('distinguishes a clock change from a suspension in the same offline period', async () => {
   const phone = await createPhoneOnShift();
   phone.setNetwork('offline');
   phone.changeDeviceClock(HOUR_MS);

@@ -102,7 +102,7 @@ it('stops sharing when the server has ended the shift', async () => {
   });
 });
 
-it('stops sharing when the server refuses the shift for good', async () => {
+it('stops sharing when the server permanently refuses the shift', async () => {
   const phone = await createPhoneOnShift({ network: 'offline' });
   refuseRequests(phone, '/shifts', createRequestError(409, 'dataDeleted'));
   phone.emitPosition();

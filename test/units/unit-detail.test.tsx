@@ -1,6 +1,8 @@
-import { encode } from '@googlemaps/polyline-codec';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { buildSampleTrack } from '../../client-core/test/support/track-factories';
+import {
+  buildLine,
+  buildSampleTrack,
+} from '../../client-core/test/support/track-factories';
 import {
   applyFix,
   buildLocatedUnit,
@@ -137,10 +139,7 @@ describe('Route', () => {
       getRoadRoute: () => ({
         distanceM: 1_500,
         durationS: 240,
-        polyline: encode([
-          [52.05, 7.35],
-          [52.059, 7.35],
-        ]),
+        polyline: buildLine(0, 1_000).encodedLine,
       }),
     });
     await pressButton('Route');

@@ -5,7 +5,7 @@ import {
   type RetentionPreview,
 } from '../api/generated-api';
 
-export interface RetentionProposal extends RetentionPreview {
+interface RetentionProposal extends RetentionPreview {
   retentionDays: number;
 }
 

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Unit } from '../api/generated-api';
 
 /** Translated by `chat.unavailable` (a sentence) and `chat.unavailableShort`. */
-export type UnavailableReason =
+type UnavailableReason =
   'removed' | 'noDriver' | 'basicPhone' | 'tracker' | 'deactivated';
 
 const REASONS_BY_SOURCE: Record<Unit['source'], UnavailableReason> = {

@@ -76,6 +76,10 @@ export function createQuantityFormatters(
     return minuteCount === 0 ? [hours] : [hours, minutes];
   }
 
+  function formatDuration(durationS: number): string {
+    return joinQuantities(...getDurationQuantities(durationS));
+  }
+
   return {
     getDistanceQuantity,
     getSpeedQuantity,
@@ -85,7 +89,9 @@ export function createQuantityFormatters(
       joinQuantities(getDistanceQuantity(distanceM)),
     formatSpeed: (speedKmh: number) =>
       joinQuantities(getSpeedQuantity(speedKmh)),
-    formatDuration: (durationS: number) =>
-      joinQuantities(...getDurationQuantities(durationS)),
+    formatDuration,
+    /** At least one minute, for a figure that is not accurate to seconds. */
+    formatApproximateDuration: (durationS: number) =>
+      formatDuration(Math.max(durationS, 60)),
   };
 }

@@ -1,3 +1,5 @@
+import type { Point } from '../geo/points';
+
 const MAX_BADGE_COUNT = 99;
 
 /** Returns the first letters of the first and last word of `name`. */
@@ -27,7 +29,7 @@ export function normalizeSearchText(text: string): string {
 }
 
 /** Five decimals resolve about one meter. */
-export function formatCoordinates(point: { lat: number; lon: number }): string {
+export function formatCoordinates(point: Point): string {
   return `${point.lat.toFixed(5)}, ${point.lon.toFixed(5)}`;
 }
 

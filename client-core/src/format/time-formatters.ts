@@ -53,6 +53,10 @@ export function createTimeFormatters(
     );
   }
 
+  function isSameDay(first: Time, second: Time): boolean {
+    return toMoment(first).isSame(second, 'day');
+  }
+
   /** `Today`, `Yesterday`, `Tomorrow`, or null for any other day. */
   function getRelativeDayName(time: Time, nowMs = Date.now()): string | null {
     switch (getDayOffset(time, nowMs)) {
@@ -96,7 +100,7 @@ export function createTimeFormatters(
 
   /** `16:34` today, otherwise `yesterday, 16:34` */
   function formatInlineTimestamp(time: Time, nowMs = Date.now()): string {
-    return getDayOffset(time, nowMs) === 0
+    return isSameDay(time, nowMs)
       ? formatTime(time)
       : formatInlineDayAndTime(time, nowMs);
   }
@@ -137,6 +141,7 @@ export function createTimeFormatters(
   }
 
   return {
+    isSameDay,
     formatTime,
     formatShortDate,
     formatLongDate,

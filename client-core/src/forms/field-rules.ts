@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 /** An entry of generated-constraints.ts. */
-export interface TextConstraints {
+interface TextConstraints {
   minLength?: number;
   maxLength?: number;
   pattern?: string;

@@ -1,8 +1,12 @@
 import type { TFunction } from 'i18next';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { setFormFailure } from '../forms/form-failure';
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { toApiFailure } from '../api/api-failure';
+import { getFailureMessage } from '../api/failure-message';
 
-/** Returns the handler that validates `form`, calls `onSubmit`, and shows its rejection on the form. */
+/**
+ * Returns the handler that validates `form` and calls `onSubmit`. A rejection
+ * appears on the field that the server named, otherwise as `errors.root`.
+ */
 export function createSubmitHandler<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   t: TFunction,
@@ -12,7 +16,11 @@ export function createSubmitHandler<Values extends FieldValues>(
     try {
       await onSubmit(values);
     } catch (error) {
-      setFormFailure(form, t, error);
+      const { field } = toApiFailure(error);
+      const isFormField = field !== undefined && field in values;
+      form.setError(isFormField ? (field as Path<Values>) : 'root', {
+        message: getFailureMessage(t, error),
+      });
     }
   });
 }

@@ -8,7 +8,7 @@ const DEBOUNCE_DELAY_MS = 250;
 const MIN_QUERY_LENGTH = 2;
 const MAX_QUERY_LENGTH = 200;
 
-export interface AddressSearch {
+interface AddressSearch {
   /** The previous results stay while `isSearching`. */
   results: GeocodeResult[];
   isSearching: boolean;

@@ -5,7 +5,7 @@ import { formatCoordinates } from '../format/text';
 import { formatAddress } from './address-text';
 import { roundPoint, type Point } from './points';
 
-export interface AddressLookup {
+interface AddressLookup {
   address: Address | null;
   /** The coordinates when the lookup fails. Null without a point and during the first lookup. */
   addressText: string | null;

@@ -7,8 +7,6 @@ import { useGetRoadRouteQuery, type RoadRoute } from '../api/generated-api';
 import { useFormatters } from '../format/formatters';
 import { decodePolyline, roundPoint, type Point } from './points';
 
-const MIN_DISPLAYED_DURATION_S = 60;
-
 export interface DecodedRoute {
   distanceM: number;
   durationS: number;
@@ -46,7 +44,7 @@ export function useRoadRoute(
   to: Point | null | undefined,
 ): RoadRouteLookup {
   const { t } = useTranslation();
-  const { formatDistance, formatDuration } = useFormatters();
+  const { formatDistance, formatApproximateDuration } = useFormatters();
   const { data, error, isFetching, refetch } = useGetRoadRouteQuery(
     from && to ? toRouteQuery(from, to) : skipToken,
   );
@@ -63,9 +61,7 @@ export function useRoadRoute(
       route &&
       t('geo.routeSummary', {
         distance: formatDistance(route.distanceM),
-        duration: formatDuration(
-          Math.max(route.durationS, MIN_DISPLAYED_DURATION_S),
-        ),
+        duration: formatApproximateDuration(route.durationS),
       }),
     isLoading: isFetching,
     errorMessage: failure && getFailureMessage(t, failure),

@@ -33,9 +33,9 @@ interface GeofenceFormValues {
 
 /** Returns the map's address for `shape`, or null when it has none. */
 function useShapeAddress(shape: GeofenceShape | null): string | null {
-  const settledShape = useDebouncedValue(shape, LOOKUP_DELAY_MS);
+  const debouncedShape = useDebouncedValue(shape, LOOKUP_DELAY_MS);
   const { address, addressText } = useAddress(
-    settledShape && getInteriorPoint(settledShape),
+    debouncedShape && getInteriorPoint(debouncedShape),
   );
   return address && address.precision !== 'coordinates' ? addressText : null;
 }

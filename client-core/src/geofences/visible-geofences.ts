@@ -68,12 +68,12 @@ export function findLabeledGeofences(
   }
   const labeledGeofences: MeasuredGeofence[] = [];
   for (const geofence of geofences) {
-    const hasSpace = labeledGeofences.every(
+    const hasClearance = labeledGeofences.every(
       ({ labelPoint }) =>
         getPixelDistance(labelPoint, geofence.labelPoint, zoom) >=
         MIN_LABEL_SPACING_PX,
     );
-    if (hasSpace) {
+    if (hasClearance) {
       labeledGeofences.push(geofence);
     }
   }

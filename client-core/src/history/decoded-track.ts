@@ -31,11 +31,11 @@ export interface StopPeriod extends PeriodBase {
   stop: TrackStop;
 }
 
-export interface GapPeriod extends PeriodBase {
+interface GapPeriod extends PeriodBase {
   type: 'gap';
 }
 
-export interface BreakPeriod extends PeriodBase {
+interface BreakPeriod extends PeriodBase {
   type: 'break';
   reason: TimelineBreak['reason'];
 }

@@ -5,7 +5,7 @@ export const MAX_RANGE_DAY_COUNT = 31;
 export const RANGE_PRESETS = ['today', 'yesterday', 'week', 'month'] as const;
 
 export type RangePreset = (typeof RANGE_PRESETS)[number];
-export type RangeProblem = 'reversed' | 'tooLong' | 'future';
+type RangeProblem = 'reversed' | 'tooLong' | 'future';
 
 /** ISO 8601 times. `from` is inclusive and `to` is exclusive. */
 export interface HistoryRange {

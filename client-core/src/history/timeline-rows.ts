@@ -49,8 +49,7 @@ function formatEndTime(
   { startMs, endMs }: TrackPeriod,
   formatters: Formatters,
 ): string {
-  return formatters.formatShortDate(startMs) ===
-    formatters.formatShortDate(endMs)
+  return formatters.isSameDay(startMs, endMs)
     ? formatters.formatTime(endMs)
     : formatters.formatInlineDayAndTime(endMs);
 }

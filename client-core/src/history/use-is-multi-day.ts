@@ -3,6 +3,5 @@ import type { DecodedTrack } from './decoded-track';
 
 /** True when a time in `track` is ambiguous without its date. */
 export function useIsMultiDay({ startMs, endMs }: DecodedTrack): boolean {
-  const { formatShortDate } = useFormatters();
-  return formatShortDate(startMs) !== formatShortDate(endMs);
+  return !useFormatters().isSameDay(startMs, endMs);
 }

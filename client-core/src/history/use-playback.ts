@@ -21,7 +21,7 @@ export const PLAYBACK_SPEEDS = [1, 4, 16] as const;
 export type PlaybackSpeed = (typeof PLAYBACK_SPEEDS)[number];
 
 const STEP_INTERVAL_MS = 200;
-/** A drag across a long track requests only the window in which it rests. */
+/** A drag across a long track requests only the window in which it stops. */
 const WINDOW_DEBOUNCE_MS = 120;
 
 type OptionalTrack = DecodedTrack | null | undefined;

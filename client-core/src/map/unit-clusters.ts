@@ -15,7 +15,7 @@ export const MAX_MARKER_COUNT = 120;
 /** Markers closer than this would overlap. */
 const CLUSTER_RADIUS_PX = 48;
 const CELL_SIZE_PX = CLUSTER_RADIUS_PX / 2;
-/** A press this close to a marker or a unit is about it. */
+/** A press within this distance selects a marker or a unit. */
 const PRESS_RADIUS_PX = 32;
 /** Markers just outside the viewport are mounted before a pan reveals them. */
 const VIEWPORT_MARGIN_RATIO = 0.25;
@@ -150,7 +150,7 @@ export function getUnitPoints(units: readonly Unit[]): Point[] {
     .filter(position => position !== null);
 }
 
-/** Returns the units that have room for a name under their marker. A crowded map has no names. */
+/** Returns the units whose marker is LABEL_CLEARANCE_PX from every other, and none above MAX_LABELED_MARKER_COUNT markers. */
 export function findLabeledUnitIds(
   clusters: readonly UnitCluster[],
   zoom: number,
@@ -158,13 +158,13 @@ export function findLabeledUnitIds(
   if (clusters.length > MAX_LABELED_MARKER_COUNT) {
     return [];
   }
-  const hasRoom = (cluster: UnitCluster) =>
+  const hasClearance = (cluster: UnitCluster) =>
     clusters.every(
       other =>
         other === cluster ||
         getPixelDistance(cluster, other, zoom) > LABEL_CLEARANCE_PX,
     );
   return clusters
-    .filter(cluster => cluster.unitIds.length === 1 && hasRoom(cluster))
+    .filter(cluster => cluster.unitIds.length === 1 && hasClearance(cluster))
     .map(({ id }) => id);
 }

@@ -1,5 +1,5 @@
-import { useSession } from '../session/session-context';
 import { useTranslation } from 'react-i18next';
+import { useSession } from '../session/session-context';
 
 /** A user without a unit has no location, so their log holds only password resets. */
 export function useAccessLogTitle(): string {

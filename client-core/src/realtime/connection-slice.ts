@@ -4,7 +4,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 
-export interface ConnectionState {
+interface ConnectionState {
   /** `connecting` lasts only until the first attempt succeeds or fails. */
   socketState: 'connecting' | 'connected' | 'disconnected';
   /** Server time minus device time. */

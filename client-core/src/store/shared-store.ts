@@ -10,7 +10,7 @@ import type { sharedReducers } from './shared-reducers';
 
 export type SharedState = StateFromReducersMapObject<typeof sharedReducers>;
 
-export type SharedDispatch = ThunkDispatch<
+type SharedDispatch = ThunkDispatch<
   SharedState,
   ServerConnection,
   UnknownAction

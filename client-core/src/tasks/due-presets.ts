@@ -5,7 +5,7 @@ const ROUNDING_STEP_MS = 5 * MINUTE_MS;
 const WORKDAY_START_HOUR = 9;
 const WORKDAY_END_HOUR = 17;
 
-export interface DuePreset {
+interface DuePreset {
   /** Translated by `tasks.duePreset`. */
   name: 'inOneHour' | 'inTwoHours' | 'endOfDay' | 'tomorrowMorning';
   dueAt: string;

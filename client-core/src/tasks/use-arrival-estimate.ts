@@ -8,7 +8,8 @@ import { getTargetPoint } from './task-target';
 /** Returns the text for an accepted task's estimated arrival, or null without an estimate. */
 export function useArrivalEstimate(task: CurrentTask) {
   const { t } = useTranslation();
-  const { formatTime, formatDistance, formatDuration } = useFormatters();
+  const { formatTime, formatDistance, formatApproximateDuration } =
+    useFormatters();
   const isEnRoute =
     task.state === 'accepted' &&
     !task.isUploadPending &&
@@ -29,6 +30,6 @@ export function useArrivalEstimate(task: CurrentTask) {
     return { isLate, text: t('tasks.arrival.onTime', { time, distance }) };
   }
   const delayMs = Date.parse(arrivalAt) - Date.parse(task.dueAt);
-  const delay = formatDuration(Math.max(delayMs, MINUTE_MS) / SECOND_MS);
+  const delay = formatApproximateDuration(delayMs / SECOND_MS);
   return { isLate, text: t('tasks.arrival.late', { time, delay }) };
 }

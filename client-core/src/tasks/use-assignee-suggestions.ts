@@ -15,12 +15,10 @@ export interface AssigneeSuggestionView {
 /** Lists the on-shift employees who can reach `target` soonest. */
 export function useAssigneeSuggestions(target: Point | null) {
   const { t } = useTranslation();
-  const { formatDistance, formatDuration } = useFormatters();
+  const { formatDistance, formatApproximateDuration } = useFormatters();
   const { currentData, isError } = useSuggestAssigneesQuery(
     target ?? skipToken,
-    {
-      refetchOnMountOrArgChange: true,
-    },
+    { refetchOnMountOrArgChange: true },
   );
   const suggestions = (currentData ?? []).map(
     ({
@@ -31,7 +29,7 @@ export function useAssigneeSuggestions(target: Point | null) {
     }): AssigneeSuggestionView => ({
       unitId,
       durationText:
-        durationS === null ? null : formatDuration(Math.max(durationS, 60)),
+        durationS === null ? null : formatApproximateDuration(durationS),
       distanceText: formatDistance(distanceM),
       workloadText:
         openTaskCount === 0

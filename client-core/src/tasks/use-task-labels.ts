@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Task } from '../api/generated-api';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../format/durations';
+import { HOUR_MS, SECOND_MS } from '../format/durations';
 import { useFormatters } from '../format/formatters';
 import { useServerTimeMs } from '../hooks/use-server-time';
 import { isTaskOpen, isTaskOverdue } from './task-states';
@@ -9,7 +9,8 @@ const COUNTDOWN_DURATION_MS = 2 * HOUR_MS;
 
 export function useTaskLabels(task: Task) {
   const { t } = useTranslation();
-  const { formatTime, formatInlineTimestamp, formatDuration } = useFormatters();
+  const { formatTime, formatInlineTimestamp, formatApproximateDuration } =
+    useFormatters();
   const nowMs = useServerTimeMs(30 * SECOND_MS);
   const isOverdue = isTaskOverdue(task, nowMs);
 
@@ -22,13 +23,13 @@ export function useTaskLabels(task: Task) {
     if (!isTaskOpen(task) || remainingMs > COUNTDOWN_DURATION_MS) {
       return formatDueTime(dueAt);
     }
-    const durationMs = Math.max(Math.abs(remainingMs), MINUTE_MS);
+    const durationMs = Math.abs(remainingMs);
     return t(isOverdue ? 'tasks.due.overdue' : 'tasks.due.soon', {
       time:
-        Math.abs(remainingMs) > COUNTDOWN_DURATION_MS
+        durationMs > COUNTDOWN_DURATION_MS
           ? formatInlineTimestamp(dueAt, nowMs)
           : formatTime(dueAt),
-      duration: formatDuration(durationMs / SECOND_MS),
+      duration: formatApproximateDuration(durationMs / SECOND_MS),
     });
   }
 

@@ -3,7 +3,7 @@ import type { Task } from '../api/generated-api';
 import { useFormatters } from '../format/formatters';
 import { getTaskSteps, type TaskStep } from './task-states';
 
-export interface LabeledTaskStep extends TaskStep {
+interface LabeledTaskStep extends TaskStep {
   label: string;
   timeText: string | null;
   /** Null when the task was sent today. */
@@ -12,9 +12,8 @@ export interface LabeledTaskStep extends TaskStep {
 
 export function useTaskSteps(task: Task): LabeledTaskStep[] {
   const { t } = useTranslation();
-  const { formatTime, formatShortDate } = useFormatters();
-  const isFromToday =
-    formatShortDate(task.createdAt) === formatShortDate(Date.now());
+  const { formatTime, formatShortDate, isSameDay } = useFormatters();
+  const isFromToday = isSameDay(task.createdAt, Date.now());
   return getTaskSteps(task).map(({ state, occurredAt }) => ({
     state,
     occurredAt,

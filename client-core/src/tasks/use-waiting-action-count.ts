@@ -4,7 +4,7 @@ import { selectSocketState } from '../realtime/connection-slice';
 import { useSharedSelector } from '../store/shared-store';
 import { useQueuedTaskActions } from './use-queued-task-actions';
 
-/** An upload that finishes within this time is not worth a notice. */
+/** An upload that finishes within this time shows no notice. */
 const NOTICE_DELAY_MS = 2 * SECOND_MS;
 
 /** Counts the user's task actions that could not be sent at once. */

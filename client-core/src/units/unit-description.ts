@@ -100,7 +100,7 @@ export function describeUnit(unit: Unit, context: DescriptionContext) {
       t('units.accuracyRadius', {
         distance: formatters.formatDistance(lastFix.accuracyM),
       }),
-    /** The last fix is too coarse to draw. useUnitAddress words it. */
+    /** The last fix is too coarse to draw. useUnitAddress returns its text. */
     isApproximate: lastFix?.isDrawn === false,
   };
 }

@@ -13,7 +13,7 @@ interface SearchEntry {
 }
 
 /** The lookup structures of a unit list. Position updates leave them valid. */
-export interface UnitIndex {
+interface UnitIndex {
   unitIndexesById: Map<string, number>;
   /** Sorted by name. */
   searchEntries: SearchEntry[];

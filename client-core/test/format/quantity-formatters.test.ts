@@ -1,4 +1,4 @@
-import { buildFormatters } from './build-formatters';
+import { buildFormatters } from '../support/build-formatters';
 
 describe('formatDistance', () => {
   it.each([

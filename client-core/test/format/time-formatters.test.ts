@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/format/durations';
-import { buildFormatters } from './build-formatters';
+import { buildFormatters } from '../support/build-formatters';
 
 const NOW_MS = Date.parse('2027-01-15T12:00:00+01:00');
 const TODAY = '2027-01-15T08:05:00+01:00';

@@ -57,7 +57,7 @@ it('has one row for a track that is a single fix', () => {
   ).toMatchObject([{ type: 'end' }]);
 });
 
-it('words a pause differently from missing data', () => {
+it('describes a pause differently from missing data', () => {
   const rows = buildRows({
     timeline: [{ type: 'break', reason: 'paused', ...buildPeriod(0, 43) }],
   });

@@ -1,15 +1,8 @@
-import { createFormatters } from '../../src/format/formatters';
 import { createI18n } from '../../src/locales/i18n';
-
-const { t } = createI18n('en');
+import { buildFormatters } from './build-formatters';
 
 /** English, kilometers and UTC. */
 export const textContext = {
-  t,
-  formatters: createFormatters({
-    t,
-    language: 'en',
-    timeZone: 'UTC',
-    distanceUnit: 'kilometers',
-  }),
+  t: createI18n('en').t,
+  formatters: buildFormatters({ timeZone: 'UTC' }),
 };

@@ -46,7 +46,7 @@ function buildAddress(name: string) {
   };
 }
 
-function buildLine(startM: number, endM: number) {
+export function buildLine(startM: number, endM: number) {
   const points = [getOffsetPoint(startM), getOffsetPoint(endM)];
   return {
     distanceM: endM - startM,

@@ -1,8 +1,8 @@
 import {
   createBufferedEventEmitter,
   createEventEmitter,
+  type Unsubscribe,
 } from '../../../src/services/event-emitter';
-import type { Unsubscribe } from '../../../src/services/event-emitter';
 import type {
   AlertContent,
   AlertTarget,

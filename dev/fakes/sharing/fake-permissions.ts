@@ -1,5 +1,7 @@
-import { createEventEmitter } from '../../../src/services/event-emitter';
-import type { Unsubscribe } from '../../../src/services/event-emitter';
+import {
+  createEventEmitter,
+  type Unsubscribe,
+} from '../../../src/services/event-emitter';
 import type {
   PermissionName,
   PermissionService,

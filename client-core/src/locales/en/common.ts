@@ -25,9 +25,9 @@ export const common = {
   role: { admin: 'Admin', manager: 'Manager', employee: 'Employee' },
   validation: {
     required: 'Fill in this field.',
-    minLength: 'Use at least {{limit}} characters.',
-    maxLength: 'Use at most {{limit}} characters.',
+    minLength: 'Use at least {{limit, number}} characters.',
+    maxLength: 'Use at most {{limit, number}} characters.',
     pattern: 'This is not in the right format.',
-    range: 'Enter a number from {{minimum}} to {{maximum}}.',
+    range: 'Enter a number from {{minimum, number}} to {{maximum, number}}.',
   },
 } as const;

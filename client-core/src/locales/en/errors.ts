@@ -68,9 +68,9 @@ export const errors = {
   spreadsheetLegacyOrEncrypted:
     'This is an old XLS file, or it has a password. Save it as XLSX without a password.',
   spreadsheetNotUtf8:
-    'This file isn’t UTF-8 text, so names could come out wrong. Save it as “CSV UTF-8” or as XLSX.',
+    'This file is not UTF-8 text, so names could come out wrong. Save it as “CSV UTF-8” or as XLSX.',
   spreadsheetTypeUnsupported:
-    'This type of file can’t be imported. Save it as XLSX or CSV.',
+    'This type of file cannot be imported. Save it as XLSX or CSV.',
 
   reportTooLarge:
     'This is too much to show at once. Choose a shorter period or fewer units.',

@@ -7,8 +7,8 @@ export const imports = {
     choose: 'Choose a file',
     limits: 'Up to 10,000 rows and 5 MB',
     tooLarge:
-      'This file is larger than 5 MB. Split it, or remove the sheets and pictures that you don’t need.',
-    unreadable: 'This file can’t be opened. Choose a CSV or XLSX file.',
+      'This file is larger than 5 MB. Split it, or remove the sheets and pictures that you do not need.',
+    unreadable: 'This file cannot be opened. Choose a CSV or XLSX file.',
     checking: 'Checking the rows…',
     replace: 'Choose another file',
     nothingSaved: 'Nothing has been saved',
@@ -116,30 +116,30 @@ export const imports = {
     multipleIdentifiers:
       'A row takes only one of login, device ID and phone number. Clear the others.',
     roleWithoutLogin: 'Only someone with a login can be a manager or an admin.',
-    vehicleWithLogin: 'A vehicle can’t have a login. Give it a device ID.',
+    vehicleWithLogin: 'A vehicle cannot have a login. Give it a device ID.',
     duplicate: 'Row {{firstRowNumber}} has the same value.',
     taken:
       'Already in use. Delete the row if you added it before, or enter another value.',
     cellWithoutHeader:
       'This value is in a column without a heading. In a CSV file, put quotes around a name that contains a comma.',
     unclosedQuote:
-      'A quote mark opens here and never closes, so the rows below can’t be read.',
+      'A quote mark opens here and never closes, so the rows below cannot be read.',
   },
   invalidValue: {
-    name: 'This name has a character that can’t be saved. Type it again.',
-    login: 'A login can’t contain spaces or hidden characters.',
+    name: 'This name has a character that cannot be saved. Type it again.',
+    login: 'A login cannot contain spaces or hidden characters.',
     deviceId: 'Use only letters, digits and . : _ -',
     phoneNumber:
       'Enter the whole number with + and its country code, like +44 7700 900461.',
     role: 'Use Employee, Manager or Admin.',
     kind: 'Use Employee or Vehicle.',
-    team: 'This name has a character that can’t be saved. Type it again.',
+    team: 'This name has a character that cannot be saved. Type it again.',
   },
   result: {
     title: 'Import complete',
     codesTitle: 'Download the invitation codes now',
     codesDescription:
-      'You can’t get them later. Each code sets one password and lasts 7 days.',
+      'You cannot get them later. Each code sets one password and lasts 7 days.',
     download: { xlsx: 'Download for Excel', csv: 'Download CSV' },
     consentTitle: 'Consent texts are on their way',
     consentDescription:

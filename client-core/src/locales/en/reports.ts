@@ -3,7 +3,7 @@ export const reports = {
   timeZone: 'Days and times in {{timeZone}}',
   total: 'Total',
   view: { label: 'Group rows', unitTotals: 'By unit' },
-  openHistory: 'Open History',
+  openHistory: 'Open history',
   openHistoryOf: 'History of {{name}}, {{time}}',
   showRows: 'Show details',
   showRowsOf: 'Show details for {{name}}',

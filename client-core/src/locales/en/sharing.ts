@@ -92,7 +92,7 @@ export const sharing = {
     noSignal: {
       title: 'No position for a few minutes',
       description:
-        'This happens indoors and underground. Sharing continues by itself.',
+        'This happens indoors and underground. Sharing resumes automatically.',
     },
     interrupted: {
       title: 'Sharing was interrupted',
@@ -111,7 +111,7 @@ export const sharing = {
     longShift: {
       title: 'Still working?',
       description:
-        'Your shift has run for over 12 hours. It ends by itself at 16.',
+        'Your shift has run for over 12 hours. It ends automatically after 16 hours.',
     },
     timeLimit: {
       title: 'Your shift ended after 16 hours',

@@ -13,7 +13,7 @@ export const teams = {
   create: 'New team',
   createFirst: 'Create a team',
   edit: 'Edit team',
-  showOnMap: 'Show on map',
+  showOnMap: 'Show on the map',
   name: 'Team name',
   members: 'Members',
   personCount_one: '{{count, number}} person',
@@ -36,7 +36,7 @@ export const teams = {
     saved: '{{name}} saved',
   },
   recipients: {
-    selectAll: 'Whole team {{total}}',
+    selectAll: 'Whole team {{total, number}}',
     empty: 'Nobody in this team uses the app',
   },
   removal: {

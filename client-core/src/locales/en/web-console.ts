@@ -36,8 +36,8 @@ export const webConsole = {
   },
   unitPicker: {
     selection: '{{label}}: {{name}}',
-    omitted_one: '{{count}} more. Type to narrow the list.',
-    omitted_other: '{{count}} more. Type to narrow the list.',
+    omitted_one: '{{count, number}} more. Type to narrow the list.',
+    omitted_other: '{{count, number}} more. Type to narrow the list.',
   },
   map: {
     label: 'Map',
@@ -73,7 +73,7 @@ export const webConsole = {
     noUnit: {
       title: 'Whose history?',
       description:
-        'Choose a person or a vehicle above to see their route and stops.',
+        'Choose a person or a vehicle above to see their track and stops.',
     },
     endpoint: {
       first: 'First · {{time}}',

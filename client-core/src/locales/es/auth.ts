@@ -12,7 +12,7 @@ export const auth = {
   activation: {
     title: 'Activa tu cuenta',
     description:
-      'Escribe el código que te dio administración y elige tu contraseña. Si la olvidaste, pide un código nuevo.',
+      'Escribe el código que te dio tu administrador y elige tu contraseña. Si la olvidaste, pide un código nuevo.',
     code: 'Código de invitación',
     password: 'Contraseña nueva',
     submit: 'Activar y entrar',

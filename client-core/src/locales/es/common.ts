@@ -22,12 +22,16 @@ export const common = {
     confirm: 'Descartar',
     cancel: 'Seguir editando',
   },
-  role: { admin: 'Admin', manager: 'Responsable', employee: 'Personal' },
+  role: {
+    admin: 'Admin',
+    manager: 'Responsable',
+    employee: 'Personal de campo',
+  },
   validation: {
     required: 'Completa este campo.',
-    minLength: 'Usa al menos {{limit}} caracteres.',
-    maxLength: 'Usa como máximo {{limit}} caracteres.',
+    minLength: 'Usa al menos {{limit, number}} caracteres.',
+    maxLength: 'Usa como máximo {{limit, number}} caracteres.',
     pattern: 'El formato no es correcto.',
-    range: 'Escribe un número entre {{minimum}} y {{maximum}}.',
+    range: 'Escribe un número entre {{minimum, number}} y {{maximum, number}}.',
   },
 };

@@ -16,7 +16,7 @@ export const errors = {
   companySuspended: 'El servicio no está activo para tu empresa.',
   invalidCredentials: 'El usuario o la contraseña no son correctos.',
   invalidActivationCode:
-    'El código es incorrecto, ya se usó o caducó. Pide otro a administración.',
+    'El código es incorrecto, ya se usó o caducó. Pide otro a tu administrador.',
   wrongPassword: 'Esta no es tu contraseña actual.',
   databaseUnavailable:
     'Crewlight no está disponible ahora. Inténtalo en un momento.',
@@ -28,10 +28,10 @@ export const errors = {
   deviceIdTaken: 'Ya hay un localizador registrado con este ID.',
   phoneNumberTaken: 'Este número ya está registrado.',
   lastAdmin:
-    'Tu empresa necesita a alguien con el rol Admin. Dáselo antes a otra persona.',
+    'Tu empresa necesita un administrador. Nombra antes a otra persona.',
   userDeactivated: 'Esta cuenta está desactivada. Reactívala primero.',
   consentRequestTooSoon:
-    'Solo se puede enviar un SMS de permiso por hora. Inténtalo más tarde.',
+    'Solo se puede enviar un SMS de consentimiento por hora. Inténtalo más tarde.',
   consentAlreadyGranted:
     'Su titular ya aceptó la localización de este teléfono.',
   deletionRequestResolved: 'Otra persona ya respondió a esta solicitud.',
@@ -86,7 +86,7 @@ export const errors = {
   invalidTransition: 'Esta tarea ya cambió de estado.',
   notTaskCreator: 'Solo quien envió esta tarea puede cancelarla.',
   notTaskAssignee: 'Esta tarea está asignada a otra persona.',
-  notVehicle: 'Solo se puede asignar quién conduce a un vehículo.',
+  notVehicle: 'Solo un vehículo puede tener conductor.',
   notEmployee: 'Solo puede conducir el personal con una cuenta activa.',
 
   teamNameTaken: 'Ya hay otro equipo con este nombre.',

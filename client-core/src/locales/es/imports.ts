@@ -34,7 +34,7 @@ export const imports = {
     },
     phoneNumber: {
       content:
-        'El número. Añade un teléfono básico y pide permiso a su titular por SMS.',
+        'El número. Añade un teléfono básico y pide el consentimiento a su titular por SMS.',
       example: '+44 7700 900461',
     },
     role: {
@@ -161,9 +161,9 @@ export const imports = {
     codesDescription:
       'No podrás obtenerlos después. Cada código sirve para crear una contraseña y dura 7 días.',
     download: { xlsx: 'Descargar para Excel', csv: 'Descargar CSV' },
-    consentTitle: 'Los SMS de permiso están en camino',
+    consentTitle: 'Los SMS de consentimiento están en camino',
     consentDescription:
-      'Cada teléfono básico muestra «Esperando permiso» hasta que su titular acepte.',
+      'Cada teléfono básico muestra «Falta consentimiento» hasta que su titular acepte.',
     viewUnits: 'Ver unidades',
     restart: 'Importar otro archivo',
   },

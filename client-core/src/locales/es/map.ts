@@ -11,8 +11,8 @@ export const map = {
   nearAddress: 'Cerca de {{address}}',
   loadingUnits: 'Cargando unidades',
   notOnMap: {
-    chip: 'Fuera del mapa ({{total}})',
-    title: 'Fuera del mapa',
+    chip: 'Sin ubicar ({{total}})',
+    title: 'Sin ubicar',
     description: 'Aún sin posición, o solo con una aproximada',
   },
   unavailable: {

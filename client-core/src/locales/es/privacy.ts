@@ -9,7 +9,7 @@ export const privacy = {
     notAccepted:
       'Te pediremos que aceptes esta versión antes de tu próximo turno',
     standardText:
-      'La app comparte tu ubicación, velocidad y nivel de batería con tu empresa solo durante un turno que tú inicias. Puedes pausarlo o terminarlo cuando quieras, y nadie más puede activar el envío de tu ubicación.\n\nMientras la compartes, tu teléfono muestra un aviso. Responsables y admins te ven en el mapa en vivo y pueden abrir tu historial. En Ajustes puedes ver quién lo abrió.\n\nUn vehículo de empresa con localizador transmite su posición a todas horas.\n\nEn Ajustes puedes descargar tus datos o pedir que se eliminen.',
+      'La app comparte tu ubicación, velocidad y nivel de batería con tu empresa solo durante un turno que tú inicias. Puedes pausarlo o terminarlo cuando quieras, y nadie más puede activar el envío de tu ubicación.\n\nMientras la compartes, tu teléfono muestra un aviso. Responsables y administradores te ven en el mapa en vivo y pueden abrir tu historial. En Ajustes puedes ver quién lo abrió.\n\nUn vehículo de empresa con localizador transmite su posición a todas horas.\n\nEn Ajustes puedes descargar tus datos o pedir que se eliminen.',
   },
   access: {
     title: 'Quién vio mi ubicación',
@@ -41,7 +41,7 @@ export const privacy = {
   deletion: {
     title: 'Eliminar mis datos',
     description:
-      'Puedes pedir a {{company}} que elimine lo que Crewlight ha registrado sobre ti. Administración responde en un plazo de 30 días.',
+      'Puedes pedir a {{company}} que elimine lo que Crewlight ha registrado sobre ti. Un administrador responde en un plazo de 30 días.',
     scope: {
       title: 'Qué se elimina',
       locations: 'Tus posiciones y turnos',
@@ -53,7 +53,7 @@ export const privacy = {
     action: 'Solicitar eliminación',
     confirmTitle: '¿Pedir que se eliminen tus datos?',
     confirmDescription:
-      'Cuando administración complete la solicitud, tus posiciones, turnos, tareas y mensajes se eliminarán para siempre.',
+      'Cuando un administrador complete la solicitud, tus posiciones, turnos, tareas y mensajes se eliminarán para siempre.',
     confirm: 'Enviar solicitud',
     state: { pending: 'Pendiente', done: 'Completada', rejected: 'Rechazada' },
     pending: {

@@ -16,11 +16,11 @@ export const sharing = {
   },
   status: {
     offShift: {
-      title: 'No compartes ubicación',
+      title: 'No compartes tu ubicación',
       description: 'Tu turno no ha empezado',
     },
     ended: {
-      title: 'No compartes ubicación',
+      title: 'No compartes tu ubicación',
       description: 'Tu turno terminó a las {{time}}',
     },
     otherPhone: {
@@ -32,7 +32,7 @@ export const sharing = {
       description: 'Tus responsables ven «En pausa»',
     },
     blocked: {
-      title: 'No compartes ubicación',
+      title: 'No compartes tu ubicación',
       description: 'Tu turno sigue en curso',
     },
     sharing: {
@@ -103,7 +103,7 @@ export const sharing = {
         'Crewlight se cerró durante tu turno y a tu recorrido le falta un tramo.',
     },
     stopped: {
-      title: 'Dejaste de compartir ubicación',
+      title: 'Tu ubicación dejó de compartirse',
       description: 'Tu turno sigue en curso. Abre Crewlight para continuar.',
     },
     droppedFixes: {
@@ -114,7 +114,7 @@ export const sharing = {
     longShift: {
       title: '¿Sigues trabajando?',
       description:
-        'Tu turno lleva más de 12 horas. Terminará solo al cumplir 16.',
+        'Tu turno lleva más de 12 horas. Terminará automáticamente al cumplir 16.',
     },
     timeLimit: {
       title: 'Tu turno terminó tras 16 horas',
@@ -123,7 +123,7 @@ export const sharing = {
     endedByServer: {
       title: 'Tu turno se dio por terminado',
       description:
-        'Iniciaste uno en otro teléfono o administración cambió tu cuenta.',
+        'Iniciaste uno en otro teléfono o un administrador cambió tu cuenta.',
     },
     clockChanged: {
       title: 'Tu turno se dio por terminado',

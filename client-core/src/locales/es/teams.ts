@@ -40,7 +40,7 @@ export const teams = {
     saved: 'Se guardó el equipo {{name}}',
   },
   recipients: {
-    selectAll: 'Todo el equipo {{total}}',
+    selectAll: 'Todo el equipo {{total, number}}',
     empty: 'Nadie de este equipo usa la app',
   },
   removal: {

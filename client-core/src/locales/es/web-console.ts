@@ -16,7 +16,7 @@ export const webConsole = {
   },
   forbidden: {
     title: 'Tu rol no tiene acceso a esta página',
-    description: 'Habla con administración si la necesitas para tu trabajo.',
+    description: 'Habla con tu administrador si la necesitas para tu trabajo.',
   },
   notFound: {
     title: 'Página no encontrada',
@@ -46,9 +46,9 @@ export const webConsole = {
   },
   unitPicker: {
     selection: '{{label}}: {{name}}',
-    omitted_one: '{{count}} más. Escribe para acotar la lista.',
-    omitted_many: '{{count}} más. Escribe para acotar la lista.',
-    omitted_other: '{{count}} más. Escribe para acotar la lista.',
+    omitted_one: '{{count, number}} más. Escribe para acotar la lista.',
+    omitted_many: '{{count, number}} más. Escribe para acotar la lista.',
+    omitted_other: '{{count, number}} más. Escribe para acotar la lista.',
   },
   map: {
     label: 'Mapa',

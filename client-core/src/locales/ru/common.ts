@@ -25,9 +25,9 @@ export const common = {
   role: { admin: 'Администратор', manager: 'Диспетчер', employee: 'Сотрудник' },
   validation: {
     required: 'Заполните это поле.',
-    minLength: 'Введите не менее {{limit}} символов.',
-    maxLength: 'Введите не более {{limit}} символов.',
+    minLength: 'Введите не менее {{limit, number}} символов.',
+    maxLength: 'Введите не более {{limit, number}} символов.',
     pattern: 'Неверный формат.',
-    range: 'Введите число от {{minimum}} до {{maximum}}.',
+    range: 'Введите число от {{minimum, number}} до {{maximum, number}}.',
   },
 };

@@ -19,7 +19,7 @@ export const geofences = {
   cornerCount_other: '{{count}} вершины',
   alertsOn: 'События включены',
   alertsOff: 'События выключены',
-  sendTask: 'Поставить задачу',
+  sendTask: 'Выдать задачу',
   empty: {
     title: 'Геозон пока нет',
     description:

@@ -28,8 +28,8 @@ export const history = {
   fitTrack: 'Показать весь трек',
   summary: { distance: 'Пробег', movingTime: 'В пути', stops: 'Стоянки' },
   empty: {
-    title: 'Перемещений не записано',
-    description: 'Выберите другой день или период подлиннее.',
+    title: 'Перемещений не зафиксировано',
+    description: 'Выберите другой день или увеличьте период.',
   },
   playback: {
     play: 'Воспроизвести',

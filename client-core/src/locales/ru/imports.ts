@@ -1,7 +1,7 @@
 export const imports = {
   title: 'Импорт',
   upload: {
-    title: 'Добавьте людей, трекеры и простые телефоны за один раз',
+    title: 'Добавьте людей, трекеры и кнопочные телефоны за один раз',
     description:
       'Перетащите сюда файл CSV или XLSX. Перед сохранением вы проверите все строки.',
     choose: 'Выбрать файл',
@@ -34,7 +34,7 @@ export const imports = {
     },
     phoneNumber: {
       content:
-        'Номер. Добавляет простой телефон и запрашивает согласие по SMS.',
+        'Номер. Добавляет кнопочный телефон и запрашивает согласие по SMS.',
       example: '+44 7700 900461',
     },
     role: {
@@ -73,7 +73,11 @@ export const imports = {
     emptyCell: 'Пусто',
     wholeRow: 'Вся строка',
   },
-  source: { app: 'Приглашение', tracker: 'Трекер', network: 'Простой телефон' },
+  source: {
+    app: 'Приглашение',
+    tracker: 'Трекер',
+    network: 'Кнопочный телефон',
+  },
   count: {
     app_one: '{{count, number}} приглашение',
     app_few: '{{count, number}} приглашения',
@@ -83,10 +87,10 @@ export const imports = {
     tracker_few: '{{count, number}} трекера',
     tracker_many: '{{count, number}} трекеров',
     tracker_other: '{{count, number}} трекера',
-    network_one: '{{count, number}} простой телефон',
-    network_few: '{{count, number}} простых телефона',
-    network_many: '{{count, number}} простых телефонов',
-    network_other: '{{count, number}} простых телефона',
+    network_one: '{{count, number}} кнопочный телефон',
+    network_few: '{{count, number}} кнопочных телефона',
+    network_many: '{{count, number}} кнопочных телефонов',
+    network_other: '{{count, number}} кнопочных телефона',
     newTeam_one: '{{count, number}} новая команда',
     newTeam_few: '{{count, number}} новые команды',
     newTeam_many: '{{count, number}} новых команд',
@@ -168,7 +172,7 @@ export const imports = {
     download: { xlsx: 'Скачать для Excel', csv: 'Скачать CSV' },
     consentTitle: 'SMS с запросом согласия отправляются',
     consentDescription:
-      'Пока согласие не получено, у простого телефона статус «Ждём согласия».',
+      'Пока согласие не получено, у кнопочного телефона статус «Ждём согласия».',
     viewUnits: 'К объектам',
     restart: 'Импортировать ещё файл',
   },

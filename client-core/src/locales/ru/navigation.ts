@@ -14,7 +14,7 @@ export const navigation = {
   tabWithUnread_other: '{{label}}, непрочитанных: {{count}}',
   newTask: 'Поручить',
   startShift: 'На смену',
-  stopShift: 'Закончить',
+  stopShift: 'Завершить',
   crash: {
     title: 'Что-то пошло не так',
     description: 'Этот экран перестал работать. Перезапустите Crewlight.',

@@ -44,7 +44,7 @@ export const teams = {
     saved: 'Команда «{{name}}» сохранена',
   },
   recipients: {
-    selectAll: 'Вся команда {{total}}',
+    selectAll: 'Вся команда {{total, number}}',
     empty: 'В этой команде никто не пользуется приложением',
   },
   removal: {

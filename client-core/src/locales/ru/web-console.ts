@@ -40,10 +40,10 @@ export const webConsole = {
   },
   unitPicker: {
     selection: '{{label}}: {{name}}',
-    omitted_one: 'Ещё {{count}}. Уточните поиск.',
-    omitted_few: 'Ещё {{count}}. Уточните поиск.',
-    omitted_many: 'Ещё {{count}}. Уточните поиск.',
-    omitted_other: 'Ещё {{count}}. Уточните поиск.',
+    omitted_one: 'Ещё {{count, number}}. Уточните поиск.',
+    omitted_few: 'Ещё {{count, number}}. Уточните поиск.',
+    omitted_many: 'Ещё {{count, number}}. Уточните поиск.',
+    omitted_other: 'Ещё {{count, number}}. Уточните поиск.',
   },
   map: {
     label: 'Карта',
@@ -92,7 +92,7 @@ export const webConsole = {
     },
     noData: 'Нет данных',
     playbackSpeed: 'Скорость воспроизведения',
-    playbackHint: 'Запустите воспроизведение или ведите по графику',
+    playbackHint: 'Запустите воспроизведение или проведите по графику',
     accuracy: 'Точность ±{{distance}}',
     battery: 'Заряд {{percent}}%',
   },

@@ -23,8 +23,10 @@ function exposeStore() {
         (next, enhance) => enhance(next),
         createStore,
       );
-      window.consoleStore = createEnhancedStore(...parameters);
-      return window.consoleStore;
+      const store = createEnhancedStore(...parameters);
+      // The later stores belong to Recharts.
+      window.consoleStore ??= store;
+      return store;
     };
 }
 

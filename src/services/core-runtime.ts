@@ -19,7 +19,7 @@ import {
   type SessionService,
 } from './auth/session-service';
 import { createStoreI18n } from './store-i18n';
-import { subscribeToHomeQueries } from './sync/home-queries';
+import { subscribeToSessionQueries } from './sync/session-queries';
 import { createSyncScheduler, type SyncScheduler } from './sync/sync-scheduler';
 
 /** Limits what a crash loses. The cache is also saved when the app enters the background. */
@@ -78,7 +78,7 @@ export function createCoreRuntime(services: AppServices): CoreRuntime {
   const syncScheduler = createSyncScheduler(services);
 
   runDuringSessions(sessionService, ({ user }) => [
-    subscribeToHomeQueries(store, user.role),
+    subscribeToSessionQueries(store, user.role),
     store.dispatch(startLiveUpdates()),
     startPeriodicFlush(),
     connection.socketClient.onEvent('cache:resync', ({ isPurgeRequired }) => {

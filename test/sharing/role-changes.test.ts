@@ -1,4 +1,4 @@
-import { api as queryApi } from '@crewlight/client-core/api/generated-api';
+import { resyncCache } from '@crewlight/client-core/realtime/live-updates';
 import { waitFor } from '@testing-library/react-native';
 import { addUser, startTestApi } from '../support/test-api';
 import { startPhone } from '../support/test-phone';
@@ -9,9 +9,10 @@ async function signInAs(initialRole) {
   const { runtime, services, signIn } = await startPhone(api);
   await signIn(user);
 
-  async function changeRole(role) {
+  /** The server then disconnects the socket, and the reconnect causes a resync. */
+  function changeRole(role) {
     user.role = role;
-    await runtime.store.dispatch(queryApi.endpoints.getSession.initiate());
+    runtime.store.dispatch(resyncCache());
   }
 
   return { sharing: runtime.sharing, location: services.location, changeRole };
@@ -22,7 +23,7 @@ it('stops locating an employee who becomes a manager', async () => {
   await sharing.getSession().startShift();
   expect(location.isWatching()).toBe(true);
 
-  await changeRole('manager');
+  changeRole('manager');
 
   await waitFor(() => expect(location.isWatching()).toBe(false));
 });
@@ -30,7 +31,7 @@ it('stops locating an employee who becomes a manager', async () => {
 it('lets a manager who becomes an employee start a shift', async () => {
   const { sharing, changeRole } = await signInAs('manager');
 
-  await changeRole('employee');
+  changeRole('employee');
 
   const session = await waitFor(() => sharing.getSession());
   expect(await session.startShift()).toBe(true);

@@ -1,4 +1,3 @@
-import { useGetSessionQuery } from '@crewlight/client-core/api/generated-api';
 import {
   createFormatters,
   FormattersContext,
@@ -15,9 +14,6 @@ export function SessionProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const { language, distanceUnit } = usePreferences();
   const session = useAppSelector(selectSession);
-  // The subscription refetches the session when an admin changes the user or the company.
-  useGetSessionQuery(undefined, { skip: !session });
-
   const timeZone = session?.company.timeZone ?? 'UTC';
   const formatters = useMemo(
     () => createFormatters({ t, language, timeZone, distanceUnit }),

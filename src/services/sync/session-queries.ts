@@ -6,15 +6,18 @@ import type { Unsubscribe } from '../event-emitter';
 const QUERY_OPTIONS = { forceRefetch: false };
 
 /**
- * Keeps the Map and My Day available offline. A resync drops every response
- * without a subscriber, and a launch in the background mounts no screen.
+ * A resync refetches only the responses that have a subscriber and drops the
+ * others, and the app can run with no screen mounted. These subscriptions detect
+ * a change of role then, and keep the Map and My Day available offline.
  */
-export function subscribeToHomeQueries(
+export function subscribeToSessionQueries(
   { dispatch }: AppStore,
   role: Role,
 ): Unsubscribe {
-  const { listUnits, getOwnVehicle, getTrackingNotice } = api.endpoints;
+  const { getSession, listUnits, getOwnVehicle, getTrackingNotice } =
+    api.endpoints;
   const subscriptions = [
+    dispatch(getSession.initiate(undefined, QUERY_OPTIONS)),
     dispatch(listUnits.initiate(undefined, QUERY_OPTIONS)),
     ...(role === 'employee'
       ? [

@@ -1,4 +1,3 @@
-import { pipeline } from 'node:stream/promises';
 import { z } from 'zod';
 import { ADMIN_ROLES, ALL_ROLES } from '../auth/caller.ts';
 import { retentionDaysSchema } from '../companies/company-schemas.ts';
@@ -8,6 +7,7 @@ import {
   timestampSchema,
 } from '../http/common-schemas.ts';
 import { defineRoute } from '../http/route.ts';
+import { sendStream } from '../http/stream-response.ts';
 import type { ServerModule } from '../server-module.ts';
 import { listDeletionRequests } from './deletion-request-repository.ts';
 import {
@@ -97,7 +97,10 @@ export const privacyModule: ServerModule = {
       async handler({ context, params, response }) {
         const user = await getTicketUser(context, params.ticket);
         response.attachment('crewlight-data.json');
-        await pipeline(serializePersonalData(context.database, user), response);
+        await sendStream(
+          response,
+          serializePersonalData(context.database, user),
+        );
       },
     }),
     defineRoute({

@@ -3,6 +3,7 @@ import { fragment } from 'xmlbuilder2';
 import type { AppContext } from '../app-context.ts';
 import type { Caller } from '../auth/caller.ts';
 import type { Database } from '../database/connection.ts';
+import { sendStream } from '../http/stream-response.ts';
 import type { SharingPeriod } from '../shifts/sharing-periods.ts';
 import { DrawnFixFilter } from '../tracks/analysis/drawn-fix-filter.ts';
 import type { TrackFix } from '../tracks/analysis/track-types.ts';
@@ -11,7 +12,7 @@ import {
   type HistoryScope,
 } from '../tracks/history-access.ts';
 import type { TimeRange } from '../tracks/time-range.ts';
-import { readTrackFixes } from '../tracks/track-repository.ts';
+import { readTrackChunks } from '../tracks/track-repository.ts';
 import { getAccessibleUnit } from '../units/unit-service.ts';
 
 export const GPX_CONTENT_TYPE = 'application/gpx+xml';
@@ -21,8 +22,6 @@ const GPX_NAMESPACE = 'http://www.topografix.com/GPX/1/1';
 const COORDINATE_DIGIT_COUNT = 7;
 /** XML 1.0 cannot represent most of these, even as character references. */
 const NON_XML_CHARACTERS = /[\p{Control}\p{Noncharacter_Code_Point}]/gu;
-/** Compression makes each write costly. */
-const WRITE_BUFFER_LENGTH = 65_536;
 
 /** Holds no user text, so it needs no XML builder, which is slow per element. */
 function formatPoint({ lat, lon, timeMs }: TrackFix): string {
@@ -40,30 +39,27 @@ function formatTrackStart(name: string): string {
   return `<?xml version="1.0" encoding="UTF-8"?><gpx xmlns="${GPX_NAMESPACE}" version="1.1" creator="Crewlight"><trk>${nameElement}`;
 }
 
-/** Writes one `trkseg` per sharing period, so that no line spans a pause or two shifts. */
-async function writeSegments(
+/** Yields one `trkseg` per sharing period, so that no line spans a pause or two shifts. */
+async function* serializeTrack(
   database: Database,
   scope: HistoryScope,
-  response: Response,
-): Promise<void> {
+  name: string,
+): AsyncIterable<string> {
+  const pendingParts = [formatTrackStart(name)];
   let openPeriod: SharingPeriod | undefined;
-  let bufferedText = '';
   const filter = new DrawnFixFilter(scope.periods, (fix, period) => {
     if (period !== openPeriod) {
-      bufferedText += openPeriod ? '</trkseg><trkseg>' : '<trkseg>';
+      pendingParts.push(openPeriod ? '</trkseg><trkseg>' : '<trkseg>');
       openPeriod = period;
     }
-    bufferedText += formatPoint(fix);
-    if (bufferedText.length >= WRITE_BUFFER_LENGTH) {
-      response.write(bufferedText);
-      bufferedText = '';
-    }
+    pendingParts.push(formatPoint(fix));
   });
-  await readTrackFixes(database, scope, fix => filter.addFix(fix));
-  filter.flushFixes();
-  if (openPeriod) {
-    response.write(`${bufferedText}</trkseg>`);
+  for await (const fixes of readTrackChunks(database, scope)) {
+    fixes.forEach(fix => filter.addFix(fix));
+    yield pendingParts.splice(0).join('');
   }
+  filter.flushFixes();
+  yield `${pendingParts.join('')}${openPeriod ? '</trkseg>' : ''}</trk></gpx>`;
 }
 
 /** Sends the fixes that History draws as a GPX 1.1 attachment, and records the export. */
@@ -82,7 +78,5 @@ export async function sendGpxTrack(
   );
   const { name } = await getAccessibleUnit(context, caller, unitId);
   response.attachment('track.gpx').type(GPX_CONTENT_TYPE);
-  response.write(formatTrackStart(name));
-  await writeSegments(context.database, scope, response);
-  response.end('</trk></gpx>');
+  await sendStream(response, serializeTrack(context.database, scope, name));
 }

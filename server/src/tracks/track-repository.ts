@@ -70,24 +70,33 @@ async function readChunk(
   return unpackFixes(chunk);
 }
 
-/** Streams a range of any size to `onFix`, oldest first. */
+/** Yields a range of any size, oldest first. PostgreSQL reads the next chunk while the caller processes one. */
+export async function* readTrackChunks(
+  database: Database,
+  range: UnitRange,
+): AsyncIterable<TrackFix[]> {
+  let fixes = await readChunk(database, range);
+  let lastFixOfFullChunk = fixes[CHUNK_FIX_COUNT - 1];
+  while (lastFixOfFullChunk) {
+    const from = new Date(lastFixOfFullChunk.timeMs + 1);
+    const nextChunk = readChunk(database, { ...range, from });
+    // Lets the query be sent. The race also handles a rejection that precedes the await below.
+    await Promise.race([nextChunk, setImmediate()]);
+    yield fixes;
+    fixes = await nextChunk;
+    lastFixOfFullChunk = fixes[CHUNK_FIX_COUNT - 1];
+  }
+  yield fixes;
+}
+
 export async function readTrackFixes(
   database: Database,
   range: UnitRange,
   onFix: (fix: TrackFix) => void,
 ): Promise<void> {
-  let fixes = await readChunk(database, range);
-  let lastFixOfFullChunk = fixes[CHUNK_FIX_COUNT - 1];
-  while (lastFixOfFullChunk) {
-    const from = new Date(lastFixOfFullChunk.timeMs + 1);
-    [fixes] = await Promise.all([
-      readChunk(database, { ...range, from }),
-      // Runs once the query is sent, so PostgreSQL reads the next chunk meanwhile.
-      setImmediate(fixes).then(chunk => chunk.forEach(fix => onFix(fix))),
-    ]);
-    lastFixOfFullChunk = fixes[CHUNK_FIX_COUNT - 1];
+  for await (const fixes of readTrackChunks(database, range)) {
+    fixes.forEach(fix => onFix(fix));
   }
-  fixes.forEach(fix => onFix(fix));
 }
 
 /**

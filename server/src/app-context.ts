@@ -27,8 +27,11 @@ export function defineSingleton<Instance extends object>(
 ): (context: AppContext) => Instance {
   const instances = new WeakMap<AppContext, Instance>();
   return context => {
-    const instance = instances.get(context) ?? createInstance(context);
-    instances.set(context, instance);
+    let instance = instances.get(context);
+    if (!instance) {
+      instance = createInstance(context);
+      instances.set(context, instance);
+    }
     return instance;
   };
 }

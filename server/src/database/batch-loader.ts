@@ -4,37 +4,36 @@ import DataLoader from 'dataloader';
 const MAX_JOINED_CALL_COUNT = 128;
 /** Larger calls gain more from running on separate connections than from sharing a statement. */
 const MAX_JOINED_CALL_SIZE = 50;
-/** Under load, fewer and larger statements save more time than this wait adds. */
-const BUSY_JOIN_DELAY_MS = 2;
+/** How long a batch waits for the previous one, which a row lock can block. */
+const MAX_JOIN_DELAY_MS = 20;
 
 type BatchFunction<Input, Output> = (inputs: Input[]) => Promise<Output[]>;
 
 /**
- * Joins small concurrent calls into one call of `processBatch`, which must return one output
- * for each input, in order. No batch waits for another, so a row lock delays only its own.
+ * Joins the small calls that arrive while a batch runs into the next call of `processBatch`,
+ * so batches grow with the load. `processBatch` returns one output for each input, in order.
  */
 export function createBatchLoader<Input, Output>(
   processBatch: BatchFunction<Input, Output>,
 ): BatchFunction<Input, Output> {
-  let runningBatchCount = 0;
+  let lastBatch: Promise<Output[]> | undefined;
+  const waitForLastBatch = () =>
+    Promise.race([
+      Promise.allSettled([lastBatch]),
+      new Promise(resolve => setTimeout(resolve, MAX_JOIN_DELAY_MS)),
+    ]);
   const loader = new DataLoader(
     async (calls: readonly Input[][]) => {
-      runningBatchCount += 1;
-      try {
-        const outputs = await processBatch(calls.flat());
-        return calls.map(inputs => outputs.splice(0, inputs.length));
-      } finally {
-        runningBatchCount -= 1;
-      }
+      lastBatch = processBatch(calls.flat());
+      const outputs = await lastBatch;
+      return calls.map(inputs => outputs.splice(0, inputs.length));
     },
     {
       cache: false,
       maxBatchSize: MAX_JOINED_CALL_COUNT,
-      // The default scheduler runs before the next request is read, so it would join nothing.
-      batchScheduleFn: callback =>
-        runningBatchCount > 0
-          ? setTimeout(callback, BUSY_JOIN_DELAY_MS)
-          : setImmediate(callback),
+      // setImmediate lets the requests that have already arrived join the batch.
+      batchScheduleFn: dispatchBatch =>
+        void waitForLastBatch().then(() => setImmediate(dispatchBatch)),
     },
   );
   return inputs =>

@@ -1,4 +1,5 @@
-import { expect, it, vi } from 'vitest';
+import { setImmediate } from 'node:timers/promises';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { createBatchLoader } from '../../src/database/batch-loader.ts';
 
 it('processes concurrent calls as one batch and returns each its own outputs', async () => {
@@ -13,6 +14,27 @@ it('processes concurrent calls as one batch and returns each its own outputs', a
 
   expect(negateValues.mock.calls).toEqual([[[1, 2, 3]]]);
   expect(results).toEqual([[-1, -2], [], [-3]]);
+});
+
+it('joins the calls that arrive while a batch runs', async () => {
+  vi.useFakeTimers({ toFake: ['setTimeout'] });
+  onTestFinished(() => vi.useRealTimers());
+  let finishFirstBatch;
+  const copyValues = vi
+    .fn(async values => [...values])
+    .mockReturnValueOnce(new Promise(resolve => (finishFirstBatch = resolve)));
+  const loadValues = createBatchLoader(copyValues);
+  const calls = [];
+  for (const value of [1, 2, 3]) {
+    calls.push(loadValues([value]));
+    await setImmediate();
+    await setImmediate();
+  }
+
+  finishFirstBatch([1]);
+  await Promise.all(calls);
+
+  expect(copyValues.mock.calls).toEqual([[[1]], [[2, 3]]]);
 });
 
 it('processes a call while an earlier batch is blocked', async () => {

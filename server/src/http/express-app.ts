@@ -43,6 +43,12 @@ const setSecurityHeaders = helmet({
   referrerPolicy: { policy: 'same-origin' },
 });
 
+const compressResponse = compression();
+
+/** The middleware costs an upload a tenth of its time, although its response is too short to compress. */
+const compressGetResponse: RequestHandler = (request, response, next) =>
+  request.method === 'GET' ? compressResponse(request, response, next) : next();
+
 /** Records the operation instead of the URL, because a query string can hold coordinates or an address. */
 function createRequestRecorder(context: AppContext): RequestHandler {
   const { requestDuration } = getMetrics(context);
@@ -84,7 +90,7 @@ export function createExpressApp(
     assertTls(request);
     next();
   });
-  app.use(compression());
+  app.use(compressGetResponse);
   app.use(createApiRouter(context, routes));
   if (metricsToken !== undefined) {
     app.get('/metrics', createMetricsHandler(context, metricsToken));

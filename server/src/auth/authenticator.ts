@@ -49,7 +49,7 @@ export function createAuthenticator({
 }: AuthenticatorOptions): Authenticator {
   // Concurrent lookups share one query. Nothing is cached, so revocation is immediate.
   const loadSessions = createBatchLoader(async (tokenHashes: string[]) => {
-    const sessions = await findSessions(pool, tokenHashes);
+    const sessions = await findSessions({ database, pool }, tokenHashes);
     const sessionsByHash = new Map(
       sessions.map(session => [session.tokenHash, session]),
     );

@@ -1,6 +1,8 @@
-import type { Pool } from 'pg';
-import type { Database } from '../database/connection.ts';
+import { sql } from 'kysely';
+import type { Database, DatabaseConnection } from '../database/connection.ts';
 import type { ServiceStatus } from '../database/generated-tables.ts';
+import { selectByKeys } from '../database/key-lookup.ts';
+import { definePreparedQuery } from '../database/prepared-query.ts';
 import type { Caller } from './caller.ts';
 
 export interface StoredSession extends Caller {
@@ -9,26 +11,32 @@ export interface StoredSession extends Caller {
   serviceStatus: ServiceStatus;
 }
 
+const querySessions = definePreparedQuery(
+  'find-sessions',
+  (_database, [tokenHashes]: [string[]]) =>
+    selectByKeys(
+      { tokenHash: sql`${tokenHashes}::text[]` },
+      sql<StoredSession>`
+        SELECT sessions.id AS session_id, sessions.company_id, sessions.user_id,
+          sessions.token_hash, sessions.last_used_at, users.role,
+          CASE WHEN users.role = 'employee' THEN users.unit_id END AS unit_id,
+          companies.time_zone, companies.service_status
+        FROM sessions
+        JOIN companies ON companies.id = sessions.company_id,
+        -- Without statistics, the plan for a plain join reads all of the company's users.
+        LATERAL (
+          SELECT * FROM users WHERE company_id = sessions.company_id AND id = sessions.user_id LIMIT 1
+        ) AS users
+        WHERE sessions.token_hash = keys.token_hash AND users.deactivated_at IS NULL`,
+    ),
+);
+
 /** A prepared statement, because it runs for every request. */
-export async function findSessions(
-  pool: Pool,
-  tokenHashes: readonly string[],
+export function findSessions(
+  connection: DatabaseConnection,
+  tokenHashes: string[],
 ): Promise<StoredSession[]> {
-  const { rows } = await pool.query<StoredSession>({
-    name: 'find-sessions',
-    text: `
-      SELECT sessions.id AS "sessionId", sessions.company_id AS "companyId",
-        sessions.user_id AS "userId", sessions.token_hash AS "tokenHash",
-        sessions.last_used_at AS "lastUsedAt", users.role,
-        CASE WHEN users.role = 'employee' THEN users.unit_id END AS "unitId",
-        companies.time_zone AS "timeZone", companies.service_status AS "serviceStatus"
-      FROM sessions
-      JOIN users ON users.company_id = sessions.company_id AND users.id = sessions.user_id
-      JOIN companies ON companies.id = sessions.company_id
-      WHERE sessions.token_hash = ANY($1) AND users.deactivated_at IS NULL`,
-    values: [tokenHashes],
-  });
-  return rows;
+  return querySessions(connection, [tokenHashes]);
 }
 
 export async function insertSession(

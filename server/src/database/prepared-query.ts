@@ -1,7 +1,7 @@
 import {
   CamelCasePlugin,
-  type Compilable,
   type CompiledQuery,
+  type RawBuilder,
   type UnknownRow,
 } from 'kysely';
 import type { Database, DatabaseConnection } from './connection.ts';
@@ -14,14 +14,14 @@ const camelCasePlugin = new CamelCasePlugin();
  */
 export function definePreparedQuery<Parameters extends unknown[], Row>(
   name: string,
-  buildQuery: (database: Database, parameters: Parameters) => Compilable<Row>,
+  buildQuery: (database: Database, parameters: Parameters) => RawBuilder<Row>,
 ) {
   let compiledQuery: CompiledQuery<Row> | undefined;
   return async (
     { database, pool }: DatabaseConnection,
     parameters: Parameters,
   ): Promise<Row[]> => {
-    compiledQuery ??= buildQuery(database, parameters).compile();
+    compiledQuery ??= buildQuery(database, parameters).compile(database);
     const { sql: text, queryId } = compiledQuery;
     const { rows } = await pool.query<UnknownRow, unknown[]>({
       name,

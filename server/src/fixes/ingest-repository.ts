@@ -1,4 +1,9 @@
+import { sql } from 'kysely';
 import type { Pool } from 'pg';
+import type { DatabaseConnection } from '../database/connection.ts';
+import { encodeFloatArray } from '../database/float-array.ts';
+import { selectByKeys } from '../database/key-lookup.ts';
+import { definePreparedQuery } from '../database/prepared-query.ts';
 import type { UnitRange } from '../tracks/time-range.ts';
 import type { UnitKey } from '../units/unit-schemas.ts';
 import { MAX_DRAWN_ACCURACY_M } from './fix-rules.ts';
@@ -11,41 +16,51 @@ export type PrecedingFix = Pick<
   'unitId' | 'lat' | 'lon' | 'accuracyM' | 'recordedAt'
 >;
 
+const queryPrecedingFixes = definePreparedQuery(
+  'find-preceding-fixes',
+  (
+    _database,
+    [companyIds, unitIds, startTimes]: [string[], string[], Date[]],
+  ) =>
+    selectByKeys(
+      {
+        companyId: sql`${companyIds}::uuid[]`,
+        unitId: sql`${unitIds}::uuid[]`,
+        startTime: sql`${startTimes}::timestamptz[]`,
+      },
+      sql<PrecedingFix>`
+        SELECT unit_id, lat, lon, accuracy_m, recorded_at
+        FROM fixes
+        WHERE company_id = keys.company_id AND unit_id = keys.unit_id AND recorded_at < keys.start_time
+        ORDER BY recorded_at DESC
+        LIMIT 1`,
+    ),
+);
+
 /** Returns, by unit id, the newest stored fix before each range. */
 export async function findPrecedingFixes(
-  pool: Pool,
+  connection: DatabaseConnection,
   ranges: UnitRange[],
 ): Promise<Map<string, PrecedingFix>> {
-  const { rows } = await pool.query<PrecedingFix>({
-    name: 'find-preceding-fixes',
-    text: `
-      SELECT fix.*
-      FROM unnest($1::uuid[], $2::uuid[], $3::timestamptz[]) AS ranges (company_id, unit_id, start_time),
-      LATERAL (
-        SELECT unit_id AS "unitId", lat, lon, accuracy_m AS "accuracyM", recorded_at AS "recordedAt"
-        FROM fixes
-        WHERE company_id = ranges.company_id AND unit_id = ranges.unit_id AND recorded_at < start_time
-        ORDER BY recorded_at DESC
-        LIMIT 1
-      ) AS fix`,
-    values: [
-      ranges.map(range => range.companyId),
-      ranges.map(range => range.unitId),
-      ranges.map(range => range.from),
-    ],
-  });
-  return new Map(rows.map(fix => [fix.unitId, fix]));
+  const fixes = await queryPrecedingFixes(connection, [
+    ranges.map(range => range.companyId),
+    ranges.map(range => range.unitId),
+    ranges.map(range => range.from),
+  ]);
+  return new Map(fixes.map(fix => [fix.unitId, fix]));
 }
 
 /**
  * FOR KEY SHARE waits for a transaction that holds `lockUnit` and then reads the
  * updated row, so no fix slips past a concurrent deletion, removal or withdrawal.
  * Both inserts are in key order, or concurrent batches would deadlock.
+ * The subqueries around $1 and $2 make PostgreSQL reuse the plan, as in `selectByKeys`.
  */
 const INSERT_FIXES_SQL = `
   WITH locked_units AS (
     SELECT unit_number, unit.*
-    FROM unnest($1::uuid[], $2::uuid[]) WITH ORDINALITY AS keys (company_id, unit_id, unit_number),
+    FROM unnest((SELECT $1::uuid[]), (SELECT $2::uuid[]))
+      WITH ORDINALITY AS keys (company_id, unit_id, unit_number),
     LATERAL (
       SELECT company_id, id AS unit_id, source, archived_at, consent_state, deleted_before
       FROM units
@@ -60,7 +75,7 @@ const INSERT_FIXES_SQL = `
         WHEN recorded_at < deleted_before THEN 'dataDeleted'
       END AS rejection_code
     FROM unnest(
-      $3::bigint[], $4::float8[], $5::float8[], $6::float8[],
+      $3::float8[], $4::float8[], $5::float8[], $6::float8[],
       $7::float8[], $8::float8[], $9::float8[], $10::float8[]
     ) WITH ORDINALITY AS input (
       unit_number, time_ms, lat, lon, accuracy_m, speed_kmh, heading_deg, battery_pct, ordinal
@@ -95,12 +110,8 @@ const INSERT_FIXES_SQL = `
   )
   SELECT ordinal::integer - 1 AS index, coalesce(rejection_code, 'duplicate') AS outcome
   FROM checked
-  WHERE id NOT IN (SELECT id FROM inserted)`;
-
-/** For UUIDs and numbers, which need none of the costly per-element escaping that pg applies to an array. */
-function toArrayLiteral(values: (string | number | null)[]): string {
-  return `{${JSON.stringify(values).slice(1, -1)}}`;
-}
+  WHERE (SELECT count(*) FROM inserted) < cardinality($3)
+    AND id NOT IN (SELECT id FROM inserted)`;
 
 /** Returns the distinct units, and for each fix its unit's position among them, from 1. */
 function numberUnits(fixes: NewFix[]) {
@@ -125,16 +136,16 @@ export async function insertFixes(
     name: 'insert-fixes',
     text: INSERT_FIXES_SQL,
     values: [
-      toArrayLiteral(units.map(unit => unit.companyId)),
-      toArrayLiteral(units.map(unit => unit.unitId)),
-      toArrayLiteral(unitNumbers),
-      toArrayLiteral(fixes.map(fix => fix.recordedAt.getTime())),
-      toArrayLiteral(fixes.map(fix => fix.lat)),
-      toArrayLiteral(fixes.map(fix => fix.lon)),
-      toArrayLiteral(fixes.map(fix => fix.accuracyM)),
-      toArrayLiteral(fixes.map(fix => fix.speedKmh)),
-      toArrayLiteral(fixes.map(fix => fix.headingDeg)),
-      toArrayLiteral(fixes.map(fix => fix.batteryPct)),
+      units.map(unit => unit.companyId),
+      units.map(unit => unit.unitId),
+      encodeFloatArray(unitNumbers),
+      encodeFloatArray(fixes.map(fix => fix.recordedAt.getTime())),
+      encodeFloatArray(fixes.map(fix => fix.lat)),
+      encodeFloatArray(fixes.map(fix => fix.lon)),
+      encodeFloatArray(fixes.map(fix => fix.accuracyM)),
+      encodeFloatArray(fixes.map(fix => fix.speedKmh)),
+      encodeFloatArray(fixes.map(fix => fix.headingDeg)),
+      encodeFloatArray(fixes.map(fix => fix.batteryPct)),
       receivedAt,
     ],
   });

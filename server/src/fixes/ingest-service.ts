@@ -44,7 +44,7 @@ async function storeItems(
     isRejected(item) ? item : (findRejectionCode(item, now) ?? item),
   );
   const fixes = omitRejected(checkedItems);
-  await fillMissingSpeeds(context.pool, fixes);
+  await fillMissingSpeeds(context, fixes);
   const skippedFixes = await insertFixes(context.pool, fixes, now);
   for (const fix of fixes.filter(fix => !skippedFixes.has(fix))) {
     scheduleUnitUpdate(context, fix.companyId, fix.unitId);

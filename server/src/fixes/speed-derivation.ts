@@ -1,4 +1,4 @@
-import type { Pool } from 'pg';
+import type { DatabaseConnection } from '../database/connection.ts';
 import { getDistanceM, getSpeedKmh } from '../geometry/distance.ts';
 import { MAX_PLAUSIBLE_SPEED_KMH } from './fix-rules.ts';
 import { findPrecedingFixes, type PrecedingFix } from './ingest-repository.ts';
@@ -19,7 +19,7 @@ function deriveSpeedKmh(previousFix: PrecedingFix, fix: NewFix): number | null {
 
 /** Sets each unknown `speedKmh` from the unit's previous fix, in `fixes` or already stored. */
 export async function fillMissingSpeeds(
-  pool: Pool,
+  connection: DatabaseConnection,
   fixes: NewFix[],
 ): Promise<void> {
   const unitIds = new Set(
@@ -29,7 +29,7 @@ export async function fillMissingSpeeds(
     return;
   }
   const groups = groupFixesByUnit(fixes.filter(fix => unitIds.has(fix.unitId)));
-  const precedingFixes = await findPrecedingFixes(pool, groups);
+  const precedingFixes = await findPrecedingFixes(connection, groups);
   for (const group of groups) {
     let previousFix = precedingFixes.get(group.unitId);
     for (const fix of group.fixes) {

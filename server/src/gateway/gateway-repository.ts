@@ -1,5 +1,8 @@
-import type { Pool } from 'pg';
+import { sql } from 'kysely';
+import type { DatabaseConnection } from '../database/connection.ts';
 import type { ServiceStatus } from '../database/generated-tables.ts';
+import { selectByKeys } from '../database/key-lookup.ts';
+import { definePreparedQuery } from '../database/prepared-query.ts';
 import type { UnitKey } from '../units/unit-schemas.ts';
 
 interface GatewayUnit extends UnitKey {
@@ -8,21 +11,28 @@ interface GatewayUnit extends UnitKey {
   serviceStatus: ServiceStatus;
 }
 
-/** Returns the unarchived units of every company by identifier. A prepared statement, because it runs for every upload. */
-export async function findGatewayUnits(
-  pool: Pool,
-  column: 'device_id' | 'phone_number',
-  identifiers: string[],
-): Promise<Map<string, GatewayUnit>> {
-  const { rows } = await pool.query<GatewayUnit>({
-    name: `find-units-by-${column}`,
-    text: `
-      SELECT units.${column} AS identifier, units.company_id AS "companyId",
-        units.id AS "unitId", companies.service_status AS "serviceStatus"
-      FROM units
-      JOIN companies ON companies.id = units.company_id
-      WHERE units.${column} = ANY($1) AND units.archived_at IS NULL`,
-    values: [[...new Set(identifiers)]],
-  });
-  return new Map(rows.map(unit => [unit.identifier, unit]));
+/**
+ * Returns a function that finds the unarchived units of every company by `column`.
+ * It uses a prepared statement, because it runs for every upload.
+ */
+export function defineGatewayUnitQuery(column: 'deviceId' | 'phoneNumber') {
+  const queryUnits = definePreparedQuery(
+    `find-units-by-${column}`,
+    (_database, [identifiers]: [string[]]) =>
+      selectByKeys(
+        { identifier: sql`${identifiers}::text[]` },
+        sql<GatewayUnit>`
+          SELECT keys.identifier, units.company_id, units.id AS unit_id, companies.service_status
+          FROM units
+          JOIN companies ON companies.id = units.company_id
+          WHERE units.${sql.id(column)} = keys.identifier AND units.archived_at IS NULL`,
+      ),
+  );
+  return async (
+    connection: DatabaseConnection,
+    identifiers: string[],
+  ): Promise<Map<string, GatewayUnit>> => {
+    const units = await queryUnits(connection, [[...new Set(identifiers)]]);
+    return new Map(units.map(unit => [unit.identifier, unit]));
+  };
 }

@@ -1,7 +1,7 @@
 import { defineIngest } from '../fixes/ingest-service.ts';
 import { isRejected, omitRejected, type NewFix } from '../fixes/new-fix.ts';
 import type { UnitKey } from '../units/unit-schemas.ts';
-import { findGatewayUnits } from './gateway-repository.ts';
+import { defineGatewayUnitQuery } from './gateway-repository.ts';
 import {
   convertNetworkPosition,
   convertTrackerRecord,
@@ -10,7 +10,7 @@ import {
 interface GatewaySource<GatewayRecord> {
   convertRecord: (record: GatewayRecord, unit: UnitKey, now: Date) => NewFix;
   getIdentifier: (record: GatewayRecord) => string;
-  identifierColumn: 'device_id' | 'phone_number';
+  identifierColumn: 'deviceId' | 'phoneNumber';
 }
 
 function defineGatewayIngest<GatewayRecord>({
@@ -18,10 +18,11 @@ function defineGatewayIngest<GatewayRecord>({
   getIdentifier,
   identifierColumn,
 }: GatewaySource<GatewayRecord>) {
-  return defineIngest<GatewayRecord>(async ({ pool, clock }, records) => {
+  const findUnits = defineGatewayUnitQuery(identifierColumn);
+  return defineIngest<GatewayRecord>(async (context, records) => {
     const identifiers = omitRejected(records).map(getIdentifier);
-    const units = await findGatewayUnits(pool, identifierColumn, identifiers);
-    const now = clock.now();
+    const units = await findUnits(context, identifiers);
+    const now = context.clock.now();
     return records.map(record => {
       if (isRejected(record)) {
         return record;
@@ -40,11 +41,11 @@ function defineGatewayIngest<GatewayRecord>({
 export const ingestTrackerRecords = defineGatewayIngest({
   convertRecord: convertTrackerRecord,
   getIdentifier: record => record.deviceId,
-  identifierColumn: 'device_id',
+  identifierColumn: 'deviceId',
 });
 
 export const ingestNetworkPositions = defineGatewayIngest({
   convertRecord: convertNetworkPosition,
   getIdentifier: position => position.phoneNumber,
-  identifierColumn: 'phone_number',
+  identifierColumn: 'phoneNumber',
 });

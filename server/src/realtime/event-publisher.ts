@@ -11,7 +11,7 @@ export interface UnitChange {
 }
 
 /** Passes between server processes only. */
-const UNIT_CHANGE_EVENT_NAME = 'unit-change';
+const UNIT_CHANGES_EVENT_NAME = 'unit-changes';
 
 /** Reaches the sockets of every server process. Call it after the transaction commits. */
 export interface EventPublisher {
@@ -23,9 +23,9 @@ export interface EventPublisher {
     options?: { isLocal: boolean },
   ): void;
   hasLocalSocket(room: string): boolean;
-  /** Calls the `onUnitChange` listeners of the other processes. */
-  relayUnitChange(change: UnitChange): void;
-  onUnitChange(listener: (change: UnitChange) => void): void;
+  /** Calls the `onUnitChanges` listeners of the other processes. */
+  relayUnitChanges(changes: UnitChange[]): void;
+  onUnitChanges(listener: (changes: UnitChange[]) => void): void;
   /** Makes the clients in `rooms` refetch the routes that carry `tags`. */
   invalidateTags(rooms: string[], tags: ResourceTag[]): void;
   /** Closes the sockets in `room`. Their clients authenticate again to reconnect. */
@@ -48,9 +48,10 @@ export function createEventPublisher(socketServer: Server): EventPublisher {
   return {
     publish,
     hasLocalSocket: room => socketServer.sockets.adapter.rooms.has(room),
-    relayUnitChange: change =>
-      socketServer.serverSideEmit(UNIT_CHANGE_EVENT_NAME, change),
-    onUnitChange: listener => socketServer.on(UNIT_CHANGE_EVENT_NAME, listener),
+    relayUnitChanges: changes =>
+      socketServer.serverSideEmit(UNIT_CHANGES_EVENT_NAME, changes),
+    onUnitChanges: listener =>
+      socketServer.on(UNIT_CHANGES_EVENT_NAME, listener),
     invalidateTags: (rooms, tags) =>
       publish(resourceChangeEvent, rooms, { tags }),
     // Unlike the server's method, the adapter's resolves once the other processes are notified.

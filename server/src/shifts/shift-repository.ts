@@ -1,6 +1,7 @@
 import { sql, type InferResult } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database, DatabaseConnection } from '../database/connection.ts';
+import { selectByKeys } from '../database/key-lookup.ts';
 import { definePreparedQuery } from '../database/prepared-query.ts';
 import { createNotFoundError } from '../http/api-error.ts';
 import type { UnitRange } from '../tracks/time-range.ts';
@@ -130,28 +131,31 @@ function selectShiftsInRanges(
   database: Database,
   [companyIds, unitIds, minStartTimes, maxStartTimes]: unknown[],
 ) {
-  const rangeRows = sql`unnest(
-    ${companyIds}::uuid[], ${unitIds}::uuid[], ${minStartTimes}::timestamptz[], ${maxStartTimes}::timestamptz[]
-  )`.as<'ranges'>(sql`ranges (company_id, unit_id, min_start, max_start)`);
-  // A join uses the index. With EXISTS, PostgreSQL scans every company's shifts.
-  return selectShifts(database)
-    .innerJoin(rangeRows, join =>
-      join.on(sql<boolean>`
-        ranges.company_id = shifts.company_id AND ranges.unit_id = shifts.unit_id
-        AND shifts.started_at BETWEEN min_start AND max_start`),
-    )
-    .orderBy('startedAt');
+  return selectByKeys(
+    {
+      companyId: sql`${companyIds}::uuid[]`,
+      unitId: sql`${unitIds}::uuid[]`,
+      minStart: sql`${minStartTimes}::timestamptz[]`,
+      maxStart: sql`${maxStartTimes}::timestamptz[]`,
+    },
+    selectShifts(database)
+      .where(
+        sql<boolean>`shifts.company_id = keys.company_id AND shifts.unit_id = keys.unit_id
+          AND shifts.started_at BETWEEN keys.min_start AND keys.max_start`,
+      )
+      .orderBy('startedAt'),
+  );
 }
 
-/** Returns, oldest first, the shifts that can overlap each range. `ranges` has at most one range per unit. */
+/** Returns the shifts that can overlap each range, each unit's oldest first. `ranges` has at most one range per unit. */
 export async function listShiftsInRanges(
   database: Database,
   ranges: UnitRange[],
 ): Promise<Shift[]> {
-  const rows = await selectShiftsInRanges(
+  const { rows } = await selectShiftsInRanges(
     database,
     toRangeColumns(ranges),
-  ).execute();
+  ).execute(database);
   return rows.map(toShift);
 }
 

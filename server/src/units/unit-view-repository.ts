@@ -1,15 +1,17 @@
-import { expressionBuilder, type InferResult } from 'kysely';
+import { expressionBuilder, sql, type InferResult } from 'kysely';
 import {
   getNextRequestTime,
   POSITION_REQUEST_LIMIT,
 } from '../basic-phones/request-limits.ts';
-import type { Database } from '../database/connection.ts';
+import type { Database, DatabaseConnection } from '../database/connection.ts';
 import type { DB } from '../database/generated-tables.ts';
+import { selectByKeys } from '../database/key-lookup.ts';
+import { definePreparedQuery } from '../database/prepared-query.ts';
 import { isApproximate } from '../fixes/fix-rules.ts';
 import type { Fix } from '../fixes/fix-schemas.ts';
 import { createNotFoundError } from '../http/api-error.ts';
 import { getExpiryCutoff } from '../shifts/shift-rules.ts';
-import type { Unit, UnitSharing } from './unit-schemas.ts';
+import type { Unit, UnitKey, UnitSharing } from './unit-schemas.ts';
 import { getOfflineTime, getUnitStatus } from './unit-status.ts';
 
 const STREAM_CHUNK_ROW_COUNT = 500;
@@ -22,11 +24,11 @@ function selectFixAt(timeColumn: 'latest.lastFixAt' | 'latest.lastDrawnFixAt') {
     .whereRef('fixes.companyId', '=', 'latest.companyId')
     .whereRef('fixes.unitId', '=', 'latest.unitId')
     .whereRef('fixes.recordedAt', '=', timeColumn)
-    .limit(1);
+    .limit(sql.lit(1));
 }
 
 /** Joins a unit to everything that the API's Unit shows. */
-function selectUnitRows(database: Database, companyId: string, now: Date) {
+function selectUnitRows(database: Database, shiftExpiryCutoff: Date) {
   return database
     .selectFrom('units')
     .leftJoin('latestPositions as latest', join =>
@@ -46,7 +48,7 @@ function selectUnitRows(database: Database, companyId: string, now: Date) {
         .onRef('shifts.companyId', '=', 'units.companyId')
         .onRef('shifts.unitId', '=', 'units.id')
         .on('shifts.endedAt', 'is', null)
-        .on('shifts.startedAt', '>', getExpiryCutoff(now)),
+        .on('shifts.startedAt', '>', shiftExpiryCutoff),
     )
     .leftJoin('users', join =>
       join
@@ -109,8 +111,19 @@ function selectUnitRows(database: Database, companyId: string, now: Date) {
       'users.id as userId',
       'drivers.id as driverId',
       'drivers.displayName as driverName',
-    ])
-    .where('units.companyId', '=', companyId);
+    ]);
+}
+
+function selectCompanyUnitRows(
+  database: Database,
+  companyId: string,
+  now: Date,
+) {
+  return selectUnitRows(database, getExpiryCutoff(now)).where(
+    'units.companyId',
+    '=',
+    companyId,
+  );
 }
 
 type UnitRow = InferResult<ReturnType<typeof selectUnitRows>>[number];
@@ -208,7 +221,7 @@ function selectActiveUnitRows(
   companyId: string,
   now: Date,
 ) {
-  return selectUnitRows(database, companyId, now)
+  return selectCompanyUnitRows(database, companyId, now)
     .where('units.archivedAt', 'is', null)
     .orderBy('units.name')
     .orderBy('units.id');
@@ -245,7 +258,7 @@ export async function findUnits(
   unitIds: string[],
   now: Date,
 ): Promise<Unit[]> {
-  const rows = await selectUnitRows(database, companyId, now)
+  const rows = await selectCompanyUnitRows(database, companyId, now)
     .where('units.id', '=', builder => builder.fn.any(builder.val(unitIds)))
     .execute();
   return rows.map(row => toUnit(row, now));
@@ -262,4 +275,35 @@ export async function getUnit(
     throw createNotFoundError('Unit', unitId);
   }
   return unit;
+}
+
+const queryUnitRowsByKey = definePreparedQuery(
+  'find-units-by-key',
+  (
+    database,
+    [companyIds, unitIds, shiftExpiryCutoff]: [string[], string[], Date],
+  ) =>
+    selectByKeys(
+      {
+        companyId: sql`${companyIds}::uuid[]`,
+        unitId: sql`${unitIds}::uuid[]`,
+      },
+      selectUnitRows(database, shiftExpiryCutoff).where(
+        sql<boolean>`units.company_id = keys.company_id AND units.id = keys.unit_id`,
+      ),
+    ),
+);
+
+/** `findUnits` for any companies, as a prepared statement, because it runs for every live update. */
+export async function findChangedUnits(
+  connection: DatabaseConnection,
+  unitKeys: UnitKey[],
+  now: Date,
+): Promise<Unit[]> {
+  const rows = await queryUnitRowsByKey(connection, [
+    unitKeys.map(key => key.companyId),
+    unitKeys.map(key => key.unitId),
+    getExpiryCutoff(now),
+  ]);
+  return rows.map(row => toUnit(row, now));
 }

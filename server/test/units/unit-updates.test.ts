@@ -61,6 +61,28 @@ describe('unit:update', () => {
       .toEqual([2]);
   });
 
+  it('separates simultaneous changes by company', async () => {
+    const companies = [
+      { companyId, manager, employee },
+      await createCompany(server),
+    ];
+    const sockets = await Promise.all(
+      companies.map(company => company.manager.connectSocket()),
+    );
+
+    for (const company of companies) {
+      scheduleUnitUpdate(
+        server.context,
+        company.companyId,
+        company.employee.user.unitId,
+      );
+    }
+
+    await expect
+      .poll(() => sockets.map(getReceivedIds))
+      .toEqual(companies.map(company => [company.employee.user.unitId]));
+  });
+
   it('sends an employee only their own unit', async () => {
     const socket = await employee.connectSocket();
 

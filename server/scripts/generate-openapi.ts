@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
-import { createOpenApiDocument } from '../src/http/openapi-document.ts';
 import { serverModules } from '../src/modules.ts';
+import { createOpenApiDocument } from './openapi-document.ts';
 
 await writeFile(
   new URL('../openapi.json', import.meta.url),

@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '../../src/clock.ts';
-import { offsetCoordinates } from '../../src/geometry/offset.ts';
+import { offsetCoordinates } from '../offset-coordinates.ts';
 import {
   createSeededRandom,
   type NumberRange,

@@ -3,9 +3,9 @@ import { listGeofences } from '../../src/geofences/geofence-repository.ts';
 import type { GeofenceShape } from '../../src/geofences/geofence-schemas.ts';
 import { createGeofence } from '../../src/geofences/geofence-service.ts';
 import { getDistanceM } from '../../src/geometry/distance.ts';
-import { offsetCoordinates } from '../../src/geometry/offset.ts';
 import { MANAGER_NAME } from '../demo-accounts.ts';
 import type { ServiceArea, Site } from '../fleet/service-area.ts';
+import { offsetCoordinates } from '../offset-coordinates.ts';
 import {
   backdateContext,
   getDemoCaller,

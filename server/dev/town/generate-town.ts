@@ -1,5 +1,5 @@
 import type { OsmEntity, OsmTags } from '../../src/geo/import/osm-entities.ts';
-import { offsetCoordinates } from '../../src/geometry/offset.ts';
+import { offsetCoordinates } from '../offset-coordinates.ts';
 import { createSeededRandom, type SeededRandom } from '../seeded-random.ts';
 import { generateBuildings } from './buildings.ts';
 import { generateOutline } from './curves.ts';

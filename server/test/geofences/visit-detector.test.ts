@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { offsetCoordinates } from '../../dev/offset-coordinates.ts';
 import { MINUTE_MS } from '../../src/clock.ts';
 import { GeofenceIndex } from '../../src/geofences/geofence-index.ts';
 import { VisitDetector } from '../../src/geofences/visits/visit-detector.ts';
-import { offsetCoordinates } from '../../src/geometry/offset.ts';
 import { UNBOUNDED_PERIOD } from '../../src/shifts/sharing-periods.ts';
 import {
   buildCircle,

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { offsetCoordinates } from '../../src/geometry/offset.ts';
+import { offsetCoordinates } from '../../dev/offset-coordinates.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { buildPeriod, toTimestamp } from '../support/test-times.ts';
 import {

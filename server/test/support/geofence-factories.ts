@@ -1,5 +1,5 @@
+import { offsetCoordinates } from '../../dev/offset-coordinates.ts';
 import { DAY_MS } from '../../src/clock.ts';
-import { offsetCoordinates } from '../../src/geometry/offset.ts';
 import { ORIGIN } from './tracking-factories.ts';
 
 export const buildCircle = (radiusM = 100, center = ORIGIN) => ({

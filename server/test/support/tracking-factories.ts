@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { offsetCoordinates } from '../../dev/offset-coordinates.ts';
 import { addMilliseconds, MINUTE_MS } from '../../src/clock.ts';
-import { offsetCoordinates } from '../../src/geometry/offset.ts';
 import { toTimestamp } from './test-times.ts';
 
 export const ORIGIN = { lat: 50.7753, lon: 6.0839 };

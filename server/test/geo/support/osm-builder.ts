@@ -1,4 +1,4 @@
-import { offsetCoordinates } from '../../../src/geometry/offset.ts';
+import { offsetCoordinates } from '../../../dev/offset-coordinates.ts';
 
 const ORIGIN = { lat: 60, lon: 10 };
 

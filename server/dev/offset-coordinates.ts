@@ -1,6 +1,6 @@
-import type { Coordinates } from '../http/common-schemas.ts';
-import { normalizeLongitude, toRadians } from './angles.ts';
-import { METERS_PER_DEGREE } from './distance.ts';
+import { normalizeLongitude, toRadians } from '../src/geometry/angles.ts';
+import { METERS_PER_DEGREE } from '../src/geometry/distance.ts';
+import type { Coordinates } from '../src/http/common-schemas.ts';
 
 /** A planar approximation, for offsets of up to some tens of kilometres. */
 export function offsetCoordinates(

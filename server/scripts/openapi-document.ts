@@ -6,10 +6,10 @@ import {
   type ZodOpenApiOverride,
   type ZodOpenApiPathsObject,
 } from 'zod-openapi';
-import { SESSION_COOKIE_NAME } from '../auth/session-cookie.ts';
-import type { ServerModule } from '../server-module.ts';
-import { errorBodySchema } from './api-error.ts';
-import type { Route, RouteAccess } from './route.ts';
+import { SESSION_COOKIE_NAME } from '../src/auth/session-cookie.ts';
+import { errorBodySchema } from '../src/http/api-error.ts';
+import type { Route, RouteAccess } from '../src/http/route.ts';
+import type { ServerModule } from '../src/server-module.ts';
 
 function describeJson(schema: z.ZodType): ZodOpenApiContentObject {
   return { 'application/json': { schema } };

@@ -61,6 +61,28 @@ describe('the task editor', () => {
     ]);
   });
 
+  it('keeps a typed house number that the map lacks', async () => {
+    const { api } = await renderEditor();
+    api.handlers.geocode = () => [
+      {
+        ...ADDRESS,
+        formattedAddress: 'Theaterstraße, Aachen',
+        name: 'Theaterstraße',
+        precision: 'street',
+        unmappedHouseNumber: '25b',
+      },
+    ];
+
+    await fillRequiredFields();
+    await fillField('Place', 'theaterstr 25b');
+    await pressButton(/Number not on the map/);
+    await sendTask();
+
+    expect(api.data.tasks).toMatchObject([
+      { targetAddress: 'Theaterstraße no. 25b, Aachen' },
+    ]);
+  });
+
   it('sends an address as typed when no map is loaded', async () => {
     const { api } = await renderEditor();
     api.handlers.geocode = () => {

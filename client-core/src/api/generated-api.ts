@@ -1686,20 +1686,22 @@ export type MapStatus = {
 };
 export type ReverseGeocodeResult = {
   formattedAddress: string;
-  precision: 'house' | 'street' | 'settlement' | 'coordinates';
-  /** The most specific part: street and number, street, settlement or coordinates. */
+  precision: 'house' | 'street' | 'settlement' | 'landmark' | 'coordinates';
+  /** The most specific part: street and number, street, settlement, landmark with its street, or coordinates. */
   name: string;
   settlement: string | null;
   isMapLoaded: boolean;
 };
 export type GeocodeResult = {
   formattedAddress: string;
-  precision: 'house' | 'street' | 'settlement' | 'coordinates';
-  /** The most specific part: street and number, street, settlement or coordinates. */
+  precision: 'house' | 'street' | 'settlement' | 'landmark' | 'coordinates';
+  /** The most specific part: street and number, street, settlement, landmark with its street, or coordinates. */
   name: string;
   settlement: string | null;
   lat: number;
   lon: number;
+  /** The query's house number, when the street lacks it. The position is then that of the closest number, if any. */
+  unmappedHouseNumber?: string;
 };
 export type RoadRoute = {
   distanceM: number;
@@ -2090,8 +2092,8 @@ export type TeamChanges = {
 };
 export type Address = {
   formattedAddress: string;
-  precision: 'house' | 'street' | 'settlement' | 'coordinates';
-  /** The most specific part: street and number, street, settlement or coordinates. */
+  precision: 'house' | 'street' | 'settlement' | 'landmark' | 'coordinates';
+  /** The most specific part: street and number, street, settlement, landmark with its street, or coordinates. */
   name: string;
   settlement: string | null;
 };

@@ -666,8 +666,8 @@ export interface components {
     ReverseGeocodeResult: {
       formattedAddress: string;
       /** @enum {string} */
-      precision: 'house' | 'street' | 'settlement' | 'coordinates';
-      /** @description The most specific part: street and number, street, settlement or coordinates. */
+      precision: 'house' | 'street' | 'settlement' | 'landmark' | 'coordinates';
+      /** @description The most specific part: street and number, street, settlement, landmark with its street, or coordinates. */
       name: string;
       settlement: string | null;
       isMapLoaded: boolean;
@@ -675,12 +675,14 @@ export interface components {
     GeocodeResult: {
       formattedAddress: string;
       /** @enum {string} */
-      precision: 'house' | 'street' | 'settlement' | 'coordinates';
-      /** @description The most specific part: street and number, street, settlement or coordinates. */
+      precision: 'house' | 'street' | 'settlement' | 'landmark' | 'coordinates';
+      /** @description The most specific part: street and number, street, settlement, landmark with its street, or coordinates. */
       name: string;
       settlement: string | null;
       lat: number;
       lon: number;
+      /** @description The query's house number, when the street lacks it. The position is then that of the closest number, if any. */
+      unmappedHouseNumber?: string;
     };
     RoadRoute: {
       distanceM: number;
@@ -1079,8 +1081,8 @@ export interface components {
     Address: {
       formattedAddress: string;
       /** @enum {string} */
-      precision: 'house' | 'street' | 'settlement' | 'coordinates';
-      /** @description The most specific part: street and number, street, settlement or coordinates. */
+      precision: 'house' | 'street' | 'settlement' | 'landmark' | 'coordinates';
+      /** @description The most specific part: street and number, street, settlement, landmark with its street, or coordinates. */
       name: string;
       settlement: string | null;
     };

@@ -1,8 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getFailureMessage } from '../api/failure-message';
 import { useGeocodeQuery, type GeocodeResult } from '../api/generated-api';
 import { useDebouncedValue } from '../hooks/use-debounced-value';
+import { includeUnmappedNumber } from './address-text';
 
 const DEBOUNCE_DELAY_MS = 250;
 const MIN_QUERY_LENGTH = 2;
@@ -25,11 +27,15 @@ export function useAddressSearch(text: string): AddressSearch {
   const { data, error, isFetching } = useGeocodeQuery(
     isEnabled ? debouncedQuery : skipToken,
   );
+  const matches = useMemo(
+    () => data?.map(result => includeUnmappedNumber(t, result)),
+    [data, t],
+  );
 
   if (query.length < MIN_QUERY_LENGTH) {
     return { results: [], isSearching: false, message: null };
   }
-  const results = isEnabled && !error && data ? data : [];
+  const results = isEnabled && !error && matches ? matches : [];
   if (query !== debouncedQuery || isFetching) {
     return { results, isSearching: true, message: null };
   }

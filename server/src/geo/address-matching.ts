@@ -9,6 +9,7 @@ const HOUSE_NUMBER_PATTERN =
   /\d+(?: ?(?:bis|ter|\p{Letter}))?(?: ?[-–/,;] ?\d{1,3}\p{Letter}?)*(?![\p{Letter}\d])/giu;
 const POSTCODE_PATTERN = /(?<!\d)\d{4,6}(?!\d)/g;
 const MAX_NUMBER_COUNT = 3;
+const MAX_QUERY_PART_COUNT = 6;
 
 /** Penalties are in typos: a name that is still being typed ranks above a mistyped one. */
 const NAME_PREFIX_PENALTY = 0.7;
@@ -21,17 +22,44 @@ interface QueryInterpretation {
   houseNumber: string | null;
 }
 
-/** The normalized names of a street or a settlement. */
+/** The normalized names of a street, settlement or landmark. */
 export interface SearchNames {
   searchName: string;
   searchSettlement: string;
 }
 
-interface NameMatch<Candidate> {
+export interface NameMatch<Candidate> {
   candidate: Candidate;
   houseNumber: string | null;
   /** 0 for an exact match. */
   penalty: number;
+}
+
+export function hasPostcodeFormat(number: string): boolean {
+  return number.search(POSTCODE_PATTERN) === 0;
+}
+
+function hasStreetAndNumber(text: string): boolean {
+  const numbers = text.match(HOUSE_NUMBER_PATTERN) ?? [];
+  return /\p{Letter}{3}/u.test(text) && !numbers.every(hasPostcodeFormat);
+}
+
+/**
+ * Returns the texts to search for until one matches. A pasted address can end in a
+ * region or country, and can start with the addressee's name, so variants omit those parts.
+ */
+export function listQueryVariants(query: string): string[] {
+  const parts = query.split(', ', MAX_QUERY_PART_COUNT);
+  const hasAddressee =
+    hasStreetAndNumber(parts[1] ?? '') && !hasStreetAndNumber(parts[0] ?? '');
+  const variants = [];
+  for (let partCount = parts.length; partCount > 0; partCount--) {
+    variants.push(parts.slice(0, partCount).join(', '));
+    if (hasAddressee && partCount > 1) {
+      variants.push(parts.slice(1, partCount).join(', '));
+    }
+  }
+  return variants;
 }
 
 /** Returns the interpretations of `query`, those with a house number first. */

@@ -11,15 +11,15 @@ const CANDIDATES_PER_INDEX_SCAN = 30;
 
 export type AddressRow = Omit<Address, 'formattedAddress'>;
 
-/** A street or a settlement. */
-interface ToponymRow extends AddressRow, Coordinates, SearchNames {
+/** A street, a settlement, or one name of a landmark. */
+export interface ToponymRow extends AddressRow, Coordinates, SearchNames {
   id: number;
 }
 
-interface HouseRow extends Coordinates {
-  toponymId: number;
+export interface HouseRow extends Coordinates {
   name: string;
-  searchNumbers: string[];
+  /** False for a house with another number than the requested one. */
+  isExact: boolean;
 }
 
 /** Returns, for each point, the nearest house or else the nearest street, or null when both are too far. */
@@ -50,7 +50,10 @@ export async function findNearestAddresses(
   return rows.map(row => row.address);
 }
 
-/** Returns the toponyms that share the most trigrams with `text`, as a whole or in part, largest first. */
+/**
+ * Returns the toponyms that share the most trigrams with `text`, as a whole or in part, largest first.
+ * Landmarks have their own scan, so that those named after a street cannot displace it.
+ */
 export async function findSimilarToponyms(
   database: Database,
   text: string,
@@ -60,12 +63,16 @@ export async function findSimilarToponyms(
     FROM map.toponyms
     WHERE id IN (
       (
-        SELECT id FROM map.toponyms
+        SELECT id FROM map.toponyms WHERE precision <> 'landmark'
         ORDER BY search_name <-> ${text}::text
         LIMIT ${CANDIDATES_PER_INDEX_SCAN}
       ) UNION ALL (
-        SELECT id FROM map.toponyms
+        SELECT id FROM map.toponyms WHERE precision <> 'landmark'
         ORDER BY (search_name || ' ' || search_settlement) <->> ${text}::text
+        LIMIT ${CANDIDATES_PER_INDEX_SCAN}
+      ) UNION ALL (
+        SELECT id FROM map.toponyms WHERE precision = 'landmark'
+        ORDER BY search_name <-> ${text}::text
         LIMIT ${CANDIDATES_PER_INDEX_SCAN}
       )
     )
@@ -74,18 +81,32 @@ export async function findSimilarToponyms(
   return rows;
 }
 
-/** A house numbered "12" precedes one numbered "12-14". */
-export async function findHouses(
+/**
+ * Returns, for each request, the house with that number ("12" before "12-14"), or else the one
+ * with the closest number. Returns null without a number, or when the toponym has no houses.
+ */
+export async function findClosestHouses(
   database: Database,
-  toponymIds: number[],
-  houseNumbers: string[],
-): Promise<HouseRow[]> {
-  const { rows } = await sql<HouseRow>`
-    SELECT toponym_id, name, search_numbers, ST_Y(point) AS lat, ST_X(point) AS lon
-    FROM map.houses, ST_Transform(geom, 4326) AS point
-    WHERE toponym_id = ANY(${toponymIds}::int[])
-      AND search_numbers && ${houseNumbers}::text[]
-    ORDER BY cardinality(search_numbers), id
+  requests: { toponymId: number; houseNumber: string | null }[],
+): Promise<(HouseRow | null)[]> {
+  const { rows } = await sql<{ house: HouseRow | null }>`
+    SELECT (
+      SELECT json_build_object('name', name, 'isExact', is_exact, 'lat', ST_Y(point), 'lon', ST_X(point))
+      FROM (
+        SELECT name, geom, house_number = ANY(search_numbers) AS is_exact
+        FROM map.houses
+        WHERE toponym_id = request.toponym_id AND house_number IS NOT NULL
+        ORDER BY is_exact DESC,
+          abs(substring(search_numbers[1], '^[0-9]+')::numeric - substring(house_number, '^[0-9]+')::numeric),
+          cardinality(search_numbers), id
+        LIMIT 1
+      ) AS closest_house, ST_Transform(geom, 4326) AS point
+    ) AS house
+    FROM unnest(
+      ${requests.map(request => request.toponymId)}::int[],
+      ${requests.map(request => request.houseNumber)}::text[]
+    ) WITH ORDINALITY AS request (toponym_id, house_number)
+    ORDER BY ordinality
   `.execute(database);
-  return rows;
+  return rows.map(row => row.house);
 }

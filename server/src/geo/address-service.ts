@@ -1,12 +1,19 @@
 import type { AppContext } from '../app-context.ts';
 import type { Database } from '../database/connection.ts';
 import type { Coordinates } from '../http/common-schemas.ts';
-import { matchNames } from './address-matching.ts';
 import {
-  findHouses,
+  hasPostcodeFormat,
+  listQueryVariants,
+  matchNames,
+  type NameMatch,
+} from './address-matching.ts';
+import {
+  findClosestHouses,
   findNearestAddresses,
   findSimilarToponyms,
   type AddressRow,
+  type HouseRow,
+  type ToponymRow,
 } from './address-repository.ts';
 import { formatCoordinates, parseCoordinates } from './coordinate-text.ts';
 import { createMapNotLoadedError } from './geo-errors.ts';
@@ -19,7 +26,6 @@ import { withMap } from './map-repository.ts';
 import { normalizeSearchText } from './search-text.ts';
 
 const MAX_RESULT_COUNT = 8;
-const MAX_QUERY_PART_COUNT = 6;
 /** Below one typo, so the street that was typed outranks a similar street that has the number. */
 const MISSING_HOUSE_PENALTY = 0.5;
 
@@ -76,21 +82,36 @@ export async function reverseGeocode(
   };
 }
 
-/** A pasted address can end in a region or country, so without a match its last part is dropped. */
 async function findToponymMatches(database: Database, query: string) {
-  const parts = query.split(', ', MAX_QUERY_PART_COUNT);
-  for (let partCount = parts.length; partCount > 0; partCount--) {
-    const text = parts.slice(0, partCount).join(', ');
+  for (const text of listQueryVariants(query)) {
     const toponyms = await findSimilarToponyms(
       database,
       normalizeSearchText(text),
     );
-    const matches = matchNames(text, toponyms);
+    const matches = matchNames(text, toponyms).filter(
+      // A landmark has no house numbers.
+      match => match.candidate.precision !== 'landmark' || !match.houseNumber,
+    );
     if (matches.length > 0) {
       return matches;
     }
   }
   return [];
+}
+
+function resolveMatch(
+  { candidate, houseNumber, penalty }: NameMatch<ToponymRow>,
+  house: HouseRow | null,
+): ToponymRow & { penalty: number; unmappedHouseNumber?: string } {
+  if (house?.isExact) {
+    return { ...candidate, ...house, precision: 'house', penalty };
+  }
+  const row = { ...candidate, penalty: penalty + MISSING_HOUSE_PENALTY };
+  if (!houseNumber || hasPostcodeFormat(houseNumber)) {
+    return row;
+  }
+  const { lat, lon } = house ?? candidate;
+  return { ...row, lat, lon, unmappedHouseNumber: houseNumber };
 }
 
 /** Finds the street first and the number second, so that a typo in the name cannot change the number. */
@@ -99,29 +120,27 @@ async function searchAddresses(
   query: string,
 ): Promise<GeocodeResult[]> {
   const matches = await findToponymMatches(database, query);
-  const houses = await findHouses(
+  const houses = await findClosestHouses(
     database,
-    matches.map(match => match.candidate.id),
-    matches.flatMap(match => match.houseNumber ?? []),
+    matches.map(({ candidate, houseNumber }) => ({
+      toponymId: candidate.id,
+      houseNumber,
+    })),
   );
 
   return matches
-    .map(({ candidate, houseNumber, penalty }) => {
-      const house = houses.find(
-        ({ toponymId, searchNumbers }) =>
-          toponymId === candidate.id &&
-          searchNumbers.some(number => number === houseNumber),
-      );
-      return house
-        ? { ...candidate, ...house, precision: 'house' as const, penalty }
-        : { ...candidate, penalty: penalty + MISSING_HOUSE_PENALTY };
-    })
+    .map((match, index) => resolveMatch(match, houses[index] ?? null))
     .sort((first, second) => first.penalty - second.penalty)
     .filter(
       (row, index, rows) => rows.findIndex(({ id }) => id === row.id) === index,
     )
     .slice(0, MAX_RESULT_COUNT)
-    .map(row => ({ ...toAddress(row), lat: row.lat, lon: row.lon }));
+    .map(({ lat, lon, unmappedHouseNumber, ...row }) => ({
+      ...toAddress(row),
+      lat,
+      lon,
+      unmappedHouseNumber,
+    }));
 }
 
 /** Pasted coordinates need no map. */

@@ -72,7 +72,7 @@ export const geoModule: ServerModule = {
       operationId: 'geocode',
       method: 'get',
       path: '/geo/geocode',
-      summary: 'Search for an address or read coordinates, best match first',
+      summary: 'Search for an address, landmark or coordinates, best first',
       tags: ['Geo'],
       access: ALL_ROLES,
       query: geocodeQuerySchema,

@@ -60,10 +60,16 @@ export type TileParams = z.output<typeof tileParamsSchema>;
 export const addressSchema = z
   .object({
     formattedAddress: z.string(),
-    precision: z.enum(['house', 'street', 'settlement', 'coordinates']),
+    precision: z.enum([
+      'house',
+      'street',
+      'settlement',
+      'landmark',
+      'coordinates',
+    ]),
     name: z.string().meta({
       description:
-        'The most specific part: street and number, street, settlement or coordinates.',
+        'The most specific part: street and number, street, settlement, landmark with its street, or coordinates.',
     }),
     settlement: z.string().nullable(),
   })
@@ -80,7 +86,14 @@ export type ReverseGeocodeResult = z.output<typeof reverseGeocodeResultSchema>;
 export const geocodeQuerySchema = z.object({ query: createTextSchema(1, 200) });
 
 export const geocodeResultSchema = z
-  .object({ ...addressSchema.shape, ...coordinatesSchema.shape })
+  .object({
+    ...addressSchema.shape,
+    ...coordinatesSchema.shape,
+    unmappedHouseNumber: z.string().optional().meta({
+      description:
+        "The query's house number, when the street lacks it. The position is then that of the closest number, if any.",
+    }),
+  })
   .meta({ id: 'GeocodeResult' });
 
 export type GeocodeResult = z.output<typeof geocodeResultSchema>;

@@ -20,6 +20,7 @@ const ABBREVIATIONS = new Map(
     avda: 'avenida',
     bd: 'boulevard',
     blvd: 'boulevard',
+    hbf: 'hauptbahnhof',
     ln: 'lane',
     rd: 'road',
     sq: 'square',

@@ -138,6 +138,7 @@ describe.skipIf(!server.hasMapExtensions)('addresses', () => {
       ['an abbreviation', 'Mühlenstr. 5'],
       ['an incomplete name', 'Mühlen 5'],
       ['the settlement first', 'Lindau, Mühlenstraße 5'],
+      ["the addressee's name first", 'Frau Jansen, Mühlenstraße 5, Lindau'],
       ['a postcode and a country', 'Mühlenstraße 5, 88131 Lindau, Germany'],
     ])('accepts %s', async (_, query) => {
       const [firstText] = await getResultTexts(query);
@@ -179,13 +180,32 @@ describe.skipIf(!server.hasMapExtensions)('addresses', () => {
       expect(firstText).toBe('Mühlenstraße, Lindau');
     });
 
+    it('returns a number that the street lacks, at the closest number', async () => {
+      const { lat, lon } = toCoordinates([130, 60]);
+
+      const [result] = await server.searchAddress('Mühlenstraße 7b');
+
+      expect(result).toMatchObject({
+        precision: 'street',
+        unmappedHouseNumber: '7b',
+        lat: expect.closeTo(lat, 6),
+        lon: expect.closeTo(lon, 6),
+      });
+    });
+
+    it('does not return a postcode as a house number', async () => {
+      const [result] = await server.searchAddress('Mühlenstraße, 88131 Lindau');
+
+      expect(result).not.toHaveProperty('unmappedHouseNumber');
+    });
+
     it('finds a settlement', async () => {
       expect(await server.searchAddress('oberdorf')).toMatchObject([
         { formattedAddress: 'Oberdorf', precision: 'settlement' },
       ]);
     });
 
-    it.each(['Zeppelinallee 5', '5', `%_'"\\`])(
+    it.each(['Zeppelinallee 5', 'Zeppelinallee, 88131 Lindau', '5', `%_'"\\`])(
       'finds nothing for %s',
       async query => {
         expect(await server.searchAddress(query)).toEqual([]);

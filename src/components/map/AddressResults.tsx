@@ -1,6 +1,8 @@
 import type { GeocodeResult } from '@crewlight/client-core/api/generated-api';
+import { describeSearchResult } from '@crewlight/client-core/geo/address-text';
 import { useAddressSearch } from '@crewlight/client-core/geo/use-address-search';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { useTranslation } from 'react-i18next';
 import { Row } from '../display/Row';
 import { RowGroup } from '../display/RowGroup';
 import { Text } from '../display/Text';
@@ -13,6 +15,7 @@ interface AddressResultsProps {
 }
 
 export function AddressResults({ query, onSelect }: AddressResultsProps) {
+  const { t } = useTranslation();
   const { results, isSearching, message } = useAddressSearch(query);
   return (
     <ScrollContent>
@@ -23,7 +26,7 @@ export function AddressResults({ query, onSelect }: AddressResultsProps) {
               key={`${result.name}:${result.lat}:${result.lon}`}
               icon={MapPin}
               title={result.name}
-              subtitle={result.settlement ?? undefined}
+              subtitle={describeSearchResult(t, result)}
               hasChevron={false}
               onPress={() => onSelect(result)}
             />

@@ -1,4 +1,5 @@
 import { formatCoordinates } from '@crewlight/client-core/format/text';
+import { describeSearchResult } from '@crewlight/client-core/geo/address-text';
 import { useAddressSearch } from '@crewlight/client-core/geo/use-address-search';
 import { useGeofenceTargets } from '@crewlight/client-core/geofences/use-geofence-targets';
 import type { TaskForm } from '@crewlight/client-core/tasks/use-task-form';
@@ -87,20 +88,18 @@ export function TargetField({ taskForm }: { taskForm: TaskForm }) {
       )}
       {results.length > 0 && (
         <RowGroup>
-          {results
-            .slice(0, MAX_RESULT_COUNT)
-            .map(({ name, settlement, formattedAddress, lat, lon }) => (
-              <Row
-                key={`${name}:${lat}:${lon}`}
-                icon={MapPin}
-                title={name}
-                value={settlement ?? undefined}
-                hasChevron={false}
-                onPress={() =>
-                  selectTarget({ lat, lon, address: formattedAddress })
-                }
-              />
-            ))}
+          {results.slice(0, MAX_RESULT_COUNT).map(result => (
+            <Row
+              key={`${result.name}:${result.lat}:${result.lon}`}
+              icon={MapPin}
+              title={result.name}
+              subtitle={describeSearchResult(t, result)}
+              hasChevron={false}
+              onPress={() =>
+                selectTarget({ ...result, address: result.formattedAddress })
+              }
+            />
+          ))}
         </RowGroup>
       )}
       {isTextOnly && !isSearching && !hasSuggestions && (

@@ -1,4 +1,5 @@
 import type { GeocodeResult } from '@crewlight/client-core/api/generated-api';
+import { describeSearchResult } from '@crewlight/client-core/geo/address-text';
 import { useAddressSearch } from '@crewlight/client-core/geo/use-address-search';
 import { Combobox, Loader, Text, TextInput, useCombobox } from '@mantine/core';
 import { Search } from 'lucide-react';
@@ -63,7 +64,7 @@ export function AddressSearch({ onSelect, ...inputProps }: AddressSearchProps) {
                 {result.name}
               </Text>
               <Text size="xs" c="dimmed">
-                {result.settlement}
+                {describeSearchResult(t, result)}
               </Text>
             </Combobox.Option>
           ))}

@@ -1,3 +1,5 @@
+import { INSERT_LANDMARKS_SQL } from './landmark-sql.ts';
+
 /** Distances are in Web Mercator units. Equally named parts farther apart than this are separate streets. */
 const MAX_STREET_GAP = 1_500;
 const MAX_SETTLEMENT_TAG_DISTANCE = 1_500;
@@ -48,16 +50,18 @@ const ASSIGN_SETTLEMENTS_SQL = `
   CREATE INDEX ON settlement_tags USING gist (geom);
   ANALYZE settlements, settlement_tags;
 
-  UPDATE street_parts
-  SET settlement = coalesce(
-    (
-      SELECT CASE WHEN ST_DWithin(geom, street_parts.geom, ${MAX_SETTLEMENT_TAG_DISTANCE}) THEN settlement END
-      FROM settlement_tags
-      ORDER BY geom <-> street_parts.geom LIMIT 1
-    ),
-    pg_temp.find_settlement(geom)
-  )
-  WHERE settlement IS NULL;
+  CREATE FUNCTION pg_temp.infer_settlement(location geometry) RETURNS jsonb STABLE LANGUAGE sql AS $$
+    SELECT coalesce(
+      (
+        SELECT CASE WHEN ST_DWithin(geom, location, ${MAX_SETTLEMENT_TAG_DISTANCE}) THEN settlement END
+        FROM settlement_tags
+        ORDER BY geom <-> location LIMIT 1
+      ),
+      pg_temp.find_settlement(location)
+    )
+  $$;
+
+  UPDATE street_parts SET settlement = pg_temp.infer_settlement(geom) WHERE settlement IS NULL;
 `;
 
 const BUILD_ADDRESS_TABLES_SQL = `
@@ -101,9 +105,17 @@ const BUILD_TOPONYMS_SQL = `
     FROM settlements,
     LATERAL (SELECT CASE WHEN "radiusM" IS NULL THEN pg_temp.find_settlement(geom) END AS parent) AS district
   ) AS toponym, ST_Transform(geom, 4326) AS point;
-  ALTER TABLE toponyms ADD PRIMARY KEY (id);
-  CREATE INDEX ON toponyms USING gist (search_name gist_trgm_ops (siglen = 256));
-  CREATE INDEX ON toponyms USING gist ((search_name || ' ' || search_settlement) gist_trgm_ops (siglen = 256));
+`;
+
+/** Landmarks have their own partial indexes, because findSimilarToponyms scans them separately. */
+const INDEX_TOPONYMS_SQL = `
+  CREATE UNIQUE INDEX ON toponyms (id, search_name);
+  CREATE INDEX ON toponyms USING gist (search_name gist_trgm_ops (siglen = 256))
+    WHERE precision <> 'landmark';
+  CREATE INDEX ON toponyms USING gist ((search_name || ' ' || search_settlement) gist_trgm_ops (siglen = 256))
+    WHERE precision <> 'landmark';
+  CREATE INDEX ON toponyms USING gist (search_name gist_trgm_ops (siglen = 256))
+    WHERE precision = 'landmark';
   ANALYZE houses, street_segments, toponyms;
 `;
 
@@ -112,4 +124,6 @@ export const BUILD_ADDRESSES_SQL = [
   ASSIGN_SETTLEMENTS_SQL,
   BUILD_ADDRESS_TABLES_SQL,
   BUILD_TOPONYMS_SQL,
+  INSERT_LANDMARKS_SQL,
+  INDEX_TOPONYMS_SQL,
 ].join('');

@@ -9,6 +9,7 @@ import {
   getLineClass,
   getSettlementClass,
 } from './feature-classes.ts';
+import { getLandmark } from './landmarks.ts';
 import type { OsmEntity, OsmTags } from './osm-entities.ts';
 
 export interface AddressFormat {
@@ -67,14 +68,15 @@ function classifyEntity(
   format: AddressFormat,
 ): Record<string, unknown> {
   const house = getHouse(tags, format);
+  const landmark = getLandmark(tags);
   switch (entity.type) {
     case 'node':
-      return { house, ...getNodeAttributes(tags) };
+      return { house, landmark, ...getNodeAttributes(tags) };
     case 'way':
-      return { house, ...getWayAttributes(tags, entity.refs) };
+      return { house, landmark, ...getWayAttributes(tags, entity.refs) };
     case 'relation':
       return tags.type === 'multipolygon'
-        ? { house, area: getAreaClass(tags) }
+        ? { house, landmark, area: getAreaClass(tags) }
         : { restriction: getRestrictionKind(tags) };
   }
 }

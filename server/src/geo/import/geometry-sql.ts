@@ -43,13 +43,13 @@ const BUILD_POLYGONS_SQL = `
   -- Repeating the first point closes a ring whose first node is missing.
   SELECT attributes, ST_MakePolygon(ST_AddPoint(geom, ST_StartPoint(geom))) AS geom
   FROM way_lines
-  WHERE attributes ?| '{area, house}' AND ST_NPoints(geom) >= 3
+  WHERE attributes ?| '{area, house, landmark}' AND ST_NPoints(geom) >= 3
   UNION ALL
   SELECT osm_relations.attributes, ST_BuildArea(ST_UnaryUnion(ST_Collect(geom)))
   FROM osm_relations
   JOIN relation_members ON relation_id = osm_relations.id AND relation_members.type = 'way'
   JOIN way_lines ON way_lines.id = ref
-  WHERE osm_relations.attributes ?| '{area, house}'
+  WHERE osm_relations.attributes ?| '{area, house, landmark}'
   GROUP BY osm_relations.id, osm_relations.attributes
   -- Without a closed outer ring, the holes would be filled instead.
   HAVING NOT ST_IsEmpty(ST_BuildArea(ST_UnaryUnion(ST_Collect(geom) FILTER (WHERE role <> 'inner'))));

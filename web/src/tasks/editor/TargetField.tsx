@@ -70,6 +70,10 @@ export function TargetField({ taskForm }: { taskForm: TaskForm }) {
         renderOption={({ option: { value } }) => (
           <TargetOption
             text={value}
+            isApproximate={results.some(
+              result =>
+                result.formattedAddress === value && result.unmappedHouseNumber,
+            )}
             isGeofence={geofenceTargets.some(
               target => target.formattedAddress === value,
             )}

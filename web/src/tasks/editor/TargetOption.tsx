@@ -1,14 +1,18 @@
-import { Group, Text } from '@mantine/core';
+import { Box, Group, Text } from '@mantine/core';
 import { Building2, MapPin } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
 import { getColorVariable } from '../../theme/css-variables';
 
 export function TargetOption({
   text,
   isGeofence,
+  isApproximate,
 }: {
   text: string;
   isGeofence: boolean;
+  isApproximate: boolean;
 }) {
+  const { t } = useTranslation();
   const Icon = isGeofence ? Building2 : MapPin;
   return (
     <Group gap="sm" wrap="nowrap" miw={0}>
@@ -16,9 +20,16 @@ export function TargetOption({
         size={16}
         color={getColorVariable(isGeofence ? 'geofence' : 'textSecondary')}
       />
-      <Text size="sm" truncate>
-        {text}
-      </Text>
+      <Box miw={0}>
+        <Text size="sm" truncate>
+          {text}
+        </Text>
+        {isApproximate && (
+          <Text size="xs" c="dimmed">
+            {t('geo.unmappedNumber')}
+          </Text>
+        )}
+      </Box>
     </Group>
   );
 }

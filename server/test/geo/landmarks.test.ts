@@ -1,0 +1,88 @@
+import { beforeAll, describe, expect, it } from 'vitest';
+import { startMapServer } from './support/map-server.ts';
+import {
+  createMinimalMap,
+  createSquare,
+  toCoordinates,
+} from './support/osm-builder.ts';
+
+const server = await startMapServer();
+
+function createTown() {
+  const osm = createMinimalMap('Mill Lane');
+  osm.addNode([0, 500], { place: 'town', name: 'Lindau' });
+  osm.addNode([50, 20], { railway: 'station', name: 'Central Station' });
+  osm.addNode([60, 20], { tourism: 'information', name: 'Town Map' });
+
+  const hospitalTags = { amenity: 'hospital', name: 'Queen Anne Hospital' };
+  osm.addWay(
+    { ...hospitalTags, alt_name: 'Infirmary;Queen Anne' },
+    ...createSquare([100, 20], 40),
+  );
+  osm.addNode([110, 30], hospitalTags);
+
+  const shopTags = { shop: 'supermarket', name: 'Freshco' };
+  osm.addHouse('Mill Lane', '5', [200, 20], shopTags);
+  osm.addHouse('Dock Road', '9', [2_000, 20], shopTags);
+  osm.addNode([300, 20], { amenity: 'cafe', name: 'Mill Lane Café' });
+  return osm;
+}
+
+async function getResultNames(query) {
+  const results = await server.searchAddress(query);
+  return results.map(result => result.name);
+}
+
+describe.skipIf(!server.hasMapExtensions)('landmark search', () => {
+  beforeAll(() => server.importMap(createTown()));
+
+  it('returns a landmark with its nearest street and its position', async () => {
+    const { lat, lon } = toCoordinates([50, 20]);
+
+    expect(await server.searchAddress('central station')).toEqual([
+      {
+        formattedAddress: 'Central Station, Mill Lane, Lindau',
+        precision: 'landmark',
+        name: 'Central Station, Mill Lane',
+        settlement: 'Lindau',
+        lat: expect.closeTo(lat, 6),
+        lon: expect.closeTo(lon, 6),
+      },
+    ]);
+  });
+
+  it.each([
+    ['the start of two of its names', 'Queen'],
+    ['a later word', 'hospital'],
+    ['an alternative name', 'Infirmary'],
+    ['its name and settlement', 'Queen Anne Hospital Lindau'],
+  ])('finds a landmark that is mapped twice once, by %s', async (_, query) => {
+    expect(await getResultNames(query)).toEqual([
+      'Queen Anne Hospital, Mill Lane',
+    ]);
+  });
+
+  it('lists each branch of a chain with its address', async () => {
+    const names = await getResultNames('Freshco');
+
+    expect(names.sort()).toEqual([
+      'Freshco, Dock Road 9',
+      'Freshco, Mill Lane 5',
+    ]);
+  });
+
+  it('ranks a street above a landmark that is named after it', async () => {
+    expect(await getResultNames('Mill')).toEqual([
+      'Mill Lane',
+      'Mill Lane Café, Mill Lane',
+    ]);
+  });
+
+  it('lists no landmark for a street and number', async () => {
+    expect(await getResultNames('Mill Lane 5')).toEqual(['Mill Lane 5']);
+  });
+
+  it('does not index street furniture', async () => {
+    expect(await getResultNames('Town Map')).toEqual([]);
+  });
+});

@@ -23,7 +23,13 @@ import { useTranslation } from 'react-i18next';
 import { useMap } from 'react-map-gl/maplibre';
 import { TwoLineText } from '../components/TwoLineText';
 import { useFocusRestore } from '../hooks/use-focus-restore';
-import { fitBounds, getViewport, MAX_ZOOM } from '../map/map-camera';
+import { CameraTarget } from '../map/CameraTarget';
+import {
+  DISTRICT_ZOOM,
+  fitBounds,
+  getViewport,
+  MAX_ZOOM,
+} from '../map/map-camera';
 import { MapMarker } from '../map/MapMarker';
 import { PinMarker } from '../map/PinMarker';
 import { PresenceButton } from '../reports/presence/PresenceButton';
@@ -32,7 +38,7 @@ import { NearestUnits } from './NearestUnits';
 import { UnitActionList } from './UnitActionList';
 import { useMapSelection } from './use-map-selection';
 
-/** Lists every unit at `point`, or the nearest ones when there is none. */
+/** Lists every unit at `point`, or the nearest ones when there is none or `point` is a search result. */
 export function PointPopover({
   point,
   filter,
@@ -43,12 +49,15 @@ export function PointPopover({
   const { t } = useTranslation();
   const titleId = useId();
   const { current: map } = useMap();
-  const { addressText } = useAddress(point);
-  const { selectUnit, selectPoint } = useMapSelection();
+  const { searchedAddress, selectUnit, selectPoint } = useMapSelection();
+  const addressLookup = useAddress(searchedAddress ? null : point);
+  const addressText = searchedAddress ?? addressLookup.addressText;
   const readUnits = useFilteredUnitsReader();
   // Read once, so that a row does not vanish under the pointer when its unit drives on.
   const [unitIds] = useState(() =>
-    map ? findUnitIdsNear(readUnits(filter), point, getViewport(map)) : [],
+    map && !searchedAddress
+      ? findUnitIdsNear(readUnits(filter), point, getViewport(map))
+      : [],
   );
   const hasUnits = unitIds.length > 0;
   const coordinateText = formatCoordinates(point);
@@ -67,6 +76,9 @@ export function PointPopover({
 
   return (
     <>
+      {searchedAddress && (
+        <CameraTarget point={point} minZoom={DISTRICT_ZOOM} />
+      )}
       {!hasUnits && <PinMarker point={point} />}
       <MapMarker point={point}>
         <Popover
@@ -126,7 +138,10 @@ export function PointPopover({
             ) : (
               <NearestUnits point={point} onSelect={selectUnit} />
             )}
-            <SendTaskHereButton point={point} />
+            <SendTaskHereButton
+              point={point}
+              address={searchedAddress ?? undefined}
+            />
             <Box px="sm" pb="sm">
               <PresenceButton point={point} fullWidth />
             </Box>

@@ -5,17 +5,19 @@ import { SearchX } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/EmptyState';
 import { VirtualListbox } from '../components/VirtualListbox';
+import { AddressMatches } from './AddressMatches';
 import type { UnitFilterProps } from './unit-filter-props';
 import { UnitRow } from './UnitRow';
 import { useMapSelection } from './use-map-selection';
 
+/** Lists the matching units or, when there is none, the addresses that match the search text. */
 export function UnitList({ filter, onFilterChange }: UnitFilterProps) {
   const { t } = useTranslation();
   const unitIds = useFilteredUnitIds(filter);
-  const { unitId: selectedId, selectUnit } = useMapSelection();
+  const { unitId: selectedId, selectUnit, selectAddress } = useMapSelection();
 
   if (unitIds.length === 0) {
-    return (
+    const emptyState = (
       <EmptyState
         icon={SearchX}
         title={t('units.noMatches.title')}
@@ -28,6 +30,16 @@ export function UnitList({ filter, onFilterChange }: UnitFilterProps) {
             {t('units.noMatches.clear')}
           </Button>
         }
+      />
+    );
+    return (
+      <AddressMatches
+        query={filter.query}
+        emptyState={emptyState}
+        onSelect={result => {
+          onFilterChange({ ...filter, query: '' });
+          selectAddress(result);
+        }}
       />
     );
   }

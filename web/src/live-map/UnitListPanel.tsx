@@ -20,7 +20,7 @@ export function UnitListPanel({ filter, onFilterChange }: UnitFilterProps) {
   const controls = (
     <>
       <SearchInput
-        label={t('units.searchPlaceholder')}
+        label={t('geo.unitOrPlaceSearch')}
         value={filter.query}
         onChange={text => onFilterChange({ ...filter, query: text })}
       />

@@ -1,3 +1,4 @@
+import type { GeocodeResult } from '@crewlight/client-core/api/generated-api';
 import type { Point } from '@crewlight/client-core/geo/points';
 import { useMemo } from 'react';
 import { useUrlParams } from '../hooks/use-url-params';
@@ -13,10 +14,21 @@ export function useMapSelection() {
   const actions = useMemo(
     () => ({
       selectUnit: (unit: string | null) =>
-        updateParams({ unit, point: null, route: null }, 'push'),
+        updateParams({ unit, point: null, address: null, route: null }, 'push'),
       selectPoint: (point: Point | null) =>
-        updateParams({ point: point && formatPointParam(point) }),
-      startRoute: () => updateParams({ route: NEW_ROUTE, point: null }),
+        updateParams({
+          point: point && formatPointParam(point),
+          address: null,
+        }),
+      selectAddress: (result: GeocodeResult) =>
+        updateParams({
+          point: formatPointParam(result),
+          address: result.formattedAddress,
+          unit: null,
+          route: null,
+        }),
+      startRoute: () =>
+        updateParams({ route: NEW_ROUTE, point: null, address: null }),
       setDestination: (point: Point) =>
         updateParams({ route: formatPointParam(point) }),
       closeRoute: () => updateParams({ route: null }),
@@ -26,6 +38,8 @@ export function useMapSelection() {
   return {
     unitId,
     point: parsePointParam(params.get('point')),
+    /** Null unless `point` is a search result. */
+    searchedAddress: params.get('address'),
     isRouting: unitId !== null && params.has('route'),
     destination: parsePointParam(params.get('route')),
     ...actions,

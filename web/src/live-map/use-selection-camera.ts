@@ -2,10 +2,7 @@ import type { Unit } from '@crewlight/client-core/api/generated-api';
 import type { Point } from '@crewlight/client-core/geo/points';
 import { useDidUpdate } from '@mantine/hooks';
 import { useMap } from 'react-map-gl/maplibre';
-import { revealPoint, revealPoints } from '../map/map-camera';
-
-/** Shows a few kilometers around a point. */
-const DISTRICT_ZOOM = 12;
+import { DISTRICT_ZOOM, revealPoint, revealPoints } from '../map/map-camera';
 
 /** Moves the camera when the user selects a unit or a destination, but not on load or when the unit moves. */
 export function useSelectionCamera(

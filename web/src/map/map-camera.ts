@@ -15,6 +15,8 @@ type CameraMap = Pick<
 >;
 
 export const MAX_ZOOM = 19;
+/** Shows a few kilometers around a point. */
+export const DISTRICT_ZOOM = 12;
 
 const ANIMATION_DURATION_MS = 600;
 

@@ -4,7 +4,13 @@ import { ClipboardPlus } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useTaskParams } from './use-task-params';
 
-export function SendTaskHereButton({ point }: { point: Point }) {
+export function SendTaskHereButton({
+  point,
+  address,
+}: {
+  point: Point;
+  address?: string;
+}) {
   const { t } = useTranslation();
   const { openEditor } = useTaskParams();
   return (
@@ -12,7 +18,9 @@ export function SendTaskHereButton({ point }: { point: Point }) {
       <Button
         fullWidth
         leftSection={<ClipboardPlus size={18} />}
-        onClick={() => openEditor({ targetPoint: point })}
+        onClick={() =>
+          openEditor({ targetPoint: point, targetAddress: address })
+        }
       >
         {t('tasks.sendHere')}
       </Button>

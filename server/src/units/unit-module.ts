@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ADMIN_ROLES, ALL_ROLES } from '../auth/caller.ts';
+import { ADMIN_ROLES, ALL_ROLES, MANAGER_ROLES } from '../auth/caller.ts';
 import { idParamsSchema } from '../http/common-schemas.ts';
 import { defineRoute } from '../http/route.ts';
 import type { ServerModule } from '../server-module.ts';
@@ -68,7 +68,7 @@ export const unitModule: ServerModule = {
       path: '/units/:id',
       summary: 'Rename a unit',
       tags: ['Units'],
-      access: ADMIN_ROLES,
+      access: MANAGER_ROLES,
       params: idParamsSchema,
       body: unitChangesSchema,
       response: { status: 200, schema: unitSchema },

@@ -114,6 +114,14 @@ describe('PATCH /units/:id', () => {
     expect((await fetchUnit(manager, tracker.id)).name).toBe('Van 5');
   });
 
+  it('accepts a manager', async () => {
+    const { body } = await manager
+      .patch(`/units/${tracker.id}`, { name: 'Van 5' })
+      .expect(200);
+
+    expect(body.name).toBe('Van 5');
+  });
+
   it("also renames an app unit's employee", async () => {
     await admin
       .patch(`/units/${employee.user.unitId}`, { name: 'Jonas Roth' })

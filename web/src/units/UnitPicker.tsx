@@ -16,6 +16,8 @@ const MAX_OPTION_COUNT = 50;
 interface UnitPickerProps {
   label: string;
   isLabelHidden?: boolean;
+  placeholder?: string;
+  searchPlaceholder?: string;
   /** From `useUnit(unitId)`. */
   value: Unit | undefined;
   error?: string;
@@ -26,6 +28,8 @@ interface UnitPickerProps {
 export function UnitPicker({
   label,
   isLabelHidden = false,
+  placeholder,
+  searchPlaceholder,
   value,
   error,
   isSelectable = () => true,
@@ -47,6 +51,7 @@ export function UnitPicker({
     ? readUnits({ ...EMPTY_UNIT_FILTER, query }).filter(isSelectable)
     : [];
   const omittedCount = units.length - MAX_OPTION_COUNT;
+  const searchLabel = searchPlaceholder ?? t('units.searchPlaceholder');
 
   useEffect(() => {
     selectFirstOption();
@@ -85,7 +90,9 @@ export function UnitPicker({
           {value ? (
             <UnitSummary unit={value} />
           ) : (
-            <Input.Placeholder>{t('history.chooseUnit')}</Input.Placeholder>
+            <Input.Placeholder>
+              {placeholder ?? t('history.chooseUnit')}
+            </Input.Placeholder>
           )}
         </InputBase>
       </Combobox.Target>
@@ -93,8 +100,8 @@ export function UnitPicker({
         <Combobox.Search
           role="combobox"
           aria-expanded
-          aria-label={t('units.searchPlaceholder')}
-          placeholder={t('units.searchPlaceholder')}
+          aria-label={searchLabel}
+          placeholder={searchLabel}
           value={query}
           onChange={event => setQuery(event.currentTarget.value)}
         />

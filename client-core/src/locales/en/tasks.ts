@@ -118,6 +118,7 @@ export const tasks = {
     title: 'Driver',
     assign: 'Assign a driver',
     change: 'Change',
+    choose: 'Choose a driver',
     unassign: 'Unassign driver',
     since: 'Driver {{since}}',
     period: '{{start}} – {{end}}',

@@ -1,6 +1,7 @@
 export const units = {
   title: 'Units',
   detailTitle: 'Unit',
+  details: 'Details',
   count_one: '{{count, number}} unit',
   count_other: '{{count, number}} units',
   searchPlaceholder: 'Search people and vehicles',

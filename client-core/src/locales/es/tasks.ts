@@ -123,6 +123,7 @@ export const tasks = {
     title: 'Quién conduce',
     assign: 'Asignar vehículo',
     change: 'Cambiar',
+    choose: 'Elige quién conduce',
     unassign: 'Dejar sin asignar',
     since: 'Lo conduce {{since}}',
     period: '{{start}} – {{end}}',

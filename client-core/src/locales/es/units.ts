@@ -1,6 +1,7 @@
 export const units = {
   title: 'Unidades',
   detailTitle: 'Unidad',
+  details: 'Detalles',
   count_one: '{{count, number}} unidad',
   count_many: '{{count, number}} de unidades',
   count_other: '{{count, number}} unidades',

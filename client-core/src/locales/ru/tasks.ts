@@ -125,6 +125,7 @@ export const tasks = {
     title: 'Водитель',
     assign: 'Назначить водителя',
     change: 'Сменить',
+    choose: 'Выберите водителя',
     unassign: 'Снять водителя',
     since: 'Водитель {{since}}',
     period: '{{start}} – {{end}}',

@@ -1,15 +1,16 @@
-import {
-  useListUsersQuery,
-  type Unit,
-} from '@crewlight/client-core/api/generated-api';
+import type { Unit } from '@crewlight/client-core/api/generated-api';
 import { hasAppUser } from '@crewlight/client-core/chat/unit-recipient';
 import { useVehicleDriver } from '@crewlight/client-core/tasks/use-vehicle-driver';
-import { useUnit } from '@crewlight/client-core/units/use-units';
-import { Button, Divider, Group, Skeleton, Stack, Text } from '@mantine/core';
+import { EMPTY_UNIT_FILTER } from '@crewlight/client-core/units/unit-filter';
+import { useMatchingUnitIds } from '@crewlight/client-core/units/use-matching-unit-ids';
+import {
+  useFilteredUnitsReader,
+  useUnit,
+} from '@crewlight/client-core/units/use-units';
+import { Button, Divider, Group, Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components/Dialog';
 import { FormError } from '../../components/form/FormError';
-import { QueryView } from '../../components/QueryView';
 import { NameCell } from '../../components/table/NameCell';
 import { UnitPicker } from '../../units/UnitPicker';
 
@@ -28,17 +29,17 @@ export function DriverDialog({ vehicle, onClose }: DriverDialogProps) {
     errorMessage,
     changeDriver,
   } = useVehicleDriver(vehicle.id);
-  const usersQuery = useListUsersQuery();
-  const driverUnit = useUnit(
-    usersQuery.data?.find(({ id }) => id === vehicle.driver?.userId)?.unitId,
+  const readUnits = useFilteredUnitsReader();
+  const [driverUnitId] = useMatchingUnitIds(
+    '',
+    unit => unit.userId === vehicle.driver?.userId,
   );
+  const driverUnit = useUnit(driverUnitId);
 
   function assignDriver(unitId: string) {
-    const user = usersQuery.data?.find(
-      candidate => candidate.unitId === unitId,
-    );
-    if (user) {
-      void changeDriver(user.id);
+    const unit = readUnits(EMPTY_UNIT_FILTER).find(({ id }) => id === unitId);
+    if (unit?.userId) {
+      void changeDriver(unit.userId);
     }
   }
 
@@ -52,20 +53,14 @@ export function DriverDialog({ vehicle, onClose }: DriverDialogProps) {
           {t('tasks.driver.disclosure')}
         </Text>
         <Stack gap="xs">
-          <QueryView
-            query={usersQuery}
-            isCompact
-            skeleton={<Skeleton height={80} />}
-          >
-            {() => (
-              <UnitPicker
-                label={t('tasks.driver.title')}
-                value={driverUnit}
-                isSelectable={hasAppUser}
-                onChange={assignDriver}
-              />
-            )}
-          </QueryView>
+          <UnitPicker
+            label={t('tasks.driver.title')}
+            placeholder={t('tasks.driver.choose')}
+            searchPlaceholder={t('chat.search')}
+            value={driverUnit}
+            isSelectable={hasAppUser}
+            onChange={assignDriver}
+          />
           {currentPeriodLabel && (
             <Text size="xs" c="dimmed">
               {currentPeriodLabel}

@@ -11,6 +11,7 @@ import { TodaySection } from './TodaySection';
 import { UnitActions } from './UnitActions';
 import { UnitHeader } from './UnitHeader';
 import { UnitReadings } from './UnitReadings';
+import { UnitSettings } from './UnitSettings';
 
 export function UnitDetailPanel({ unitId }: { unitId: string }) {
   const { t } = useTranslation();
@@ -37,6 +38,12 @@ export function UnitDetailPanel({ unitId }: { unitId: string }) {
                 <UnitTaskSection unit={unit} />
                 <Divider />
                 <TodaySection unitId={unit.id} />
+                {!unit.archivedAt && (
+                  <>
+                    <Divider />
+                    <UnitSettings unit={unit} />
+                  </>
+                )}
               </Stack>
             </div>
           </>

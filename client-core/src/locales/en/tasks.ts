@@ -4,6 +4,7 @@ export const tasks = {
   newTask: 'New task',
   assignTask: 'Assign task',
   sendHere: 'Send a task here',
+  copy: 'Copy to a new task',
   nextTask: 'Next task',
   new: 'New',
   state: {

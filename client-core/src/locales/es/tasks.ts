@@ -4,6 +4,7 @@ export const tasks = {
   newTask: 'Nueva tarea',
   assignTask: 'Asignar tarea',
   sendHere: 'Enviar una tarea aquí',
+  copy: 'Copiar en una tarea nueva',
   nextTask: 'Próxima tarea',
   new: 'Nueva',
   state: {

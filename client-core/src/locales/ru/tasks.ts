@@ -4,6 +4,7 @@ export const tasks = {
   newTask: 'Новая задача',
   assignTask: 'Дать задачу',
   sendHere: 'Поставить задачу здесь',
+  copy: 'Копировать в новую задачу',
   nextTask: 'Следующая задача',
   new: 'Новая',
   state: {

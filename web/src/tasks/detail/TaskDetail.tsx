@@ -5,7 +5,7 @@ import { getTargetPoint } from '@crewlight/client-core/tasks/task-target';
 import { useCurrentTask } from '@crewlight/client-core/tasks/use-current-task';
 import { useTaskCancellation } from '@crewlight/client-core/tasks/use-task-actions';
 import { Button, Card, Flex, Group, Stack, Text, Title } from '@mantine/core';
-import { Ban } from 'lucide-react';
+import { Ban, Copy } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { MessageShortcut } from '../../chat/MessageShortcut';
 import { Avatar } from '../../components/Avatar';
@@ -34,11 +34,13 @@ function Participant({ userId, name, description }: ParticipantProps) {
 
 interface TaskDetailProps {
   task: Task;
+  onCopyClick: () => void;
   onCancelClick: () => void;
 }
 
 export function TaskDetail({
   task: storedTask,
+  onCopyClick,
   onCancelClick,
 }: TaskDetailProps) {
   const { t } = useTranslation();
@@ -80,17 +82,25 @@ export function TaskDetail({
         name={task.creatorName}
         description={t('tasks.detail.creator')}
       />
-      {canCancel && (
+      <Stack gap="sm" mt="auto">
         <Button
-          variant="light"
-          color="danger"
-          mt="auto"
-          leftSection={<Ban size={16} />}
-          onClick={onCancelClick}
+          variant="default"
+          leftSection={<Copy size={16} />}
+          onClick={onCopyClick}
         >
-          {t('tasks.cancellation.action')}
+          {t('tasks.copy')}
         </Button>
-      )}
+        {canCancel && (
+          <Button
+            variant="light"
+            color="danger"
+            leftSection={<Ban size={16} />}
+            onClick={onCancelClick}
+          >
+            {t('tasks.cancellation.action')}
+          </Button>
+        )}
+      </Stack>
     </>
   );
 }

@@ -1,9 +1,12 @@
+import { getTaskCopyValues } from '@crewlight/client-core/tasks/task-copy';
+import type { TaskFormValues } from '@crewlight/client-core/tasks/use-task-form';
 import { useTaskQuery } from '@crewlight/client-core/tasks/use-task-query';
 import { Drawer, Skeleton } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/QueryView';
 import { useFocusRestore } from '../../hooks/use-focus-restore';
+import { TaskEditorDialog } from '../editor/TaskEditorDialog';
 import { CancelTaskDialog } from './CancelTaskDialog';
 import { TaskDetail } from './TaskDetail';
 import classes from './TaskDetailDrawer.module.css';
@@ -17,7 +20,11 @@ export function TaskDetailDrawer({ taskId, onClose }: TaskDetailDrawerProps) {
   const { t } = useTranslation();
   const query = useTaskQuery(taskId);
   const [isCancelling, setIsCancelling] = useState(false);
+  const [copyValues, setCopyValues] = useState<TaskFormValues | null>(null);
   useFocusRestore();
+  if (copyValues) {
+    return <TaskEditorDialog initialValues={copyValues} onClose={onClose} />;
+  }
   return (
     <>
       <Drawer
@@ -38,6 +45,9 @@ export function TaskDetailDrawer({ taskId, onClose }: TaskDetailDrawerProps) {
           {task => (
             <TaskDetail
               task={task}
+              onCopyClick={() =>
+                setCopyValues(getTaskCopyValues(task, Date.now()))
+              }
               onCancelClick={() => setIsCancelling(true)}
             />
           )}

@@ -15,10 +15,7 @@ import { TargetField } from './TargetField';
 import classes from './TaskEditor.module.css';
 
 interface TaskEditorDialogProps {
-  initialValues: Pick<
-    TaskFormValues,
-    'unitId' | 'targetPoint' | 'targetAddress'
-  >;
+  initialValues: Partial<TaskFormValues>;
   onClose: () => void;
 }
 

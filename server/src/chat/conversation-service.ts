@@ -12,7 +12,10 @@ import {
   getUserConversation,
   updateReadSequence,
 } from './conversation-repository.ts';
-import { listMessagesInRange } from './message-repository.ts';
+import {
+  findAcceptedCardSequence,
+  listMessagesInRange,
+} from './message-repository.ts';
 
 const PAGE_SIZE = 50;
 
@@ -77,4 +80,21 @@ export async function markConversationRead(
   const rooms = conversation.memberIds.map(getUserRoom);
   publisher.publish(messageReadEvent, rooms, conversation);
   return conversation;
+}
+
+/** A read mark covers all earlier messages, so it stops before an unread text or an unaccepted task. */
+export async function markAcceptedCardsRead(
+  context: AppContext,
+  caller: Caller,
+  conversationId: string,
+): Promise<void> {
+  const sequence = await findAcceptedCardSequence(
+    context.database,
+    caller.companyId,
+    caller.userId,
+    conversationId,
+  );
+  if (sequence !== null) {
+    await markConversationRead(context, caller, { conversationId, sequence });
+  }
 }

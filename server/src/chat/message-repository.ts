@@ -67,6 +67,33 @@ export async function listMessagesInRange(
   return attachTasks(database, companyId, rows);
 }
 
+/**
+ * Returns the sequence of the last accepted task's card that only such cards precede among
+ * the user's unread messages, or null when the first unread message is of another kind.
+ */
+export async function findAcceptedCardSequence(
+  database: Database,
+  companyId: string,
+  userId: string,
+  conversationId: string,
+): Promise<number | null> {
+  const { rows } = await sql<{ sequence: number | null }>`
+    SELECT max(sequence) AS sequence
+    FROM (
+      SELECT sequence,
+        bool_and(kind = 'task' AND tasks.state IN ('accepted', 'arrived', 'done'))
+          OVER (ORDER BY sequence) AS are_all_accepted
+      FROM messages
+      JOIN conversation_members USING (company_id, conversation_id)
+      LEFT JOIN tasks ON tasks.company_id = messages.company_id AND tasks.id = task_id
+      WHERE messages.company_id = ${companyId} AND messages.conversation_id = ${conversationId}
+        AND user_id = ${userId} AND sender_id <> user_id AND sequence > read_sequence
+    ) AS unread_messages
+    WHERE are_all_accepted
+  `.execute(database);
+  return rows[0]?.sequence ?? null;
+}
+
 /** Returns the message with `messageId` from each conversation. */
 export async function listMessageCopies(
   database: Database,

@@ -4,6 +4,7 @@ import type { Caller } from '../auth/caller.ts';
 import type { MessageDelivery } from '../chat/chat-schemas.ts';
 import { findRecipientId } from '../chat/contact-service.ts';
 import { upsertConversation } from '../chat/conversation-repository.ts';
+import { markAcceptedCardsRead } from '../chat/conversation-service.ts';
 import { appendMessage, publishDeliveries } from '../chat/message-service.ts';
 import { acquireAdvisoryLock } from '../database/advisory-locks.ts';
 import type { Database } from '../database/connection.ts';
@@ -142,8 +143,7 @@ export function createTask(
   });
 }
 
-/** Repeating the current state succeeds and changes nothing. */
-export function changeTaskState(
+function commitTransition(
   context: AppContext,
   { companyId, userId }: Caller,
   taskId: string,
@@ -179,4 +179,18 @@ export function changeTaskState(
         : [];
     return { task, deliveries };
   });
+}
+
+/** Repeating the current state succeeds and leaves the task unchanged. Accepting a task marks its card as read. */
+export async function changeTaskState(
+  context: AppContext,
+  caller: Caller,
+  taskId: string,
+  changes: TaskChanges,
+): Promise<Task> {
+  const task = await commitTransition(context, caller, taskId, changes);
+  if (task.state === 'accepted') {
+    await markAcceptedCardsRead(context, caller, task.conversationId);
+  }
+  return task;
 }

@@ -5,6 +5,7 @@ import {
   applyTaskStates,
   createTask,
   listLatestMessages,
+  sendMessages,
 } from '../support/chat-factories.ts';
 import { startTestServer } from '../support/test-server.ts';
 
@@ -191,5 +192,42 @@ describe('cancelling a task', () => {
     expect(responses.map(response => response.status).sort()).toEqual([
       200, 409,
     ]);
+  });
+});
+
+describe('accepting a task', () => {
+  async function listReadFlags() {
+    const messages = await listLatestMessages(
+      company.manager,
+      task.conversationId,
+    );
+    return messages.map(({ readBy }) => readBy.includes(task.assigneeId));
+  }
+
+  it('marks its card as read, but not a later card', async () => {
+    await createTask(company);
+
+    await patchTask(company.employee, 'accepted').expect(200);
+
+    expect(await listReadFlags()).toEqual([true, false]);
+  });
+
+  it('also marks a later card whose task was accepted first', async () => {
+    const laterTask = await createTask(company);
+    await applyTaskStates(company.employee, laterTask, ['accepted']);
+
+    await patchTask(company.employee, 'accepted').expect(200);
+
+    expect(await listReadFlags()).toEqual([true, true]);
+  });
+
+  it('leaves an earlier text unread', async () => {
+    await patchTask(company.employee, 'accepted').expect(200);
+    await sendMessages(company.manager, company.employee);
+    const laterTask = await createTask(company);
+
+    await applyTaskStates(company.employee, laterTask, ['accepted']);
+
+    expect(await listReadFlags()).toEqual([true, false, false]);
   });
 });

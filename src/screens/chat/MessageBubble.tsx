@@ -8,6 +8,7 @@ import { radii, spacing } from '@crewlight/client-core/theme/tokens';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
+import { LinkedText } from '../../components/display/LinkedText';
 import { Text } from '../../components/display/Text';
 import { createThemedStyles } from '../../themes/theme';
 import { MessageStatusIcon } from './MessageStatusIcon';
@@ -45,13 +46,12 @@ export function MessageBubble({ row }: { row: TextRow }) {
         accessible
         style={[styles.bubble, isOwn ? styles.own : styles.received]}
       >
-        <Text
-          selectable
+        <LinkedText
           color={isOwn ? 'onAccent' : 'textPrimary'}
           style={styles.text}
         >
           {row.text}
-        </Text>
+        </LinkedText>
         <View style={styles.details}>
           <Text variant="caption" color={detailColor}>
             {formatTime(row.time)}

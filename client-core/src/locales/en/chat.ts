@@ -2,6 +2,7 @@ export const chat = {
   title: 'Chats',
   search: 'Search people',
   newConversation: 'New message',
+  linkFailed: 'No app on this phone can open this.',
   callFailed: 'This device cannot make calls.',
   draft: 'Draft',
   people: 'People',

@@ -2,6 +2,7 @@ export const chat = {
   title: 'Chats',
   search: 'Buscar personas',
   newConversation: 'Nuevo mensaje',
+  linkFailed: 'Ninguna app de este teléfono puede abrirlo.',
   callFailed: 'Este dispositivo no puede hacer llamadas.',
   draft: 'Borrador',
   people: 'Personas',

@@ -2,6 +2,7 @@ export const chat = {
   title: 'Чаты',
   search: 'Поиск людей',
   newConversation: 'Новое сообщение',
+  linkFailed: 'На телефоне нет приложения, чтобы это открыть.',
   callFailed: 'С этого устройства нельзя звонить.',
   draft: 'Черновик',
   people: 'Люди',

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildTask } from '../../dev/api-stand-in/factories';
 import { StandInError } from '../../dev/api-stand-in/handler';
 import { ACTIVATION_CODE } from '../../dev/api-stand-in/handlers/admin-handlers';
 import { openAdmin } from '../support/open-settings';
@@ -103,4 +104,17 @@ it('offers to reactivate a deactivated user', async () => {
   expect(
     await screen.findByRole('button', { name: 'Reactivate account' }),
   ).toBeOnTheScreen();
+});
+
+it("names an employee's open tasks before deactivation", async () => {
+  await openAdmin(api => {
+    const { id, unitId } = addUser(api, 'employee');
+    api.data.tasks.push(buildTask({ unitId, assigneeId: id }));
+  });
+  await pressButton('Users');
+  await pressButton('Jonas Weber');
+
+  await pressButton(/Deactivate account/);
+
+  expect(await screen.findByText(/still have 1 open task/)).toBeOnTheScreen();
 });

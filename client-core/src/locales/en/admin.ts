@@ -31,7 +31,7 @@ export const admin = {
   roleDescription: {
     employee: 'Shares location during shifts and gets tasks',
     manager: 'Sees the map and history, sends tasks',
-    admin: 'Also manages users, units and privacy',
+    admin: 'Also adds people and units, and handles privacy',
   },
   invitation: {
     loginHint: 'They sign in with this. It cannot be changed later.',
@@ -51,6 +51,7 @@ export const admin = {
     copyFailed: 'Could not copy. Select the code and copy it yourself.',
     message:
       'Join {{company}} on Crewlight. Open the app, tap “I have an invitation code” and enter {{code}}. Your login is {{login}}. The code works once, until {{date}}.',
+    consoleHint: 'On a computer, enter the code at {{url}}',
   },
   users: {
     title: 'Users',
@@ -87,7 +88,11 @@ export const admin = {
       hint: 'Also removes their unit',
       title: 'Deactivate {{name}}?',
       description:
-        'They are signed out everywhere, leave the map and cannot sign in again. Their history and messages stay.',
+        'They are signed out everywhere, leave the map and cannot sign in unless you reactivate them. Their history and messages stay.',
+      openTasks_one:
+        'They still have {{count}} open task. It stays in Tasks until its sender cancels it.',
+      openTasks_other:
+        'They still have {{count}} open tasks. Each stays in Tasks until its sender cancels it.',
     },
     reactivate: {
       action: 'Reactivate account',

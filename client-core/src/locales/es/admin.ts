@@ -37,7 +37,7 @@ export const admin = {
   roleDescription: {
     employee: 'Comparte su ubicación en los turnos y recibe tareas',
     manager: 'Ve el mapa y el historial, y envía tareas',
-    admin: 'Además gestiona usuarios, unidades y privacidad',
+    admin: 'Además añade personas y unidades, y gestiona la privacidad',
   },
   invitation: {
     loginHint: 'Lo usará para iniciar sesión. No se puede cambiar después.',
@@ -57,6 +57,7 @@ export const admin = {
     copyFailed: 'No se pudo copiar. Selecciona el código y cópialo a mano.',
     message:
       'Únete a {{company}} en Crewlight. Abre la app, toca «Tengo un código de invitación» y escribe {{code}}. Tu usuario es {{login}}. El código sirve una vez, hasta el {{date}}.',
+    consoleHint: 'En un ordenador, escribe el código en {{url}}',
   },
   users: {
     title: 'Usuarios',
@@ -97,7 +98,13 @@ export const admin = {
       hint: 'También retira su unidad',
       title: '¿Desactivar la cuenta de {{name}}?',
       description:
-        'Se cerrarán todas sus sesiones, saldrá del mapa y no podrá volver a entrar. Su historial y sus mensajes se conservan.',
+        'Se cerrarán todas sus sesiones, saldrá del mapa y no podrá entrar hasta que reactives la cuenta. Su historial y sus mensajes se conservan.',
+      openTasks_one:
+        'Aún tiene {{count}} tarea abierta. Seguirá en Tareas hasta que la cancele quien la envió.',
+      openTasks_many:
+        'Aún tiene {{count}} de tareas abiertas. Seguirán en Tareas hasta que las cancele quien las envió.',
+      openTasks_other:
+        'Aún tiene {{count}} tareas abiertas. Seguirán en Tareas hasta que las cancele quien las envió.',
     },
     reactivate: {
       action: 'Reactivar cuenta',

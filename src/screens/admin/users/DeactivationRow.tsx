@@ -1,3 +1,4 @@
+import { useDeactivationDescription } from '@crewlight/client-core/admin/use-deactivation-description';
 import {
   useUpdateUserMutation,
   type User,
@@ -11,6 +12,7 @@ import { ConfirmedRow } from '../../../components/overlays/ConfirmedRow';
 export function DeactivationRow({ user }: { user: User }) {
   const { t } = useTranslation();
   const [updateUser] = useUpdateUserMutation();
+  const deactivationDescription = useDeactivationDescription(user);
   const isActive = user.state !== 'deactivated';
   const action = isActive ? 'deactivate' : 'reactivate';
   return (
@@ -24,7 +26,11 @@ export function DeactivationRow({ user }: { user: User }) {
       }
       isDestructive={isActive}
       question={t(`admin.users.${action}.title`, { name: user.displayName })}
-      description={t(`admin.users.${action}.description`)}
+      description={
+        isActive
+          ? deactivationDescription
+          : t('admin.users.reactivate.description')
+      }
       onConfirm={() =>
         updateUser({
           id: user.id,

@@ -5,6 +5,7 @@ import { Button, Group, Stack, Text } from '@mantine/core';
 import { useClipboard } from '@mantine/hooks';
 import { Check, Copy, Info } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
+import { useHref } from 'react-router';
 import { Dialog } from '../../components/Dialog';
 import { FormError } from '../../components/form/FormError';
 import { Notice } from '../../components/Notice';
@@ -24,7 +25,10 @@ export function InvitationCodeDialog({
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
   const { user, activationCode, expiresAt } = invitation;
-  const message = useInvitationMessage(invitation);
+  const message = useInvitationMessage(
+    invitation,
+    window.location.origin + useHref('/activate'),
+  );
   const clipboard = useClipboard();
   return (
     <Dialog

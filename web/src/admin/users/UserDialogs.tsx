@@ -1,3 +1,4 @@
+import { useDeactivationDescription } from '@crewlight/client-core/admin/use-deactivation-description';
 import {
   useResetPasswordMutation,
   useUpdateUserMutation,
@@ -24,6 +25,9 @@ export function UserDialogs({ users }: { users: User[] }) {
     useResetPasswordMutation();
   const [updateUser] = useUpdateUserMutation();
   const user = users.find(({ id }) => id === recordId);
+  const deactivationDescription = useDeactivationDescription(
+    dialogName === 'deactivate' ? user : undefined,
+  );
 
   if (invitation) {
     return (
@@ -37,7 +41,10 @@ export function UserDialogs({ users }: { users: User[] }) {
   const { id, displayName: name } = user;
   const getConfirmationProps = (action: ConfirmedAction) => ({
     title: t(`admin.users.${action}.title`, { name }),
-    description: t(`admin.users.${action}.description`),
+    description:
+      action === 'deactivate'
+        ? deactivationDescription
+        : t(`admin.users.${action}.description`),
     confirmLabel: t(`admin.users.${action}.action`),
     onClose: closeDialog,
   });

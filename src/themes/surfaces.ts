@@ -1,7 +1,8 @@
-import type {
-  ColorName,
-  ColorScheme,
-  ThemeColors,
+import {
+  radii,
+  type ColorName,
+  type ColorScheme,
+  type ThemeColors,
 } from '@crewlight/client-core/theme/tokens';
 import type { ViewStyle } from 'react-native';
 
@@ -29,4 +30,15 @@ export function getFloatingStyle(
     borderColor: colors.border,
     boxShadow: `0 2px 8px rgba(0, 0, 0, ${isDark ? 0.4 : 0.1})`,
   };
+}
+
+/** Returns the surface of a sheet, or of a panel that overlaps the bottom of a map. */
+export function getPanelStyle(colors: ThemeColors, colorScheme: ColorScheme) {
+  return {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor:
+      colorScheme === 'dark' ? colors.surface : colors.background,
+    boxShadow: `0 -1px 0 ${colors.border}`,
+  } satisfies ViewStyle;
 }

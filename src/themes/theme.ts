@@ -6,7 +6,7 @@ import {
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
-export interface Theme {
+interface Theme {
   colorScheme: ColorScheme;
   colors: ThemeColors;
 }

@@ -86,7 +86,7 @@ it('filters the audit log by category', async () => {
   await pressButton('Audit log');
   await screen.findByText('Ines Vogel viewed the history of Van 04');
 
-  await pressControl('checkbox', 'Admin actions');
+  await pressControl('radio', 'Admin actions');
 
   expect(await screen.findByText('Ines Vogel added Van 04')).toBeOnTheScreen();
 });

@@ -41,7 +41,7 @@ describe('the alert inbox', () => {
 
   it('empties the unread list with "Mark all as read"', async () => {
     await openInbox();
-    await pressControl('checkbox', 'Unread');
+    await pressControl('radio', 'Unread');
     await screen.findByText('Phone battery is down to 14%');
 
     await pressButton('Mark all as read');

@@ -50,7 +50,7 @@ describe('the Tasks tab', () => {
     socketServer.replayEvents(setTaskState(task, 'done'));
 
     await screen.findByText('No open tasks');
-    await pressControl('checkbox', 'Done');
+    await pressControl('radio', 'Done');
     expect(await screen.findByText(task.title)).toBeOnTheScreen();
   });
 

@@ -10,7 +10,12 @@ import {
 function createPreviewNetwork(): FakeConnectivity {
   const connectivity = createFakeConnectivity();
   connectivity.setOnline(navigator.onLine);
-  addEventListener('online', () => connectivity.setOnline(true));
+  addEventListener('online', ({ isTrusted }) => {
+    // The screenshot run dispatches this event to make MapLibre repaint.
+    if (isTrusted) {
+      connectivity.setOnline(true);
+    }
+  });
   addEventListener('offline', () => connectivity.setOnline(false));
 
   window.XMLHttpRequest = class extends XMLHttpRequest {

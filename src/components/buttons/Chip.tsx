@@ -21,6 +21,8 @@ interface ChipProps {
   leading?: ReactNode;
   /** Makes the chip a toggle. Omit it for a chip that performs an action. */
   isSelected?: boolean;
+  /** Of a toggle. `radio` is for one of several mutually exclusive chips. */
+  role?: 'checkbox' | 'radio';
   /** For a chip that opens a list of options. `isSelected` then only highlights it. */
   hasOptions?: boolean;
   /** For a chip over the map. */
@@ -33,6 +35,7 @@ export function Chip({
   icon,
   leading,
   isSelected,
+  role = 'checkbox',
   hasOptions = false,
   isFloating = false,
 }: ChipProps) {
@@ -41,7 +44,7 @@ export function Chip({
   const isToggle = isSelected !== undefined && !hasOptions;
   return (
     <Touchable
-      role={isToggle ? 'checkbox' : 'button'}
+      role={isToggle ? role : 'button'}
       aria-checked={isToggle ? isSelected : undefined}
       onPress={() => onPress()}
       hasRipple={false}

@@ -36,6 +36,8 @@ export function Row({
   hasChevron = onPress !== undefined && !isDestructive,
   isLoading = false,
 }: RowProps) {
+  // Beside an avatar the title is a name, which has no practical length limit.
+  const isNamed = leading !== undefined;
   const content = (
     <>
       {leading}
@@ -45,7 +47,8 @@ export function Row({
       <View style={styles.texts}>
         <Text
           color={isDestructive ? 'danger' : 'textPrimary'}
-          isStrong={leading !== undefined}
+          isStrong={isNamed}
+          numberOfLines={isNamed ? 2 : undefined}
         >
           {title}
         </Text>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { LoadingRegion } from './LoadingRegion';
 import { Skeleton } from './Skeleton';
 
-export function ListSkeleton({ rowCount = 6 }: { rowCount?: number }) {
+export function ListSkeleton({ rowCount = 7 }: { rowCount?: number }) {
   return (
     <LoadingRegion>
       {Array.from({ length: rowCount }, (_, index) => (

@@ -65,7 +65,9 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, paddingVertical: spacing.md },
   action: {
+    minWidth: MIN_TOUCH_TARGET_SIZE,
     minHeight: MIN_TOUCH_TARGET_SIZE,
+    alignItems: 'center',
     justifyContent: 'center',
     marginHorizontal: -spacing.sm,
     paddingHorizontal: spacing.sm,

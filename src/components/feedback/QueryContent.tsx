@@ -1,6 +1,7 @@
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { ScrollContent } from '../layout/ScrollContent';
 import { ErrorState } from './ErrorState';
 import { ListSkeleton } from './ListSkeleton';
 import { StaleDataNotice, type QueryStatus } from './StaleDataNotice';
@@ -27,11 +28,13 @@ export function QueryContent<Data>({
   }
   if (query.error) {
     return (
-      <ErrorState
-        error={query.error}
-        onRetry={query.refetch}
-        isRetrying={query.isFetching}
-      />
+      <ScrollContent>
+        <ErrorState
+          error={query.error}
+          onRetry={query.refetch}
+          isRetrying={query.isFetching}
+        />
+      </ScrollContent>
     );
   }
   return skeleton;

@@ -36,7 +36,7 @@ export function Skeleton({
           width,
           height,
           borderRadius: radius,
-          backgroundColor: colors.surfaceRaised,
+          backgroundColor: colors.border,
         },
         pulseStyle,
         style,

@@ -10,7 +10,7 @@ import { IconButton } from '../buttons/IconButton';
 import { Icon } from '../display/Icon';
 import { TextInput, type TextInputProps } from './TextInput';
 
-interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
+export interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   value: string;
   onChangeText: (text: string) => void;
   /** Also the accessibility label. */

@@ -8,11 +8,12 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getPanelStyle } from '../../themes/surfaces';
 import { createThemedStyles } from '../../themes/theme';
 import { Text } from '../display/Text';
+import { PullToRefresh } from '../feedback/PullToRefresh';
 import { useBottomInset } from '../layout/use-bottom-inset';
 import { usePanelMapInsets } from './MapTopBar';
-import { getPanelStyle } from './panel-style';
 
 const MAP_HEIGHT_FRACTION = 0.36;
 const TITLE_FADE_DISTANCE = 20;
@@ -22,6 +23,8 @@ interface MapHeaderScrollProps {
   map: ReactNode;
   /** Fades in, on a bar behind the MapTopBar, as the content scrolls under it. */
   title?: string;
+  /** Enables pull to refresh. On Android it would take the drags of an interactive map. */
+  onRefresh?: () => unknown;
   children: ReactNode;
 }
 
@@ -29,6 +32,7 @@ interface MapHeaderScrollProps {
 export function MapHeaderScroll({
   map,
   title,
+  onRefresh,
   children,
 }: MapHeaderScrollProps) {
   const styles = useStyles();
@@ -61,6 +65,15 @@ export function MapHeaderScroll({
     <>
       <Animated.ScrollView
         onScroll={handleScroll}
+        refreshControl={
+          onRefresh && (
+            <PullToRefresh
+              onRefresh={onRefresh}
+              progressViewOffset={insets.top}
+              style={styles.refreshControl}
+            />
+          )
+        }
         contentContainerStyle={styles.container}
       >
         <Animated.View style={[{ height: mapHeight }, pinnedStyle]}>
@@ -92,6 +105,8 @@ export function MapHeaderScroll({
 
 const useStyles = createThemedStyles((colors, colorScheme) => ({
   container: { flexGrow: 1 },
+  // iOS would draw it behind the map.
+  refreshControl: { zIndex: 1 },
   titleBar: {
     position: 'absolute',
     top: 0,

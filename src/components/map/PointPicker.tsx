@@ -7,6 +7,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+import { useAndroidBack } from '../../hooks/use-android-back';
+import { getPanelStyle } from '../../themes/surfaces';
 import { createThemedStyles } from '../../themes/theme';
 import { IconCircle } from '../display/IconCircle';
 import { Text } from '../display/Text';
@@ -16,7 +18,6 @@ import { ScreenFooter } from '../layout/ScreenFooter';
 import { AddressResults } from './AddressResults';
 import { MapCanvas, type MapCanvasHandle } from './MapCanvas';
 import { MapTopBar, usePanelMapInsets } from './MapTopBar';
-import { getPanelStyle } from './panel-style';
 import { PinMarker } from './PinMarker';
 
 export interface PickedPoint extends Point {
@@ -59,9 +60,13 @@ export function PointPicker({
   const [query, setQuery] = useState('');
   const { addressText } = useAddress(value?.address ? null : value);
 
+  const isSearching = query !== '';
+  const clearSearch = () => setQuery('');
+  useAndroidBack(isSearching, clearSearch);
+
   function handleResultSelect({ lat, lon, formattedAddress }: GeocodeResult) {
     Keyboard.dismiss();
-    setQuery('');
+    clearSearch();
     onChange({ lat, lon, address: formattedAddress });
     mapRef.current?.fitPoints([{ lat, lon }]);
   }
@@ -105,12 +110,12 @@ export function PointPicker({
           </View>
           {children}
         </ScreenFooter>
-        {query !== '' && (
+        {isSearching && (
           <View style={[styles.results, { paddingTop: insets.top }]}>
             <AddressResults query={query} onSelect={handleResultSelect} />
           </View>
         )}
-        <MapTopBar onBack={onBack}>
+        <MapTopBar onBack={isSearching ? clearSearch : onBack}>
           <SearchField
             value={query}
             onChangeText={setQuery}

@@ -7,8 +7,8 @@ import { useFilteredUnitsReader } from '@crewlight/client-core/units/use-units';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 import { Button } from '../buttons/Button';
+import { FullScreenModal } from '../overlays/FullScreenModal';
 import { PointPicker, type PickedPoint } from './PointPicker';
 
 interface PointPickerModalProps {
@@ -43,12 +43,7 @@ export function PointPickerModal({
   }
 
   return (
-    <Modal
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onCancel}
-    >
+    <FullScreenModal onBack={onCancel}>
       <PointPicker
         value={point}
         onChange={setPoint}
@@ -68,6 +63,6 @@ export function PointPickerModal({
           onPress={handleConfirm}
         />
       </PointPicker>
-    </Modal>
+    </FullScreenModal>
   );
 }

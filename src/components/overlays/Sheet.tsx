@@ -1,4 +1,4 @@
-import { radii, spacing } from '@crewlight/client-core/theme/tokens';
+import { spacing } from '@crewlight/client-core/theme/tokens';
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
@@ -11,9 +11,11 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '../../hooks/use-android-back';
+import { getPanelStyle } from '../../themes/surfaces';
 import { createThemedStyles } from '../../themes/theme';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../display/Text';
+import { PanelHandle } from './PanelHandle';
 import { useModalSheet } from './SheetLayer';
 
 const MAX_HEIGHT_FRACTION = 0.85;
@@ -132,8 +134,7 @@ function PresentedSheet(props: SheetProps) {
       containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handleIndicator}
-      handleStyle={styles.handle}
+      handleComponent={PanelHandle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
@@ -169,19 +170,7 @@ export function Sheet(props: SheetProps) {
 const useStyles = createThemedStyles((colors, colorScheme) => ({
   container: { pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.backdrop },
-  background: {
-    borderRadius: 0,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor:
-      colorScheme === 'dark' ? colors.surface : colors.background,
-  },
-  handle: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  handleIndicator: {
-    width: 36,
-    opacity: 0.5,
-    backgroundColor: colors.statusOffline,
-  },
+  background: { borderRadius: 0, ...getPanelStyle(colors, colorScheme) },
   header: {
     flexDirection: 'row',
     gap: spacing.sm,

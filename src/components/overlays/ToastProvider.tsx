@@ -27,6 +27,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     () => ({
       showToast: message => setToast({ message, isError: false }),
       showErrorToast: message => setToast({ message, isError: true }),
+      hideToast: () => setToast(null),
     }),
     [],
   );

@@ -3,6 +3,7 @@ import { createContext, useContext } from 'react';
 export interface ToastControls {
   showToast: (message: string) => void;
   showErrorToast: (message: string) => void;
+  hideToast: () => void;
 }
 
 export const ToastContext = createContext<ToastControls | null>(null);

@@ -1,5 +1,4 @@
 import { useFormatters } from '@crewlight/client-core/format/formatters';
-import { spacing } from '@crewlight/client-core/theme/tokens';
 import {
   toggleStatus,
   type UnitFilter,
@@ -7,8 +6,9 @@ import {
 import { UNIT_STATUSES } from '@crewlight/client-core/units/unit-status';
 import { useStatusCounts } from '@crewlight/client-core/units/use-units';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../buttons/Chip';
+import { ChipRow } from '../buttons/ChipRow';
 import { StatusBadge } from './StatusBadge';
 import { TeamFilterChip } from './TeamFilterChip';
 
@@ -28,13 +28,7 @@ export function StatusFilterChips({
   const { formatInteger } = useFormatters();
   const counts = useStatusCounts(filter);
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipRow>
       <TeamFilterChip
         value={filter.teamId}
         onChange={teamId => onFilterChange({ ...filter, teamId })}
@@ -57,16 +51,10 @@ export function StatusFilterChips({
           onPress={() => onFilterChange(toggleStatus(filter, status))}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
   badge: { marginLeft: -3, marginRight: -2 },
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  chips: {
-    gap: spacing.xs,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
-  },
 });

@@ -1,10 +1,8 @@
-import { spacing } from '@crewlight/client-core/theme/tokens';
 import { EMPTY_UNIT_FILTER } from '@crewlight/client-core/units/unit-filter';
 import { useUnitCountQuery } from '@crewlight/client-core/units/use-units';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { SearchField } from '../inputs/SearchField';
+import { ListSearchField } from '../inputs/ListSearchField';
 import { StatusFilterChips } from './StatusFilterChips';
 import { UnitList } from './UnitList';
 
@@ -19,11 +17,10 @@ export function UnitBrowser({
   const { data: unitCount = 0 } = useUnitCountQuery();
   return (
     <>
-      <SearchField
+      <ListSearchField
         value={filter.query}
         onChangeText={query => setFilter({ ...filter, query })}
         placeholder={t('units.searchPlaceholder')}
-        style={styles.search}
       />
       {unitCount > 0 && (
         <StatusFilterChips filter={filter} onFilterChange={setFilter} />
@@ -36,7 +33,3 @@ export function UnitBrowser({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
-});

@@ -6,12 +6,9 @@ import {
   useFilteredUnitIds,
   useUnitCountQuery,
 } from '@crewlight/client-core/units/use-units';
-import { FlashList } from '@shopify/flash-list';
 import { Divider } from '../display/Divider';
-import { PullToRefresh } from '../feedback/PullToRefresh';
 import { QueryContent } from '../feedback/QueryContent';
-import { ScrollContent } from '../layout/ScrollContent';
-import { useBottomInset } from '../layout/use-bottom-inset';
+import { ScreenList } from '../layout/ScreenList';
 import { NoMatchesState, NoUnitsState } from './UnitEmptyStates';
 import { UnitRow } from './UnitRow';
 
@@ -34,36 +31,29 @@ export function UnitList({
 }: UnitListProps) {
   const query = useUnitCountQuery();
   const unitIds = useFilteredUnitIds(filter);
-  const bottomInset = useBottomInset();
 
-  function renderList(unitCount: number) {
-    if (unitIds.length === 0) {
-      return (
-        <ScrollContent onRefresh={query.refetch}>
-          {unitCount === 0 ? (
-            <NoUnitsState />
-          ) : (
-            <NoMatchesState onClear={() => onFilterChange(EMPTY_UNIT_FILTER)} />
+  return (
+    <QueryContent query={query}>
+      {unitCount => (
+        <ScreenList
+          data={unitIds}
+          keyExtractor={unitId => unitId}
+          renderItem={({ item: unitId }) => (
+            <UnitRow unitId={unitId} onPress={onUnitPress} />
           )}
-        </ScrollContent>
-      );
-    }
-    return (
-      <FlashList
-        data={unitIds}
-        keyExtractor={unitId => unitId}
-        renderItem={({ item: unitId }) => (
-          <UnitRow unitId={unitId} onPress={onUnitPress} />
-        )}
-        ItemSeparatorComponent={RowDivider}
-        // The default would keep a row in place when a filter is cleared, hiding the rows above it.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={<PullToRefresh onRefresh={query.refetch} />}
-        contentContainerStyle={{ paddingBottom: bottomInset }}
-      />
-    );
-  }
-
-  return <QueryContent query={query}>{renderList}</QueryContent>;
+          ItemSeparatorComponent={RowDivider}
+          emptyState={
+            unitCount === 0 ? (
+              <NoUnitsState />
+            ) : (
+              <NoMatchesState
+                onClear={() => onFilterChange(EMPTY_UNIT_FILTER)}
+              />
+            )
+          }
+          onRefresh={query.refetch}
+        />
+      )}
+    </QueryContent>
+  );
 }

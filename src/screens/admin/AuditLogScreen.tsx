@@ -4,15 +4,13 @@ import {
   type AuditCategory,
 } from '@crewlight/client-core/privacy/audit-pages-api';
 import { describeAuditEvent } from '@crewlight/client-core/privacy/audit-text';
-import { spacing } from '@crewlight/client-core/theme/tokens';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/buttons/Chip';
 import { Text } from '../../components/display/Text';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryContent } from '../../components/feedback/QueryContent';
+import { FilterChips } from '../../components/inputs/FilterChips';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { AuditEventList } from '../privacy/AuditEventList';
@@ -27,16 +25,12 @@ export function AuditLogScreen() {
   return (
     <Screen>
       <ScreenHeader title={t('admin.audit.title')} />
-      <View style={styles.categories}>
-        {AUDIT_CATEGORIES.map(category => (
-          <Chip
-            key={category}
-            label={t(`admin.audit.category.${category}`)}
-            isSelected={category === selectedCategory}
-            onPress={() => setSelectedCategory(category)}
-          />
-        ))}
-      </View>
+      <FilterChips
+        values={AUDIT_CATEGORIES}
+        selectedValue={selectedCategory}
+        getLabel={category => t(`admin.audit.category.${category}`)}
+        onSelect={setSelectedCategory}
+      />
       <QueryContent
         key={selectedCategory}
         query={{ ...query, data: query.currentData }}
@@ -61,12 +55,3 @@ export function AuditLogScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  categories: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-  },
-});

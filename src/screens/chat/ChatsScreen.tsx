@@ -1,23 +1,19 @@
-import type { ConversationView } from '@crewlight/client-core/chat/conversation-selectors';
 import { useConversations } from '@crewlight/client-core/chat/use-conversations';
 import { useSession } from '@crewlight/client-core/session/session-context';
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Divider } from '../../components/display/Divider';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryContent } from '../../components/feedback/QueryContent';
-import { SearchField } from '../../components/inputs/SearchField';
+import { ListSearchField } from '../../components/inputs/ListSearchField';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollContent } from '../../components/layout/ScrollContent';
+import { ScreenList } from '../../components/layout/ScreenList';
 import { TabHeader } from '../../components/layout/TabHeader';
-import { useBottomInset } from '../../components/layout/use-bottom-inset';
 import { AVATAR_SIZE, ConversationRow } from './ConversationRow';
 import { NoMatches } from './NoMatches';
 
@@ -48,36 +44,9 @@ function NoConversations() {
 export function ChatsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const bottomInset = useBottomInset();
   const [searchText, setSearchText] = useState('');
   const query = useConversations(searchText);
   const hasNoConversations = searchText === '' && query.data?.length === 0;
-
-  function renderConversations(conversations: ConversationView[]) {
-    if (conversations.length === 0) {
-      return (
-        <ScrollContent>
-          {hasNoConversations ? (
-            <NoConversations />
-          ) : (
-            <NoMatches searchText={searchText} />
-          )}
-        </ScrollContent>
-      );
-    }
-    return (
-      <FlashList
-        data={conversations}
-        keyExtractor={conversation => conversation.id}
-        renderItem={({ item }) => <ConversationRow conversation={item} />}
-        ItemSeparatorComponent={RowDivider}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: bottomInset }}
-      />
-    );
-  }
 
   return (
     <Screen>
@@ -92,18 +61,30 @@ export function ChatsScreen() {
         }
       />
       {!hasNoConversations && (
-        <SearchField
+        <ListSearchField
           value={searchText}
           onChangeText={setSearchText}
           placeholder={t('chat.search')}
-          style={styles.search}
         />
       )}
-      <QueryContent query={query}>{renderConversations}</QueryContent>
+      <QueryContent query={query}>
+        {conversations => (
+          <ScreenList
+            data={conversations}
+            keyExtractor={conversation => conversation.id}
+            renderItem={({ item }) => <ConversationRow conversation={item} />}
+            ItemSeparatorComponent={RowDivider}
+            emptyState={
+              hasNoConversations ? (
+                <NoConversations />
+              ) : (
+                <NoMatches searchText={searchText} />
+              )
+            }
+            onRefresh={query.refetch}
+          />
+        )}
+      </QueryContent>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
-});

@@ -1,15 +1,14 @@
 import { useMessageCounter } from '@crewlight/client-core/chat/use-composer';
 import { useGroupMessageForm } from '@crewlight/client-core/chat/use-group-message-form';
 import { useRecipientFilter } from '@crewlight/client-core/teams/use-recipient-filter';
-import { spacing } from '@crewlight/client-core/theme/tokens';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { Chip } from '../../components/buttons/Chip';
+import { ChipRow } from '../../components/buttons/ChipRow';
 import { Divider } from '../../components/display/Divider';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ErrorLine } from '../../components/feedback/ErrorLine';
@@ -76,7 +75,7 @@ export function GroupMessageScreen({
           ) : undefined
         }
       >
-        <View style={styles.chips}>
+        <ChipRow>
           <TeamFilterChip value={teamId} onChange={setTeamId} />
           {renderSelectionChip(filter.selectAllLabel, filter.unitIds)}
           {renderSelectionChip(
@@ -85,7 +84,7 @@ export function GroupMessageScreen({
             }),
             filter.onShiftUnitIds,
           )}
-        </View>
+        </ChipRow>
       </UnitChoiceList>
       <Divider />
       <ScreenFooter>
@@ -115,12 +114,3 @@ export function GroupMessageScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-  },
-});

@@ -1,19 +1,16 @@
 import { useListContactsQuery } from '@crewlight/client-core/api/generated-api';
 import { searchItems } from '@crewlight/client-core/format/search-items';
-import { spacing } from '@crewlight/client-core/theme/tokens';
-import { FlashList } from '@shopify/flash-list';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/display/Avatar';
 import { IconCircle } from '../../components/display/IconCircle';
 import { Row } from '../../components/display/Row';
 import { QueryContent } from '../../components/feedback/QueryContent';
-import { SearchField } from '../../components/inputs/SearchField';
+import { ListSearchField } from '../../components/inputs/ListSearchField';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { useBottomInset } from '../../components/layout/use-bottom-inset';
+import { ScreenList } from '../../components/layout/ScreenList';
 import type { StackScreenProps } from '../../navigation/navigators';
 import { NoMatches } from './NoMatches';
 
@@ -21,7 +18,6 @@ export function NewConversationScreen({
   navigation,
 }: StackScreenProps<'NewConversation'>) {
   const { t } = useTranslation();
-  const bottomInset = useBottomInset();
   const [searchText, setSearchText] = useState('');
   const query = useListContactsQuery();
   // Only a manager has employees as contacts.
@@ -41,15 +37,14 @@ export function NewConversationScreen({
   return (
     <Screen>
       <ScreenHeader title={t('chat.newConversation')} />
-      <SearchField
+      <ListSearchField
         value={searchText}
         onChangeText={setSearchText}
         placeholder={t('chat.search')}
-        style={styles.search}
       />
       <QueryContent query={query}>
         {contacts => (
-          <FlashList
+          <ScreenList
             data={searchItems(contacts, searchText, contact => [
               contact.displayName,
             ])}
@@ -66,17 +61,11 @@ export function NewConversationScreen({
             ListHeaderComponent={
               canSendGroupMessage && searchText === '' ? groupMessageRow : null
             }
-            ListEmptyComponent={<NoMatches searchText={searchText} />}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={{ paddingBottom: bottomInset }}
+            emptyState={<NoMatches searchText={searchText} />}
+            onRefresh={query.refetch}
           />
         )}
       </QueryContent>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
-});

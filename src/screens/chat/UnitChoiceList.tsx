@@ -1,12 +1,10 @@
 import type { Unit } from '@crewlight/client-core/api/generated-api';
-import { spacing } from '@crewlight/client-core/theme/tokens';
 import { useUnitCountQuery } from '@crewlight/client-core/units/use-units';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QueryContent } from '../../components/feedback/QueryContent';
-import { SearchField } from '../../components/inputs/SearchField';
-import { useBottomInset } from '../../components/layout/use-bottom-inset';
+import { ListSearchField } from '../../components/inputs/ListSearchField';
+import { ScreenList } from '../../components/layout/ScreenList';
 import { NoMatches } from './NoMatches';
 import { UnitChoiceRow } from './UnitChoiceRow';
 
@@ -34,20 +32,18 @@ export function UnitChoiceList({
   emptyState = <NoMatches searchText={searchText} />,
   children,
 }: UnitChoiceListProps) {
-  const bottomInset = useBottomInset();
   const query = useUnitCountQuery();
   return (
     <View style={styles.list}>
-      <SearchField
+      <ListSearchField
         value={searchText}
         onChangeText={onSearchTextChange}
         placeholder={searchPlaceholder}
-        style={styles.search}
       />
       {children}
       <QueryContent query={query}>
         {() => (
-          <FlashList
+          <ScreenList
             data={unitIds}
             extraData={selectedUnitIds}
             keyExtractor={unitId => unitId}
@@ -59,11 +55,7 @@ export function UnitChoiceList({
                 onPress={onPress}
               />
             )}
-            ListEmptyComponent={emptyState}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={{ paddingBottom: bottomInset }}
+            emptyState={emptyState}
           />
         )}
       </QueryContent>
@@ -73,5 +65,4 @@ export function UnitChoiceList({
 
 const styles = StyleSheet.create({
   list: { flex: 1, overflow: 'hidden' },
-  search: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
 });

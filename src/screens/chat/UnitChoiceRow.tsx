@@ -3,14 +3,9 @@ import {
   describeRecipient,
   getUnavailableReason,
 } from '@crewlight/client-core/chat/unit-recipient';
-import { joinDetails } from '@crewlight/client-core/format/text';
 import { useUnit } from '@crewlight/client-core/units/use-units';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Touchable } from '../../components/buttons/Touchable';
-import { Row } from '../../components/display/Row';
-import { Text } from '../../components/display/Text';
-import { SelectionMark } from '../../components/inputs/SelectionMark';
+import { ChoiceRow } from '../../components/inputs/ChoiceRow';
 import { UnitAvatar } from '../../components/units/UnitAvatar';
 
 interface UnitChoiceRowProps {
@@ -38,35 +33,16 @@ export function UnitChoiceRow({
   if (!unit) {
     return null;
   }
-  const isAvailable = getUnavailableReason(unit) === null;
-  const subtitle = description ?? describeRecipient(t, unit);
-  const mark = (
-    <>
-      {detail ? (
-        <Text variant="label" isStrong>
-          {detail}
-        </Text>
-      ) : null}
-      <SelectionMark role={role} isSelected={isSelected} />
-    </>
-  );
   return (
-    <Touchable
+    <ChoiceRow
       role={role}
-      aria-label={joinDetails(unit.name, subtitle, detail)}
-      aria-checked={isSelected}
-      disabled={!isAvailable}
+      title={unit.name}
+      subtitle={description ?? describeRecipient(t, unit)}
+      leading={<UnitAvatar unit={unit} />}
+      detail={detail}
+      isSelected={isSelected}
+      isDisabled={getUnavailableReason(unit) !== null}
       onPress={() => onPress(unit)}
-      style={!isAvailable && styles.disabled}
-    >
-      <Row
-        title={unit.name}
-        subtitle={subtitle}
-        leading={<UnitAvatar unit={unit} />}
-        trailing={isAvailable && mark}
-      />
-    </Touchable>
+    />
   );
 }
-
-const styles = StyleSheet.create({ disabled: { opacity: 0.6 } });

@@ -1,3 +1,5 @@
+import { spacing } from '@crewlight/client-core/theme/tokens';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,11 +12,14 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Touchable } from '../../components/buttons/Touchable';
-import { getPanelStyle } from '../../components/map/panel-style';
-import { PanelHandle } from '../../components/map/PanelHandle';
+import { PanelHandle } from '../../components/overlays/PanelHandle';
+import { useAndroidBack } from '../../hooks/use-android-back';
+import { getPanelStyle } from '../../themes/surfaces';
 import { createThemedStyles } from '../../themes/theme';
 
 const DRAG_THRESHOLD = 8;
+/** Extends the 20 pt handle to a full touch target, over the map. */
+const HANDLE_HIT_SLOP = { top: spacing.xl };
 
 interface ExpandablePanelProps {
   collapsedHeight: number;
@@ -42,6 +47,8 @@ export function ExpandablePanel({
   const heightStyle = useAnimatedStyle(() => ({ height: height.get() }));
   useEffect(() => height.set(withTiming(targetHeight)), [height, targetHeight]);
 
+  useAndroidBack(useIsFocused() && isExpanded, () => onExpandedChange(false));
+
   const dragGesture = useMemo(
     () =>
       Gesture.Pan()
@@ -66,6 +73,7 @@ export function ExpandablePanel({
           <Touchable
             aria-label={t('history.timeline')}
             aria-expanded={isExpanded}
+            hitSlop={HANDLE_HIT_SLOP}
             hasRipple={false}
             onPress={() => onExpandedChange(!isExpanded)}
           >

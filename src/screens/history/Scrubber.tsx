@@ -20,11 +20,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Rect } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
-import { getPanelStyle } from '../../components/map/panel-style';
+import { getPanelStyle } from '../../themes/surfaces';
 import { createThemedStyles, useTheme } from '../../themes/theme';
 
 const THUMB_SIZE = 22;
 const BAR_HEIGHT = 6;
+const PERIOD_GAP = 1.5;
 const PERIOD_COLORS: Record<TrackPeriod['type'], ColorName> = {
   leg: 'statusMoving',
   stop: 'statusStopped',
@@ -32,6 +33,11 @@ const PERIOD_COLORS: Record<TrackPeriod['type'], ColorName> = {
   break: 'border',
 };
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** Separates a period from the next one, unless that would hide it. */
+function subtractGap(periodWidth: number): number {
+  return periodWidth > 3 * PERIOD_GAP ? periodWidth - PERIOD_GAP : periodWidth;
+}
 
 const PeriodBar = memo(function PeriodBar({
   track,
@@ -50,7 +56,7 @@ const PeriodBar = memo(function PeriodBar({
           <Rect
             key={`${type}:${startMs}`}
             x={(startMs - track.startMs) * pixelsPerMs}
-            width={(endMs - startMs) * pixelsPerMs}
+            width={subtractGap((endMs - startMs) * pixelsPerMs)}
             height={BAR_HEIGHT}
             fill={colors[PERIOD_COLORS[type]]}
           />

@@ -8,6 +8,7 @@ import { useTimelineRows } from '@crewlight/client-core/history/use-timeline-row
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useBottomInset } from '../../components/layout/use-bottom-inset';
 import { TimelineItem } from './TimelineItem';
 
@@ -28,6 +29,7 @@ export function Timeline({
 }: TimelineProps) {
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
   const bottomInset = useBottomInset();
+  const isMotionReduced = useReducedMotion();
   const rows = useTimelineRows(track, isOngoing);
   const activeIndex = cursor ? findRowIndex(rows, cursor.timeMs) : -1;
 
@@ -36,10 +38,10 @@ export function Timeline({
       void listRef.current?.scrollToIndex({
         index: activeIndex,
         viewPosition: 0.3,
-        animated: true,
+        animated: !isMotionReduced,
       });
     }
-  }, [activeIndex]);
+  }, [activeIndex, isMotionReduced]);
 
   return (
     <FlashList

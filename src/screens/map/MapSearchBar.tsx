@@ -53,5 +53,5 @@ export function MapSearchBar({
 const styles = StyleSheet.create({
   bar: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   buttons: { flexDirection: 'row' },
-  search: { marginHorizontal: spacing.lg, marginTop: spacing.xs },
+  search: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
 });

@@ -1,9 +1,12 @@
-import { useGetMapStatusQuery } from '@crewlight/client-core/api/generated-api';
+import {
+  useGetMapStatusQuery,
+  type Task,
+} from '@crewlight/client-core/api/generated-api';
+import { constraints } from '@crewlight/client-core/api/generated-constraints';
 import type { Point } from '@crewlight/client-core/geo/points';
 import { getBoundsCenter } from '@crewlight/client-core/map/camera';
 import { useSession } from '@crewlight/client-core/session/session-context';
 import { getTargetPoint } from '@crewlight/client-core/tasks/task-target';
-import { useAssignedTasks } from '@crewlight/client-core/tasks/use-task-list';
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import {
   useUnit,
@@ -19,7 +22,7 @@ import { useSharingSnapshot } from '../../hooks/use-sharing-snapshot';
 import { useTheme } from '../../themes/theme';
 import { OwnPositionMarker } from './OwnPositionMarker';
 
-const MAX_DRAWN_ACCURACY_M = 500;
+const MAX_DRAWN_ACCURACY_M = constraints.UnitPosition.accuracyM.maximum;
 
 /** Returns the last shared position, or else the center of the server's map. The phone is never located for this. */
 function useFallbackCenter(): Point | null {
@@ -32,12 +35,11 @@ function useFallbackCenter(): Point | null {
 }
 
 /** Shows the next task's target and, only while sharing, the employee's position and recent track. */
-export function MyDayMap() {
+export function MyDayMap({ nextTask }: { nextTask: Task | undefined }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = usePanelMapInsets();
   const { recentFixes } = useSharingSnapshot();
-  const [nextTask] = useAssignedTasks().tasks;
   const fallbackCenter = useFallbackCenter();
 
   const readings = useMemo(

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@crewlight/client-core/format/durations';
 import { useServerTimeMs } from '@crewlight/client-core/hooks/use-server-time';
+import { useAssignedTasks } from '@crewlight/client-core/tasks/use-task-list';
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +19,7 @@ export function MyDayScreen() {
   const insets = useSafeAreaInsets();
   const nowMs = useServerTimeMs(15 * SECOND_MS);
   const snapshot = useSharingSnapshot();
+  const taskList = useAssignedTasks();
   const [mainLimit, ...otherLimits] = findSharingLimits(snapshot);
   const issues = [...otherLimits, ...findSharingAdvisories(snapshot, nowMs)];
 
@@ -26,13 +28,19 @@ export function MyDayScreen() {
       <View style={[styles.header, { top: insets.top + spacing.xs }]}>
         <MyDayHeader state={snapshot.state} nowMs={nowMs} />
       </View>
-      <MapHeaderScroll map={<MyDayMap />}>
+      <MapHeaderScroll
+        map={<MyDayMap nextTask={taskList.tasks[0]} />}
+        onRefresh={taskList.query.refetch}
+      >
         <View style={styles.cards}>
           <SharingCard limit={mainLimit} nowMs={nowMs} />
           {issues.map(issue => (
             <IssueNotice key={issue} issue={issue} />
           ))}
-          <MyTaskSection isOnShift={snapshot.state !== 'offShift'} />
+          <MyTaskSection
+            list={taskList}
+            isOnShift={snapshot.state !== 'offShift'}
+          />
         </View>
       </MapHeaderScroll>
       <StatusBarScrim />

@@ -3,6 +3,7 @@ import Navigation2 from 'lucide-react-native/icons/navigation-2';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/display/Icon';
+import { applyOpacity } from '../../components/map/color-opacity';
 import { MapMarker } from '../../components/map/MapShapes';
 import { roundHeading } from '../../components/units/StatusBadge';
 import type { RecordedFix } from '../../services/sharing/records/fix-queue';
@@ -44,8 +45,8 @@ const useStyles = createThemedStyles(colors => ({
     padding: 9,
     borderRadius: radii.full,
     borderWidth: 1,
-    borderColor: `${colors.accent}80`,
-    backgroundColor: `${colors.accent}33`,
+    borderColor: applyOpacity(colors.accent, 0.5),
+    backgroundColor: applyOpacity(colors.accent, 0.2),
   },
   disc: {
     width: 30,

@@ -14,7 +14,7 @@ export type SharingLimit =
   | 'noticeHidden'
   | 'approximate';
 
-export type SharingAdvisory =
+type SharingAdvisory =
   | AutomaticEndReason
   | 'noSignal'
   | 'interrupted'

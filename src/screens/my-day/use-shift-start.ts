@@ -20,7 +20,7 @@ export function useShiftStart() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openMyDay = useOpenMyDay();
-  const { showErrorToast } = useToast();
+  const { showErrorToast, hideToast } = useToast();
   const { sharing, services } = useRuntime();
   const { acceptance, permissions } = useSharingSnapshot();
   const { data: notice, refetch } = useGetTrackingNoticeQuery();
@@ -87,6 +87,8 @@ export function useShiftStart() {
   async function runStep(
     step: (session: SharingSession) => Promise<void>,
   ): Promise<void> {
+    // The refusal of an earlier attempt can still be on screen.
+    hideToast();
     setIsStarting(true);
     try {
       await step(sharing.getSession());

@@ -4,22 +4,20 @@ import { useServerTimeMs } from '@crewlight/client-core/hooks/use-server-time';
 import { useSession } from '@crewlight/client-core/session/session-context';
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Route from 'lucide-react-native/icons/route';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from '../../components/display/Text';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { LoadingRegion } from '../../components/feedback/LoadingRegion';
 import { Notice } from '../../components/feedback/Notice';
-import { PullToRefresh } from '../../components/feedback/PullToRefresh';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { TextCardSkeleton } from '../../components/feedback/TextCardSkeleton';
 import { Screen } from '../../components/layout/Screen';
+import { ScreenList } from '../../components/layout/ScreenList';
 import { TabHeader } from '../../components/layout/TabHeader';
-import { useBottomInset } from '../../components/layout/use-bottom-inset';
 import { useSharingSnapshot } from '../../hooks/use-sharing-snapshot';
 import { DayCard } from './DayCard';
 import { groupShiftsByDay, type ShiftDay } from './shift-days';
@@ -52,7 +50,6 @@ function PendingUploadNotice() {
 export function MyHistoryScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const bottomInset = useBottomInset();
   const { user, company } = useSession();
   const nowMs = useServerTimeMs(MINUTE_MS);
   const query = useListShiftPagesInfiniteQuery(undefined);
@@ -77,19 +74,8 @@ export function MyHistoryScreen() {
   }
 
   function renderDays() {
-    if (days.length === 0) {
-      return (
-        <View style={[styles.empty, { paddingBottom: bottomInset }]}>
-          <EmptyState
-            icon={Route}
-            title={t('sharing.history.emptyTitle')}
-            description={t('sharing.history.emptyDescription')}
-          />
-        </View>
-      );
-    }
     return (
-      <FlashList
+      <ScreenList
         data={days}
         keyExtractor={day => day.range.from}
         renderItem={({ item }) => (
@@ -110,12 +96,15 @@ export function MyHistoryScreen() {
           ) : null
         }
         onEndReached={() => loadNextPage(query)}
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={<PullToRefresh onRefresh={refetch} />}
-        contentContainerStyle={{
-          paddingHorizontal: spacing.lg,
-          paddingBottom: bottomInset,
-        }}
+        emptyState={
+          <EmptyState
+            icon={Route}
+            title={t('sharing.history.emptyTitle')}
+            description={t('sharing.history.emptyDescription')}
+          />
+        }
+        onRefresh={refetch}
+        contentContainerStyle={styles.days}
       />
     );
   }
@@ -133,7 +122,7 @@ export function MyHistoryScreen() {
 
 const styles = StyleSheet.create({
   description: { marginBottom: spacing.lg },
-  empty: { flex: 1 },
+  days: { paddingHorizontal: spacing.lg },
   notice: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   skeleton: { gap: spacing.md, padding: spacing.lg },
 });

@@ -17,7 +17,7 @@ export interface ShiftDay {
   stopCount: number;
 }
 
-export interface SharingPeriod {
+interface SharingPeriod {
   startMs: number;
   endMs: number;
 }

@@ -24,6 +24,7 @@ import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { ConfirmationSheet } from '../../components/overlays/ConfirmationSheet';
+import { DataDownloadRow } from './DataDownloadRow';
 
 const STATE_APPEARANCE = {
   pending: { icon: Hourglass, tone: 'warning' },
@@ -35,6 +36,7 @@ function DeletionOverview() {
   const { t } = useTranslation();
   const { company } = useSession();
   const status = useOwnDeletionStatus();
+  const isPending = status?.state === 'pending';
   const [requestDeletion] = useRequestDeletionMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
@@ -47,9 +49,11 @@ function DeletionOverview() {
             message={status.description}
           />
         )}
-        <Text color="textSecondary">
-          {t('privacy.deletion.description', { company: company.name })}
-        </Text>
+        {!isPending && (
+          <Text color="textSecondary">
+            {t('privacy.deletion.description', { company: company.name })}
+          </Text>
+        )}
         <RowGroup
           title={t('privacy.deletion.scope.title')}
           footnote={t('privacy.deletion.scope.footnote')}
@@ -61,8 +65,11 @@ function DeletionOverview() {
             title={t('privacy.deletion.scope.messages')}
           />
         </RowGroup>
+        <RowGroup>
+          <DataDownloadRow />
+        </RowGroup>
       </ScrollContent>
-      {status?.state !== 'pending' && (
+      {!isPending && (
         <ScreenFooter>
           <Button
             label={t('privacy.deletion.action')}

@@ -36,11 +36,7 @@ export function TrackingNoticeScreen() {
                 </Text>
               </View>
             </View>
-            <Card>
-              <Text selectable style={styles.noticeText}>
-                {text ?? t('privacy.notice.standardText')}
-              </Text>
-            </Card>
+
             {user.role === 'employee' &&
               (isAcknowledged ? (
                 <Notice
@@ -51,6 +47,11 @@ export function TrackingNoticeScreen() {
               ) : (
                 <Notice icon={Info} message={t('privacy.notice.notAccepted')} />
               ))}
+            <Card>
+              <Text selectable style={styles.noticeText}>
+                {text ?? t('privacy.notice.standardText')}
+              </Text>
+            </Card>
           </ScrollContent>
         )}
       </QueryContent>

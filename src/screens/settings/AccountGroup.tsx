@@ -19,7 +19,7 @@ export function AccountGroup() {
   const isRememberEnabled = useAppSelector(selectIsRememberEnabled);
   return (
     <RowGroup title={t('settings.account')}>
-      <Row icon={User} title={t('auth.login')} value={user.login} />
+      <Row icon={User} title={t('auth.login')} subtitle={user.login} />
       <Row
         icon={KeyRound}
         title={t('auth.rememberMe')}

@@ -1,5 +1,5 @@
 import { useSharedSelector } from '@crewlight/client-core/store/shared-store';
-import { useAssignedTasks } from '@crewlight/client-core/tasks/use-task-list';
+import type { TaskListViewModel } from '@crewlight/client-core/tasks/use-task-list';
 import { useWaitingActionCount } from '@crewlight/client-core/tasks/use-waiting-action-count';
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -14,10 +14,14 @@ import { TaskActionButton } from './TaskActionButton';
 import { TaskRow } from './TaskRow';
 import { TaskSectionStatus } from './TaskSectionStatus';
 
+interface MyTaskSectionProps {
+  list: TaskListViewModel;
+  isOnShift: boolean;
+}
+
 /** The employee's open tasks on My Day. */
-export function MyTaskSection({ isOnShift }: { isOnShift: boolean }) {
+export function MyTaskSection({ list, isOnShift }: MyTaskSectionProps) {
   const { t } = useTranslation();
-  const list = useAssignedTasks();
   const cancelledTaskIds = useSharedSelector(
     state => state.tasks.cancelledTaskIds,
   );

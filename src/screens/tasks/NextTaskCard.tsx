@@ -16,7 +16,7 @@ import { ArrivalFact } from './ArrivalFact';
 import { TaskActionButton } from './TaskActionButton';
 import { TaskFact } from './TaskFact';
 import { TaskStateBadge } from './TaskStateBadge';
-import { useTaskNavigation } from './use-task-navigation';
+import { useOpenMapsApp } from './use-open-maps-app';
 
 interface NextTaskCardProps {
   task: CurrentTask;
@@ -28,7 +28,7 @@ export function NextTaskCard({ task, isOnShift }: NextTaskCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { dueCountdownText, isOverdue } = useTaskLabels(task);
-  const openMapsApp = useTaskNavigation(task);
+  const openMapsApp = useOpenMapsApp(task);
   return (
     <Card role="group" aria-label={task.title}>
       <Touchable

@@ -18,8 +18,9 @@ import { Divider } from '../../components/display/Divider';
 import { Row } from '../../components/display/Row';
 import { RowGroup } from '../../components/display/RowGroup';
 import { Text } from '../../components/display/Text';
+import { LoadingRegion } from '../../components/feedback/LoadingRegion';
 import { QueryContent } from '../../components/feedback/QueryContent';
-import { Skeleton } from '../../components/feedback/Skeleton';
+import { TextCardSkeleton } from '../../components/feedback/TextCardSkeleton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -30,7 +31,7 @@ import { TargetMap } from './TargetMap';
 import { TaskActionButton } from './TaskActionButton';
 import { TaskFacts } from './TaskFacts';
 import { TaskProgressLine } from './TaskProgressLine';
-import { useTaskNavigation } from './use-task-navigation';
+import { useOpenMapsApp } from './use-open-maps-app';
 
 interface ParticipantRowProps {
   userId: string;
@@ -63,16 +64,24 @@ function ParticipantRow({ userId, name, description }: ParticipantRowProps) {
   );
 }
 
-function TaskDetail({ task: storedTask }: { task: Task }) {
+interface TaskDetailProps {
+  task: Task;
+  onRefresh: () => unknown;
+}
+
+function TaskDetail({ task: storedTask, onRefresh }: TaskDetailProps) {
   const { t } = useTranslation();
   const { user } = useSession();
   const task = useCurrentTask(storedTask);
-  const openMapsApp = useTaskNavigation(task);
+  const openMapsApp = useOpenMapsApp(task);
   const point = getTargetPoint(task);
   const hasAction = task.assigneeId === user.id && isTaskOpen(task);
   return (
     <>
-      <ScrollContent contentContainerStyle={styles.content}>
+      <ScrollContent
+        onRefresh={onRefresh}
+        contentContainerStyle={styles.content}
+      >
         {point && <TargetMap point={point} height={168} />}
         <Card>
           <View style={styles.texts}>
@@ -125,17 +134,23 @@ function TaskDetail({ task: storedTask }: { task: Task }) {
   );
 }
 
+function TaskDetailSkeleton() {
+  return (
+    <LoadingRegion style={styles.skeleton}>
+      <TextCardSkeleton height={200} />
+      <TextCardSkeleton height={74} lineCount={1} />
+    </LoadingRegion>
+  );
+}
+
 export function TaskDetailScreen({ route }: StackScreenProps<'TaskDetail'>) {
   const { t } = useTranslation();
   const query = useTaskQuery(route.params.taskId);
   return (
     <Screen>
       <ScreenHeader title={t('tasks.task')} />
-      <QueryContent
-        query={query}
-        skeleton={<Skeleton height={280} style={styles.skeleton} />}
-      >
-        {task => <TaskDetail task={task} />}
+      <QueryContent query={query} skeleton={<TaskDetailSkeleton />}>
+        {task => <TaskDetail task={task} onRefresh={query.refetch} />}
       </QueryContent>
     </Screen>
   );
@@ -144,5 +159,9 @@ export function TaskDetailScreen({ route }: StackScreenProps<'TaskDetail'>) {
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
   texts: { gap: spacing.xs },
-  skeleton: { marginHorizontal: spacing.lg, marginTop: spacing.sm },
+  skeleton: {
+    gap: spacing.md,
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.sm,
+  },
 });

@@ -49,6 +49,7 @@ export function TaskEditorScreen({
         label={t('tasks.editor.titleLabel')}
         placeholder={t('tasks.editor.titlePlaceholder')}
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('targetAddress')}
       />
       <TargetField taskForm={taskForm} />

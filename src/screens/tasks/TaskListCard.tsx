@@ -48,7 +48,7 @@ export function TaskListCard({ task }: { task: CurrentTask }) {
 const styles = StyleSheet.create({
   touchable: {
     marginHorizontal: spacing.lg,
-    marginBottom: spacing.md,
+    marginVertical: 6,
     borderRadius: radii.card,
   },
   card: { gap: spacing.sm },

@@ -1,13 +1,11 @@
-import { getFailureMessage } from '@crewlight/client-core/api/failure-message';
 import type { TaskListViewModel } from '@crewlight/client-core/tasks/use-task-list';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { IconCircle } from '../../components/display/IconCircle';
 import { Row } from '../../components/display/Row';
 import { RowGroup } from '../../components/display/RowGroup';
-import { Notice } from '../../components/feedback/Notice';
+import { LoadFailureNotice } from '../../components/feedback/LoadFailureNotice';
 import { TextCardSkeleton } from '../../components/feedback/TextCardSkeleton';
 
 interface TaskSectionStatusProps {
@@ -23,13 +21,7 @@ export function TaskSectionStatus({
   const { t } = useTranslation();
   if (query.data === undefined) {
     return query.error ? (
-      <Notice
-        icon={CloudOff}
-        tone="warning"
-        title={t('tasks.loadFailed')}
-        message={getFailureMessage(t, query.error)}
-        action={{ label: t('common.retry'), onPress: query.refetch }}
-      />
+      <LoadFailureNotice title={t('tasks.loadFailed')} query={query} />
     ) : (
       <TextCardSkeleton height={74} lineCount={1} />
     );

@@ -3,7 +3,6 @@ import { loadNextPage } from '@crewlight/client-core/api/paging';
 import { useTaskList } from '@crewlight/client-core/tasks/use-task-list';
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { LucideIcon } from 'lucide-react-native';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -11,18 +10,16 @@ import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/buttons/Chip';
+import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { LoadingRegion } from '../../components/feedback/LoadingRegion';
-import { PullToRefresh } from '../../components/feedback/PullToRefresh';
 import { QueryContent } from '../../components/feedback/QueryContent';
-import { TextCardSkeleton } from '../../components/feedback/TextCardSkeleton';
 import { Spinner } from '../../components/feedback/Spinner';
+import { TextCardSkeleton } from '../../components/feedback/TextCardSkeleton';
+import { FilterChips } from '../../components/inputs/FilterChips';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollContent } from '../../components/layout/ScrollContent';
+import { ScreenList } from '../../components/layout/ScreenList';
 import { TabHeader } from '../../components/layout/TabHeader';
-import { useBottomInset } from '../../components/layout/use-bottom-inset';
 import { TaskListCard } from './TaskListCard';
 
 const FILTERS: TaskFilter[] = ['open', 'overdue', 'closed'];
@@ -63,11 +60,8 @@ function TaskListSkeleton() {
 
 export function TasksScreen() {
   const { t } = useTranslation();
-  const bottomInset = useBottomInset();
   const [filter, setFilter] = useState<TaskFilter>('open');
-  const { tasks, openCount, overdueCount, query } = useTaskList({
-    filter,
-  });
+  const { tasks, openCount, overdueCount, query } = useTaskList({ filter });
   const counts = { open: openCount, overdue: overdueCount, closed: undefined };
 
   function getFilterLabel(name: TaskFilter): string {
@@ -76,56 +70,33 @@ export function TasksScreen() {
     return total ? t('tasks.filterWithTotal', { label, total }) : label;
   }
 
-  function renderTasks() {
-    if (tasks.length === 0) {
-      return (
-        <ScrollContent onRefresh={query.refetch}>
-          <NoTasks filter={filter} />
-        </ScrollContent>
-      );
-    }
-    return (
-      <FlashList
-        key={filter}
-        data={tasks}
-        keyExtractor={task => task.id}
-        renderItem={({ item }) => <TaskListCard task={item} />}
-        onEndReached={() => loadNextPage(query)}
-        ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
-        refreshControl={<PullToRefresh onRefresh={query.refetch} />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: bottomInset }}
-      />
-    );
-  }
-
   return (
     <Screen>
       <TabHeader title={t('tasks.title')} />
-      <View style={styles.filters}>
-        {FILTERS.map(name => (
-          <Chip
-            key={name}
-            label={getFilterLabel(name)}
-            isSelected={name === filter}
-            onPress={() => setFilter(name)}
-          />
-        ))}
-      </View>
+      <FilterChips
+        values={FILTERS}
+        selectedValue={filter}
+        getLabel={getFilterLabel}
+        onSelect={setFilter}
+      />
       <QueryContent query={query} skeleton={<TaskListSkeleton />}>
-        {renderTasks}
+        {() => (
+          <ScreenList
+            key={filter}
+            data={tasks}
+            keyExtractor={task => task.id}
+            renderItem={({ item }) => <TaskListCard task={item} />}
+            onEndReached={() => loadNextPage(query)}
+            ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
+            emptyState={<NoTasks filter={filter} />}
+            onRefresh={query.refetch}
+          />
+        )}
       </QueryContent>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  filters: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.sm,
-  },
-  skeleton: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  skeleton: { gap: spacing.md, paddingTop: 6, paddingHorizontal: spacing.lg },
 });

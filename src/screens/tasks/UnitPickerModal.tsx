@@ -2,9 +2,9 @@ import type { Unit } from '@crewlight/client-core/api/generated-api';
 import { getUnavailableReason } from '@crewlight/client-core/chat/unit-recipient';
 import { useMatchingUnitIds } from '@crewlight/client-core/units/use-matching-unit-ids';
 import { useState } from 'react';
-import { Modal } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { FullScreenModal } from '../../components/overlays/FullScreenModal';
 import { UnitChoiceList } from '../chat/UnitChoiceList';
 
 interface UnitPickerModalProps {
@@ -43,12 +43,7 @@ export function UnitPickerModal({
   }
 
   return (
-    <Modal
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <FullScreenModal onBack={onClose}>
       <Screen>
         <ScreenHeader title={title} onBack={onClose} />
         <UnitChoiceList
@@ -61,6 +56,6 @@ export function UnitPickerModal({
           onSearchTextChange={setSearchText}
         />
       </Screen>
-    </Modal>
+    </FullScreenModal>
   );
 }

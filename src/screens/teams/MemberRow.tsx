@@ -1,9 +1,6 @@
-import { joinDetails } from '@crewlight/client-core/format/text';
 import type { MemberChoices } from '@crewlight/client-core/teams/use-member-choices';
 import { useUnit } from '@crewlight/client-core/units/use-units';
-import { Touchable } from '../../components/buttons/Touchable';
-import { Row } from '../../components/display/Row';
-import { SelectionMark } from '../../components/inputs/SelectionMark';
+import { ChoiceRow } from '../../components/inputs/ChoiceRow';
 import { UnitAvatar } from '../../components/units/UnitAvatar';
 
 interface MemberRowProps {
@@ -18,18 +15,13 @@ export function MemberRow({ unitId, choices }: MemberRowProps) {
   }
   const { isSelected, description, toggleSelection } = choices.getChoice(unit);
   return (
-    <Touchable
+    <ChoiceRow
       role="checkbox"
-      aria-label={joinDetails(unit.name, description)}
-      aria-checked={isSelected}
+      title={unit.name}
+      subtitle={description}
+      leading={<UnitAvatar unit={unit} />}
+      isSelected={isSelected}
       onPress={toggleSelection}
-    >
-      <Row
-        title={unit.name}
-        subtitle={description}
-        leading={<UnitAvatar unit={unit} />}
-        trailing={<SelectionMark role="checkbox" isSelected={isSelected} />}
-      />
-    </Touchable>
+    />
   );
 }

@@ -1,18 +1,17 @@
-import { getFailureMessage } from '@crewlight/client-core/api/failure-message';
 import { useTodayTrack } from '@crewlight/client-core/history/use-today-track';
 import { spacing } from '@crewlight/client-core/theme/tokens';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SectionHeader } from '../../components/display/SectionHeader';
 import { Text } from '../../components/display/Text';
-import { Notice } from '../../components/feedback/Notice';
+import { LoadFailureNotice } from '../../components/feedback/LoadFailureNotice';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { TrackTotals } from '../history/TrackTotals';
 
 function TodayTotals({ unitId }: { unitId: string }) {
   const { t } = useTranslation();
-  const { data: track, error, refetch } = useTodayTrack(unitId);
+  const query = useTodayTrack(unitId);
+  const track = query.data;
   if (track) {
     return <TrackTotals summary={track.summary} />;
   }
@@ -23,14 +22,8 @@ function TodayTotals({ unitId }: { unitId: string }) {
       </Text>
     );
   }
-  return error ? (
-    <Notice
-      icon={CloudOff}
-      tone="warning"
-      title={t('reports.todayLoadFailed')}
-      message={getFailureMessage(t, error)}
-      action={{ label: t('common.retry'), onPress: refetch }}
-    />
+  return query.error ? (
+    <LoadFailureNotice title={t('reports.todayLoadFailed')} query={query} />
   ) : (
     <Skeleton height={66} />
   );

@@ -34,7 +34,7 @@ function UnitSections({ unit }: { unit: Unit }) {
       <UnitActions unit={unit} />
       {unit.lastFix && <TodaySection unitId={unit.id} />}
       <UnitTaskSection unit={unit} />
-      {isActive && <UnitDriverSection unit={unit} />}
+      <UnitDriverSection unit={unit} />
     </>
   );
 }

@@ -28,8 +28,8 @@ export const settings = {
       'Your shift will end and location sharing will stop. Company data saved on this phone will be removed.',
     credentialsKept:
       'Your login and password stay saved. On a shared phone, turn off Remember me first.',
-    queuedFixes_one: '{{count}} position is not uploaded yet',
-    queuedFixes_other: '{{count}} positions are not uploaded yet',
+    queuedFixes_one: '{{count, number}} position is not uploaded yet',
+    queuedFixes_other: '{{count, number}} positions are not uploaded yet',
     queuedFixesHint:
       'Whatever cannot be uploaded now waits on this phone until you sign in again.',
   },

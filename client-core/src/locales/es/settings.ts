@@ -22,9 +22,9 @@ export const settings = {
       'Tu turno terminará y dejarás de compartir tu ubicación. Se borrarán los datos de la empresa guardados en este teléfono.',
     credentialsKept:
       'Tu usuario y tu contraseña seguirán guardados. Si el teléfono es compartido, desactiva antes «Recordarme».',
-    queuedFixes_one: 'Falta enviar {{count}} posición',
-    queuedFixes_many: 'Falta enviar {{count}} de posiciones',
-    queuedFixes_other: 'Falta enviar {{count}} posiciones',
+    queuedFixes_one: 'Falta enviar {{count, number}} posición',
+    queuedFixes_many: 'Falta enviar {{count, number}} de posiciones',
+    queuedFixes_other: 'Falta enviar {{count, number}} posiciones',
     queuedFixesHint:
       'Lo que no se pueda enviar ahora quedará en este teléfono hasta que vuelvas a iniciar sesión.',
   },

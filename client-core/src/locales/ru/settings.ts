@@ -22,10 +22,10 @@ export const settings = {
       'Смена завершится, передача геопозиции прекратится. Данные компании будут удалены с этого телефона.',
     credentialsKept:
       'Логин и пароль останутся сохранены. На общем телефоне сначала выключите «Запомнить меня».',
-    queuedFixes_one: '{{count}} точка ещё не отправлена',
-    queuedFixes_few: '{{count}} точки ещё не отправлены',
-    queuedFixes_many: '{{count}} точек ещё не отправлено',
-    queuedFixes_other: '{{count}} точки ещё не отправлены',
+    queuedFixes_one: '{{count, number}} точка ещё не отправлена',
+    queuedFixes_few: '{{count, number}} точки ещё не отправлены',
+    queuedFixes_many: '{{count, number}} точек ещё не отправлено',
+    queuedFixes_other: '{{count, number}} точки ещё не отправлены',
     queuedFixesHint:
       'Всё, что не удастся отправить сейчас, останется на телефоне до вашего следующего входа.',
   },

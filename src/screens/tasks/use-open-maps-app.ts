@@ -14,7 +14,7 @@ function createMapsUrl(destination: string): string {
 }
 
 /** Returns the function that hands the task's target to the maps app, or null without a target. */
-export function useTaskNavigation(task: Task): (() => void) | null {
+export function useOpenMapsApp(task: Task): (() => void) | null {
   const { t } = useTranslation();
   const { externalApps } = useServices();
   const { showErrorToast } = useToast();

@@ -1,73 +1,89 @@
 import { randomInt } from 'node:crypto';
-import { fillField } from '../support/user-actions';
 import { phoneClientWithoutMap } from './support/phone-client';
+import { scrollToEnd, typeText } from './support/phone-steps';
 import { defineScenes } from './support/scenes';
-
-async function fillInvitation(page) {
-  await fillField(page, 'Name', 'Robin Achterberg');
-  await fillField(page, 'Login', `robin.${randomInt(10_000)}`);
-}
+import { toStaticScenes } from './support/static-scenes';
 
 const ADMIN = ['Settings', 'Users, units and privacy'];
 const DELETION_QUEUE = [...ADMIN, 'Deletion requests'];
-const MANAGE_UNIT = [...ADMIN, 'Units', 'Oskar Lund'];
+const INVITATION = [...ADMIN, 'Invite a person'];
+const MANAGE_UNIT = [
+  ...ADMIN,
+  'Units',
+  typeText('Name, ID or number', 'Oskar'),
+  'Oskar Lund',
+];
+const MANAGE_VEHICLE = [
+  ...ADMIN,
+  'Units',
+  typeText('Name, ID or number', 'Van 05'),
+  'Van 05',
+];
+const MANAGE_USER = [...ADMIN, 'Users', 'Amira Haddad'];
+const TEAM = [...ADMIN, 'Teams', 'Warehouse'];
 
 defineScenes(phoneClientWithoutMap, 'ines.vogel', [
-  { name: 'settings', steps: ['Settings'], isStatic: true },
-  {
-    name: 'change-password',
-    steps: ['Settings', 'Change password'],
-    isStatic: true,
-  },
-  { name: 'language-sheet', steps: ['Settings', 'Language'], isStatic: true },
-  { name: 'sign-out-sheet', steps: ['Settings', 'Sign out'], isStatic: true },
   { name: 'admin', steps: ADMIN },
   { name: 'users', steps: [...ADMIN, 'Users'] },
-  { name: 'manage-user', steps: [...ADMIN, 'Users', 'Amira Haddad'] },
-  { name: 'invite-user', steps: [...ADMIN, 'Invite a person'], isStatic: true },
-  {
-    name: 'invitation-code',
-    steps: [
-      ...ADMIN,
-      'Invite a person',
-      fillInvitation,
-      'Manager',
-      'Create invitation',
-    ],
-    isStatic: true,
-  },
-  { name: 'add-tracker', steps: [...ADMIN, 'Add a tracker'], isStatic: true },
-  {
-    name: 'add-basic-phone',
-    steps: [...ADMIN, 'Add a basic phone'],
-    isStatic: true,
-  },
+  { name: 'manage-user', steps: MANAGE_USER },
   { name: 'managed-units', steps: [...ADMIN, 'Units'], emptyPath: /units/ },
-  {
-    name: 'add-unit',
-    steps: [...ADMIN, 'Units', 'Add a unit'],
-    isStatic: true,
-  },
   { name: 'manage-unit', steps: MANAGE_UNIT },
-  { name: 'rename', steps: [...MANAGE_UNIT, 'Rename'], isStatic: true },
   {
     name: 'removed-units',
     steps: [...ADMIN, 'Removed units'],
     emptyPath: /archived-units/,
   },
   { name: 'teams', steps: [...ADMIN, 'Teams'], emptyPath: /teams/ },
-  { name: 'team-editor', steps: [...ADMIN, 'Teams', 'New team'] },
+  { name: 'team-editor', steps: TEAM },
   { name: 'deletion-queue', steps: DELETION_QUEUE, emptyPath: /deletion/ },
-  {
-    name: 'reject-deletion',
-    steps: [...DELETION_QUEUE, 'Reject'],
-    isStatic: true,
-  },
   { name: 'audit-log', steps: [...ADMIN, 'Audit log'], emptyPath: /audit/ },
-  { name: 'time-zone', steps: [...ADMIN, 'Time zone'], isStatic: true },
-  {
-    name: 'notice-editor',
-    steps: [...ADMIN, 'Tracking notice'],
-    isStatic: true,
-  },
+  ...toStaticScenes({
+    settings: ['Settings'],
+    'settings-end': ['Settings', scrollToEnd],
+    'change-password': ['Settings', 'Change password'],
+    'theme-sheet': ['Settings', 'Theme'],
+    'language-sheet': ['Settings', 'Language'],
+    'sign-out-sheet': ['Settings', 'Sign out'],
+    'admin-end': [...ADMIN, scrollToEnd],
+    'invite-user': INVITATION,
+    'invite-user-refused': [
+      ...INVITATION,
+      typeText('Name', 'Jonas Weber'),
+      typeText('Login', 'jonas.weber'),
+      'Create invitation',
+    ],
+    'invitation-code': [
+      ...INVITATION,
+      typeText('Name', 'Robin Achterberg'),
+      typeText('Login', `robin.${randomInt(10_000)}`),
+      'Manager',
+      'Create invitation',
+    ],
+    'role-sheet': [...MANAGE_USER, 'Role'],
+    'change-role-sheet': [...MANAGE_USER, 'Role', 'Admin'],
+    'reset-password-sheet': [...MANAGE_USER, 'Reset password'],
+    'deactivate-user-sheet': [...MANAGE_USER, 'Deactivate account'],
+    'request-deletion-sheet': [...MANAGE_USER, 'Request data deletion'],
+    'add-unit': [...ADMIN, 'Units', 'Add a unit'],
+    'add-tracker': [...ADMIN, 'Add a tracker'],
+    'add-basic-phone': [...ADMIN, 'Add a basic phone'],
+    'manage-vehicle': MANAGE_VEHICLE,
+    'driver-picker': [...MANAGE_VEHICLE, /^(Change|Assign a driver)$/],
+    rename: [...MANAGE_UNIT, 'Rename'],
+    'remove-unit-sheet': [...MANAGE_UNIT, 'Remove unit'],
+    'new-team': [...ADMIN, 'Teams', 'New team'],
+    'delete-team-sheet': [...TEAM, 'Delete team'],
+    'reject-deletion': [...DELETION_QUEUE, 'Reject'],
+    'complete-deletion-sheet': [...DELETION_QUEUE, 'Delete data'],
+    'time-zone': [...ADMIN, 'Time zone'],
+    'time-zone-sheet': [
+      ...ADMIN,
+      'Time zone',
+      typeText('Search by city', 'Amsterdam'),
+      'Amsterdam',
+    ],
+    'notice-editor': [...ADMIN, 'Tracking notice'],
+    'retention-sheet': [...ADMIN, 'Keep history'],
+    'shorten-retention-sheet': [...ADMIN, 'Keep history', '30 days'],
+  }),
 ]);

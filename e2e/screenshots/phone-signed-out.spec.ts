@@ -1,6 +1,7 @@
 import { submitSignInForm } from '../support/user-actions';
 import { phoneClient } from './support/phone-client';
 import { defineScenes } from './support/scenes';
+import { toStaticScenes } from './support/static-scenes';
 
 const signInToSuspendedCompany = page =>
   submitSignInForm(page, {
@@ -8,16 +9,13 @@ const signInToSuspendedCompany = page =>
     password: process.env.E2E_DEMO_PASSWORD,
   });
 
-defineScenes(phoneClient, null, [
-  { name: 'sign-in', isStatic: true },
-  {
-    name: 'sign-in-refused',
-    steps: [signInToSuspendedCompany],
-    isStatic: true,
-  },
-  {
-    name: 'activation',
-    steps: ['I have an invitation code'],
-    isStatic: true,
-  },
-]);
+defineScenes(
+  phoneClient,
+  null,
+  toStaticScenes({
+    'sign-in': [],
+    'sign-in-invalid': ['Sign in'],
+    'sign-in-refused': [signInToSuspendedCompany],
+    activation: ['I have an invitation code'],
+  }),
+);

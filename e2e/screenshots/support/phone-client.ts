@@ -2,18 +2,21 @@ import { PHONE_PAGE_OPTIONS } from '../../support/browser-options';
 import { openPhoneApp, setPhoneOnline } from '../../support/phone-app';
 import { submitSignInForm } from '../../support/user-actions';
 import { waitUntilIdle } from './capture';
+import { disableWebGl } from './map-drawing';
 
 const SMALL_VIEWPORT = { width: 360, height: 740 };
 const LARGE_VIEWPORT = { width: 430, height: 932 };
 
+const SMALL_LAYOUT = {
+  name: 'dark-360',
+  theme: 'dark',
+  viewport: SMALL_VIEWPORT,
+  textScale: 1,
+};
+
+/** Together they show each state in both themes, at both widths and at both text sizes. */
 const LAYOUTS = [
-  { name: 'dark-360', theme: 'dark', viewport: SMALL_VIEWPORT, textScale: 1 },
-  {
-    name: 'light-360-large-text',
-    theme: 'light',
-    viewport: SMALL_VIEWPORT,
-    textScale: 1.3,
-  },
+  { ...SMALL_LAYOUT, name: 'dark-360-large-text', textScale: 1.3 },
   { name: 'light-430', theme: 'light', viewport: LARGE_VIEWPORT, textScale: 1 },
 ];
 
@@ -38,6 +41,8 @@ async function setOnline(page, isOnline) {
 const changePreferences = (page, changes) =>
   dispatchAction(page, 'preferences/preferencesChanged', changes);
 
+export const clearApiCache = page => dispatchAction(page, 'api/resetApiState');
+
 /** Chats are stored outside the API cache. A new session clears them, and a reconnection requests them. */
 export async function reloadMessaging(page) {
   await setOnline(page, false);
@@ -50,15 +55,26 @@ export async function reloadMessaging(page) {
   await setOnline(page, true);
 }
 
+/** While `window.overriddenSnapshot` is set, the screens read it in place of the sharing engine's. */
+function enableSnapshotOverride(page) {
+  return page.evaluate(() => {
+    const { sharing } = window.previewRuntime;
+    const { getSnapshot } = sharing;
+    sharing.getSnapshot = () => window.overriddenSnapshot ?? getSnapshot();
+  });
+}
+
 export const phoneClient = {
   name: 'phone',
   pageOptions: PHONE_PAGE_OPTIONS,
   layouts: LAYOUTS,
-  translatedLayouts: LAYOUTS.slice(0, 1),
+  extraLayouts: [SMALL_LAYOUT],
+  translatedLayouts: [SMALL_LAYOUT],
   setOnline,
 
   async start(page, account) {
     await openPhoneApp(page);
+    await enableSnapshotOverride(page);
     if (account) {
       await submitSignInForm(page, account);
       await page.getByRole('tablist').waitFor();
@@ -67,9 +83,10 @@ export const phoneClient = {
 
   /** Navigates back to the tabs, which costs far less than a restart. */
   async open(page) {
-    await this.reloadData(page, 'en');
+    await changePreferences(page, { language: 'en' });
+    await clearApiCache(page);
     const exitButtons = page.getByRole('button', {
-      name: /^(Back|Close|Discard)$/,
+      name: /^(Back|Clear|Close|Discard|Not now)$/,
     });
     await waitUntilIdle(page);
     while ((await exitButtons.count()) > 0) {
@@ -88,16 +105,19 @@ export const phoneClient = {
     );
   },
 
-  /** Stays on the current screen, which requests its data again. */
-  async reloadData(page, language) {
+  /** Stays on the current screen. A translation keeps the data, and with it any open sheet. */
+  async reloadData(page, language, stateName?) {
     await changePreferences(page, { language });
-    await dispatchAction(page, 'api/resetApiState');
+    if (stateName) {
+      await clearApiCache(page);
+    }
   },
 
   async cleanUp(page) {
-    await page.evaluate(() =>
-      window.previewRuntime.sharing.finishShiftAndUpload(),
-    );
+    await page.evaluate(() => {
+      window.overriddenSnapshot = null;
+      return window.previewRuntime.sharing.finishShiftAndUpload();
+    });
   },
 };
 
@@ -105,9 +125,7 @@ export const phoneClient = {
 export const phoneClientWithoutMap = {
   ...phoneClient,
   async start(page, account) {
-    await page.addInitScript(() => {
-      HTMLCanvasElement.prototype.getContext = () => null;
-    });
+    await disableWebGl(page);
     await phoneClient.start(page, account);
   },
 };

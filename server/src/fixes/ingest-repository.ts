@@ -67,6 +67,11 @@ const INSERT_FIXES_SQL = `
       WHERE company_id = keys.company_id AND id = keys.unit_id
       FOR KEY SHARE
     ) AS unit
+  ), input AS (
+    SELECT generate_subscripts($3::float8[], 1) AS ordinal, unnest($3) AS unit_number,
+      unnest($4::float8[]) AS time_ms, unnest($5::float8[]) AS lat, unnest($6::float8[]) AS lon,
+      unnest($7::float8[]) AS accuracy_m, unnest($8::float8[]) AS speed_kmh,
+      unnest($9::float8[]) AS heading_deg, unnest($10::float8[]) AS battery_pct
   ), checked AS (
     SELECT input.*, company_id, unit_id, source, recorded_at, gen_random_uuid() AS id,
       CASE
@@ -74,12 +79,7 @@ const INSERT_FIXES_SQL = `
         WHEN consent_state <> 'granted' THEN 'consentMissing'
         WHEN recorded_at < deleted_before THEN 'dataDeleted'
       END AS rejection_code
-    FROM unnest(
-      $3::float8[], $4::float8[], $5::float8[], $6::float8[],
-      $7::float8[], $8::float8[], $9::float8[], $10::float8[]
-    ) WITH ORDINALITY AS input (
-      unit_number, time_ms, lat, lon, accuracy_m, speed_kmh, heading_deg, battery_pct, ordinal
-    )
+    FROM input
     CROSS JOIN LATERAL (SELECT to_timestamp(time_ms / 1000)::timestamptz(3)) AS times (recorded_at)
     JOIN locked_units USING (unit_number)
   ), inserted AS (
@@ -108,7 +108,7 @@ const INSERT_FIXES_SQL = `
       totals_stale_from = least(latest.totals_stale_from, excluded.totals_stale_from),
       version = latest.version + 1
   )
-  SELECT ordinal::integer - 1 AS index, coalesce(rejection_code, 'duplicate') AS outcome
+  SELECT ordinal - 1 AS index, coalesce(rejection_code, 'duplicate') AS outcome
   FROM checked
   WHERE (SELECT count(*) FROM inserted) < cardinality($3)
     AND id NOT IN (SELECT id FROM inserted)`;

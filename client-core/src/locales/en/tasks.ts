@@ -24,8 +24,8 @@ export const tasks = {
   waitingActions_one: '{{count}} task update will be sent when you are online.',
   waitingActions_other:
     '{{count}} task updates will be sent when you are online.',
-  filterWithTotal: '{{label}} {{total}}',
-  openCount: '{{total}} open',
+  filterWithTotal: '{{label}} {{total, number}}',
+  openCount: '{{total, number}} open',
   openTaskCount_one: '{{count}} open task',
   openTaskCount_other: '{{count}} open tasks',
   noOpenTasks: 'No open tasks',
@@ -42,7 +42,8 @@ export const tasks = {
     filter: 'Show tasks',
     unitFilter: 'Filter by person or vehicle',
     allUnits: 'All people and vehicles',
-    partialList: 'Showing the {{shown}} due first, of {{total}}',
+    partialList:
+      'Showing the {{shown, number}} due first, of {{total, number}}',
     emptyColumn: 'No tasks',
   },
   emptyTitle: {

@@ -66,14 +66,14 @@ export const admin = {
     you: 'Tú',
     role: 'Rol',
     state: {
-      invited: 'Con invitación',
+      invited: 'Sin activar',
       active: 'Cuenta activa',
-      deactivated: 'De baja',
+      deactivated: 'Cuenta desactivada',
     },
     changeRole: {
       title: '¿Cambiar el rol de {{name}}?',
       employee:
-        'Con el rol Personal solo verá su propio día y aparecerá en el mapa durante sus turnos.',
+        'Como personal de campo solo verá su propio día y aparecerá en el mapa durante sus turnos.',
       manager:
         'Como responsable verá la ubicación y el historial de todo el personal, y no compartirá los suyos.',
       admin:
@@ -150,18 +150,18 @@ export const admin = {
         'Escribe el número completo, con + y el prefijo del país.',
       disclosure:
         'Su titular recibirá un SMS y solo se podrá localizar si acepta.',
-      submit: 'Añadir y pedir permiso',
+      submit: 'Añadir y pedir consentimiento',
       removal:
         'Saldrá del mapa y ya no se podrá localizar. Su historial se conserva.',
     },
     consent: {
-      title: 'Permiso',
+      title: 'Consentimiento',
       granted: 'Su titular aceptó la localización',
       askedAt: 'Última solicitud: {{time}}',
       notSent: 'Aún no se pudo enviar el SMS',
-      resend: 'Volver a pedir permiso',
+      resend: 'Volver a pedir consentimiento',
       resendTitle: '¿Enviar otro SMS a {{name}}?',
-      resent: 'SMS de permiso enviado',
+      resent: 'SMS de consentimiento enviado',
     },
     remove: {
       action: 'Retirar unidad',
@@ -171,7 +171,7 @@ export const admin = {
   },
   drivers: {
     title: 'Conductores',
-    search: 'Buscar vehículo o persona',
+    search: 'Buscar vehículo o conductor',
     empty: {
       title: 'Aún no hay vehículos',
       description:
@@ -195,11 +195,11 @@ export const admin = {
     daysLeft_other: 'Quedan {{count}} días',
     overdue: 'Vencida',
     file: {
-      action: 'Solicitar eliminar datos',
+      action: 'Solicitar eliminación de datos',
       hint: 'Si la persona ya no está o no tiene la app, crea la solicitud desde su fila en Usuarios, Unidades o Unidades retiradas.',
-      title: '¿Solicitar eliminar los datos de {{name}}?',
+      title: '¿Solicitar la eliminación de los datos de {{name}}?',
       description:
-        'La solicitud pasa a la cola. No se elimina nada hasta que administración la complete allí.',
+        'La solicitud pasa a la cola. No se elimina nada hasta que un administrador la complete allí.',
       confirm: 'Añadir a la cola',
       done: 'Solicitud añadida a la cola',
     },
@@ -251,11 +251,12 @@ export const admin = {
       unitAdded: '{{actor}} añadió la unidad {{subject}}',
       unitRenamed: '{{actor}} cambió el nombre de {{subject}}',
       unitRemoved: '{{actor}} retiró la unidad {{subject}}',
-      driverAssigned: '{{actor}} asignó a alguien el vehículo {{subject}}',
-      driverUnassigned: '{{actor}} dejó sin asignar el vehículo {{subject}}',
+      driverAssigned: '{{actor}} asignó un conductor a {{subject}}',
+      driverUnassigned: '{{actor}} quitó el conductor de {{subject}}',
       deletionRequested: '{{actor}} solicitó eliminar los datos de {{subject}}',
       deletionCompleted: '{{actor}} eliminó los datos de {{subject}}',
-      deletionRejected: '{{actor}} rechazó eliminar los datos de {{subject}}',
+      deletionRejected:
+        '{{actor}} rechazó la eliminación de los datos de {{subject}}',
       personalDataDownloaded: '{{actor}} descargó sus propios datos',
       timeZoneChanged: '{{actor}} cambió la zona horaria',
       noticeChanged: '{{actor}} cambió el aviso de seguimiento',

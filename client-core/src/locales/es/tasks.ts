@@ -14,7 +14,7 @@ export const tasks = {
     done: 'Hecha',
     cancelled: 'Cancelada',
   },
-  action: { accepted: 'Aceptar', arrived: 'Ya llegué', done: 'Hecha' },
+  action: { accepted: 'Aceptar', arrived: 'Ya llegué', done: 'Ya terminé' },
   progress: 'Progreso: {{state}}',
   uploadPending: 'Guardado. Se enviará cuando tengas conexión.',
   navigate: 'Cómo llegar',
@@ -27,8 +27,8 @@ export const tasks = {
     'Se enviarán {{count}} de cambios de tareas cuando tengas conexión.',
   waitingActions_other:
     'Se enviarán {{count}} cambios de tareas cuando tengas conexión.',
-  filterWithTotal: '{{label}} {{total}}',
-  openCount: 'Abiertas: {{total}}',
+  filterWithTotal: '{{label}} {{total, number}}',
+  openCount: 'Abiertas: {{total, number}}',
   openTaskCount_one: '{{count}} tarea abierta',
   openTaskCount_many: '{{count}} de tareas abiertas',
   openTaskCount_other: '{{count}} tareas abiertas',
@@ -46,7 +46,8 @@ export const tasks = {
     filter: 'Mostrar tareas',
     unitFilter: 'Filtrar por persona o vehículo',
     allUnits: 'Todas las unidades',
-    partialList: 'Se muestran las {{shown}} que vencen antes, de {{total}}',
+    partialList:
+      'Se muestran las {{shown, number}} que vencen antes, de {{total, number}}',
     emptyColumn: 'Sin tareas',
   },
   emptyTitle: {
@@ -67,7 +68,7 @@ export const tasks = {
   },
   arrival: {
     onTime: 'Llega hacia las {{time}} · {{distance}} por carretera',
-    late: 'Llega hacia las {{time}}, {{delay}} tarde',
+    late: 'Llega hacia las {{time}}, con {{delay}} de retraso',
   },
   detail: {
     assignee: 'Tiene asignada esta tarea',
@@ -121,15 +122,15 @@ export const tasks = {
       'Personas en turno, por distancia en línea recta. No se conoce ruta por carretera.',
   },
   driver: {
-    title: 'Quién conduce',
-    assign: 'Asignar vehículo',
+    title: 'Conductor',
+    assign: 'Asignar conductor',
     change: 'Cambiar',
     choose: 'Elige quién conduce',
-    unassign: 'Dejar sin asignar',
+    unassign: 'Quitar conductor',
     since: 'Lo conduce {{since}}',
     period: '{{start}} – {{end}}',
-    previous: 'Asignaciones anteriores',
-    pickerTitle: 'Quién conduce {{vehicle}}',
+    previous: 'Conductores anteriores',
+    pickerTitle: 'Conductor de {{vehicle}}',
     drivenBy: 'Conduce {{name}}',
     disclosure:
       'Quien conduce recibe los mensajes y las tareas de este vehículo, y un aviso de que transmite su posición a todas horas.',

@@ -20,7 +20,10 @@ export const units = {
     paused: 'En pausa',
     offShift: 'Fuera de turno',
   },
-  consent: { pending: 'Esperando permiso', withdrawn: 'Permiso retirado' },
+  consent: {
+    pending: 'Falta consentimiento',
+    withdrawn: 'Consentimiento retirado',
+  },
   removed: 'Unidad retirada',
   neverReported: 'Nunca ha transmitido',
   lastSeen: 'Última señal {{age}}',
@@ -49,7 +52,7 @@ export const units = {
     adminHint:
       'Invita a una persona, o añade un localizador o un teléfono básico.',
     managerHint:
-      'Las personas y los vehículos aparecen aquí cuando administración los añade.',
+      'Las personas y los vehículos aparecen aquí cuando tu administrador los añade.',
   },
   noMatches: {
     title: 'Sin resultados',

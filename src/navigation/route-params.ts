@@ -2,6 +2,7 @@ import type { DeviceSource } from '@crewlight/client-core/admin/use-device-form'
 import type { RenameTarget } from '@crewlight/client-core/admin/use-rename-form';
 import type { Invitation } from '@crewlight/client-core/api/generated-api';
 import type { HistoryRange } from '@crewlight/client-core/history/history-range';
+import type { TaskFormValues } from '@crewlight/client-core/tasks/use-task-form';
 import type { EditedTeam } from '@crewlight/client-core/teams/use-team-form';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
@@ -31,11 +32,12 @@ export type StackParams = {
   History: { unitId: string; range?: HistoryRange };
   HistoryUnitPicker: undefined;
   Route: { unitId: string };
+  Rename: RenameTarget;
 
   Conversation: { userId: string };
   NewConversation: undefined;
   GroupMessage: undefined;
-  TaskEditor: { unitId?: string } | undefined;
+  TaskEditor: Partial<TaskFormValues> | undefined;
   TaskDetail: { taskId: string };
 
   Disclosure: undefined;
@@ -53,7 +55,6 @@ export type StackParams = {
   AddUnit: undefined;
   AddDevice: { source: DeviceSource };
   ManageUnit: { unitId: string };
-  Rename: RenameTarget;
   TeamList: undefined;
   TeamEditor: { team?: EditedTeam };
   DeletionQueue: undefined;

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openConversation, startChatBackend } from '../support/chat-backend';
 import { addUser } from '../support/test-api';
-import { pressButton } from '../support/user-actions';
+import { pressButton, pressControl } from '../support/user-actions';
 
 async function renderMyDay(taskOverrides = {}) {
   const backend = await startChatBackend();
@@ -33,6 +33,17 @@ describe("an employee's task", () => {
     await pressButton('Accept');
 
     await waitFor(() => expect(task.state).toBe('accepted'));
+  });
+
+  it('dials a phone number in its note', async () => {
+    const { phone } = await renderMyDay({ note: 'Ring +49 241 123456 first.' });
+    await pressButton(/Replace boiler valve/);
+
+    await pressControl('link', '+49 241 123456');
+
+    expect(phone.services.externalApps.openUrl).toHaveBeenCalledWith(
+      'tel:+49241123456',
+    );
   });
 
   it('hands its target to the maps app', async () => {

@@ -42,6 +42,18 @@ describe('Unit detail', () => {
     }
   });
 
+  it('lets a manager rename the unit', async () => {
+    const { api } = await openUnitDetail({ ...van });
+
+    await pressButton('Rename');
+    await fillField('Name', 'Van 05');
+    await pressButton('Save');
+
+    await waitFor(() =>
+      expect(api.data.units).toMatchObject([{ name: 'Van 05' }]),
+    );
+  });
+
   it('requests the unit, so that the server logs the view', async () => {
     const { api } = await openUnitDetail(van);
 

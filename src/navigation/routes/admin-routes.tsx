@@ -4,7 +4,6 @@ import { NoticeEditorScreen } from '../../screens/admin/company/NoticeEditorScre
 import { TimeZoneScreen } from '../../screens/admin/company/TimeZoneScreen';
 import { DeletionQueueScreen } from '../../screens/admin/deletion/DeletionQueueScreen';
 import { RejectDeletionScreen } from '../../screens/admin/deletion/RejectDeletionScreen';
-import { RenameScreen } from '../../screens/admin/RenameScreen';
 import { AddDeviceScreen } from '../../screens/admin/units/AddDeviceScreen';
 import { AddUnitScreen } from '../../screens/admin/units/AddUnitScreen';
 import { ArchivedUnitListScreen } from '../../screens/admin/units/ArchivedUnitListScreen';
@@ -30,7 +29,6 @@ export const adminScreens = (
     <Stack.Screen name="AddUnit" component={AddUnitScreen} />
     <Stack.Screen name="AddDevice" component={AddDeviceScreen} />
     <Stack.Screen name="ManageUnit" component={ManageUnitScreen} />
-    <Stack.Screen name="Rename" component={RenameScreen} />
     <Stack.Screen name="TeamList" component={TeamListScreen} />
     <Stack.Screen name="TeamEditor" component={TeamEditorScreen} />
     <Stack.Screen name="DeletionQueue" component={DeletionQueueScreen} />

@@ -1,3 +1,4 @@
+import { RenameScreen } from '../../screens/admin/RenameScreen';
 import { HistoryScreen } from '../../screens/history/HistoryScreen';
 import { HistoryUnitPickerScreen } from '../../screens/history/HistoryUnitPickerScreen';
 import { RouteScreen } from '../../screens/units/RouteScreen';
@@ -7,6 +8,7 @@ import { Stack } from '../navigators';
 export const fleetScreens = (
   <>
     <Stack.Screen name="UnitDetail" component={UnitDetailScreen} />
+    <Stack.Screen name="Rename" component={RenameScreen} />
     {/* iOS 26 swipes back from anywhere by default, which would take over the scrubber and the map. */}
     <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
       <Stack.Screen name="History" component={HistoryScreen} />

@@ -15,6 +15,7 @@ import { IconButton } from '../../components/buttons/IconButton';
 import { Avatar } from '../../components/display/Avatar';
 import { Card } from '../../components/display/Card';
 import { Divider } from '../../components/display/Divider';
+import { LinkedText } from '../../components/display/LinkedText';
 import { Row } from '../../components/display/Row';
 import { RowGroup } from '../../components/display/RowGroup';
 import { Text } from '../../components/display/Text';
@@ -27,6 +28,7 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import type { StackScreenProps } from '../../navigation/navigators';
 import { CancelTaskRow } from './CancelTaskRow';
+import { CopyTaskRow } from './CopyTaskRow';
 import { TargetMap } from './TargetMap';
 import { TaskActionButton } from './TaskActionButton';
 import { TaskFacts } from './TaskFacts';
@@ -89,9 +91,7 @@ function TaskDetail({ task: storedTask, onRefresh }: TaskDetailProps) {
               {task.title}
             </Text>
             {task.note ? (
-              <Text color="textSecondary" selectable>
-                {task.note}
-              </Text>
+              <LinkedText color="textSecondary">{task.note}</LinkedText>
             ) : null}
           </View>
           <TaskFacts task={task} />
@@ -123,6 +123,7 @@ function TaskDetail({ task: storedTask, onRefresh }: TaskDetailProps) {
             />
           )}
         </RowGroup>
+        {user.role !== 'employee' && <CopyTaskRow task={task} />}
         <CancelTaskRow task={task} />
       </ScrollContent>
       {hasAction && (

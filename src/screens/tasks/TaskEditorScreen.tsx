@@ -15,13 +15,10 @@ export function TaskEditorScreen({
 }: StackScreenProps<'TaskEditor'>) {
   const { t } = useTranslation();
   const { showToast, showErrorToast } = useToast();
-  const taskForm = useTaskForm(
-    { unitId: route.params?.unitId ?? null },
-    task => {
-      showToast(t('tasks.editor.sent', { name: task.assigneeName }));
-      navigation.goBack();
-    },
-  );
+  const taskForm = useTaskForm(route.params ?? {}, task => {
+    showToast(t('tasks.editor.sent', { name: task.assigneeName }));
+    navigation.goBack();
+  });
   const { form, rules } = taskForm;
 
   async function handleSubmit() {

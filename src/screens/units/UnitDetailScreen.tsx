@@ -50,12 +50,20 @@ export function UnitDetailScreen({
   const query = useUnitDetailQuery(unitId);
   const unit = query.data;
 
-  const editButton = role === 'admin' && unit?.archivedAt === null && (
+  function openUnitEditor({ id, name }: Unit) {
+    if (role === 'admin') {
+      navigation.navigate('ManageUnit', { unitId: id });
+    } else {
+      navigation.navigate('Rename', { type: 'unit', id, name });
+    }
+  }
+
+  const editButton = unit?.archivedAt === null && (
     <IconButton
       icon={Pencil}
-      label={t('common.edit')}
+      label={t(role === 'admin' ? 'common.edit' : 'admin.rename')}
       variant="floating"
-      onPress={() => navigation.navigate('ManageUnit', { unitId })}
+      onPress={() => openUnitEditor(unit)}
     />
   );
 

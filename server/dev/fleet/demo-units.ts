@@ -1,8 +1,11 @@
 /** What a unit is doing when the server starts. */
 interface Scenario {
   activity: 'driving' | 'atCustomer' | 'atDepot' | 'offShift' | 'neverReported';
-  /** Began `ageMin` earlier, and lasts for the rest of the workday. */
-  condition?: { kind: 'paused' | 'signalLost' | 'approximate'; ageMin: number };
+  /** Began `ageMinutes` earlier, and lasts for the rest of the workday. */
+  condition?: {
+    kind: 'paused' | 'signalLost' | 'approximate';
+    ageMinutes: number;
+  };
 }
 
 export interface DemoPhone extends Scenario {
@@ -38,7 +41,7 @@ const PHONES: Omit<DemoPhone, 'source'>[] = [
     name: 'Elif Demir',
     activity: 'atCustomer',
     batteryPct: 77,
-    condition: { kind: 'paused', ageMin: 6 },
+    condition: { kind: 'paused', ageMinutes: 6 },
   },
   { name: 'Felix Brandt', activity: 'offShift', batteryPct: 52 },
   {
@@ -55,7 +58,7 @@ const PHONES: Omit<DemoPhone, 'source'>[] = [
     name: 'Pieter Smit',
     activity: 'driving',
     batteryPct: 41,
-    condition: { kind: 'signalLost', ageMin: 26 },
+    condition: { kind: 'signalLost', ageMinutes: 26 },
   },
   { name: 'Sofia Marin', activity: 'atCustomer', batteryPct: 91 },
   { name: 'Tomasz Nowak', activity: 'driving', batteryPct: 57 },
@@ -94,7 +97,7 @@ const TRACKERS: Omit<DemoTracker, 'source'>[] = [
     name: 'Van 11',
     deviceId: 'VH-1011',
     activity: 'atCustomer',
-    condition: { kind: 'signalLost', ageMin: 122 },
+    condition: { kind: 'signalLost', ageMinutes: 122 },
   },
 ];
 
@@ -104,7 +107,7 @@ const BASIC_PHONES: Omit<DemoBasicPhone, 'source'>[] = [
     name: 'Oskar Lund',
     phoneNumber: '+447700900142',
     activity: 'atCustomer',
-    condition: { kind: 'approximate', ageMin: 30 },
+    condition: { kind: 'approximate', ageMinutes: 30 },
   },
   {
     name: 'Rosa Ferreira',

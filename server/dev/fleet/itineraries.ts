@@ -9,10 +9,10 @@ import { LIVE_WORKDAY_OFFSET_MS, type Workday } from './workdays.ts';
 const MIN_DRIVE_DISTANCE_M = 1_800;
 /** With less time left than a drive and a stop take, a unit stays where it is. */
 const MIN_REMAINING_TIME_MS = 20 * MINUTE_MS;
-const REGULAR_VISIT_MIN: NumberRange = [35, 95];
-const SHORT_VISIT_MIN: NumberRange = [14, 34];
+const REGULAR_VISIT_MINUTES: NumberRange = [35, 95];
+const SHORT_VISIT_MINUTES: NumberRange = [14, 34];
 /** Short, so that most driving units are moving at any moment. */
-const LIVE_VISIT_MIN: NumberRange = [0.5, 6.5];
+const LIVE_VISIT_MINUTES: NumberRange = [0.5, 6.5];
 
 interface ItineraryContext {
   track: TrackBuilder;
@@ -23,9 +23,9 @@ interface ItineraryContext {
 
 export function pickDurationMs(
   random: SeededRandom,
-  rangeMin: NumberRange,
+  rangeMinutes: NumberRange,
 ): number {
-  return Math.round(random.nextFloat(...rangeMin) * MINUTE_MS);
+  return Math.round(random.nextFloat(...rangeMinutes) * MINUTE_MS);
 }
 
 function driveToNextCustomer({
@@ -46,12 +46,12 @@ function driveToNextCustomer({
 function visitCustomersUntil(
   context: ItineraryContext,
   endMs: number,
-  visitMin: NumberRange,
+  visitMinutes: NumberRange,
 ): void {
   const { track, random } = context;
   while (track.timeMs < endMs) {
     driveToNextCustomer(context);
-    const departureMs = track.timeMs + pickDurationMs(random, visitMin);
+    const departureMs = track.timeMs + pickDurationMs(random, visitMinutes);
     track.stayUntil(
       endMs - departureMs < MIN_REMAINING_TIME_MS ? endMs : departureMs,
     );
@@ -64,7 +64,7 @@ export function buildRegularItinerary(context: ItineraryContext): void {
   visitCustomersUntil(
     context,
     workday.endMs - pickDurationMs(random, [30, 70]),
-    REGULAR_VISIT_MIN,
+    REGULAR_VISIT_MINUTES,
   );
   track.driveTo(serviceArea.depot);
   track.stayUntil(track.timeMs + pickDurationMs(random, [7, 15]));
@@ -75,11 +75,13 @@ export function buildLiveItinerary(
   activity: DemoUnit['activity'],
 ): void {
   const { track, workday, serviceArea, random } = context;
-  const visitCustomersUntilMinutesAgo = (ageMin: NumberRange) =>
+  const visitCustomersUntilMinutesAgo = (ageMinutes: NumberRange) =>
     visitCustomersUntil(
       context,
-      workday.startMs + LIVE_WORKDAY_OFFSET_MS - pickDurationMs(random, ageMin),
-      SHORT_VISIT_MIN,
+      workday.startMs +
+        LIVE_WORKDAY_OFFSET_MS -
+        pickDurationMs(random, ageMinutes),
+      SHORT_VISIT_MINUTES,
     );
 
   switch (activity) {
@@ -87,7 +89,9 @@ export function buildLiveItinerary(
       visitCustomersUntilMinutesAgo([0.3, 2]);
       while (track.timeMs < workday.endMs) {
         driveToNextCustomer(context);
-        track.stayUntil(track.timeMs + pickDurationMs(random, LIVE_VISIT_MIN));
+        track.stayUntil(
+          track.timeMs + pickDurationMs(random, LIVE_VISIT_MINUTES),
+        );
       }
       break;
     case 'atCustomer':

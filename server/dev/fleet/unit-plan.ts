@@ -74,7 +74,7 @@ function getLiveConditions(
   if (!condition) {
     return [];
   }
-  const offsetMs = LIVE_WORKDAY_OFFSET_MS - condition.ageMin * MINUTE_MS;
+  const offsetMs = LIVE_WORKDAY_OFFSET_MS - condition.ageMinutes * MINUTE_MS;
   return [{ kind: condition.kind, startMs: startMs + offsetMs, endMs }];
 }
 

@@ -32,7 +32,9 @@ export async function replayEvents(
   context: AppContext,
   events: SeedEvent[],
 ): Promise<void> {
-  for (const event of events.toSorted((a, b) => a.timeMs - b.timeMs)) {
+  for (const event of events.toSorted(
+    (first, second) => first.timeMs - second.timeMs,
+  )) {
     await event.run(backdateContext(context, event.timeMs));
   }
 }

@@ -12,12 +12,12 @@ import {
 } from './seed-context.ts';
 
 /** Newer messages stay unread. */
-const READ_AGE_MIN = 12;
-const DAY_MIN = 24 * 60;
+const READ_AGE_MINUTES = 12;
+const DAY_MINUTES = 24 * 60;
 
 /** The direction is as the manager sees it. */
 type DemoMessage = [
-  ageMin: number,
+  ageMinutes: number,
   direction: 'sent' | 'received',
   text: string,
 ];
@@ -51,8 +51,12 @@ const MESSAGES_BY_CONTACT: Record<string, DemoMessage[]> = {
     ],
   ],
   'Jonas Weber': [
-    [DAY_MIN + 2, 'received', 'We’re down to the last box of 22 mm fittings.'],
-    [DAY_MIN, 'sent', 'Thanks, I’ll order more today.'],
+    [
+      DAY_MINUTES + 2,
+      'received',
+      'We’re down to the last box of 22 mm fittings.',
+    ],
+    [DAY_MINUTES, 'sent', 'Thanks, I’ll order more today.'],
     [24, 'received', 'I’ll do the valve as soon as I’m back on shift.'],
     [23, 'sent', 'Thanks. Park in the courtyard, the gate is open.'],
     [19, 'received', 'Will do.'],
@@ -111,7 +115,7 @@ export function listMessageEvents({ seedTimeMs }: SeedContext): SeedEvent[] {
   return [
     ...sendEvents,
     {
-      timeMs: seedTimeMs - READ_AGE_MIN * MINUTE_MS,
+      timeMs: seedTimeMs - READ_AGE_MINUTES * MINUTE_MS,
       run: markAllConversationsRead,
     },
   ];

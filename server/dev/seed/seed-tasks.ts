@@ -43,7 +43,7 @@ interface PlannedTask {
 function planCurrentTask(
   { seedTimeMs, serviceArea }: SeedContext,
   livePlans: UnitPlan[],
-  { ageMin, dueInMin, transitions = [], ...task }: CurrentTask,
+  { ageMinutes, dueInMinutes, transitions = [], ...task }: CurrentTask,
 ): PlannedTask {
   const hasArrived = transitions.some(([state]) => state === 'arrived');
   const lastVisit = livePlans
@@ -55,12 +55,14 @@ function planCurrentTask(
       hasArrived && lastVisit
         ? lastVisit.site
         : createSeededRandom(task.title).pickItem(serviceArea.customerSites),
-    sentMs: seedTimeMs - ageMin * MINUTE_MS,
+    sentMs: seedTimeMs - ageMinutes * MINUTE_MS,
     dueMs:
-      dueInMin === undefined ? undefined : seedTimeMs + dueInMin * MINUTE_MS,
-    transitions: transitions.map(([state, transitionAgeMin]) => [
+      dueInMinutes === undefined
+        ? undefined
+        : seedTimeMs + dueInMinutes * MINUTE_MS,
+    transitions: transitions.map(([state, transitionAgeMinutes]) => [
       state,
-      seedTimeMs - transitionAgeMin * MINUTE_MS,
+      seedTimeMs - transitionAgeMinutes * MINUTE_MS,
     ]),
   };
 }

@@ -122,7 +122,7 @@ export function findBlockSplit(
         .map(end => ({ start, end, cost: getSplitCost(ring, start, end) })),
     )
     .filter(({ cost }) => Number.isFinite(cost))
-    .sort((a, b) => a.cost - b.cost);
+    .sort((first, second) => first.cost - second.cost);
 
   for (const { start, end } of candidates) {
     const innerPoints = sampleCurve(

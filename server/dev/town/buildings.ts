@@ -95,8 +95,8 @@ function hasSeparatingEdge(ring: Vector[], otherRing: Vector[]): boolean {
   });
 }
 
-function areDisjoint(a: Vector[], b: Vector[]): boolean {
-  return hasSeparatingEdge(a, b) || hasSeparatingEdge(b, a);
+function areDisjoint(first: Vector[], second: Vector[]): boolean {
+  return hasSeparatingEdge(first, second) || hasSeparatingEdge(second, first);
 }
 
 function generateLots(
@@ -151,7 +151,7 @@ function generateLots(
 function assignHouseNumbers(lots: Lot[]): Building[] {
   const lastNumbers = new Map<string, number>();
   return lots
-    .toSorted((a, b) => a.streetPosition - b.streetPosition)
+    .toSorted((first, second) => first.streetPosition - second.streetPosition)
     .map(({ footprint, street, isOnLeftSide }) => {
       const sideKey = `${street.name} ${isOnLeftSide}`;
       const houseNumber =

@@ -53,7 +53,7 @@ function getLeftmostNeighbor(
 ): StreetNode {
   const getAngle = ({ x, y }: Vector) => Math.atan2(y - node.y, x - node.x);
   const neighbors = [...node.edges.keys()].sort(
-    (a, b) => getAngle(a) - getAngle(b),
+    (first, second) => getAngle(first) - getAngle(second),
   );
   return getVertex(neighbors, neighbors.indexOf(previousNode) - 1);
 }

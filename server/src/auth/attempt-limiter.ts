@@ -1,5 +1,6 @@
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { defineSingleton, type AppContext } from '../app-context.ts';
+import { ApiError } from '../http/api-error.ts';
 import { consumePoint } from './rate-limits.ts';
 import { hashToken } from './secrets.ts';
 
@@ -23,14 +24,22 @@ const getLimiters = defineSingleton(({ pool }) => {
   };
 });
 
-function consumeAttempt(
+/** A refused attempt is refunded, because it checked no credentials. */
+async function consumeAttempt(
   limiter: RateLimiterPostgres,
   key: string,
 ): Promise<void> {
-  return consumePoint(limiter, key, {
-    code: 'tooManyAttempts',
-    message: `More than ${limiter.points} failed attempts in ${ATTEMPT_WINDOW_S} s`,
-  });
+  try {
+    await consumePoint(limiter, key, {
+      code: 'tooManyAttempts',
+      message: `More than ${limiter.points} failed attempts in ${ATTEMPT_WINDOW_S} s`,
+    });
+  } catch (error) {
+    if (error instanceof ApiError) {
+      await limiter.reward(key);
+    }
+    throw error;
+  }
 }
 
 /**

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { limitFailedAttempts } from '../../src/auth/attempt-limiter.ts';
 import { createCompany, PASSWORD } from '../support/account-factories.ts';
 import { startTestServer } from '../support/test-server.ts';
 
@@ -121,8 +122,37 @@ describe('activation limit', () => {
         activationCode: `WRONG-${index}`,
         password: PASSWORD,
       });
-    await repeatRequest(100, activateAccount);
+    await repeatRequest(100, index => activateAccount(index).expect(400));
 
     expect((await activateAccount(100)).status).toBe(429);
+  });
+});
+
+describe('limitFailedAttempts', () => {
+  it('does not count the refusals in a burst of valid attempts', async () => {
+    const runAttempt = (subject, attempt = async () => 'accepted') =>
+      limitFailedAttempts(
+        server.context,
+        { source: 'burst', subject },
+        attempt,
+      );
+    const finishCallbacks = [];
+    const runningAttempts = repeatRequest(100, index =>
+      runAttempt(
+        `running-${index}`,
+        () => new Promise(resolve => finishCallbacks.push(resolve)),
+      ),
+    );
+    await expect.poll(() => finishCallbacks).toHaveLength(100);
+    await repeatRequest(100, index =>
+      expect(runAttempt(`refused-${index}`)).rejects.toMatchObject({
+        status: 429,
+      }),
+    );
+
+    finishCallbacks.forEach(finishAttempt => finishAttempt());
+    await runningAttempts;
+
+    expect(await runAttempt('later')).toBe('accepted');
   });
 });

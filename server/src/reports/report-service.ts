@@ -30,11 +30,11 @@ async function getReportScope(
   if (query.teamId) {
     await getTeam(database, companyId, query.teamId);
   }
-  const units = await listReportUnits(database, companyId, query);
   const days = listDays(query, timeZone);
-  assertReportSize(units.length * days.length);
   const { from } = days[0] ?? query;
   const { to } = days.at(-1) ?? query;
+  const units = await listReportUnits(database, companyId, { ...query, from });
+  assertReportSize(units.length * days.length);
   return { companyId, timeZone, units, days, from, to };
 }
 

@@ -24,12 +24,15 @@ export function selectReportUnits(database: Database, companyId: string) {
     .orderBy('units.id');
 }
 
+/** Omits the units that were archived before `from`, which have no later data. */
 export function listReportUnits(
   database: Database,
   companyId: string,
-  { unitId, teamId }: Pick<ReportQuery, 'unitId' | 'teamId'> = {},
+  { from, unitId, teamId }: Omit<ReportQuery, 'to'>,
 ): Promise<ReportUnit[]> {
-  let query = selectReportUnits(database, companyId);
+  let query = selectReportUnits(database, companyId).where(builder =>
+    builder('units.archivedAt', 'is', null).or('units.archivedAt', '>=', from),
+  );
   if (unitId) {
     query = query.where('units.id', '=', unitId);
   }

@@ -42,6 +42,14 @@ async function createLocatedEmployee() {
   return scenario;
 }
 
+async function insertTrackers(trackerCount, fields) {
+  const unit = { name: 'Van', kind: 'vehicle', source: 'tracker', ...fields };
+  await server.database
+    .insertInto('units')
+    .values(Array(trackerCount).fill(unit))
+    .execute();
+}
+
 const listViewActions = async employee =>
   (await employee.get('/privacy/access-events')).body.events.map(
     event => event.action,
@@ -104,16 +112,19 @@ describe('report scope', () => {
 
   it('rejects more than 1,000 units for 31 days', async () => {
     const { companyId, manager } = await createReportScenario(server);
-    const unit = { companyId, name: 'Van', kind: 'vehicle', source: 'tracker' };
-    await server.database
-      .insertInto('units')
-      .values(Array(1_000).fill(unit))
-      .execute();
+    await insertTrackers(1_000, { companyId });
 
     expect(await manager.get('/reports/mileage', DECEMBER)).toMatchObject({
       status: 422,
       body: { code: 'reportTooLarge' },
     });
+  });
+
+  it('does not count the units that were removed before the range', async () => {
+    const { companyId, manager } = await createReportScenario(server);
+    await insertTrackers(1_000, { companyId, archivedAt: '2026-11-01' });
+
+    expect((await manager.get('/reports/mileage', DECEMBER)).status).toBe(200);
   });
 });
 

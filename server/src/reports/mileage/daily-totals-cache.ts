@@ -1,13 +1,14 @@
 import type { AppContext } from '../../app-context.ts';
 import { addMilliseconds, DAY_MS } from '../../clock.ts';
-import type { Database } from '../../database/connection.ts';
-import { listStaleMarks } from '../../fixes/stale-mark-repository.ts';
 import {
   groupBy,
   mapConcurrently,
   splitIntoBatches,
 } from '../../collections.ts';
 import { listActiveCompanies } from '../../companies/company-repository.ts';
+import { acquireAdvisoryLock } from '../../database/advisory-locks.ts';
+import type { Database } from '../../database/connection.ts';
+import { listStaleMarks } from '../../fixes/stale-mark-repository.ts';
 import { getDay, listDays } from '../company-days.ts';
 import type { ReportScope } from '../report-definition.ts';
 import type { ReportUnit } from '../report-schemas.ts';
@@ -18,7 +19,6 @@ import {
   deleteStaleTotals,
   insertLeases,
   listStoredTotals,
-  lockDailyTotals,
   type StoredTotals,
 } from './daily-totals-repository.ts';
 import { analyzeDays } from './day-analysis.ts';
@@ -39,7 +39,7 @@ function readCache(
 ): Promise<StoredTotals[]> {
   const unitIds = units.map(unit => unit.id);
   return database.transaction().execute(async transaction => {
-    await lockDailyTotals(transaction, companyId);
+    await acquireAdvisoryLock(transaction, 'daily_totals', companyId);
     const marks = await listStaleMarks(
       transaction,
       companyId,
@@ -108,7 +108,7 @@ export async function precomputeDailyTotals(
     const from = addMilliseconds(to, -PRECOMPUTED_PERIOD_MS);
     await getDailyTotals(context, {
       companyId,
-      units: await listReportUnits(database, companyId),
+      units: await listReportUnits(database, companyId, { from }),
       days: listDays({ from, to }, timeZone),
     });
   }

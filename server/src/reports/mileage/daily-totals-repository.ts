@@ -13,16 +13,6 @@ function selectDays(days: TimeRange[]) {
   ) AS days (started_at, ended_at)`;
 }
 
-/** Serializes the writers of the company's cache until `transaction` ends. */
-export async function lockDailyTotals(
-  transaction: Database,
-  companyId: string,
-): Promise<void> {
-  await sql`SELECT pg_advisory_xact_lock(hashtext('daily_totals'), hashtext(${companyId}))`.execute(
-    transaction,
-  );
-}
-
 export async function deleteStaleTotals(
   transaction: Database,
   companyId: string,

@@ -5,7 +5,7 @@ import { selectByKeys } from '../database/key-lookup.ts';
 import { definePreparedQuery } from '../database/prepared-query.ts';
 import type { Caller } from './caller.ts';
 
-export interface StoredSession extends Caller {
+interface StoredSession extends Caller {
   tokenHash: string;
   lastUsedAt: Date;
   serviceStatus: ServiceStatus;

@@ -73,7 +73,7 @@ export async function requestConsent(
   return getUnit(database, companyId, unitId, clock.now());
 }
 
-/** A gateway failure must not lose the new unit. Its `consentRequestedAt` stays null, and an admin can request again. */
+/** Ignores a gateway failure: the new unit's `consentRequestedAt` stays null, and an admin can request again. */
 export async function requestInitialConsent(
   context: AppContext,
   actor: Actor,

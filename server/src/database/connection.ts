@@ -36,6 +36,11 @@ export function createPool(options: pg.PoolConfig, logger: Logger): pg.Pool {
   return pool;
 }
 
+/** Rejects when the database does not answer. */
+export async function pingDatabase(pool: pg.Pool): Promise<void> {
+  await pool.query('SELECT 1');
+}
+
 /** Opens a pool and verifies it with one query. The caller closes it with `pool.end()`. */
 export async function connectDatabase(
   databaseUrl: string,
@@ -47,7 +52,7 @@ export async function connectDatabase(
     logger,
   );
   try {
-    await pool.query('SELECT 1');
+    await pingDatabase(pool);
   } catch (error) {
     await pool.end();
     const { message, code } = error as NodeJS.ErrnoException;

@@ -20,7 +20,7 @@ export const positionSourceSchema = z
   .enum(['app', 'tracker', 'network'])
   .meta({ id: 'PositionSource' });
 
-/** Devices report an unknown reading as −1 or a similar sentinel, which must not cost the fix. */
+/** Devices report an unknown reading as −1 or a similar sentinel, which does not invalidate the fix. */
 export function createReadingSchema(maxValue: number) {
   return z
     .number()

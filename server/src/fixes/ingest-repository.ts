@@ -52,7 +52,7 @@ export async function findPrecedingFixes(
 
 /**
  * FOR KEY SHARE waits for a transaction that holds `lockUnit` and then reads the
- * updated row, so no fix slips past a concurrent deletion, removal or withdrawal.
+ * updated row, so a concurrent deletion, removal or withdrawal applies to every fix.
  * Both inserts are in key order, or concurrent batches would deadlock.
  * The subqueries around $1 and $2 make PostgreSQL reuse the plan, as in `selectByKeys`.
  */

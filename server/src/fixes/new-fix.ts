@@ -6,7 +6,7 @@ import type { RejectionCode } from './ingest-schemas.ts';
 /** A fix from any source, before it is stored. */
 export type NewFix = UnitKey & FixInput;
 
-/** A record on its way through ingest: its fix until a step rejects it, then the reason. */
+/** A record during ingest: its fix until a step rejects it, then the reason. */
 export type IngestItem = NewFix | RejectionCode;
 
 export type IngestOutcome = 'accepted' | 'duplicate' | RejectionCode;

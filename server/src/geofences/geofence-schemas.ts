@@ -6,7 +6,7 @@ import {
   nameSchema,
   timestampSchema,
 } from '../http/common-schemas.ts';
-import { unitSchema } from '../units/unit-schemas.ts';
+import { unitKindSchema } from '../units/unit-schemas.ts';
 
 const circleSchema = z
   .object({
@@ -53,7 +53,7 @@ export const visitSchema = z
     id: idSchema,
     unitId: idSchema,
     unitName: z.string(),
-    unitKind: unitSchema.shape.kind,
+    unitKind: unitKindSchema,
     arrivedAt: timestampSchema,
     lastSeenAt: timestampSchema,
     departedAt: timestampSchema.nullable().meta({

@@ -1,8 +1,8 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { pointToPolygonDistance } from '@turf/point-to-polygon-distance';
 import type { Polygon } from 'geojson';
-import { toRadians, unwrapLongitude } from '../geometry/angles.ts';
-import { getDistanceM, METERS_PER_DEGREE } from '../geometry/distance.ts';
+import { unwrapLongitude } from '../geometry/angles.ts';
+import { getDegreeMargins, getDistanceM } from '../geometry/distance.ts';
 import type { Coordinates } from '../http/common-schemas.ts';
 import type { GeofenceCircle, GeofenceShape } from './geofence-schemas.ts';
 
@@ -32,9 +32,10 @@ function getBounds(lons: number[], lats: number[]): Bounds {
 
 function expandBounds(bounds: Bounds, marginM: number): Bounds {
   const { west, south, east, north } = bounds;
-  const latMargin = marginM / METERS_PER_DEGREE;
-  const polewardLat = Math.min(90, Math.max(north, -south) + latMargin);
-  const lonMargin = Math.min(180, latMargin / Math.cos(toRadians(polewardLat)));
+  const { latMargin, lonMargin } = getDegreeMargins(
+    Math.max(north, -south),
+    marginM,
+  );
   return {
     west: west - lonMargin,
     south: south - latMargin,

@@ -20,3 +20,11 @@ export function getDistanceM(from: Coordinates, to: Coordinates): number {
 export function getSpeedKmh(distanceM: number, durationMs: number): number {
   return distanceM / 1_000 / (durationMs / HOUR_MS);
 }
+
+/** Returns the offsets in degrees that cover every point within `marginM` of a point at `lat`. */
+export function getDegreeMargins(lat: number, marginM: number) {
+  const latMargin = marginM / METERS_PER_DEGREE;
+  const polewardLat = Math.min(90, Math.abs(lat) + latMargin);
+  const lonMargin = Math.min(180, latMargin / Math.cos(toRadians(polewardLat)));
+  return { latMargin, lonMargin };
+}

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pingDatabase } from '../database/connection.ts';
 import { createDatabaseUnavailableError } from '../http/api-error.ts';
 import { timestampSchema } from '../http/common-schemas.ts';
 import { defineRoute } from '../http/route.ts';
@@ -17,7 +18,7 @@ export const healthModule: ServerModule = {
       errors: { 503: 'The database does not answer.' },
       async handler({ context }) {
         try {
-          await context.pool.query('SELECT 1');
+          await pingDatabase(context.pool);
         } catch (error) {
           context.logger.warn({ err: error }, 'health check failed');
           throw createDatabaseUnavailableError();

@@ -1,5 +1,6 @@
 import type { AppContext } from '../app-context.ts';
 import { SECOND_MS } from '../clock.ts';
+import { pingDatabase } from '../database/connection.ts';
 import type { Job } from '../jobs/job.ts';
 import { resyncEvent } from './realtime-events.ts';
 import { disconnectUnauthorizedSockets } from './socket-authentication.ts';
@@ -19,7 +20,7 @@ export function createSocketSupervisorJobs(socketServer: SocketServer): Job[] {
       return;
     }
     // Throws while the database is still down, so the next run tries again.
-    await context.pool.query('SELECT 1');
+    await pingDatabase(context.pool);
     await disconnectUnauthorizedSockets(context, io);
     hasLostEvents = false;
     io.emit(resyncEvent.name, { isPurgeRequired: false });

@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { positionSourceSchema } from '../fixes/fix-schemas.ts';
 import { idSchema, timestampSchema } from '../http/common-schemas.ts';
 import { spreadsheetFormatSchema } from '../spreadsheets/spreadsheet-writer.ts';
 import { timeRangeSchema } from '../tracks/time-range.ts';
-import { unitKindSchema, unitSchema } from '../units/unit-schemas.ts';
+import { unitKindSchema } from '../units/unit-schemas.ts';
 
 export const reportQuerySchema = timeRangeSchema.extend({
   unitId: idSchema.optional(),
@@ -20,7 +21,7 @@ export const reportUnitSchema = z
     id: idSchema,
     name: z.string(),
     kind: unitKindSchema,
-    source: unitSchema.shape.source,
+    source: positionSourceSchema,
     teamName: z.string().nullable(),
     isArchived: z.boolean(),
   })

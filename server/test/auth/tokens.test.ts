@@ -1,6 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '../../src/clock.ts';
-import { createCompany, PASSWORD } from '../support/account-factories.ts';
+import {
+  createCompany,
+  PASSWORD,
+  signIn,
+} from '../support/account-factories.ts';
 import { createTestClient } from '../support/test-client.ts';
 import { startTestServer } from '../support/test-server.ts';
 
@@ -17,9 +21,7 @@ describe('token', () => {
   it('is not stored in plain text', async () => {
     const { companyId, manager } = await createCompany(server);
 
-    const { body } = await server.anonymousClient
-      .post('/auth/login', { login: manager.user.login, password: PASSWORD })
-      .expect(200);
+    const { body } = await signIn(server, manager).expect(200);
 
     const storedJson = JSON.stringify(await listSessions(companyId));
     expect(storedJson).not.toContain(body.token);
@@ -56,22 +58,20 @@ describe('token', () => {
 describe('PUT /auth/password', () => {
   const change = { currentPassword: PASSWORD, newPassword: 'a new password' };
 
-  const signIn = (login, password) =>
-    server.anonymousClient.post('/auth/login', { login, password });
-
   it('replaces the password', async () => {
     const { manager } = await createCompany(server);
 
     await manager.put('/auth/password', change).expect(204);
 
-    const { login } = manager.user;
-    expect((await signIn(login, PASSWORD)).status).toBe(401);
-    expect((await signIn(login, change.newPassword)).status).toBe(200);
+    expect((await signIn(server, manager)).status).toBe(401);
+    expect((await signIn(server, manager, change.newPassword)).status).toBe(
+      200,
+    );
   });
 
   it('revokes every token except the current one', async () => {
     const { manager } = await createCompany(server);
-    const { body } = await signIn(manager.user.login, PASSWORD);
+    const { body } = await signIn(server, manager);
     const otherDevice = createTestClient(server.url, body.token);
 
     await manager.put('/auth/password', change).expect(204);

@@ -67,7 +67,7 @@ describe('POST /units/:id/position-requests', () => {
     expect((await requestPosition()).status).toBe(202);
   });
 
-  it('lets one of many concurrent requests to two servers through', async () => {
+  it('accepts one of many concurrent requests to two servers', async () => {
     const secondClient = createTestClient(
       await startSecondApp(),
       manager.token,

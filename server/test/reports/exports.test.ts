@@ -11,6 +11,7 @@ import {
   createShift,
   createTracker,
   uploadFixes,
+  uploadTrackerRecords,
 } from '../support/tracking-factories.ts';
 import {
   createReportScenario,
@@ -183,12 +184,16 @@ describe('GPX export', () => {
     );
   });
 
-  it('has every fix of a track that exceeds the write buffer', async () => {
+  it('has every fix of a track that is longer than one chunk of 5,000', async () => {
     const { manager, van } = await createReportScenario(server);
-    await uploadRoute(server, van, DAY.from, Array(1_000).fill(0));
+    const records = Array.from({ length: 5_001 }, (_, index) => ({
+      ts: Date.parse(DAY.from) + index,
+    }));
+    await uploadTrackerRecords(server, van, records.slice(0, 1));
+    await uploadTrackerRecords(server, van, records.slice(1));
 
     expect((await downloadGpx(manager, van.id)).match(/<trkpt /g)).toHaveLength(
-      1_000,
+      5_001,
     );
   });
 

@@ -90,7 +90,7 @@ describe('mileage report', () => {
     ]);
   });
 
-  it('has no row for a day whose fixes are all too coarse to draw', async () => {
+  it('has no row for a day whose fixes are all approximate', async () => {
     const { manager, employee } = await createReportScenario(server);
     await createShift(server, employee, buildPeriod('08:00', '16:00'));
     await uploadFixes(server, employee, [

@@ -8,11 +8,13 @@ import { createAppRuntime } from '../../src/services/app-runtime';
 import { DeviceControls } from './controls/DeviceControls';
 import { previewOptions } from './preview-options';
 import { createPreviewServices } from './services/preview-services';
+import { keepPositionOnMap } from './sharing/keep-position-on-map';
 import { SharingControls } from './sharing/SharingControls';
 import { SystemBars } from './SystemBars';
 
 const services = createPreviewServices();
 const runtime = createAppRuntime(services);
+keepPositionOnMap(runtime.store, services.movement);
 
 // A phone moves an app to the background, where it saves its cache, before killing it.
 addEventListener('pagehide', () => void runtime.flushStore());

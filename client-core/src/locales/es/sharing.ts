@@ -16,11 +16,11 @@ export const sharing = {
   },
   status: {
     offShift: {
-      title: 'No compartes tu ubicación',
+      title: 'No compartes ubicación',
       description: 'Tu turno no ha empezado',
     },
     ended: {
-      title: 'No compartes tu ubicación',
+      title: 'No compartes ubicación',
       description: 'Tu turno terminó a las {{time}}',
     },
     otherPhone: {
@@ -32,19 +32,19 @@ export const sharing = {
       description: 'Tus responsables ven «En pausa»',
     },
     blocked: {
-      title: 'No compartes tu ubicación',
+      title: 'No compartes ubicación',
       description: 'Tu turno sigue en curso',
     },
     sharing: {
-      title: 'Compartes tu ubicación',
-      description: 'Visible para tus responsables',
+      title: 'Compartes ubicación',
+      description: 'La ven tus responsables',
     },
     searching: {
-      title: 'Compartes tu ubicación',
+      title: 'Compartes ubicación',
       description: 'Buscando tu posición…',
     },
   },
-  onShiftSince: 'En turno desde las {{time}}',
+  onShiftSince: 'Desde las {{time}}',
   upload: {
     complete: 'Todas las posiciones enviadas',
     shiftWaiting: 'Turno guardado en este teléfono',
@@ -168,7 +168,7 @@ export const sharing = {
     decline: 'Ahora no',
   },
   banner: {
-    sharing: 'Compartes tu ubicación',
+    sharing: 'Compartes ubicación',
     foregroundOnly: 'Compartes con la app abierta',
     paused: 'Ubicación en pausa',
     blocked: 'Sin compartir: ubicación desactivada',
@@ -177,7 +177,7 @@ export const sharing = {
   systemNotice: {
     channelName: 'Ubicación compartida',
     sharing: {
-      title: 'Compartes tu ubicación',
+      title: 'Compartes ubicación',
       body: 'Tus responsables ven dónde estás hasta que pauses o termines.',
     },
     blocked: {

@@ -5,7 +5,7 @@ export const tasks = {
   assignTask: 'Asignar tarea',
   sendHere: 'Enviar una tarea aquí',
   copy: 'Copiar en una tarea nueva',
-  nextTask: 'Próxima tarea',
+  nextTask: 'Siguiente',
   new: 'Nueva',
   state: {
     sent: 'Enviada',
@@ -67,7 +67,7 @@ export const tasks = {
     tomorrowMorning: 'Mañana',
   },
   arrival: {
-    onTime: 'Llega hacia las {{time}} · {{distance}} por carretera',
+    onTime: 'Llega hacia las {{time}} · {{distance}}',
     late: 'Llega hacia las {{time}}, con {{delay}} de retraso',
   },
   detail: {
@@ -125,7 +125,7 @@ export const tasks = {
     title: 'Conductor',
     assign: 'Asignar conductor',
     change: 'Cambiar',
-    choose: 'Elige quién conduce',
+    choose: 'Elige un conductor',
     unassign: 'Quitar conductor',
     since: 'Lo conduce {{since}}',
     period: '{{start}} – {{end}}',

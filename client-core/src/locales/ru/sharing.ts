@@ -185,7 +185,7 @@ export const sharing = {
       body: 'Смена ещё идёт. Включите геолокацию, чтобы продолжить.',
     },
   },
-  vehicleNotice: 'Ваша машина «{{vehicleName}}» отслеживается круглосуточно',
+  vehicleNotice: 'Машина «{{vehicleName}}» отслеживается всегда',
   map: { ownPosition: 'Вы здесь', taskTarget: 'Следующая задача: {{title}}' },
   history: {
     description: 'Диспетчеры видят те же треки, что и вы.',

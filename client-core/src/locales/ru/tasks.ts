@@ -5,7 +5,7 @@ export const tasks = {
   assignTask: 'Выдать задачу',
   sendHere: 'Выдать задачу здесь',
   copy: 'Копировать в новую задачу',
-  nextTask: 'Следующая задача',
+  nextTask: 'Далее',
   new: 'Новая',
   state: {
     sent: 'Выдана',
@@ -70,7 +70,7 @@ export const tasks = {
     tomorrowMorning: 'Завтра',
   },
   arrival: {
-    onTime: 'Прибытие около {{time}} · {{distance}} по дорогам',
+    onTime: 'Прибытие около {{time}} · {{distance}}',
     late: 'Прибытие около {{time}}, опоздание {{delay}}',
   },
   detail: {

@@ -1,7 +1,6 @@
 import { formatCoordinates } from '@crewlight/client-core/format/text';
 import { describeSearchResult } from '@crewlight/client-core/geo/address-text';
-import { useAddressSearch } from '@crewlight/client-core/geo/use-address-search';
-import { useGeofenceTargets } from '@crewlight/client-core/geofences/use-geofence-targets';
+import { useTargetSearch } from '@crewlight/client-core/tasks/use-target-search';
 import type { TaskForm } from '@crewlight/client-core/tasks/use-task-form';
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import Flag from 'lucide-react-native/icons/flag';
@@ -34,13 +33,11 @@ export function TargetField({ taskForm }: { taskForm: TaskForm }) {
     name: 'targetAddress',
     rules: rules.targetAddress,
   });
-  const { results, isSearching } = useAddressSearch(
-    targetPoint ? '' : field.value,
+  const { results, geofenceTargets, isUnknownAddress } = useTargetSearch(
+    field.value,
+    targetPoint,
   );
-  const geofenceTargets = useGeofenceTargets(field.value);
   const [isPicking, setIsPicking] = useState(false);
-  const isTextOnly = field.value.trim() !== '' && !targetPoint;
-  const hasSuggestions = geofenceTargets.length + results.length > 0;
 
   function selectTarget({ address, ...point }: PickedPoint) {
     Keyboard.dismiss();
@@ -102,7 +99,7 @@ export function TargetField({ taskForm }: { taskForm: TaskForm }) {
           ))}
         </RowGroup>
       )}
-      {isTextOnly && !isSearching && !hasSuggestions && (
+      {isUnknownAddress && (
         <Text variant="caption" color="textSecondary" style={styles.hint}>
           {t('tasks.editor.addressOnly')}
         </Text>

@@ -1,7 +1,6 @@
 import { formatCoordinates } from '@crewlight/client-core/format/text';
-import { useAddressSearch } from '@crewlight/client-core/geo/use-address-search';
-import { useGeofenceTargets } from '@crewlight/client-core/geofences/use-geofence-targets';
 import { getBounds } from '@crewlight/client-core/map/camera';
+import { useTargetSearch } from '@crewlight/client-core/tasks/use-target-search';
 import type { TaskForm } from '@crewlight/client-core/tasks/use-task-form';
 import { Autocomplete, Card, Loader, Stack } from '@mantine/core';
 import { Flag } from 'lucide-react';
@@ -29,21 +28,14 @@ export function TargetField({ taskForm }: { taskForm: TaskForm }) {
     name: 'targetAddress',
     rules: rules.targetAddress,
   });
-  const { results, isSearching } = useAddressSearch(
-    targetPoint ? '' : fieldProps.value,
-  );
-  const geofenceTargets = useGeofenceTargets(fieldProps.value);
+  const { results, geofenceTargets, isSearching, isUnknownAddress } =
+    useTargetSearch(fieldProps.value, targetPoint);
   const resultsByAddress = new Map(
     [...geofenceTargets, ...results].map(result => [
       result.formattedAddress,
       result,
     ]),
   );
-  const isUnknownAddress =
-    !targetPoint &&
-    fieldProps.value.trim() !== '' &&
-    !isSearching &&
-    resultsByAddress.size === 0;
   const getOverviewBounds = useOverviewBounds();
   usePinAddress(taskForm);
 

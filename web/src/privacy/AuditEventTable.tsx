@@ -15,6 +15,8 @@ import { FailureNotice } from '../components/FailureNotice';
 import { QueryView } from '../components/QueryView';
 import { SortableTable } from '../components/table/SortableTable';
 import type { TableColumn } from '../components/table/table-columns';
+import { TableSkeleton } from '../components/table/TableSkeleton';
+import { mergeAuditEvents } from './merge-audit-events';
 
 interface AuditEventTableProps {
   label: string;
@@ -62,7 +64,7 @@ export function AuditEventTable({
   ];
 
   function renderTable({ pages }: { pages: AuditEventPage[] }) {
-    const events = pages.flatMap(page => page.events);
+    const events = mergeAuditEvents(pages.flatMap(page => page.events));
     if (events.length === 0) {
       return emptyState;
     }
@@ -93,5 +95,9 @@ export function AuditEventTable({
     );
   }
 
-  return <QueryView query={query}>{renderTable}</QueryView>;
+  return (
+    <QueryView query={query} skeleton={<TableSkeleton />}>
+      {renderTable}
+    </QueryView>
+  );
 }

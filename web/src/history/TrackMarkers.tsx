@@ -116,7 +116,7 @@ export const TrackMarkers = memo(function TrackMarkers(
     markers.length > MAX_LABELED_MARKER_COUNT ? [] : markers;
   const labelSides = getLabelSides(
     map,
-    labeledMarkers.map(({ point }) => point),
+    labeledMarkers,
     MARKER_SIZE_PX,
     getSides,
   );

@@ -1,6 +1,6 @@
 .label {
   position: absolute;
-  max-width: 14rem;
+  max-width: 11rem;
   padding: 3px 9px;
   overflow: hidden;
   border-radius: 999px;

@@ -11,7 +11,17 @@ interface Box {
   height: number;
 }
 
-const LABEL_SIZE = { width: 104, height: 24 };
+interface LabeledPoint {
+  point: Point;
+  /** Undefined for a marker without a label, which other labels still avoid. */
+  label: string | undefined;
+}
+
+// These follow MapLabel.module.css.
+const LABEL_HEIGHT_PX = 24;
+const LABEL_PADDING_PX = 18;
+const MAX_LABEL_WIDTH_PX = 176;
+const CHARACTER_WIDTH_PX = 6.8;
 const LABEL_GAP_PX = 8;
 
 const SIDE_DIRECTIONS: Record<LabelSide, [x: number, y: number]> = {
@@ -28,30 +38,35 @@ function areOverlapping(first: Box, second: Box): boolean {
   );
 }
 
-function getLabelBox(marker: Box, side: LabelSide): Box {
+function getLabelBox(marker: Box, label: string, side: LabelSide): Box {
+  const width = Math.min(
+    label.length * CHARACTER_WIDTH_PX + LABEL_PADDING_PX,
+    MAX_LABEL_WIDTH_PX,
+  );
   const [xDirection, yDirection] = SIDE_DIRECTIONS[side];
-  const xOffset = (marker.width + LABEL_SIZE.width) / 2 + LABEL_GAP_PX;
-  const yOffset = (marker.height + LABEL_SIZE.height) / 2 + LABEL_GAP_PX;
+  const xOffset = (marker.width + width) / 2 + LABEL_GAP_PX;
+  const yOffset = (marker.height + LABEL_HEIGHT_PX) / 2 + LABEL_GAP_PX;
   return {
     x: marker.x + xDirection * xOffset,
     y: marker.y + yDirection * yOffset,
-    ...LABEL_SIZE,
+    width,
+    height: LABEL_HEIGHT_PX,
   };
 }
 
-/** Returns for each of `points` the first of its sides where its label fits the map and covers no marker or earlier label, if any. */
+/** Returns for each of `markers` the first of its sides where its label fits the map and covers no marker or earlier label, if any. */
 export function getLabelSides(
   map: MapRef | undefined,
-  points: readonly Point[],
+  markers: readonly LabeledPoint[],
   markerSizePx: number,
   getSides: (point: Point) => LabelSide[],
 ): (LabelSide | undefined)[] {
   if (!map) {
     return [];
   }
-  const markerBoxes = points.map(point => {
+  const markerBoxes = markers.map(({ point, label }) => {
     const { x, y } = map.project([point.lon, point.lat]);
-    return { point, x, y, width: markerSizePx, height: markerSizePx };
+    return { point, label, x, y, width: markerSizePx, height: markerSizePx };
   });
   const occupiedBoxes: Box[] = [...markerBoxes];
   const centerX = map.project(map.getCenter()).x;
@@ -60,11 +75,15 @@ export function getLabelSides(
     !occupiedBoxes.some(occupiedBox => areOverlapping(box, occupiedBox));
 
   return markerBoxes.map(markerBox => {
-    const freeSide = getSides(markerBox.point).find(side =>
-      isFree(getLabelBox(markerBox, side)),
+    const { point, label } = markerBox;
+    if (label === undefined) {
+      return undefined;
+    }
+    const freeSide = getSides(point).find(side =>
+      isFree(getLabelBox(markerBox, label, side)),
     );
     if (freeSide) {
-      occupiedBoxes.push(getLabelBox(markerBox, freeSide));
+      occupiedBoxes.push(getLabelBox(markerBox, label, freeSide));
     }
     return freeSide;
   });

@@ -39,7 +39,15 @@ defineScenes(consoleClient, 'marta.roth', [
     isStatic: true,
   },
   {
-    name: 'history-start',
+    name: 'map-vehicle',
+    path: '/map?search=Van',
+    steps: [selectOption('Van 02')],
+    isStatic: true,
+  },
+  { name: 'map-address-search', path: '/map?search=Salt+Road', isStatic: true },
+  { name: 'history-start', path: '/history', isStatic: true },
+  {
+    name: 'history-unit-picker',
     path: '/history',
     steps: ['Choose a unit'],
     isStatic: true,

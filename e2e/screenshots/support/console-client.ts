@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { CONSOLE_PAGE_OPTIONS } from '../../support/browser-options';
 import { signInToConsole } from '../../support/console-app';
 import { getConsoleUrl } from '../../support/fixtures';
@@ -87,6 +88,15 @@ export const consoleClient = {
   async applyLayout(page, { theme, viewport }) {
     await page.setViewportSize(viewport);
     await changePreferences(page, { theme });
+  },
+
+  /** A picture does not show that a table has more columns than fit. */
+  async checkLayout(page) {
+    const overflowPx = await page.evaluate(() => {
+      const frame = document.querySelector('[role=group]:has(> table)');
+      return frame ? frame.scrollWidth - frame.clientWidth : 0;
+    });
+    expect.soft(overflowPx, "the table's horizontal overflow").toBe(0);
   },
 
   /** Only a response state needs an empty cache. Every view has a URL, so a restart returns to it. */

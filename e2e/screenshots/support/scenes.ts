@@ -87,6 +87,7 @@ function defineScene(client, login, scene: Scene) {
         page,
         `${client.name}/${scene.name}.${stateName}.${layout.name}`,
       );
+      await client.checkLayout?.(page);
     }
   }
 
@@ -106,7 +107,7 @@ function defineScene(client, login, scene: Scene) {
 
   test('normal', async () => {
     await captureLayouts('normal');
-    if (!scene.isStatic) {
+    if (dataStates.includes('loading')) {
       await captureLayouts('normal', client.extraLayouts ?? []);
     }
   });

@@ -38,14 +38,14 @@ export const ADMIN_TABS: AdminTab[] = [
   },
   {
     path: '/admin/deletion-requests',
-    getLabel: t => t('admin.deletion.title'),
+    getLabel: t => t('webConsole.adminTab.deletion'),
     Badge: PendingDeletionBadge,
     loadPage: async () =>
       (await import('./deletion/DeletionQueuePage')).DeletionQueuePage,
   },
   {
     path: '/admin/audit-log',
-    getLabel: t => t('admin.audit.title'),
+    getLabel: t => t('webConsole.adminTab.audit'),
     loadPage: async () => (await import('./AuditLogPage')).AuditLogPage,
   },
   {

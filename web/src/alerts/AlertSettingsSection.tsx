@@ -6,6 +6,7 @@ import {
 } from '@crewlight/client-core/api/generated-api';
 import { Switch, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
+import { ListSkeleton } from '../components/ListSkeleton';
 import { QueryView } from '../components/QueryView';
 import { SettingsRow, SettingsSection } from '../components/SettingsSection';
 import { showFailureToast } from '../components/toasts';
@@ -45,7 +46,10 @@ export function AlertSettingsSection() {
   return (
     <>
       <SettingsSection title={t('alerts.settings.heading')}>
-        <QueryView query={query}>
+        <QueryView
+          query={query}
+          skeleton={<ListSkeleton rowCount={ALERT_KINDS.length} />}
+        >
           {settings =>
             ALERT_KINDS.map(kind => (
               <AlertKindRow key={kind} kind={kind} isEnabled={settings[kind]} />

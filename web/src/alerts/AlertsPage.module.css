@@ -1,6 +1,6 @@
 .columns {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) min(23rem, 45%);
+  grid-template-columns: minmax(0, 1fr) min(23rem, 42%);
   gap: var(--mantine-spacing-xl);
   align-items: start;
 }
@@ -17,4 +17,6 @@
 .settings {
   position: sticky;
   top: 0;
+  /* Aligns its card with the inbox. */
+  padding-top: 7px;
 }

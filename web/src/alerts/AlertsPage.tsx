@@ -1,13 +1,14 @@
 import { ALERT_FILTERS } from '@crewlight/client-core/alerts/alert-pages-api';
 import { useAlertInbox } from '@crewlight/client-core/alerts/use-alert-inbox';
 import { useUnreadAlertCount } from '@crewlight/client-core/alerts/use-unread-alert-count';
-import { Button, Group, Stack } from '@mantine/core';
+import { joinDetails } from '@crewlight/client-core/format/text';
+import { useSession } from '@crewlight/client-core/session/session-context';
+import { Button, Group, SegmentedControl, Stack } from '@mantine/core';
 import { CheckCheck } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { PageFrame } from '../components/PageFrame';
 import { QueryView } from '../components/QueryView';
 import { showFailureToast } from '../components/toasts';
-import { ToggleChip } from '../components/ToggleChip';
 import { useUrlParams } from '../hooks/use-url-params';
 import { AlertList } from './AlertList';
 import { AlertSettingsSection } from './AlertSettingsSection';
@@ -15,10 +16,13 @@ import classes from './AlertsPage.module.css';
 
 export function AlertsPage() {
   const { t } = useTranslation();
+  const { company } = useSession();
   const [params, updateParams] = useUrlParams();
   const filter = params.get('filter') === 'unread' ? 'unread' : 'all';
   const inbox = useAlertInbox(filter);
   const count = useUnreadAlertCount();
+  const unreadText =
+    count > 0 ? t('alerts.unreadCount', { count }) : t('alerts.noneUnread');
 
   function handleMarkAllRead() {
     inbox.markAllRead().catch((error: unknown) => showFailureToast(t, error));
@@ -27,22 +31,24 @@ export function AlertsPage() {
   return (
     <PageFrame
       title={t('alerts.title')}
-      subtitle={
-        count > 0 ? t('alerts.unreadCount', { count }) : t('alerts.noneUnread')
-      }
+      subtitle={joinDetails(
+        inbox.query.currentData && unreadText,
+        company.name,
+      )}
       maxWidth={1120}
     >
       <div className={classes.columns}>
         <Stack gap="sm" miw={0}>
           <Group gap="sm">
-            {ALERT_FILTERS.map(name => (
-              <ToggleChip
-                key={name}
-                label={t(`alerts.filter.${name}`)}
-                isPressed={name === filter}
-                onClick={() => updateParams({ filter: name })}
-              />
-            ))}
+            <SegmentedControl
+              aria-label={t('admin.filter')}
+              data={ALERT_FILTERS.map(value => ({
+                value,
+                label: t(`alerts.filter.${value}`),
+              }))}
+              value={filter}
+              onChange={value => updateParams({ filter: value })}
+            />
             {count > 0 && (
               <Button
                 ml="auto"

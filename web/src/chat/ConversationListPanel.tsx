@@ -3,6 +3,7 @@ import {
   useConversations,
   useUnreadTotal,
 } from '@crewlight/client-core/chat/use-conversations';
+import { useSession } from '@crewlight/client-core/session/session-context';
 import { ActionIcon, Tooltip } from '@mantine/core';
 import { Megaphone, MessageCircle, SquarePen } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
@@ -26,12 +27,17 @@ export function ConversationListPanel({
   selectedPeerId: string | undefined;
 }) {
   const { t } = useTranslation();
+  const { company } = useSession();
   const navigate = useNavigate();
   const { search } = useLocation();
   const { openDialog } = useUrlDialog<ChatDialogName>();
   const [searchText, setSearchText] = useUrlText('search');
   const query = useConversations(searchText);
   const unreadTotal = useUnreadTotal();
+  const unreadText =
+    unreadTotal > 0
+      ? t('chat.unreadCount', { count: unreadTotal })
+      : t('chat.allRead');
 
   function renderList(conversations: ConversationView[]) {
     if (conversations.length === 0) {
@@ -85,11 +91,7 @@ export function ConversationListPanel({
   return (
     <ListPanel
       title={t('chat.title')}
-      subtitle={
-        unreadTotal > 0
-          ? t('chat.unreadCount', { count: unreadTotal })
-          : t('chat.allRead')
-      }
+      subtitle={query.data ? unreadText : company.name}
       actions={actions}
       controls={
         <SearchInput

@@ -47,7 +47,6 @@ export function GroupMessageDialog({ onClose }: { onClose: () => void }) {
         rules={textRules}
         label={t('chat.composer.label')}
         description={counterText ?? t('chat.group.privacy')}
-        inputWrapperOrder={['label', 'input', 'description', 'error']}
       />
     </FormDialog>
   );

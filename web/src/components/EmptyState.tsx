@@ -32,7 +32,7 @@ export function EmptyState({
       </ThemeIcon>
       <Title order={2}>{title}</Title>
       {description && (
-        <Text size="sm" c="dimmed" maw={320}>
+        <Text size="sm" c="dimmed" maw={340} style={{ textWrap: 'balance' }}>
           {description}
         </Text>
       )}

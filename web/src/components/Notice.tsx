@@ -27,7 +27,8 @@ export function Notice({ icon: Icon, color, message, onRetry }: NoticeProps) {
       </Text>
       {onRetry && (
         <Button
-          variant="default"
+          variant="outline"
+          color={color}
           size="xs"
           flex="none"
           onClick={() => onRetry()}

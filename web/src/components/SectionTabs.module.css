@@ -26,3 +26,9 @@
 .tab[aria-current] {
   border-color: var(--color-accent-text);
 }
+
+@media (width < 1000px) {
+  .tabs {
+    column-gap: var(--mantine-spacing-lg);
+  }
+}

@@ -13,6 +13,10 @@
   font-size: var(--mantine-font-size-lg);
 }
 
+.value + .value {
+  margin-left: 0.1em;
+}
+
 .tile[data-large='true'] {
   padding: 10px var(--mantine-spacing-lg) var(--mantine-spacing-md);
   font-size: var(--mantine-font-size-sm);

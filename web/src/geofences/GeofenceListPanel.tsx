@@ -74,8 +74,8 @@ export function GeofenceListPanel() {
     <ListPanel
       title={t('geofences.title')}
       subtitle={joinDetails(
-        company.name,
         count !== undefined && t('geofences.count', { count }),
+        company.name,
       )}
       actions={Boolean(count) && addButton}
       controls={

@@ -1,5 +1,6 @@
 import { useListGeofencesQuery } from '@crewlight/client-core/api/generated-api';
 import { useUnitCountQuery } from '@crewlight/client-core/units/use-units';
+import { BaseMap } from '../map/BaseMap';
 import { MapSkeleton } from '../map/MapSkeleton';
 import { GeofenceEditor } from './editor/GeofenceEditor';
 import { GeofenceDetailPanel } from './GeofenceDetailPanel';
@@ -25,11 +26,8 @@ export function GeofencesPage() {
       {selectedGeofence && (
         <GeofenceDetailPanel key={selectedId} geofence={selectedGeofence} />
       )}
-      {isLoaded ? (
-        <GeofenceMap selectedGeofence={selectedGeofence} />
-      ) : (
-        <MapSkeleton isAnimated={!error} />
-      )}
+      {!isLoaded && (error ? <BaseMap /> : <MapSkeleton />)}
+      {isLoaded && <GeofenceMap selectedGeofence={selectedGeofence} />}
     </>
   );
 }

@@ -1,4 +1,7 @@
-import { MAX_RANGE_DAY_COUNT } from '@crewlight/client-core/history/history-range';
+import {
+  MAX_RANGE_DAY_COUNT,
+  type HistoryRange,
+} from '@crewlight/client-core/history/history-range';
 import { useSession } from '@crewlight/client-core/session/session-context';
 import { Stack } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
@@ -6,9 +9,12 @@ import { DateRangePicker } from '../components/date-range/DateRangePicker';
 import { useUrlRange } from '../components/date-range/use-url-range';
 import { PageHeader } from '../components/PageHeader';
 import { useUrlParams, type UrlParamChanges } from '../hooks/use-url-params';
+import { BaseMap } from '../map/BaseMap';
 import { GpxButton } from '../reports/GpxButton';
+import { HistoryLayout } from './HistoryLayout';
 import classes from './HistoryPage.module.css';
 import { HistoryResult } from './HistoryResult';
+import { HistoryUnitList } from './HistoryUnitList';
 import { HistoryUnitPicker } from './HistoryUnitPicker';
 
 export function HistoryPage() {
@@ -25,6 +31,9 @@ export function HistoryPage() {
     updateParams({ ...changes, center: null, zoom: null, time: null }, 'push');
   }
 
+  const changeUnit = (unit: string) => changeTrack({ unit });
+  const changeRange = ({ from, to }: HistoryRange) => changeTrack({ from, to });
+
   return (
     <div className={classes.page}>
       <Stack className={classes.controls}>
@@ -37,22 +46,23 @@ export function HistoryPage() {
         />
         <Stack gap="sm">
           {!isOwnHistory && (
-            <HistoryUnitPicker
-              unitId={unitId}
-              onChange={unit => changeTrack({ unit })}
-            />
+            <HistoryUnitPicker unitId={unitId} onChange={changeUnit} />
           )}
-          <DateRangePicker
-            controls={rangeControls}
-            onChange={({ from, to }) => changeTrack({ from, to })}
-          />
+          <DateRangePicker controls={rangeControls} onChange={changeRange} />
         </Stack>
       </Stack>
-      <HistoryResult
-        key={[unitId, range.from, range.to].join()}
-        unitId={unitId}
-        range={range}
-      />
+      {unitId ? (
+        <HistoryResult
+          key={[unitId, range.from, range.to].join()}
+          unitId={unitId}
+          rangeControls={rangeControls}
+          onRangeChange={changeRange}
+        />
+      ) : (
+        <HistoryLayout map={<BaseMap />}>
+          <HistoryUnitList onSelect={changeUnit} />
+        </HistoryLayout>
+      )}
     </div>
   );
 }

@@ -1,6 +1,11 @@
-import type { HistoryRange } from '@crewlight/client-core/history/history-range';
+import {
+  MAX_RANGE_DAY_COUNT,
+  type HistoryRange,
+} from '@crewlight/client-core/history/history-range';
+import type { RangeControls } from '@crewlight/client-core/history/use-range-controls';
 import { useTrackQuery } from '@crewlight/client-core/history/use-track';
-import { Route, RouteOff } from 'lucide-react';
+import { Button } from '@mantine/core';
+import { RouteOff } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
@@ -11,11 +16,16 @@ import { HistoryLayout } from './HistoryLayout';
 import { TrackView } from './TrackView';
 
 interface HistoryResultProps {
-  unitId: string | null;
-  range: HistoryRange;
+  unitId: string;
+  rangeControls: RangeControls;
+  onRangeChange: (range: HistoryRange) => void;
 }
 
-export function HistoryResult({ unitId, range }: HistoryResultProps) {
+export function HistoryResult({
+  unitId,
+  rangeControls: { range, preset, getPresetRange },
+  onRangeChange,
+}: HistoryResultProps) {
   const { t } = useTranslation();
   const {
     data: track,
@@ -25,17 +35,6 @@ export function HistoryResult({ unitId, range }: HistoryResultProps) {
     refetch,
   } = useTrackQuery(unitId, range);
 
-  if (!unitId) {
-    return (
-      <HistoryLayout map={<BaseMap />}>
-        <EmptyState
-          icon={Route}
-          title={t('webConsole.history.noUnit.title')}
-          description={t('webConsole.history.noUnit.description')}
-        />
-      </HistoryLayout>
-    );
-  }
   if (track === null) {
     return (
       <HistoryLayout map={<BaseMap />}>
@@ -43,18 +42,28 @@ export function HistoryResult({ unitId, range }: HistoryResultProps) {
           icon={RouteOff}
           title={t('history.empty.title')}
           description={t('history.empty.description')}
+          action={
+            preset !== 'month' && (
+              <Button
+                variant="default"
+                onClick={() => onRangeChange(getPresetRange('month'))}
+              >
+                {t('reports.showMonth', { limit: MAX_RANGE_DAY_COUNT })}
+              </Button>
+            )
+          }
         />
       </HistoryLayout>
     );
   }
   if (track === undefined) {
-    return (
-      <HistoryLayout map={<MapSkeleton isAnimated={isFetching} />}>
-        {error && !isFetching ? (
-          <ErrorState error={error} onRetry={refetch} />
-        ) : (
-          <ListSkeleton />
-        )}
+    return error && !isFetching ? (
+      <HistoryLayout map={<BaseMap />}>
+        <ErrorState error={error} onRetry={refetch} />
+      </HistoryLayout>
+    ) : (
+      <HistoryLayout map={<MapSkeleton />}>
+        <ListSkeleton />
       </HistoryLayout>
     );
   }

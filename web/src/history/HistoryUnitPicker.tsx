@@ -1,3 +1,5 @@
+import { useUnitCountQuery } from '@crewlight/client-core/units/use-units';
+import { Skeleton } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { UnitPicker } from '../units/UnitPicker';
 import { useSelectedUnit } from '../units/use-selected-unit';
@@ -13,6 +15,10 @@ export function HistoryUnitPicker({
 }: HistoryUnitPickerProps) {
   const { t } = useTranslation();
   const unit = useSelectedUnit(unitId);
+  const listQuery = useUnitCountQuery();
+  if (listQuery.data === undefined && listQuery.isFetching) {
+    return <Skeleton height={56} />;
+  }
   return (
     <UnitPicker
       label={t('webConsole.history.unit')}

@@ -14,6 +14,10 @@
   min-height: 3.375rem;
 }
 
+.location > :not(.axis) {
+  padding-block: 6px;
+}
+
 .connector {
   composes: entry;
   min-height: 2rem;

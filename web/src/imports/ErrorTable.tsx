@@ -27,7 +27,7 @@ export function ErrorTable({ errors }: { errors: ImportError[] }) {
     {
       id: 'value',
       header: t('imports.table.value'),
-      width: 220,
+      width: '22%',
       renderCell: ({ value }) => (
         <Text
           inherit

@@ -69,7 +69,7 @@ export function FileCard({ state }: { state: ImportState }) {
                 )}
           </Text>
         </Box>
-        <Group gap="sm">
+        <Group gap="sm" ml="auto">
           <Button
             variant="subtle"
             color="gray"

@@ -2,9 +2,9 @@ import { listPreviewNotes } from '@crewlight/client-core/imports/import-text';
 import { Card, Group, Switch, Text } from '@mantine/core';
 import { CircleAlert, Info, Phone } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
-import { ListSkeleton } from '../components/ListSkeleton';
 import { Notice } from '../components/Notice';
 import { SettingsRow } from '../components/SettingsSection';
+import { TableSkeleton } from '../components/table/TableSkeleton';
 import { ColumnGuide } from './ColumnGuide';
 import { ErrorTable } from './ErrorTable';
 import { FileCard } from './FileCard';
@@ -46,7 +46,7 @@ export function ImportReview({ state }: { state: ImportState }) {
 
   function renderContent() {
     if (!preview) {
-      return errorMessage ? <ColumnGuide /> : <ListSkeleton />;
+      return errorMessage ? <ColumnGuide /> : <TableSkeleton />;
     }
     return (
       <>

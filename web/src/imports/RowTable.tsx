@@ -17,7 +17,7 @@ export function RowTable({ rows }: { rows: ImportRow[] }) {
     },
     {
       id: 'name',
-      header: t('imports.column.name'),
+      header: t('admin.name'),
       renderCell: ({ name, role, kind }) => (
         <NameCell
           name={name}
@@ -41,7 +41,7 @@ export function RowTable({ rows }: { rows: ImportRow[] }) {
     },
     {
       id: 'team',
-      header: t('imports.column.team'),
+      header: t('teams.filter.label'),
       renderCell: row => row.teamName ?? t('units.reading.unknown'),
       getSortValue: row => row.teamName,
     },

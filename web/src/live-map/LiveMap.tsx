@@ -1,7 +1,9 @@
+import type { Point } from '@crewlight/client-core/geo/points';
 import { getBounds } from '@crewlight/client-core/map/camera';
 import { getUnitPoints } from '@crewlight/client-core/map/unit-clusters';
 import type { UnitFilter } from '@crewlight/client-core/units/unit-filter';
 import { useFilteredUnitsReader } from '@crewlight/client-core/units/use-units';
+import { useLocalStorage } from '@mantine/hooks';
 import { memo } from 'react';
 import { GeofenceLayer } from '../geofences/GeofenceLayer';
 import { BaseMap } from '../map/BaseMap';
@@ -25,9 +27,20 @@ export const LiveMap = memo(function LiveMap({
   const readUnits = useFilteredUnitsReader();
   const { unitId, point, isRouting, selectPoint, setDestination } =
     useMapSelection();
+  const [isHintDismissed, setIsHintDismissed] = useLocalStorage({
+    key: 'crewlight.pointHintDismissed',
+    defaultValue: false,
+    getInitialValueInEffect: false,
+  });
+
+  function handleContextMenu(nextPoint: Point) {
+    setIsHintDismissed(true);
+    selectPoint(nextPoint);
+  }
+
   const pointerProps = isRouting
     ? { onClick: setDestination, cursor: 'crosshair' as const }
-    : { onContextMenu: selectPoint };
+    : { onContextMenu: handleContextMenu };
 
   return (
     <BaseMap
@@ -48,7 +61,7 @@ export const LiveMap = memo(function LiveMap({
         />
       )}
       <MapStatusBar filter={filter} />
-      {!point && !unitId && <PointHint />}
+      {!isHintDismissed && !point && !unitId && <PointHint />}
     </BaseMap>
   );
 });

@@ -1,5 +1,6 @@
 import { useUnitCountQuery } from '@crewlight/client-core/units/use-units';
 import { useDeferredValue } from 'react';
+import { BaseMap } from '../map/BaseMap';
 import { MapSkeleton } from '../map/MapSkeleton';
 import { UnitDetailPanel } from './detail/UnitDetailPanel';
 import { LiveMap } from './LiveMap';
@@ -19,11 +20,8 @@ export function LiveMapPage() {
       {/* Precedes the map, so that Tab goes from the list to the selected unit. */}
       {unitId && <UnitDetailPanel key={unitId} unitId={unitId} />}
       {/* The first camera fits the units, so the map waits for them. */}
-      {unitCount === undefined ? (
-        <MapSkeleton isAnimated={!error} />
-      ) : (
-        <LiveMap filter={mapFilter} />
-      )}
+      {unitCount === undefined && (error ? <BaseMap /> : <MapSkeleton />)}
+      {unitCount !== undefined && <LiveMap filter={mapFilter} />}
     </>
   );
 }

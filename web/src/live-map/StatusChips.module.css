@@ -17,7 +17,7 @@
   align-items: center;
   justify-content: center;
   min-height: 36px;
-  padding-inline: 2px;
+  padding-inline: var(--mantine-spacing-xs);
   border-radius: 999px;
   background: var(--color-surface);
   font-size: var(--mantine-font-size-xs);

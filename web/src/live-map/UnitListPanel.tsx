@@ -39,8 +39,8 @@ export function UnitListPanel({ filter, onFilterChange }: UnitFilterProps) {
     <ListPanel
       title={t('webConsole.liveMap.title')}
       subtitle={joinDetails(
-        company.name,
         unitCount !== undefined && t('units.count', { count: unitCount }),
+        company.name,
       )}
       actions={unitCount !== 0 && <NewTaskButton />}
       controls={unitCount !== 0 && controls}

@@ -1,38 +1,45 @@
 .row {
   display: flex;
-  gap: var(--mantine-spacing-sm);
-  align-items: center;
-  min-height: 3.75rem;
+  gap: 14px;
+  align-items: flex-start;
+  padding-block: 10px;
 }
 
-.readings {
-  display: grid;
+.lines {
+  flex: 1;
+  min-width: 0;
+}
+
+.line {
+  display: flex;
+  gap: 6px;
+  align-items: center;
+  justify-content: space-between;
+}
+
+.speed {
   flex: none;
-  justify-items: end;
   color: var(--color-text-secondary);
 }
 
-.readings b {
+.speed b {
   color: var(--color-text-primary);
 }
 
 .battery {
   display: flex;
+  flex: none;
   gap: var(--mantine-spacing-xs);
   align-items: center;
+  color: var(--color-text-secondary);
   font-size: var(--mantine-font-size-xs);
-  line-height: 1.55;
 }
 
 .battery[data-low='true'] {
   color: var(--color-danger);
 }
 
-/* Aligned with the name, after the avatar. */
 .approximateAddress {
-  margin-block-start: -0.5rem;
-  padding-block-end: var(--mantine-spacing-sm);
-  padding-inline-start: 3.5rem;
   color: var(--color-warning);
   font-size: var(--mantine-font-size-xs);
 }

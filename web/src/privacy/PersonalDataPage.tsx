@@ -2,11 +2,12 @@ import {
   useCreateExportLinkMutation,
   useListDeletionRequestsQuery,
 } from '@crewlight/client-core/api/generated-api';
-import { Button, Skeleton } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { Download } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '../components/QueryView';
 import { SettingsRow, SettingsSection } from '../components/SettingsSection';
+import { SettingsSkeleton } from '../components/SettingsSkeleton';
 import { showFailureToast } from '../components/toasts';
 import { OwnDeletionSection } from './OwnDeletionSection';
 
@@ -37,7 +38,7 @@ export function PersonalDataPage() {
       <QueryView
         query={deletionQuery}
         isCompact
-        skeleton={<Skeleton height={240} radius="lg" />}
+        skeleton={<SettingsSkeleton />}
       >
         {() => <OwnDeletionSection />}
       </QueryView>

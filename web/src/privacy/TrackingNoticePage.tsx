@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../components/Notice';
 import { QueryView } from '../components/QueryView';
 import { SettingsRow, SettingsSection } from '../components/SettingsSection';
+import { SettingsSkeleton } from '../components/SettingsSkeleton';
 import { TrackingNoticeText } from './TrackingNoticeText';
 
 export function TrackingNoticePage() {
@@ -12,7 +13,7 @@ export function TrackingNoticePage() {
   const { user, company } = useSession();
   const query = useGetTrackingNoticeQuery();
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton={<SettingsSkeleton />}>
       {({ text, version, isAcknowledged }) => (
         <>
           <SettingsSection

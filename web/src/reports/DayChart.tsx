@@ -114,6 +114,7 @@ export function DayChart<Totals>({
         xAxisProps={{ minTickGap: 16, interval: 'equidistantPreserveStart' }}
         yAxisProps={{
           width: 'auto',
+          niceTicks: 'snap125',
           allowDecimals: type !== 'count',
           tickFormatter: (value: number) =>
             `${value.toLocaleString(i18n.language)}\u00a0${unit.name}`,

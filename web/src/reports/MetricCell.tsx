@@ -5,7 +5,7 @@ import {
 } from '@crewlight/client-core/reports/report-metrics';
 import { Badge } from '@mantine/core';
 import { TriangleAlert } from 'lucide-react';
-import classes from './ReportTable.module.css';
+import classes from './ReportCells.module.css';
 
 export function MetricCell<Row>({
   metric,

@@ -1,5 +1,5 @@
 import { SimpleGrid, Skeleton, Stack } from '@mantine/core';
-import { ListSkeleton } from '../components/ListSkeleton';
+import { TableSkeleton } from '../components/table/TableSkeleton';
 
 const TILE_COUNT = 4;
 
@@ -12,7 +12,7 @@ export function ReportSkeleton() {
         ))}
       </SimpleGrid>
       <Skeleton height={236} radius="lg" />
-      <ListSkeleton rowCount={4} />
+      <TableSkeleton rowCount={4} />
     </Stack>
   );
 }

@@ -22,7 +22,6 @@ import { useTranslation } from 'react-i18next';
 import { createActionColumn } from '../components/table/action-column';
 import { SortableTable } from '../components/table/SortableTable';
 import type { TableColumn } from '../components/table/table-columns';
-import classes from './ReportTable.module.css';
 import { TIME_COLUMN_ID, useReportColumns } from './use-report-columns';
 import type { ReportParams } from './use-report-params';
 
@@ -91,7 +90,7 @@ export function ReportTable<Row extends ReportRow, Totals>({
   };
 
   return (
-    <Stack gap="md" className={classes.table}>
+    <Stack gap="md">
       <Group gap="lg" wrap="nowrap">
         <SegmentedControl
           flex="none"

@@ -1,3 +1,4 @@
+import { getTimeZoneCity } from '@crewlight/client-core/admin/time-zones';
 import { joinDetails } from '@crewlight/client-core/format/text';
 import {
   REPORT_NAMES,
@@ -33,7 +34,7 @@ function ReportFrame({ reportName }: { reportName: ReportName }) {
   const { company } = useSession();
   const params = useReportParams(reportName);
   const Tab = TABS[reportName];
-  const timeZone = company.timeZone.replaceAll('_', ' ');
+  const timeZone = getTimeZoneCity(company.timeZone);
 
   return (
     <PageFrame

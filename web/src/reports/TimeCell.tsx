@@ -1,6 +1,6 @@
 import { useFormatters } from '@crewlight/client-core/format/formatters';
 import { Text } from '@mantine/core';
-import classes from './ReportTable.module.css';
+import classes from './ReportCells.module.css';
 
 export function TimeCell({ time }: { time: string }) {
   const { formatTime, formatDay } = useFormatters();

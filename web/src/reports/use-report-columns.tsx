@@ -12,7 +12,7 @@ import { createActionColumn } from '../components/table/action-column';
 import type { TableColumn } from '../components/table/table-columns';
 import { getHistoryPath } from '../history/history-path';
 import { MetricCell } from './MetricCell';
-import classes from './ReportTable.module.css';
+import classes from './ReportCells.module.css';
 import { ReportUnitLabel } from './ReportUnitLabel';
 
 /** Each report's rows have a column with this id, and open with the newest first. */
@@ -27,11 +27,7 @@ export function useReportColumns() {
   const unitColumn: TableColumn<{ unit: ReportUnit }> = {
     id: 'name',
     header: t('reports.column.unit'),
-    renderCell: ({ unit }) => (
-      <div className={classes.text}>
-        <ReportUnitLabel unit={unit} />
-      </div>
-    ),
+    renderCell: ({ unit }) => <ReportUnitLabel unit={unit} />,
     getSortValue: ({ unit }) => unit.name,
   };
 

@@ -26,7 +26,6 @@ export function RememberMeRow() {
       description={t('settings.rememberBrowserHint')}
     >
       <Switch
-        size="md"
         aria-label={t('auth.rememberMe')}
         disabled={!session}
         checked={session?.remember ?? false}

@@ -20,6 +20,10 @@
 }
 
 .title {
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 3;
+  overflow: hidden;
   color: var(--color-text-primary);
   font-size: var(--mantine-font-size-sm);
   font-weight: 600;

@@ -59,7 +59,7 @@ export function TeamTable({ teams, onEdit, onDelete }: TeamTableProps) {
     {
       id: 'name',
       header: t('teams.filter.label'),
-      width: 260,
+      width: '36%',
       renderCell: ({ name, members }) => (
         <NameCell
           name={name}

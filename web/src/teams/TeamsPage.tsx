@@ -11,6 +11,7 @@ import { EmptyState } from '../components/EmptyState';
 import { QueryView } from '../components/QueryView';
 import { NoMatchesState } from '../components/table/NoMatchesState';
 import { SearchToolbar } from '../components/table/SearchToolbar';
+import { TableSkeleton } from '../components/table/TableSkeleton';
 import { useUrlDialog } from '../hooks/use-url-dialog';
 import { useUrlText } from '../hooks/use-url-text';
 import { DeleteTeamDialog } from './DeleteTeamDialog';
@@ -76,7 +77,9 @@ export function TeamsPage() {
 
   return (
     <>
-      <QueryView query={query}>{renderOverview}</QueryView>
+      <QueryView query={query} skeleton={<TableSkeleton />}>
+        {renderOverview}
+      </QueryView>
       {dialogName === 'newTeam' && <TeamDialog onClose={closeDialog} />}
       {dialogName === 'editTeam' && selectedTeam && (
         <TeamDialog team={toEditedTeam(selectedTeam)} onClose={closeDialog} />

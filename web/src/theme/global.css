@@ -16,6 +16,7 @@
 body {
   font-size: var(--mantine-font-size-sm);
   font-variant-numeric: tabular-nums;
+  text-wrap-style: pretty;
 }
 
 :is(a, button, [tabindex='0']):focus-visible {
@@ -48,6 +49,6 @@ td > button[data-selected] {
 
 @media (width < 1000px) {
   :root {
-    --panel-width: 21.25rem;
+    --panel-width: 22rem;
   }
 }

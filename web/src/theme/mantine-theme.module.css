@@ -15,6 +15,17 @@
   margin-inline-end: 6px;
 }
 
+.card {
+  /* The default button's usual fill is too close to the card's. */
+  --mantine-color-default: var(--color-border);
+  --mantine-color-default-hover: color-mix(
+    in srgb,
+    var(--color-border) 92%,
+    var(--color-text-primary)
+  );
+  background: var(--color-surface);
+}
+
 .choiceInput:not(:checked, :disabled, [data-indeterminate]) {
   border-color: var(--color-status-offline);
 }
@@ -29,6 +40,11 @@
   margin-bottom: var(--mantine-spacing-xs);
   font-size: var(--mantine-font-size-sm);
   font-weight: 500;
+}
+
+.inputDescription {
+  margin-top: var(--mantine-spacing-xs);
+  line-height: 1.35;
 }
 
 .key {
@@ -63,6 +79,8 @@
 }
 
 .dialogHeader {
+  align-items: flex-start;
+  gap: var(--mantine-spacing-sm);
   padding-bottom: var(--mantine-spacing-md);
   background: var(--color-overlay);
 }
@@ -87,6 +105,34 @@
   font-weight: 600;
 }
 
+/* Translucent, so that it is equally visible on the page, a card and a dialog. */
+.skeleton {
+  background: color-mix(in srgb, var(--color-text-primary) 13%, transparent);
+}
+
+.skeleton::before,
+.skeleton::after {
+  content: none;
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  .skeleton {
+    animation: pulse 1.5s ease-in-out infinite;
+  }
+}
+
+@keyframes pulse {
+  50% {
+    opacity: 0.55;
+  }
+}
+
 input:not(:checked) + .switchTrack {
-  background: var(--color-status-offline);
+  --switch-thumb-bg: var(--color-status-offline);
+  background: none;
+  box-shadow: inset 0 0 0 1.5px var(--color-status-offline);
+}
+
+input:not(:checked) + .switchTrack > * {
+  scale: 0.8;
 }

@@ -101,11 +101,8 @@ export const mantineTheme = createTheme({
       classNames: { root: classes.button, section: classes.buttonIcon },
     },
     Card: {
-      defaultProps: {
-        radius: 'lg',
-        padding: 'lg',
-        bg: getColorVariable('surface'),
-      },
+      defaultProps: { radius: 'lg', padding: 'lg' },
+      classNames: { root: classes.card },
     },
     Checkbox: {
       defaultProps: { iconColor: dark.onAccent },
@@ -115,7 +112,15 @@ export const mantineTheme = createTheme({
       defaultProps: { variant: 'filled' },
       classNames: { wrapper: classes.input },
     },
-    InputWrapper: { classNames: { label: classes.inputLabel } },
+    InputWrapper: {
+      defaultProps: {
+        inputWrapperOrder: ['label', 'input', 'error', 'description'],
+      },
+      classNames: {
+        label: classes.inputLabel,
+        description: classes.inputDescription,
+      },
+    },
     Kbd: { classNames: { root: classes.key } },
     Menu: {
       defaultProps: { radius: 'lg', shadow: 'lg' },
@@ -150,11 +155,12 @@ export const mantineTheme = createTheme({
     Select: {
       defaultProps: { allowDeselect: false, checkIconPosition: 'right' },
     },
+    Skeleton: { classNames: { root: classes.skeleton } },
     Switch: {
       defaultProps: { withThumbIndicator: false },
       classNames: { track: classes.switchTrack },
     },
-    Table: { defaultProps: { horizontalSpacing: 'lg', verticalSpacing: 'md' } },
+    Table: { defaultProps: { horizontalSpacing: 'lg', verticalSpacing: 'sm' } },
     Tooltip: {
       defaultProps: {
         fz: 'xs',

@@ -1,6 +1,6 @@
 export const reports = {
   title: 'Reports',
-  timeZone: 'Days and times in {{timeZone}}',
+  timeZone: '{{timeZone}} time',
   total: 'Total',
   view: { label: 'Group rows', unitTotals: 'By unit' },
   openHistory: 'Open history',

@@ -4,6 +4,7 @@ export const webConsole = {
   goHome: 'Go to the start page',
   offline: 'Connection lost, reconnecting. Last update: {{time}}',
   rail: { label: 'Sections', map: 'Map', history: 'History', admin: 'Admin' },
+  adminTab: { deletion: 'Deletion requests', audit: 'Audit log' },
   account: {
     label: 'Account: {{name}}',
     switchTheme: { dark: 'Use dark theme', light: 'Use light theme' },
@@ -64,17 +65,14 @@ export const webConsole = {
       close: 'Close the route',
     },
     pointHint: 'Right-click a place to send a task',
+    pointTouchHint: 'Hold a place to send a task',
     mapFailed: 'The map is unavailable, so your units are shown as a table.',
     column: { name: 'Name', position: 'Last position', actions: 'Actions' },
   },
   history: {
     ownTitle: 'My history',
     unit: 'Person or vehicle',
-    noUnit: {
-      title: 'Whose history?',
-      description:
-        'Choose a person or a vehicle above to see their track and stops.',
-    },
+    chooseUnit: 'Whose history?',
     endpoint: {
       first: 'First · {{time}}',
       last: 'Last · {{time}}',

@@ -1,6 +1,6 @@
 export const reports = {
   title: 'Informes',
-  timeZone: 'Días y horas según {{timeZone}}',
+  timeZone: 'Hora de {{timeZone}}',
   total: 'Total',
   view: { label: 'Agrupar filas', unitTotals: 'Por unidad' },
   openHistory: 'Abrir historial',

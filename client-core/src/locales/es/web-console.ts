@@ -10,6 +10,7 @@ export const webConsole = {
     history: 'Historial',
     admin: 'Admin',
   },
+  adminTab: { deletion: 'Eliminación', audit: 'Auditoría' },
   account: {
     label: 'Cuenta: {{name}}',
     switchTheme: { dark: 'Usar tema oscuro', light: 'Usar tema claro' },
@@ -75,6 +76,7 @@ export const webConsole = {
       close: 'Cerrar la ruta',
     },
     pointHint: 'Clic derecho para enviar una tarea',
+    pointTouchHint: 'Mantén pulsado un lugar para enviar una tarea',
     mapFailed:
       'El mapa no está disponible; tus unidades se muestran en una tabla.',
     column: {
@@ -86,11 +88,7 @@ export const webConsole = {
   history: {
     ownTitle: 'Mi historial',
     unit: 'Persona o vehículo',
-    noUnit: {
-      title: '¿Qué historial quieres ver?',
-      description:
-        'Elige arriba una persona o un vehículo para ver su recorrido y sus paradas.',
-    },
+    chooseUnit: '¿Qué historial quieres ver?',
     endpoint: {
       first: 'Primera · {{time}}',
       last: 'Última · {{time}}',

@@ -4,6 +4,7 @@ export const webConsole = {
   goHome: 'На главную',
   offline: 'Связь потеряна, подключаемся. Последнее обновление: {{time}}',
   rail: { label: 'Разделы', map: 'Карта', history: 'История', admin: 'Админ' },
+  adminTab: { deletion: 'Удаление', audit: 'Журнал' },
   account: {
     label: 'Аккаунт: {{name}}',
     switchTheme: { dark: 'Тёмная тема', light: 'Светлая тема' },
@@ -70,6 +71,7 @@ export const webConsole = {
       close: 'Закрыть маршрут',
     },
     pointHint: 'Правый щелчок — задача в этой точке',
+    pointTouchHint: 'Удерживайте точку, чтобы отправить задачу',
     mapFailed: 'Карта недоступна, поэтому объекты показаны в таблице.',
     column: {
       name: 'Объект',
@@ -80,11 +82,7 @@ export const webConsole = {
   history: {
     ownTitle: 'Моя история',
     unit: 'Человек или машина',
-    noUnit: {
-      title: 'Чью историю показать?',
-      description:
-        'Выберите выше человека или машину, чтобы увидеть трек и стоянки.',
-    },
+    chooseUnit: 'Чью историю показать?',
     endpoint: {
       first: 'Начало · {{time}}',
       last: 'Конец · {{time}}',
@@ -92,7 +90,7 @@ export const webConsole = {
     },
     noData: 'Нет данных',
     playbackSpeed: 'Скорость воспроизведения',
-    playbackHint: 'Запустите воспроизведение или проведите по графику',
+    playbackHint: 'Запустите или ведите по графику',
     accuracy: 'Точность ±{{distance}}',
     battery: 'Заряд {{percent}}%',
   },

@@ -5,6 +5,7 @@ import { FileText } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/QueryView';
 import { SettingsRow, SettingsSection } from '../../components/SettingsSection';
+import { SettingsSkeleton } from '../../components/SettingsSkeleton';
 import { useUrlDialog } from '../../hooks/use-url-dialog';
 import { TrackingNoticeText } from '../../privacy/TrackingNoticeText';
 import { NoticeDialog } from './NoticeDialog';
@@ -16,7 +17,7 @@ export function CompanyPage() {
   const { dialogName, openDialog, closeDialog } = useUrlDialog<'notice'>();
   const query = useGetCompanySettingsQuery();
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton={<SettingsSkeleton />}>
       {({ timeZone, retentionDays, noticeText, noticeVersion }) => (
         <>
           <SettingsSection title={t('admin.company.timeAndHistory')}>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
+import { TableSkeleton } from '../../components/table/TableSkeleton';
 import { useUrlDialog } from '../../hooks/use-url-dialog';
 import { CompletionDialog, RejectionDialog } from './DecisionDialogs';
 import { DeletionTable, type Decision } from './DeletionTable';
@@ -31,7 +32,7 @@ export function DeletionQueuePage() {
           {t('admin.units.archived.title')}
         </Button>
       </Group>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<TableSkeleton />}>
         {requests =>
           requests.length === 0 ? (
             <EmptyState

@@ -14,6 +14,7 @@ import { NoMatchesState } from '../../components/table/NoMatchesState';
 import { SearchToolbar } from '../../components/table/SearchToolbar';
 import { SortableTable } from '../../components/table/SortableTable';
 import type { TableColumn } from '../../components/table/table-columns';
+import { TableSkeleton } from '../../components/table/TableSkeleton';
 import { useUrlDialog } from '../../hooks/use-url-dialog';
 import { useUrlText } from '../../hooks/use-url-text';
 import { AddButton } from '../units/AddButton';
@@ -94,7 +95,9 @@ export function DriversPage() {
         value={searchText}
         onChange={setSearchText}
       />
-      <QueryView query={query}>{renderTable}</QueryView>
+      <QueryView query={query} skeleton={<TableSkeleton />}>
+        {renderTable}
+      </QueryView>
       {dialogName === 'driver' && selectedVehicle && (
         <DriverDialog vehicle={selectedVehicle} onClose={closeDialog} />
       )}

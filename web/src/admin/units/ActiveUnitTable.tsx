@@ -16,6 +16,7 @@ import { createActionColumn } from '../../components/table/action-column';
 import { NoMatchesState } from '../../components/table/NoMatchesState';
 import { SortableTable } from '../../components/table/SortableTable';
 import type { TableColumn } from '../../components/table/table-columns';
+import { TableSkeleton } from '../../components/table/TableSkeleton';
 import { UserDialogs } from '../users/UserDialogs';
 import { UserMenu } from '../users/UserMenu';
 import { AddButton } from './AddButton';
@@ -103,7 +104,9 @@ export function ActiveUnitTable({ searchText, teamId }: ActiveUnitTableProps) {
 
   return (
     <>
-      <QueryView query={query}>{renderTable}</QueryView>
+      <QueryView query={query} skeleton={<TableSkeleton />}>
+        {renderTable}
+      </QueryView>
       <UnitDialogs />
       <UserDialogs users={users} />
     </>

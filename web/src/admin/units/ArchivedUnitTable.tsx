@@ -4,8 +4,11 @@ import {
   type ArchivedUnit,
 } from '@crewlight/client-core/api/generated-api';
 import { useFormatters } from '@crewlight/client-core/format/formatters';
-import { Archive, Trash } from 'lucide-react';
+import { getDaysRange } from '@crewlight/client-core/history/history-range';
+import { useSession } from '@crewlight/client-core/session/session-context';
+import { Archive, History, Trash } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
+import { useNavigate } from 'react-router';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
 import { createActionColumn } from '../../components/table/action-column';
@@ -13,12 +16,16 @@ import { NoMatchesState } from '../../components/table/NoMatchesState';
 import { RowMenu } from '../../components/table/RowMenu';
 import { SortableTable } from '../../components/table/SortableTable';
 import type { TableColumn } from '../../components/table/table-columns';
+import { TableSkeleton } from '../../components/table/TableSkeleton';
+import { getHistoryPath } from '../../history/history-path';
 import { useUrlDialog } from '../../hooks/use-url-dialog';
 import { RequestDeletionDialog } from '../deletion/RequestDeletionDialog';
 import { createUnitColumns } from './unit-columns';
 
 export function ArchivedUnitTable({ searchText }: { searchText: string }) {
   const { t } = useTranslation();
+  const navigate = useNavigate();
+  const { timeZone } = useSession().company;
   const { formatShortDate } = useFormatters();
   const { dialogName, recordId, openDialog, closeDialog } =
     useUrlDialog<'requestDeletion'>();
@@ -35,17 +42,31 @@ export function ArchivedUnitTable({ searchText }: { searchText: string }) {
       renderCell: unit => formatShortDate(unit.archivedAt),
       getSortValue: unit => Date.parse(unit.archivedAt),
     },
-    createActionColumn(t, ({ id, name }) => (
+    createActionColumn(t, ({ id, name, archivedAt }) => (
       <RowMenu
         rowName={name}
         items={[
+          {
+            action: 'openHistory',
+            icon: History,
+            label: t('units.action.history'),
+          },
           {
             action: 'requestDeletion',
             icon: Trash,
             label: t('admin.deletion.file.action'),
           },
         ]}
-        onSelect={action => openDialog(action, id)}
+        onSelect={action =>
+          action === 'openHistory'
+            ? void navigate(
+                getHistoryPath(
+                  id,
+                  getDaysRange(archivedAt, archivedAt, timeZone),
+                ),
+              )
+            : openDialog(action, id)
+        }
       />
     )),
   ];
@@ -76,7 +97,9 @@ export function ArchivedUnitTable({ searchText }: { searchText: string }) {
 
   return (
     <>
-      <QueryView query={query}>{renderTable}</QueryView>
+      <QueryView query={query} skeleton={<TableSkeleton />}>
+        {renderTable}
+      </QueryView>
       {dialogName === 'requestDeletion' && subject && (
         <RequestDeletionDialog
           name={subject.name}

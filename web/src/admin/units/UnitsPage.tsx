@@ -15,27 +15,33 @@ export function UnitsPage() {
   const [searchText, setSearchText] = useUrlText('search');
   const [teamId, setTeamId] = useUrlTeamId();
   const filter = params.get('filter') === 'archived' ? 'archived' : 'active';
+  const filters = (
+    <>
+      {filter === 'active' && (
+        <TeamPicker value={teamId} onChange={setTeamId} />
+      )}
+      <SegmentedControl
+        aria-label={t('admin.filter')}
+        data={[
+          { value: 'active', label: t('admin.units.inService') },
+          { value: 'archived', label: t('units.removed') },
+        ]}
+        value={filter}
+        onChange={value =>
+          updateParams({ filter: value, sort: null, page: null })
+        }
+      />
+    </>
+  );
+
   return (
     <>
       <SearchToolbar
         label={t('admin.units.search')}
         value={searchText}
         onChange={setSearchText}
+        filters={filters}
       >
-        {filter === 'active' && (
-          <TeamPicker value={teamId} onChange={setTeamId} />
-        )}
-        <SegmentedControl
-          aria-label={t('admin.filter')}
-          data={[
-            { value: 'active', label: t('admin.units.inService') },
-            { value: 'archived', label: t('units.removed') },
-          ]}
-          value={filter}
-          onChange={value =>
-            updateParams({ filter: value, sort: null, page: null })
-          }
-        />
         <AddButton />
       </SearchToolbar>
       {filter === 'active' ? (

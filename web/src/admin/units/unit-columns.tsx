@@ -18,6 +18,7 @@ export function createUnitColumns(t: TFunction): TableColumn<UnitRow>[] {
     {
       id: 'name',
       header: t('admin.name'),
+      width: '32%',
       renderCell: ({ name, kind }) => (
         <NameCell
           name={name}

@@ -5,7 +5,7 @@ import {
 } from '@crewlight/client-core/api/generated-api';
 import { joinDetails } from '@crewlight/client-core/format/text';
 import { useSession } from '@crewlight/client-core/session/session-context';
-import { Badge } from '@mantine/core';
+import { Badge, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/QueryView';
 import { createActionColumn } from '../../components/table/action-column';
@@ -14,16 +14,24 @@ import { NoMatchesState } from '../../components/table/NoMatchesState';
 import { SearchToolbar } from '../../components/table/SearchToolbar';
 import { SortableTable } from '../../components/table/SortableTable';
 import type { TableColumn } from '../../components/table/table-columns';
+import { TableSkeleton } from '../../components/table/TableSkeleton';
 import { useUrlText } from '../../hooks/use-url-text';
 import { AddButton } from '../units/AddButton';
 import { UserDialogs } from './UserDialogs';
 import { UserMenu } from './UserMenu';
 
-const STATE_COLORS = {
-  active: 'accent',
-  invited: 'warning',
-  deactivated: 'gray',
-};
+/** Only the users who cannot sign in get a badge, so that they stand out. */
+function StateCell({ user: { state } }: { user: User }) {
+  const { t } = useTranslation();
+  const label = t(`admin.users.state.${state}`);
+  return state === 'active' ? (
+    <Text inherit c="dimmed">
+      {label}
+    </Text>
+  ) : (
+    <Badge color={state === 'invited' ? 'warning' : 'danger'}>{label}</Badge>
+  );
+}
 
 export function UsersPage() {
   const { t } = useTranslation();
@@ -56,9 +64,7 @@ export function UsersPage() {
       id: 'status',
       header: t('admin.column.status'),
       width: 180,
-      renderCell: user => (
-        <Badge color={STATE_COLORS[user.state]}>{getStateLabel(user)}</Badge>
-      ),
+      renderCell: user => <StateCell user={user} />,
       getSortValue: getStateLabel,
     },
     createActionColumn(t, user => <UserMenu user={user} />),
@@ -73,7 +79,7 @@ export function UsersPage() {
       >
         <AddButton source="app" />
       </SearchToolbar>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<TableSkeleton />}>
         {() =>
           users.length === 0 ? (
             <NoMatchesState />

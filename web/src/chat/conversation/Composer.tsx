@@ -66,8 +66,9 @@ export function Composer({ recipientId, recipientName }: ComposerProps) {
           autoFocus
           aria-label={t('chat.composer.label')}
           placeholder={
-            recipientName &&
-            t('chat.composer.placeholder', { name: recipientName })
+            recipientName
+              ? t('chat.composer.placeholder', { name: recipientName })
+              : t('chat.composer.label')
           }
           disabled={isDisabled}
           error={errorMessage !== null}

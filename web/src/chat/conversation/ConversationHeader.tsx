@@ -4,7 +4,7 @@ import {
   hasAppUser,
 } from '@crewlight/client-core/chat/unit-recipient';
 import { joinDetails } from '@crewlight/client-core/format/text';
-import { ActionIcon, Box, Group, Text, Title, Tooltip } from '@mantine/core';
+import { ActionIcon, Box, Group, Text, Tooltip } from '@mantine/core';
 import { ClipboardPlus, MapPin } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -26,9 +26,9 @@ export function ConversationHeader({ peer, unit }: ConversationHeaderProps) {
     <>
       {unit ? <UnitAvatar unit={unit} /> : <Avatar name={peer.displayName} />}
       <Box flex={1} miw={0}>
-        <Title order={2} lineClamp={1}>
+        <Text component="h2" fw={600} truncate>
           {peer.displayName}
-        </Title>
+        </Text>
         <Text size="xs" c="dimmed" truncate>
           {joinDetails(
             t(`common.role.${peer.role}`),

@@ -88,6 +88,12 @@ export function ConversationPane({ peerId }: { peerId: string }) {
       <section className={classes.pane} aria-label={peer?.displayName}>
         <div className={classes.header}>
           {peer && <ConversationHeader peer={peer} unit={unit} />}
+          {!peer && isLoading && (
+            <>
+              <Skeleton circle height={40} />
+              <Skeleton height={14} width={160} />
+            </>
+          )}
         </div>
         <ConversationContent conversation={conversation} />
         <Composer recipientId={peerId} recipientName={peer?.displayName} />

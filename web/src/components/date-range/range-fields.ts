@@ -11,7 +11,7 @@ const START_OF_DAY = '00:00';
 const END_OF_DAY = '23:59';
 
 /** A range as the calendar and time inputs hold it, in the company's time zone. */
-export interface RangeFields {
+interface RangeFields {
   firstDate: string;
   /** Null until the second day is picked. */
   lastDate: string | null;

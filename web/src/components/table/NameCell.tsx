@@ -12,7 +12,7 @@ interface NameCellProps {
 
 export function NameCell({ name, detail, icon }: NameCellProps) {
   return (
-    <Group wrap="nowrap">
+    <Group wrap="nowrap" miw="9.5rem">
       <Avatar name={name} icon={icon} size={36} />
       <TwoLineText title={name} subtitle={detail} isWrapped />
     </Group>

@@ -1,18 +1,25 @@
-import { Box, Group } from '@mantine/core';
-import type { ComponentProps, PropsWithChildren } from 'react';
+import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 import { SearchInput } from '../SearchInput';
+import classes from './SearchToolbar.module.css';
 
-/** The search box above a table. `children` are its filters and actions. */
+interface SearchToolbarProps
+  extends PropsWithChildren, ComponentProps<typeof SearchInput> {
+  filters?: ReactNode;
+}
+
+/** The search box above a table. `children` is the page's main action. */
 export function SearchToolbar({
+  filters,
   children,
   ...searchProps
-}: PropsWithChildren<ComponentProps<typeof SearchInput>>) {
+}: SearchToolbarProps) {
   return (
-    <Group gap="md">
-      <Box flex={1} miw={220} maw={360} mr="auto">
+    <div className={classes.toolbar}>
+      <div className={classes.search}>
         <SearchInput {...searchProps} />
-      </Box>
+      </div>
+      {filters && <div className={classes.filters}>{filters}</div>}
       {children}
-    </Group>
+    </div>
   );
 }

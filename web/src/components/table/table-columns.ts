@@ -8,7 +8,7 @@ export interface TableColumn<Row> {
   /** For a column of actions: only screen readers get its header. */
   isHeaderHidden?: boolean;
   align?: 'left' | 'right';
-  width?: number;
+  width?: number | `${number}%`;
   renderCell: (row: Row) => ReactNode;
   /** Makes the column sortable. Null sorts last in both directions. */
   getSortValue?: (row: Row) => SortValue;

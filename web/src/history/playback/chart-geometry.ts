@@ -23,7 +23,7 @@ const TICK_STEPS_MINUTES = [
   ...[1, 2, 4, 7].map(dayCount => dayCount * DAY_MINUTES),
 ];
 
-export interface TimeTick {
+interface TimeTick {
   timeMs: number;
   isMidnight: boolean;
 }

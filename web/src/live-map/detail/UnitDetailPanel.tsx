@@ -9,6 +9,7 @@ import { LocateNowCard } from './LocateNowCard';
 import { RouteCard } from './RouteCard';
 import { TodaySection } from './TodaySection';
 import { UnitActions } from './UnitActions';
+import { UnitDetailSkeleton } from './UnitDetailSkeleton';
 import { UnitHeader } from './UnitHeader';
 import { UnitReadings } from './UnitReadings';
 import { UnitSettings } from './UnitSettings';
@@ -22,7 +23,10 @@ export function UnitDetailPanel({ unitId }: { unitId: string }) {
       label={t('webConsole.liveMap.details')}
       onClose={() => selectUnit(null)}
     >
-      <QueryView query={{ ...query, currentData: query.data }}>
+      <QueryView
+        query={{ ...query, currentData: query.data }}
+        skeleton={<UnitDetailSkeleton />}
+      >
         {unit => (
           <>
             <UnitHeader unit={unit} />

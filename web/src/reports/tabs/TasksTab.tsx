@@ -14,7 +14,7 @@ import { Link } from 'react-router';
 import { useTaskParams } from '../../tasks/use-task-params';
 import type { ChartOptions } from '../DayChart';
 import { ReportContent } from '../ReportContent';
-import classes from '../ReportTable.module.css';
+import classes from '../ReportCells.module.css';
 import { TimeCell } from '../TimeCell';
 import { TIME_COLUMN_ID, useReportColumns } from '../use-report-columns';
 import type { ReportParams } from '../use-report-params';

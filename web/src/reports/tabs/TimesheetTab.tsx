@@ -13,7 +13,7 @@ import { Group } from '@mantine/core';
 import { TriangleAlert } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { ReportContent } from '../ReportContent';
-import classes from '../ReportTable.module.css';
+import classes from '../ReportCells.module.css';
 import { useReportColumns } from '../use-report-columns';
 import type { ReportParams } from '../use-report-params';
 

@@ -7,7 +7,7 @@ import { useLoggedQuery } from '@crewlight/client-core/privacy/use-logged-query'
 import { VISIT_METRICS } from '@crewlight/client-core/reports/report-metrics';
 import { useTranslation } from 'react-i18next';
 import { ReportContent } from '../ReportContent';
-import classes from '../ReportTable.module.css';
+import classes from '../ReportCells.module.css';
 import { TimeCell } from '../TimeCell';
 import { TIME_COLUMN_ID, useReportColumns } from '../use-report-columns';
 import type { ReportParams } from '../use-report-params';

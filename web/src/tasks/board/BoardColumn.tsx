@@ -53,9 +53,15 @@ function BoardCard({ task }: { task: CurrentTask }) {
 interface BoardColumnProps extends PropsWithChildren {
   state: keyof typeof COLUMN_ICONS;
   tasks: CurrentTask[];
+  hasMoreTasks?: boolean;
 }
 
-export function BoardColumn({ state, tasks, children }: BoardColumnProps) {
+export function BoardColumn({
+  state,
+  tasks,
+  hasMoreTasks = false,
+  children,
+}: BoardColumnProps) {
   const { t } = useTranslation();
   const title = t(`tasks.state.${state}`);
   const Icon = COLUMN_ICONS[state];
@@ -66,7 +72,8 @@ export function BoardColumn({ state, tasks, children }: BoardColumnProps) {
         <Title order={2} fz="sm" c="var(--color-text-primary)">
           {title}
         </Title>
-        {state !== 'done' && tasks.length}
+        {tasks.length}
+        {hasMoreTasks && '+'}
       </div>
       <div className={classes.cards}>
         {tasks.map(task => (
@@ -91,7 +98,11 @@ export function ClosedColumn({ list }: { list: TaskListViewModel }) {
       skeleton={<Skeleton height={184} radius="lg" />}
     >
       {() => (
-        <BoardColumn state="done" tasks={list.tasks}>
+        <BoardColumn
+          state="done"
+          tasks={list.tasks}
+          hasMoreTasks={list.query.hasNextPage}
+        >
           <LoadMoreTasksButton list={list} />
         </BoardColumn>
       )}

@@ -1,7 +1,7 @@
 import { getTaskCopyValues } from '@crewlight/client-core/tasks/task-copy';
 import type { TaskFormValues } from '@crewlight/client-core/tasks/use-task-form';
 import { useTaskQuery } from '@crewlight/client-core/tasks/use-task-query';
-import { Drawer, Skeleton } from '@mantine/core';
+import { Drawer, Skeleton, Stack } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../components/QueryView';
@@ -10,6 +10,18 @@ import { TaskEditorDialog } from '../editor/TaskEditorDialog';
 import { CancelTaskDialog } from './CancelTaskDialog';
 import { TaskDetail } from './TaskDetail';
 import classes from './TaskDetailDrawer.module.css';
+
+function TaskDetailSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <Stack gap="lg" role="status" aria-label={t('common.loading')}>
+      <Skeleton height={20} width="60%" />
+      <Skeleton height={12} width="45%" />
+      <Skeleton height={260} radius="lg" />
+      <Skeleton height={88} radius="lg" />
+    </Stack>
+  );
+}
 
 interface TaskDetailDrawerProps {
   taskId: string;
@@ -40,7 +52,7 @@ export function TaskDetailDrawer({ taskId, onClose }: TaskDetailDrawerProps) {
       >
         <QueryView
           query={{ ...query, currentData: query.data }}
-          skeleton={<Skeleton height={320} radius="lg" />}
+          skeleton={<TaskDetailSkeleton />}
         >
           {task => (
             <TaskDetail

@@ -36,6 +36,7 @@ function SuggestionButton({
         <TwoLineText
           title={unit.name}
           subtitle={joinDetails(durationText ?? distanceText, workloadText)}
+          isWrapped
         />
       </UnstyledButton>
     )

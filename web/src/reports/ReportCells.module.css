@@ -10,9 +10,3 @@
 .figure[data-empty='true'] {
   color: var(--color-text-secondary);
 }
-
-@media (width < 1000px) {
-  .table :is(th, td):not(:first-child) {
-    padding-inline: var(--mantine-spacing-sm);
-  }
-}

@@ -1,0 +1,6 @@
+.avatar {
+  display: flex;
+  margin-right: -6px;
+  border: 2px solid var(--color-background);
+  border-radius: 50%;
+}

@@ -3,35 +3,35 @@ import type { Database } from '../database/connection.ts';
 import type { Coordinates } from '../http/common-schemas.ts';
 import { MAX_TILE_ZOOM, type MapInfo } from './geo-schemas.ts';
 
-async function hasMapSchema(database: Database): Promise<boolean> {
-  const { rows } = await sql`
-    SELECT 1 WHERE to_regclass('map.metadata') IS NOT NULL
-  `.execute(database);
-  return rows.length > 0;
-}
+/** The key of an advisory lock that readers share, and that an import holds while it replaces the schema. */
+export const MAP_LOCK_NAME = 'map_schema';
 
-/** Returns null before an import, and so on a server without PostGIS. */
-export async function findMapInfo(database: Database): Promise<MapInfo | null> {
-  if (!(await hasMapSchema(database))) {
+/** Keeps the current map until `transaction` ends. Returns null before an import, and so without PostGIS. */
+async function lockMap(transaction: Database): Promise<MapInfo | null> {
+  const { rows: schemas } = await sql`
+    SELECT pg_advisory_xact_lock_shared(hashtext(${MAP_LOCK_NAME}))
+    FROM pg_namespace WHERE nspname = 'map'
+  `.execute(transaction);
+  if (schemas.length === 0) {
     return null;
   }
   const { rows } = await sql<Omit<MapInfo, 'maxZoom'>>`
     SELECT version, bounds, attribution, imported_at FROM map.metadata
-  `.execute(database);
+  `.execute(transaction);
   return rows[0] ? { ...rows[0], maxZoom: MAX_TILE_ZOOM } : null;
 }
 
-/**
- * Runs `callback` on one version of the map, or returns null when none is
- * loaded. Reading map.metadata locks it until the transaction ends, and an
- * import waits for that lock before it replaces the schema.
- */
+export function findMapInfo(database: Database): Promise<MapInfo | null> {
+  return database.transaction().execute(lockMap);
+}
+
+/** Runs `callback` on one version of the map, or returns null when none is loaded. */
 export function withMap<Result>(
   database: Database,
   callback: (transaction: Database, map: MapInfo) => Promise<Result>,
 ): Promise<Result | null> {
   return database.transaction().execute(async transaction => {
-    const map = await findMapInfo(transaction);
+    const map = await lockMap(transaction);
     if (!map) {
       return null;
     }

@@ -1,4 +1,5 @@
 import type { Pool, PoolClient } from 'pg';
+import { MAP_LOCK_NAME } from '../map-repository.ts';
 
 const MAP_EXTENSIONS = ['postgis', 'pgrouting', 'pg_trgm'];
 
@@ -104,9 +105,11 @@ export async function replaceMapSchema(
      FROM map_extent`,
     [attribution, importedAt],
   );
-  // Every reader locks map.metadata first (see withMap), so dropping it first cannot deadlock.
+  // Table locks are not enough: a reader that resolves a table name during the commit can find neither schema.
+  await client.query('SELECT pg_advisory_xact_lock(hashtext($1))', [
+    MAP_LOCK_NAME,
+  ]);
   await client.query(`
-    DROP TABLE IF EXISTS map.metadata;
     DROP SCHEMA IF EXISTS map CASCADE;
     ALTER SCHEMA map_import RENAME TO map;
   `);

@@ -16,6 +16,13 @@ export default defineConfig({
           groups: [
             { name: 'time-zones', test: /node_modules\/moment/ },
             { name: 'maplibre', test: /maplibre-gl\.mjs/ },
+            // Without these two groups, a page requests over 100 small chunks.
+            { name: 'initial', tags: ['$initial'] },
+            {
+              name: 'shared',
+              test: /node_modules|client-core|src\/components/,
+              minShareCount: 2,
+            },
           ],
         },
       },

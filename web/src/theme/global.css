@@ -52,3 +52,12 @@ td > button[data-selected] {
     --panel-width: 22rem;
   }
 }
+
+/* Mantine stops its transitions for this preference, but not its skeletons and loaders. */
+@media (prefers-reduced-motion) {
+  *,
+  ::before,
+  ::after {
+    animation-duration: 0s;
+  }
+}

@@ -17,8 +17,8 @@ const EXTENSIONS = [
   '.json',
 ];
 
-const WORKLET_LIBRARY_PATH =
-  /node_modules\/(@gorhom\/bottom-sheet|react-native-(reanimated|worklets|gesture-handler))\//;
+/** In a browser, only the callers of Reanimated's hooks need the plugin, not Reanimated itself. */
+const WORKLET_LIBRARY_PATH = /node_modules\/@gorhom\/bottom-sheet\//;
 const WORKLET_CODE = /worklet|react-native-(reanimated|gesture-handler)/;
 
 /** Runs the Babel plugin that Metro runs on the phone. Without it, animated styles never update. */

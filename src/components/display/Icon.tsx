@@ -1,5 +1,6 @@
 import type { ColorName } from '@crewlight/client-core/theme/tokens';
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../themes/theme';
 
@@ -12,7 +13,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside an icon carries its accessibility label. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 20,
   color = 'textPrimary',
@@ -30,4 +31,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

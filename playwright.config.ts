@@ -11,12 +11,14 @@ export default defineConfig({
   fullyParallel: true,
   workers: 2,
   forbidOnly: true,
-  // In CI, a test that passes only on its retry is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 30_000 },
-  use: { launchOptions: BROWSER_OPTIONS, screenshot: 'only-on-failure' },
+  use: {
+    launchOptions: BROWSER_OPTIONS,
+    reducedMotion: 'reduce',
+    screenshot: 'only-on-failure',
+  },
   projects: [
     { name: 'build-preview', testMatch: 'e2e/support/build-preview.ts' },
     { name: 'build-console', testMatch: 'e2e/support/build-console.ts' },

@@ -5,6 +5,7 @@ import {
   generatePhoneNumber,
   runOperatorCommand,
 } from '../support/accounts';
+import { enableAnimations } from '../support/browser-features';
 import {
   chooseRowAction,
   getRail,
@@ -180,6 +181,7 @@ test('shows a working code after a password reset', async ({ page }) => {
 test("returns the focus to a row's menu when its dialog closes", async ({
   page,
 }) => {
+  await enableAnimations(page);
   await signInToConsole(page, (await createCompany()).admin, '/admin/users');
   const menuButton = page.getByRole('button', {
     name: 'Actions for Ines Vogel',

@@ -1,7 +1,7 @@
 import { createCompany } from '../support/accounts';
-import { signInToConsole } from '../support/console-app';
 import { expect, getConsoleUrl, test } from '../support/fixtures';
 import { addTrackerWithTrip } from '../support/tracker-factories';
+import { submitSignInForm } from '../support/user-actions';
 
 test('runs under the content security policy and requests only its own host', async ({
   page,
@@ -23,7 +23,8 @@ test('runs under the content security policy and requests only its own host', as
     );
   });
 
-  await signInToConsole(page, company.admin);
+  await page.goto(getConsoleUrl());
+  await submitSignInForm(page, company.admin);
   await page.getByRole('button', { name: 'Van 01, Moving' }).click();
   await page.getByRole('link', { name: 'Open history' }).click();
   await page.getByRole('button', { name: 'Stop 1' }).click();

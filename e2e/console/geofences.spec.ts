@@ -1,7 +1,9 @@
+import { findSeriousViolations } from '../support/accessibility';
 import { createCompany } from '../support/accounts';
+import { enableAnimations } from '../support/browser-features';
 import {
-  findSeriousViolations,
   getRail,
+  getUnitDetails,
   signInToConsole,
 } from '../support/console-app';
 import { expect, test } from '../support/fixtures';
@@ -11,7 +13,7 @@ import {
   reportPositions,
 } from '../support/tracker-factories';
 
-const getDetailPanel = page =>
+const getSiteDetails = page =>
   page.getByRole('region', { name: 'Site details' });
 
 test('a site created by keyboard lists the visit from before its creation', async ({
@@ -33,9 +35,9 @@ test('a site created by keyboard lists the visit from before its creation', asyn
   expect(await findSeriousViolations(page)).toEqual([]);
   await page.getByLabel('Radius in metres').press('Enter');
 
-  await expect(getDetailPanel(page)).toContainText('50 m radius');
+  await expect(getSiteDetails(page)).toContainText('50 m radius');
   await expect(
-    getDetailPanel(page).getByRole('link', { name: /Van 01/ }),
+    getSiteDetails(page).getByRole('link', { name: /Van 01/ }),
   ).toContainText('6 min');
 });
 
@@ -60,7 +62,7 @@ test('an arrival at a drawn outline raises an alert that opens the unit', async 
   }
   await page.getByLabel('Name').fill('Yard');
   await page.getByRole('button', { name: 'Save site' }).click();
-  await expect(getDetailPanel(page)).toContainText('3 corners');
+  await expect(getSiteDetails(page)).toContainText('3 corners');
 
   // The last fix is dated ahead, so that the stay lasts a minute without a wait.
   await reportPositions(van, [
@@ -76,9 +78,7 @@ test('an arrival at a drawn outline raises an alert that opens the unit', async 
   expect(await findSeriousViolations(page)).toEqual([]);
   await alertLink.click();
 
-  await expect(
-    page.getByRole('region', { name: 'Unit details' }),
-  ).toContainText('Van 01');
+  await expect(getUnitDetails(page)).toContainText('Van 01');
   await expect(getRail(page)).not.toContainText('unread');
 });
 
@@ -93,6 +93,7 @@ test.describe('an existing site', () => {
         radiusM: 100,
       },
     });
+    await enableAnimations(page);
     await signInToConsole(page, admin, `/sites?site=${id}`);
   });
 
@@ -106,7 +107,7 @@ test.describe('an existing site', () => {
     await page.getByRole('button', { name: 'Keep editing' }).click();
     await page.getByRole('button', { name: 'Save site' }).click();
 
-    await expect(getDetailPanel(page)).toContainText('800 m radius');
+    await expect(getSiteDetails(page)).toContainText('800 m radius');
   });
 
   test('is removed after a confirmation', async ({ page }) => {

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
+import { findSeriousViolations } from '../support/accessibility';
 import {
   activateAccount,
   createCompany,
   generateLogin,
 } from '../support/accounts';
-import { findSeriousViolations, signInToConsole } from '../support/console-app';
+import { signInToConsole } from '../support/console-app';
 import { expect, test } from '../support/fixtures';
+import { downloadFile } from '../support/user-actions';
 
 const ACTIVATION_CODE_PATTERN = /\w{4}-\w{4}-\w{4}/;
 
@@ -42,13 +43,10 @@ test('imports a corrected file, and its downloaded code activates the account', 
 
   await chooseFile(page, { login, deviceId: randomUUID() });
   await page.getByRole('button', { name: 'Import 2 rows' }).click();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    page.getByRole('button', { name: 'Download CSV' }).click(),
-  ]);
-  const [activationCode] = (
-    await readFile(await download.path(), 'utf8')
-  ).match(ACTIVATION_CODE_PATTERN);
+  const csvFile = await downloadFile(
+    page.getByRole('button', { name: 'Download CSV' }),
+  );
+  const [activationCode] = csvFile.text.match(ACTIVATION_CODE_PATTERN);
 
   expect(await activateAccount(activationCode)).toMatchObject({ login });
   await page.getByRole('link', { name: 'View units' }).click();

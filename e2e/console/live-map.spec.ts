@@ -1,14 +1,12 @@
 import { createCompany } from '../support/accounts';
-import { signInToConsole } from '../support/console-app';
+import { disableWebGl, enableAnimations } from '../support/browser-features';
+import { getUnitDetails, signInToConsole } from '../support/console-app';
 import { addEmployeeWithFix } from '../support/employee-factories';
 import { expect, test } from '../support/fixtures';
 import {
   addLocatedTracker,
   reportPositions,
 } from '../support/tracker-factories';
-
-const getDetailPanel = page =>
-  page.getByRole('region', { name: 'Unit details' });
 
 let company;
 
@@ -66,12 +64,13 @@ test('offers no route from a removed unit', async ({ page }) => {
   await signInToConsole(page, company.admin, `/map?unit=${van.id}`);
 
   await expect(
-    getDetailPanel(page).getByRole('button', { name: 'Route' }),
+    getUnitDetails(page).getByRole('button', { name: 'Route' }),
   ).toBeDisabled();
 });
 
 test('updates a marker when a fix arrives', async ({ page }) => {
   const van = await addLocatedTracker(company, 'Van 01', { ageS: 60 });
+  await enableAnimations(page);
   await signInToConsole(page, company.admin);
   await page.getByRole('button', { name: 'Van 01, Stopped' }).waitFor();
 
@@ -95,7 +94,7 @@ test('restores the filters, selection and camera after a reload', async ({
   await page.getByRole('button', { name: 'Moving 1' }).click();
   await page.getByRole('option', { name: 'Van 01' }).click();
   await page.waitForURL(/search=van/);
-  await getDetailPanel(page).waitFor();
+  await getUnitDetails(page).waitFor();
   const scale = page.locator('.maplibregl-ctrl-scale');
   const expectedScale = await scale.textContent();
 
@@ -103,7 +102,7 @@ test('restores the filters, selection and camera after a reload', async ({
 
   await expect(page.getByRole('searchbox')).toHaveValue('van');
   await expect(page.getByRole('option')).toHaveText([/Van 01/]);
-  await expect(getDetailPanel(page)).toContainText('Van 01');
+  await expect(getUnitDetails(page)).toContainText('Van 01');
   await expect(scale).toHaveText(expectedScale);
 });
 
@@ -117,7 +116,7 @@ test('finds and opens a unit with the keyboard alone', async ({ page }) => {
   await unitList.press('ArrowDown');
   await unitList.press('Enter');
 
-  await expect(getDetailPanel(page)).toContainText('Van 02');
+  await expect(getUnitDetails(page)).toContainText('Van 02');
 });
 
 test('shows markup in a name as text', async ({ page }) => {
@@ -133,9 +132,7 @@ test('shows markup in a name as text', async ({ page }) => {
 
 test('shows a table of units in a browser without WebGL', async ({ page }) => {
   await addLocatedTracker(company, 'Van 01');
-  await page.addInitScript(() => {
-    HTMLCanvasElement.prototype.getContext = () => null;
-  });
+  await disableWebGl(page);
 
   await signInToConsole(page, company.admin);
 

@@ -1,8 +1,9 @@
-import { readFile } from 'node:fs/promises';
+import { findSeriousViolations } from '../support/accessibility';
 import { createCompany } from '../support/accounts';
-import { findSeriousViolations, signInToConsole } from '../support/console-app';
+import { signInToConsole } from '../support/console-app';
 import { expect, test } from '../support/fixtures';
 import { reportPositions } from '../support/tracker-factories';
+import { downloadFile } from '../support/user-actions';
 
 const DAY_S = 86_400;
 
@@ -20,16 +21,6 @@ async function signInWithTrip(page, path) {
   await signInToConsole(page, company.admin, path);
 }
 
-async function downloadFile(page, control) {
-  const downloadPromise = page.waitForEvent('download');
-  await control.click();
-  const download = await downloadPromise;
-  return {
-    name: download.suggestedFilename(),
-    text: await readFile(await download.path(), 'utf8'),
-  };
-}
-
 test("a day's mileage is the same in the report, its CSV and History, which exports the track", async ({
   page,
 }) => {
@@ -43,7 +34,6 @@ test("a day's mileage is the same in the report, its CSV and History, which expo
 
   await page.getByRole('button', { name: 'Export' }).click();
   const csvFile = await downloadFile(
-    page,
     page.getByRole('menuitem', { name: 'CSV file' }),
   );
   expect(csvFile.name).toMatch(/^Mileage [\d-]+ [\d-]+\.csv$/);
@@ -54,10 +44,7 @@ test("a day's mileage is the same in the report, its CSV and History, which expo
   await expect(page.getByRole('group', { name: 'Distance' })).toHaveText(
     '1.0 km Distance',
   );
-  const gpxFile = await downloadFile(
-    page,
-    page.getByRole('button', { name: 'GPX' }),
-  );
+  const gpxFile = await downloadFile(page.getByRole('button', { name: 'GPX' }));
   expect(gpxFile.text.match(/<trkpt /g)).toHaveLength(9);
 });
 

@@ -37,9 +37,22 @@ test('refuses a user of a suspended company', async ({ page }) => {
   );
 });
 
+test('opens the requested URL after sign-in', async ({ page }) => {
+  const company = await createCompany();
+  const requestedUrl = getConsoleUrl('/admin/users?search=ines');
+  await page.goto(requestedUrl);
+
+  await submitSignInForm(page, company.admin);
+
+  await expect(page.getByRole('row', { name: 'Ines Vogel' })).toBeVisible();
+  await expect(page).toHaveURL(requestedUrl);
+});
+
 test('reopens on the map with Remember me on', async ({ page }) => {
   const company = await createCompany();
-  await signInToConsole(page, company.admin);
+  await page.goto(getConsoleUrl());
+  await submitSignInForm(page, company.admin);
+  await getRail(page).waitFor();
 
   const newPage = await reopenConsole(page);
 

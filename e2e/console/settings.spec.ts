@@ -1,10 +1,18 @@
-import { readFile } from 'node:fs/promises';
 import { createCompany, PASSWORD } from '../support/accounts';
 import { createApiClient } from '../support/api-client';
-import { signInToConsole } from '../support/console-app';
+import {
+  chooseAccountMenuItem,
+  expectTheme,
+  signInToConsole,
+} from '../support/console-app';
 import { addEmployeeWithFix } from '../support/employee-factories';
 import { expect, test } from '../support/fixtures';
-import { clickButton, fillField, submitDialog } from '../support/user-actions';
+import {
+  clickButton,
+  downloadFile,
+  fillField,
+  submitDialog,
+} from '../support/user-actions';
 
 let company, employee;
 
@@ -25,14 +33,20 @@ test('shows an employee who viewed their location', async ({ page }) => {
 
 test("downloads an employee's data", async ({ page }) => {
   await signInToConsole(page, employee, '/settings/my-data');
-  const downloadPromise = page.waitForEvent('download');
 
-  await clickButton(page, 'Download');
-
-  const download = await downloadPromise;
-  expect(await readFile(await download.path(), 'utf8')).toContain(
-    employee.login,
+  const file = await downloadFile(
+    page.getByRole('button', { name: 'Download', exact: true }),
   );
+
+  expect(file.text).toContain(employee.login);
+});
+
+test('switches to the light theme from the account menu', async ({ page }) => {
+  await signInToConsole(page, employee, '/settings');
+
+  await chooseAccountMenuItem(page, 'Use light theme');
+
+  await expectTheme(page, 'light');
 });
 
 test('changes the password', async ({ page }) => {

@@ -156,6 +156,7 @@ test('shows only overdue tasks under the Overdue filter, also after a reload', a
   await signInToConsole(page, company.admin, '/tasks');
 
   await page.getByText('Overdue 1').click();
+  await page.waitForURL(/overdue/);
   await page.reload();
 
   await expect(page.getByRole('article')).toHaveText([

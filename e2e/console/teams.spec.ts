@@ -1,5 +1,6 @@
+import { findSeriousViolations } from '../support/accessibility';
 import { createCompany } from '../support/accounts';
-import { findSeriousViolations, signInToConsole } from '../support/console-app';
+import { signInToConsole } from '../support/console-app';
 import { expect, getConsoleUrl, test } from '../support/fixtures';
 
 test('filters the live map by a new team, and keeps the filter in the URL', async ({

@@ -1,4 +1,5 @@
 import { createCompany } from '../support/accounts';
+import { disableWebGl, enableAnimations } from '../support/browser-features';
 import { expect, test } from '../support/fixtures';
 import { signInOnPhone } from '../support/phone-app';
 import {
@@ -15,6 +16,7 @@ test('acceptance check 5: a cluster lists its three units and opens the History 
   await addLocatedTracker(company, 'Van 1', { northM: 0 });
   await addLocatedTracker(company, 'Van 2', { northM: 9 });
   await addLocatedTracker(company, 'Van 3', { northM: 18 });
+  await enableAnimations(page);
   await signInOnPhone(page, company.admin);
 
   await page.getByRole('button', { name: '3 units' }).click();
@@ -45,6 +47,7 @@ test('a marker moves when its tracker reports, without a reload', async ({
 }) => {
   const company = await createCompany();
   const tracker = await addLocatedTracker(company, 'Van 1', { ageS: 60 });
+  await enableAnimations(page);
   await signInOnPhone(page, company.admin);
   const stoppedMarker = page.getByRole('button', { name: 'Van 1, Stopped' });
   // Hovering waits until the camera has come to rest.
@@ -64,9 +67,7 @@ test('the Map falls back to the unit list when the map cannot be drawn', async (
 }) => {
   const company = await createCompany();
   await addLocatedTracker(company, 'Van 1');
-  await page.addInitScript(() => {
-    HTMLCanvasElement.prototype.getContext = () => null;
-  });
+  await disableWebGl(page);
 
   await signInOnPhone(page, company.admin);
 

@@ -2,6 +2,22 @@ import which from 'which';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // Each of these starts a renderer process that no test uses, in every context.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // The switch replaces Playwright's own list, so this repeats its entries that affect input or contact a server.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 function findChromiumPath() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -23,6 +39,7 @@ export const BROWSER_OPTIONS = {
     '--enable-unsafe-swiftshader',
     // Compositing whole pages through the software GPU is slower than without one.
     '--disable-gpu-compositing',
+    `--disable-features=${DISABLED_FEATURES.join(',')}`,
     '--disable-quic',
     '--disable-sync',
   ],

@@ -1,14 +1,21 @@
-import AxeBuilder from '@axe-core/playwright';
-import { getConsoleUrl } from './fixtures';
-import { clickButton, submitSignInForm } from './user-actions';
+import { expect, getConsoleUrl } from './fixtures';
+import { clickButton } from './user-actions';
 
 export const getRail = page =>
   page.getByRole('navigation', { name: 'Sections' });
 
-/** Requests `path`, signs in on the form that it redirects to, and waits for the console. */
-export async function signInToConsole(page, account, path = '/') {
+export const getUnitDetails = page =>
+  page.getByRole('region', { name: 'Unit details' });
+
+/** Gets a session cookie without the sign-in form, opens `path` and waits for the console. */
+export async function signInToConsole(page, { login, password }, path = '/') {
+  const origin = process.env.E2E_API_URL;
+  await page.request.post(`${origin}/auth/console-login`, {
+    headers: { origin },
+    data: { login, password, remember: true },
+    failOnStatusCode: true,
+  });
   await page.goto(getConsoleUrl(path));
-  await submitSignInForm(page, account);
   await getRail(page).waitFor();
   // The root path redirects to the role's first page once that page's chunk has loaded.
   await page.waitForURL(/\/console\/\w/);
@@ -25,14 +32,8 @@ export async function chooseRowAction(page, rowName, actionName) {
   await page.getByRole('menuitem', { name: actionName }).click();
 }
 
-/** Returns one line per element that has a serious or critical axe violation. */
-export async function findSeriousViolations(page) {
-  // Axe would measure the contrast of a popover that is still fading in.
-  await page.emulateMedia({ reducedMotion: 'reduce' });
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`));
-}
+export const expectTheme = (page, theme) =>
+  expect(page.locator('html')).toHaveAttribute(
+    'data-mantine-color-scheme',
+    theme,
+  );

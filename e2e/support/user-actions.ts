@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { PASSWORD } from './accounts';
 
 export const clickButton = (scope, name) =>
@@ -13,6 +14,17 @@ export async function submitDialog(page, buttonName) {
     .getByRole('button', { name: buttonName, exact: true });
   await button.click();
   await button.waitFor({ state: 'detached' });
+}
+
+/** Clicks `control` and returns the name and text of the file that it downloads. */
+export async function downloadFile(control) {
+  const downloadPromise = control.page().waitForEvent('download');
+  await control.click();
+  const download = await downloadPromise;
+  return {
+    name: download.suggestedFilename(),
+    text: await readFile(await download.path(), 'utf8'),
+  };
 }
 
 export async function submitSignInForm(page, { login, password }) {

@@ -33,19 +33,22 @@ body > div[style*='safe-area-inset'] {
   padding-bottom: var(--home-bar-height) !important;
 }
 
-/* Emulates the system text size. Avatars and the tab bar opt out of it on a phone. */
-#root
+/* Emulates the system text size. Avatars, markers and the tab bar opt out of it on a phone. */
+body
   [dir='auto']:not(
     [aria-hidden] *,
+    .maplibregl-marker *,
     [role='tablist'] *,
     [role='tablist'] + * *
   ) {
   zoom: var(--text-scale);
 }
 
-.system-bars {
+/* Each bar is blended on its own, because blending the whole screen slows every frame. */
+.system-bars > * {
   position: fixed;
-  inset: 0;
+  /* Above react-native-web's modals. */
+  z-index: 10000;
   color: #fff;
   font: 600 15px 'Noto Sans';
   mix-blend-mode: difference;
@@ -53,6 +56,7 @@ body > div[style*='safe-area-inset'] {
 }
 
 .status-bar {
+  inset: 0 0 auto;
   display: flex;
   align-items: center;
   gap: 6px;
@@ -66,11 +70,17 @@ body > div[style*='safe-area-inset'] {
 }
 
 .home-bar {
-  position: absolute;
   bottom: 8px;
   left: calc(50% - 67px);
   width: 134px;
   height: 5px;
   border-radius: 3px;
   background: currentColor;
+}
+
+/* Stops the activity indicators, which are CSS animations here. */
+@media (prefers-reduced-motion) {
+  [role='progressbar'] * {
+    animation: none !important;
+  }
 }

@@ -2,6 +2,7 @@ export const units = {
   title: 'Units',
   detailTitle: 'Unit',
   details: 'Details',
+  noTeam: 'No team',
   count_one: '{{count, number}} unit',
   count_other: '{{count, number}} units',
   searchPlaceholder: 'Search people and vehicles',

@@ -2,6 +2,7 @@ export const units = {
   title: 'Unidades',
   detailTitle: 'Unidad',
   details: 'Detalles',
+  noTeam: 'Sin equipo',
   count_one: '{{count, number}} unidad',
   count_many: '{{count, number}} de unidades',
   count_other: '{{count, number}} unidades',

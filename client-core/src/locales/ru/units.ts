@@ -2,6 +2,7 @@ export const units = {
   title: 'Объекты',
   detailTitle: 'Объект',
   details: 'Сведения',
+  noTeam: 'Без команды',
   count_one: '{{count, number}} объект',
   count_few: '{{count, number}} объекта',
   count_many: '{{count, number}} объектов',

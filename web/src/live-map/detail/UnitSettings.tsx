@@ -1,5 +1,9 @@
-import type { Unit } from '@crewlight/client-core/api/generated-api';
+import {
+  useListTeamsQuery,
+  type Unit,
+} from '@crewlight/client-core/api/generated-api';
 import { Anchor, Group, Stack } from '@mantine/core';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DriverDialog } from '../../admin/drivers/DriverDialog';
 import { RenameDialog } from '../../admin/RenameDialog';
@@ -7,59 +11,72 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { TwoLineText } from '../../components/TwoLineText';
 import { useUrlDialog } from '../../hooks/use-url-dialog';
 
-interface SettingRowProps {
+function TextButton({
+  label,
+  onClick,
+}: {
   label: string;
-  value: string;
-  action?: { label: string; onClick: () => void };
+  onClick: () => void;
+}) {
+  return (
+    <Anchor
+      component="button"
+      size="xs"
+      fw={600}
+      py="xs"
+      flex="none"
+      onClick={onClick}
+    >
+      {label}
+    </Anchor>
+  );
 }
 
-function SettingRow({ label, value, action }: SettingRowProps) {
+function SettingRow({
+  label,
+  value,
+  children,
+}: PropsWithChildren<{ label: string; value: string }>) {
   return (
     <Group wrap="nowrap">
       <TwoLineText title={value} subtitle={label} />
-      {action && (
-        <Anchor
-          component="button"
-          size="xs"
-          fw={600}
-          py="sm"
-          flex="none"
-          onClick={action.onClick}
-        >
-          {action.label}
-        </Anchor>
-      )}
+      {children}
     </Group>
   );
 }
 
-/** The unit's identifier, and the settings that a manager can change: its name and driver. */
+/** The unit's team and identifier, and the settings that a manager can change: its name and driver. */
 export function UnitSettings({ unit }: { unit: Unit }) {
   const { t } = useTranslation();
   const { dialogName, openDialog, closeDialog } = useUrlDialog<
     'rename' | 'driver'
   >();
-  const { id, name, driver, deviceId, phoneNumber } = unit;
+  const { id, name, driver, teamId, deviceId, phoneNumber } = unit;
+  const team = useListTeamsQuery().data?.find(
+    candidate => candidate.id === teamId,
+  );
+  const teamName = teamId ? team?.name : t('units.noTeam');
   return (
     <Stack gap="sm">
-      <SectionHeader title={t('units.details')} />
-      <SettingRow
-        label={t('admin.name')}
-        value={name}
-        action={{
-          label: t('admin.rename'),
-          onClick: () => openDialog('rename'),
-        }}
-      />
+      <SectionHeader title={t('units.details')}>
+        <TextButton
+          label={t('admin.rename')}
+          onClick={() => openDialog('rename')}
+        />
+      </SectionHeader>
       {unit.kind === 'vehicle' && (
         <SettingRow
           label={t('tasks.driver.title')}
           value={driver?.displayName ?? t('chat.unavailableShort.noDriver')}
-          action={{
-            label: t(driver ? 'tasks.driver.change' : 'tasks.driver.assign'),
-            onClick: () => openDialog('driver'),
-          }}
-        />
+        >
+          <TextButton
+            label={t(driver ? 'tasks.driver.change' : 'tasks.driver.assign')}
+            onClick={() => openDialog('driver')}
+          />
+        </SettingRow>
+      )}
+      {teamName && (
+        <SettingRow label={t('teams.filter.label')} value={teamName} />
       )}
       {deviceId && (
         <SettingRow

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../clock.ts';
 import { getSpeedKmh } from '../geometry/distance.ts';
 import { SimplifiedLine } from '../geometry/simplified-line.ts';
+import { STOP_RADIUS_M } from './analysis/stop-detector.ts';
 import type { Segment, Waypoint } from './analysis/track-types.ts';
 import { toPeriod } from './time-range.ts';
 import type { TimelineLeg } from './track-schemas.ts';
@@ -13,6 +14,20 @@ function getGroupMaxima(values: number[], groupCount: number): number[] {
     maxima[groupIndex] = Math.max(maxima[groupIndex] ?? 0, Math.round(value));
   });
   return maxima;
+}
+
+/**
+ * A stop starts at its first fix, up to STOP_RADIUS_M short of its position, so the
+ * derived speed into it is too high. The previous speed applies where that margin allows it.
+ */
+function getSegmentSpeedKmh({ from, to, distanceM }: Segment): number {
+  const durationMs = to.startMs - from.endMs;
+  const derivedSpeedKmh = getSpeedKmh(distanceM, durationMs);
+  if (!to.isStop || from.speedKmh === null) {
+    return to.speedKmh ?? derivedSpeedKmh;
+  }
+  const minSpeedKmh = getSpeedKmh(distanceM - STOP_RADIUS_M, durationMs);
+  return Math.min(Math.max(from.speedKmh, minSpeedKmh), derivedSpeedKmh);
 }
 
 /** Collects consecutive movement segments into one timeline leg. */
@@ -29,9 +44,9 @@ export class LegBuilder {
     this.endMs = start.endMs;
   }
 
-  addSegment({ from, to, distanceM }: Segment): void {
-    const speedKmh =
-      to.speedKmh ?? getSpeedKmh(distanceM, to.startMs - from.endMs);
+  addSegment(segment: Segment): void {
+    const { from, to, distanceM } = segment;
+    const speedKmh = getSegmentSpeedKmh(segment);
     const firstMinute = Math.floor((from.endMs - this.startMs) / MINUTE_MS);
     const minuteCount = Math.ceil((to.startMs - this.startMs) / MINUTE_MS);
     for (let minute = firstMinute; minute < minuteCount; minute += 1) {

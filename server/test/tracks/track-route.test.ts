@@ -54,6 +54,24 @@ it('reads a track that is longer than one chunk of 5,000 fixes', async () => {
   });
 });
 
+it('has no speed peak when a stop starts 90 m short of its position', async () => {
+  const startTimeMs = Date.parse(toTimestamp('09:00'));
+  const approachFixes = [0, 1, 2].map(index => ({
+    ...getPointNorth(index * 110),
+    speedKmh: 40,
+    recordedAt: new Date(startTimeMs + index * 10_000),
+  }));
+  await uploadFixes(server, employee, [
+    ...approachFixes,
+    buildFix('09:01', 310),
+    buildFix('09:06', 310),
+  ]);
+
+  const [leg] = (await getTrack()).timeline;
+
+  expect(leg.speedsKmh).toEqual([40]);
+});
+
 describe('a morning with two stops, a gap and a pause', () => {
   beforeEach(async () => {
     await uploadFixes(server, employee, [

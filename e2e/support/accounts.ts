@@ -1,9 +1,7 @@
 import { execFile } from 'node:child_process';
 import { randomBytes, randomInt } from 'node:crypto';
-import path from 'node:path';
 import { promisify } from 'node:util';
 import { createApiClient } from './api-client';
-import { ROOT_DIRECTORY } from './vite-builds';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -16,11 +14,8 @@ export const generatePhoneNumber = () => `+49151${randomInt(1e6, 1e7)}1`;
 export async function runOperatorCommand(...commandArguments) {
   const { stdout } = await promisify(execFile)(
     process.execPath,
-    ['--import', 'tsx', 'src/cli/operator.ts', ...commandArguments],
-    {
-      cwd: path.join(ROOT_DIRECTORY, 'server'),
-      env: { ...process.env, DATABASE_URL: process.env.E2E_DATABASE_URL },
-    },
+    [process.env.E2E_OPERATOR_PATH, ...commandArguments],
+    { env: { ...process.env, DATABASE_URL: process.env.E2E_DATABASE_URL } },
   );
   return stdout ? JSON.parse(stdout) : undefined;
 }

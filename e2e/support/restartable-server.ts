@@ -2,7 +2,7 @@ import { forkServerScript } from './server-process';
 
 async function forkServer(port) {
   const { serverProcess, message, exit } = await forkServerScript(
-    'test/support/restartable-server.ts',
+    process.env.E2E_RESTARTABLE_SERVER_PATH,
     { DATABASE_URL: process.env.E2E_DATABASE_URL, PORT: port },
   );
   return {

@@ -3,11 +3,11 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { ROOT_DIRECTORY } from './vite-builds';
 
-/** Runs `scriptPath`, which is relative to server/, and waits for its first IPC message. */
+/** Runs `scriptPath`, resolved from server/, and waits for its first IPC message. */
 export async function forkServerScript(scriptPath, environment = {}) {
   const serverProcess = fork(scriptPath, {
     cwd: path.join(ROOT_DIRECTORY, 'server'),
-    execArgv: ['--import', 'tsx'],
+    execArgv: scriptPath.endsWith('.ts') ? ['--import', 'tsx'] : [],
     env: { ...process.env, ...environment },
   });
   const exit = once(serverProcess, 'exit');

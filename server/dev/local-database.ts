@@ -15,6 +15,7 @@ export const LOCAL_DATABASE_URL =
 const silentLogger = createLogger('silent');
 
 interface TemporaryDatabase extends DatabaseConnection {
+  name: string;
   url: string;
   drop(): Promise<void>;
 }
@@ -40,7 +41,10 @@ async function withMaintenanceDatabase(
   }
 }
 
-export async function createDatabaseIfMissing(url: string): Promise<void> {
+export async function createDatabaseIfMissing(
+  url: string,
+  templateName = 'template0',
+): Promise<void> {
   const name = decodeURIComponent(new URL(url).pathname.slice(1));
   await withMaintenanceDatabase(async database => {
     const { rows } =
@@ -48,25 +52,35 @@ export async function createDatabaseIfMissing(url: string): Promise<void> {
         database,
       );
     if (rows.length === 0) {
-      await sql`CREATE DATABASE ${sql.id(name)} TEMPLATE template0 ENCODING 'UTF8'`.execute(
+      await sql`CREATE DATABASE ${sql.id(name)} TEMPLATE ${sql.id(templateName)} ENCODING 'UTF8'`.execute(
         database,
       );
     }
   });
 }
 
-/** Creates and migrates a database with a random name on the server of LOCAL_DATABASE_URL. */
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+/**
+ * Creates a database with a random name on the server of LOCAL_DATABASE_URL:
+ * a copy of `templateName`, or else a newly migrated one.
+ */
+export async function createTemporaryDatabase(
+  templateName?: string,
+): Promise<TemporaryDatabase> {
   const name = `crewlight_temporary_${randomBytes(6).toString('hex')}`;
   const url = getDatabaseUrl(name);
-  await createDatabaseIfMissing(url);
+  await createDatabaseIfMissing(url, templateName);
   const connection = await connectDatabase(url, silentLogger);
-  await migrateDatabase(connection.database);
+  if (!templateName) {
+    await migrateDatabase(connection.database);
+  }
   return {
     ...connection,
+    name,
     url,
     async drop() {
-      await connection.pool.end();
+      if (!connection.pool.ended) {
+        await connection.pool.end();
+      }
       await withMaintenanceDatabase(database =>
         sql`DROP DATABASE ${sql.id(name)} WITH (FORCE)`.execute(database),
       );

@@ -1,8 +1,8 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { createTemporaryDatabase } from '../../dev/local-database.ts';
 import { PASSWORD } from '../support/account-factories.ts';
 import { emitMessage } from '../support/chat-factories.ts';
 import { createTestClient } from '../support/test-client.ts';
+import { createTestDatabase } from '../support/test-database.ts';
 import {
   createBasicPhone,
   createShift,
@@ -70,7 +70,7 @@ describe('the production entry point', () => {
   });
 
   it('refuses to start with a pending migration', async () => {
-    const { url, pool, drop } = await createTemporaryDatabase();
+    const { url, pool, drop } = await createTestDatabase();
     onTestFinished(drop);
     await pool.query(
       'DELETE FROM kysely_migration WHERE name = (SELECT max(name) FROM kysely_migration)',

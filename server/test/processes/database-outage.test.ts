@@ -1,17 +1,17 @@
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
-import { createTemporaryDatabase } from '../../dev/local-database.ts';
 import { createApp } from '../../src/app.ts';
 import { systemClock as clock } from '../../src/clock.ts';
 import { connectDatabase } from '../../src/database/connection.ts';
 import { createLogger } from '../../src/logger.ts';
 import { createCompany, PASSWORD } from '../support/account-factories.ts';
 import { emitMessage } from '../support/chat-factories.ts';
+import { createTestDatabase } from '../support/test-database.ts';
 import { startDatabaseProxy } from './support/database-proxy.ts';
 
 const OUTAGE_REFUSAL = { status: 503, error: { code: 'databaseUnavailable' } };
 
 const logger = createLogger('silent');
-const temporaryDatabase = await createTemporaryDatabase();
+const temporaryDatabase = await createTestDatabase();
 const proxy = await startDatabaseProxy(temporaryDatabase.url);
 const connection = await connectDatabase(proxy.url, logger);
 const app = createApp({

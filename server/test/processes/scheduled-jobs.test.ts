@@ -1,13 +1,13 @@
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { createTemporaryDatabase } from '../../dev/local-database.ts';
 import { connectDatabase } from '../../src/database/connection.ts';
 import { startJobRunner } from '../../src/jobs/job-runner.ts';
 import { createLogger } from '../../src/logger.ts';
+import { createTestDatabase } from '../support/test-database.ts';
 import { startDatabaseProxy } from './support/database-proxy.ts';
 import { enqueueJob, getJobState } from './support/job-queue.ts';
 
 const logger = createLogger('silent');
-const { url, pool, drop } = await createTemporaryDatabase();
+const { url, pool, drop } = await createTestDatabase();
 
 afterAll(drop);
 

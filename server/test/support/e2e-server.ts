@@ -9,6 +9,7 @@ import { runProgram } from '../../src/cli/run-program.ts';
 import { systemClock as clock } from '../../src/clock.ts';
 import { createCompany } from '../../src/companies/operator-service.ts';
 import { createLogger } from '../../src/logger.ts';
+import { compileEntryPoints } from './entry-points.ts';
 
 /** Creates companies in this process, which saves each test the start-up of an operator command. */
 async function startCompanyFactory(context) {
@@ -44,15 +45,19 @@ await runProgram(async () => {
   gateway.connect(url);
   await app.startJobs();
   const companyFactory = await startCompanyFactory(app.context);
+  const entryPoints = await compileEntryPoints();
 
   process.send({
     E2E_API_URL: url,
     E2E_COMPANY_FACTORY_URL: `http://127.0.0.1:${companyFactory.address().port}`,
     E2E_DATABASE_URL: temporaryDatabase.url,
     E2E_GATEWAY_TOKEN: gatewayToken,
+    E2E_OPERATOR_PATH: entryPoints.operatorPath,
+    E2E_RESTARTABLE_SERVER_PATH: entryPoints.restartableServerPath,
   });
 
   await Promise.race([once(process, 'disconnect'), once(process, 'SIGINT')]);
+  await entryPoints.removeFiles();
   companyFactory.close();
   await gateway.close();
   await app.close();

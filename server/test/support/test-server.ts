@@ -1,16 +1,16 @@
 import { afterAll, beforeEach, vi } from 'vitest';
-import { createTemporaryDatabase } from '../../dev/local-database.ts';
 import { createApp } from '../../src/app.ts';
 import { createLogger } from '../../src/logger.ts';
 import { serverModules } from '../../src/modules.ts';
 import { createFakeClock } from './fake-clock.ts';
 import { createTestClient } from './test-client.ts';
+import { createTestDatabase } from './test-database.ts';
 
 export const GATEWAY_TOKEN = 'test-gateway-token';
 
 /** Starts a server on its own database for the calling test file. */
 export async function startTestServer(appOptions = {}) {
-  const temporaryDatabase = await createTemporaryDatabase();
+  const temporaryDatabase = await createTestDatabase();
   const { database, pool } = temporaryDatabase;
   const clock = createFakeClock();
   const gateway = {

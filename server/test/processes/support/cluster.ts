@@ -1,13 +1,13 @@
 import https from 'node:https';
 import { afterAll } from 'vitest';
-import { createTemporaryDatabase } from '../../../dev/local-database.ts';
 import { systemClock } from '../../../src/clock.ts';
 import { createCompany } from '../../support/account-factories.ts';
 import { createTestClient } from '../../support/test-client.ts';
+import { createTestDatabase } from '../../support/test-database.ts';
 import { GATEWAY_TOKEN } from '../../support/test-server.ts';
 import { generateCertificate } from './certificate.ts';
 import { startFakeHttpsGateway } from './fake-https-gateway.ts';
-import { compileEntryPoint, startServerProcess } from './server-process.ts';
+import { startServerProcess } from './server-process.ts';
 
 export const POOL_SIZE = 4;
 const APPLICATION_NAME = 'crewlight-test-process';
@@ -19,8 +19,7 @@ export async function createCluster() {
     pool,
     url: databaseUrl,
     drop: dropDatabase,
-  } = await createTemporaryDatabase();
-  const build = compileEntryPoint();
+  } = await createTestDatabase();
   const certificate = generateCertificate();
   const gateway = await startFakeHttpsGateway(certificate);
   const agent = new https.Agent({ ca: certificate.cert, keepAlive: true });
@@ -31,13 +30,12 @@ export async function createCluster() {
     agent.destroy();
     gateway.close();
     certificate.removeFiles();
-    build.removeFiles();
     await dropDatabase();
   });
 
   /** The result can be passed to the factories as their `server`. */
   async function startProcess(environmentOverrides = {}) {
-    const serverProcess = await startServerProcess(build.entryPath, {
+    const serverProcess = await startServerProcess({
       DATABASE_URL: databaseUrl,
       DATABASE_POOL_SIZE: POOL_SIZE,
       PGAPPNAME: APPLICATION_NAME,

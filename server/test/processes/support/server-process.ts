@@ -1,33 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
-import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { text as readText } from 'node:stream/consumers';
-import { buildSync } from 'esbuild';
+import { inject } from 'vitest';
 
-/** Compiles the production entry point once, because tsx would double the start-up time of each process. */
-export function compileEntryPoint() {
-  // Two levels below the package, where the code expects to be relative to the migrations.
-  const outputDirectory = mkdtempSync('node_modules/.crewlight-test-');
-  const entryPath = path.join(outputDirectory, 'main.mjs');
-  buildSync({
-    entryPoints: ['src/main.ts'],
-    outfile: entryPath,
-    bundle: true,
-    packages: 'external',
-    platform: 'node',
-    format: 'esm',
-  });
-  return {
-    entryPath,
-    removeFiles: () => rmSync(outputDirectory, { recursive: true }),
-  };
-}
-
-/** Rejects with the exit status and standard error of a process that does not listen. */
-export async function startServerProcess(entryPath, environment) {
-  const childProcess = spawn(process.execPath, [entryPath], {
+/** Starts the production entry point. Rejects with the exit status and standard error of a process that does not listen. */
+export async function startServerProcess(environment) {
+  const childProcess = spawn(process.execPath, [inject('serverPath')], {
     env: { ...process.env, ...environment },
   });
   const errorOutput = readText(childProcess.stderr);

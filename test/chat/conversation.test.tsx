@@ -17,7 +17,7 @@ async function renderConversation() {
 const getLines = () =>
   screen
     .getAllByText(/^Line \d+$/)
-    .map(element => element.props.children)
+    .flatMap(element => element.props.children)
     .reverse();
 
 describe('an open conversation', () => {

@@ -17,8 +17,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedOptions = {
-  setupFiles: ['<rootDir>/test/support/unref-timers.js'],
-  transform: { '\\.(js|mjs|ts|tsx)$': 'babel-jest' },
+  transform: { '\\.(js|mjs|ts|tsx)$': '<rootDir>/test/support/transformer.js' },
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
   ],
@@ -47,7 +46,6 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: '<rootDir>/test/support/resolver.js',
       setupFiles: [
-        ...sharedOptions.setupFiles,
         '@shopify/flash-list/jestSetup',
         'react-native-gesture-handler/jestSetup',
       ],

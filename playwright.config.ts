@@ -16,6 +16,8 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   use: {
     launchOptions: BROWSER_OPTIONS,
+    // Each test starts with an empty cache, so the servers would compress the same 4 MB for each.
+    extraHTTPHeaders: { 'accept-encoding': 'identity' },
     reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
   },

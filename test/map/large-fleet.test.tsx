@@ -1,4 +1,4 @@
-import * as unitDescription from '@crewlight/client-core/units/unit-description';
+import { describeUnit } from '@crewlight/client-core/units/unit-description';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import {
   applyFix,
@@ -8,6 +8,13 @@ import {
 } from '../../client-core/test/support/unit-factories';
 import { renderFleet } from '../support/render-fleet';
 import { pressControl } from '../support/user-actions';
+
+jest.mock('@crewlight/client-core/units/unit-description', () => {
+  const actualModule = jest.requireActual(
+    '@crewlight/client-core/units/unit-description',
+  );
+  return { ...actualModule, describeUnit: jest.fn(actualModule.describeUnit) };
+});
 
 const units = buildUnitGrid(2_000, 300);
 const movedUnit = {
@@ -55,7 +62,7 @@ it("renders only a unit's own row for its update", async () => {
   await pressControl('tab', 'Units');
   await screen.findByText('Van 14');
   // A row describes its unit once per render.
-  const describeUnit = jest.spyOn(unitDescription, 'describeUnit');
+  describeUnit.mockClear();
 
   publishUnit(movedUnit);
   await screen.findByText('Moving');

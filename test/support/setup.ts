@@ -15,6 +15,11 @@ jest.mock(
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 
+// React captures a stack trace per element. Jest raises Node's default limit from 10 to 100 frames.
+Error.stackTraceLimit = 10;
+// The preset's jest.fn(Date.now) would record each of React's calls.
+performance.now = Date.now;
+
 beforeEach(() => {
   // Responses and socket events arrive over real connections, at times that no act() scope can cover.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;

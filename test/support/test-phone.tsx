@@ -16,6 +16,7 @@ import {
 } from '../../src/services/app-runtime';
 import { createFakeServices } from '../fakes/fake-services';
 import { addCleanup } from './cleanup';
+import { waitForPendingRequests } from './pending-requests';
 import { addUser, PASSWORD, startTestApi } from './test-api';
 
 /** Stops the runtime's sockets and timers, as the end of its process would. Sends no request. */
@@ -31,6 +32,13 @@ async function stopRuntime({ sessionService, store, flushStore }: AppRuntime) {
   await flushStore();
 }
 
+/** Ends the runtime's requests, which would otherwise start timers after its test. */
+async function dropRequests({ store }: AppRuntime, api: ApiStandIn) {
+  api.setReachable(false);
+  await waitForPendingRequests();
+  store.dispatch(queryApi.util.resetApiState());
+}
+
 /** Starts the app's runtime on fake services. Nothing is rendered until `render`. */
 export async function startPhone(
   api: ApiStandIn,
@@ -44,7 +52,10 @@ export async function startPhone(
   };
   services.connectivity.setOnline(isOnline);
   const runtime = createAppRuntime(services);
-  addCleanup(() => stopRuntime(runtime));
+  addCleanup(async () => {
+    await stopRuntime(runtime);
+    await dropRequests(runtime, api);
+  });
   await runtime.ready;
 
   return {

@@ -33,4 +33,6 @@ it.each([
   await sessionQuery.refetch();
 
   expect(store.getState().outbox.drafts).toEqual(expectedDrafts);
+  // Stops the cache's timers.
+  store.dispatch(api.util.resetApiState());
 });

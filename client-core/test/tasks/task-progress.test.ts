@@ -19,8 +19,10 @@ async function getListedState(...actions) {
   const store = createTestStore({ httpClient: { sendRequest } });
   actions.forEach(action => store.dispatch(action));
   await store.dispatch(taskPagesApi.endpoints.listTaskPages.initiate({}));
-  return getCurrentTask(listedTask, store.getState().tasks.recentProgress, [])
-    .state;
+  const { recentProgress } = store.getState().tasks;
+  // Stops the cache's timers.
+  store.dispatch(taskPagesApi.util.resetApiState());
+  return getCurrentTask(listedTask, recentProgress, []).state;
 }
 
 it('prefers an event to an older copy in a list', async () => {

@@ -7,6 +7,7 @@ import {
   addLocatedTracker,
   reportPositions,
 } from '../support/tracker-factories';
+import { clickButton, submitDialog } from '../support/user-actions';
 
 let company;
 
@@ -117,6 +118,25 @@ test('finds and opens a unit with the keyboard alone', async ({ page }) => {
   await unitList.press('Enter');
 
   await expect(getUnitDetails(page)).toContainText('Van 02');
+});
+
+test("lets a manager assign a driver in a vehicle's details", async ({
+  page,
+}) => {
+  const manager = await company.addManager();
+  await company.addEmployee('Jonas Weber');
+  const van = await company.addTracker('Van 01');
+  await signInToConsole(page, manager, `/map?unit=${van.id}`);
+
+  await clickButton(page, 'Assign a driver');
+  await clickButton(page.getByRole('dialog'), 'Driver');
+  await page
+    .getByRole('listbox', { name: 'Driver' })
+    .getByRole('option')
+    .click();
+  await submitDialog(page, 'Done');
+
+  await expect(getUnitDetails(page)).toContainText('Driven by Jonas Weber');
 });
 
 test('shows markup in a name as text', async ({ page }) => {

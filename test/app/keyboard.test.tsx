@@ -22,12 +22,12 @@ async function renderFocusedInput() {
 
 const showKeyboard = () => DeviceEventEmitter.emit('keyboardDidShow', {});
 
-it('scrolls a covered input above the keyboard', async () => {
+it('scrolls a covered input, and room for its suggestions, above the keyboard', async () => {
   const scrollView = await renderFocusedInput();
 
   showKeyboard();
 
-  expect(scrollView.scrollTo).toHaveBeenCalledWith({ y: 304 });
+  expect(scrollView.scrollTo).toHaveBeenCalledWith({ y: 448 });
 });
 
 it('does not scroll when the input is already visible', async () => {

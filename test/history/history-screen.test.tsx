@@ -1,4 +1,10 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import {
   buildSampleFixes,
   buildSampleTrack,
@@ -179,5 +185,21 @@ describe('playback', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(
       /Something went wrong/,
     );
+  });
+});
+
+describe('on Android', () => {
+  beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'));
+  afterEach(() => void jest.replaceProperty(Platform, 'OS', 'ios'));
+
+  it('collapses the expanded timeline with the back button', async () => {
+    await openHistory();
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await pressButton('Timeline');
+    const [, pressBack] = addListener.mock.lastCall;
+
+    await act(async () => pressBack());
+
+    expect(screen.getByRole('button', { name: 'Timeline' })).toBeCollapsed();
   });
 });

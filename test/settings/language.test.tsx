@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from '../support/open-settings';
-import { renderAppAs } from '../support/test-phone';
+import { startTestApi } from '../support/test-api';
+import { renderAppAs, startPhone } from '../support/test-phone';
 import { pressButton, pressControl } from '../support/user-actions';
 
 /** Leaves the app for the system's settings, and returns. */
@@ -17,6 +18,18 @@ it('shows the open screen in a newly chosen language', async () => {
   await pressControl('radio', 'Español');
 
   expect(await screen.findByText('Apariencia')).toBeOnTheScreen();
+});
+
+it("clears the sign-in form's errors, which are in the previous language", async () => {
+  await (await startPhone(await startTestApi())).render();
+  await pressButton('Sign in');
+  await screen.findAllByText('Fill in this field.');
+
+  await pressButton('English');
+  await pressControl('radio', 'Español');
+
+  await screen.findByText('Hola de nuevo');
+  expect(screen.queryAllByText('Fill in this field.')).toEqual([]);
 });
 
 it('keeps the language across a restart', async () => {

@@ -59,6 +59,20 @@ describe('starting a shift', () => {
     expect(screen.getByText('Off shift')).toBeVisible();
   });
 
+  it('removes the refusal when the next attempt starts the shift', async () => {
+    const { permissions } = await renderMyDay(({ permissions }) =>
+      permissions.resetPrompts([]),
+    );
+    await startFirstShift();
+    await screen.findByText(/^Your shift did not start/);
+    permissions.setStatus({ location: 'always' });
+
+    await pressButton('Start shift');
+
+    await screen.findByText('On shift');
+    expect(screen.queryByText(/^Your shift did not start/)).toBeNull();
+  });
+
   it('announces the start of sharing through VoiceOver', async () => {
     jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
 

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { openConversation, startChatBackend } from '../support/chat-backend';
 import { addUser } from '../support/test-api';
 import { pressButton, pressControl } from '../support/user-actions';
@@ -65,6 +66,15 @@ describe("an employee's task", () => {
     phone.setOnline(false);
 
     expect(await screen.findByText(/^Showing saved data/)).toBeOnTheScreen();
+  });
+
+  it('appears on My Day after a pull to refresh', async () => {
+    const { addTask } = await renderMyDay();
+    addTask({ title: 'Inspect heat pump' });
+
+    await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    expect(await screen.findByText('Inspect heat pump')).toBeOnTheScreen();
   });
 
   it('opens in full while offline', async () => {

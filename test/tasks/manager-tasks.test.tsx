@@ -91,6 +91,18 @@ describe('the Tasks tab', () => {
     ).toBeOnTheScreen();
   });
 
+  it("leads from a task to its assignee's unit", async () => {
+    const { addTask, manager, renderPhone } = await startChatBackend();
+    addTask();
+    await renderPhone(manager);
+    await pressControl('tab', /Tasks/);
+    await pressButton(/Replace boiler valve/);
+
+    await pressButton('Show on the map');
+
+    expect(await screen.findByText('No position yet')).toBeOnTheScreen();
+  });
+
   it('offers no cancellation to another manager', async () => {
     const { api, addTask, renderPhone } = await startChatBackend();
     addTask();

@@ -48,7 +48,7 @@ export function Button({
   ...touchableProps
 }: ButtonProps) {
   const styles = useStyles();
-  const color = LABEL_COLORS[variant];
+  const color = isDisabled ? 'textSecondary' : LABEL_COLORS[variant];
   const isLarge = size === 'large';
   return (
     <Touchable
@@ -61,7 +61,7 @@ export function Button({
         styles.button,
         styles[size],
         styles[variant],
-        isDisabled && styles.disabled,
+        isDisabled && variant !== 'text' && styles.disabled,
         style,
       ]}
     >
@@ -105,6 +105,6 @@ const useStyles = createThemedStyles(colors => ({
   inverse: { backgroundColor: colors.textPrimary },
   danger: { backgroundColor: colors.danger },
   text: { paddingHorizontal: spacing.md },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: 0.7, borderWidth: 0, backgroundColor: colors.border },
   label: { flexShrink: 1 },
 }));

@@ -25,6 +25,8 @@ interface ChipProps {
   role?: 'checkbox' | 'radio';
   /** For a chip that opens a list of options. `isSelected` then only highlights it. */
   hasOptions?: boolean;
+  /** Leaves the label to screen readers. */
+  isIconOnly?: boolean;
   /** For a chip over the map. */
   isFloating?: boolean;
 }
@@ -37,6 +39,7 @@ export function Chip({
   isSelected,
   role = 'checkbox',
   hasOptions = false,
+  isIconOnly = false,
   isFloating = false,
 }: ChipProps) {
   const styles = useStyles();
@@ -45,6 +48,7 @@ export function Chip({
   return (
     <Touchable
       role={isToggle ? role : 'button'}
+      aria-label={isIconOnly ? label : undefined}
       aria-checked={isToggle ? isSelected : undefined}
       onPress={() => onPress()}
       hasRipple={false}
@@ -59,15 +63,17 @@ export function Chip({
       >
         {leading ? <View style={styles.leading}>{leading}</View> : null}
         {icon && <Icon icon={icon} size={16} color={color} />}
-        <Text
-          variant="caption"
-          color={color}
-          isStrong
-          numberOfLines={1}
-          style={styles.label}
-        >
-          {label}
-        </Text>
+        {!isIconOnly && (
+          <Text
+            variant="caption"
+            color={color}
+            isStrong
+            numberOfLines={1}
+            style={styles.label}
+          >
+            {label}
+          </Text>
+        )}
         {hasOptions && <Icon icon={ChevronDown} size={14} color={color} />}
       </View>
     </Touchable>
@@ -87,14 +93,14 @@ const useStyles = createThemedStyles((colors, colorScheme) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.full,
     borderWidth: 1,
     borderColor: colors.surfaceRaised,
     backgroundColor: colors.surfaceRaised,
   },
   label: { flexShrink: 1 },
-  leading: { marginLeft: -2 },
+  leading: { marginLeft: -spacing.xs },
   floating: getFloatingStyle(colors, colorScheme),
   selected: {
     borderColor: colors.accentText,

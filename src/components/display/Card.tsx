@@ -2,9 +2,18 @@ import { radii, spacing } from '@crewlight/client-core/theme/tokens';
 import { View, type ViewProps } from 'react-native';
 import { createThemedStyles } from '../../themes/theme';
 
-export function Card({ style, ...viewProps }: ViewProps) {
+interface CardProps extends ViewProps {
+  isCompact?: boolean;
+}
+
+export function Card({ isCompact = false, style, ...viewProps }: CardProps) {
   const styles = useStyles();
-  return <View {...viewProps} style={[styles.card, style]} />;
+  return (
+    <View
+      {...viewProps}
+      style={[styles.card, isCompact && styles.compact, style]}
+    />
+  );
 }
 
 const useStyles = createThemedStyles(colors => ({
@@ -14,4 +23,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  compact: { paddingVertical: spacing.md, gap: spacing.sm },
 }));

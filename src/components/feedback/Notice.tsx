@@ -11,6 +11,8 @@ import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 
+const ICON_SIZE = 20;
+
 interface NoticeProps {
   icon: LucideIcon;
   tone?: Tone;
@@ -33,37 +35,56 @@ export function Notice({
   const { background, foreground } = toneColors[tone];
   const backgroundColor =
     colors[tone === 'neutral' ? 'surfaceRaised' : background];
+  const actionButton = action && (
+    <Touchable onPress={() => action.onPress()} style={styles.action}>
+      <Text
+        variant="label"
+        color={foreground}
+        isStrong
+        style={styles.actionLabel}
+      >
+        {action.label}
+      </Text>
+    </Touchable>
+  );
+
   return (
-    <View style={[styles.notice, { backgroundColor }, style]}>
-      <Icon icon={icon} color={foreground} />
-      <View aria-live="polite" style={styles.texts}>
-        {title ? (
-          <Text variant="label" color={foreground} isStrong>
-            {title}
-          </Text>
-        ) : null}
-        <Text variant={title ? 'caption' : 'label'}>{message}</Text>
+    <View
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor }, style]}
+    >
+      <View style={styles.header}>
+        <Icon icon={icon} size={ICON_SIZE} color={foreground} />
+        <Text
+          variant="label"
+          color={title ? foreground : 'textPrimary'}
+          isStrong={Boolean(title)}
+          style={styles.headline}
+        >
+          {title ?? message}
+        </Text>
+        {actionButton}
       </View>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="label" color={foreground} isStrong>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {title ? (
+        <View style={styles.message}>
+          <Text variant="caption">{message}</Text>
+        </View>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.card,
+  notice: { paddingHorizontal: spacing.lg, borderRadius: radii.card },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  headline: { flex: 1, paddingVertical: spacing.md },
+  // Runs under the action, whose touch target sets the header's height.
+  message: {
+    marginTop: -10,
+    marginLeft: ICON_SIZE + spacing.md,
+    paddingBottom: spacing.md,
+    pointerEvents: 'none',
   },
-  texts: { flex: 1, paddingVertical: spacing.md },
   action: {
     minWidth: MIN_TOUCH_TARGET_SIZE,
     minHeight: MIN_TOUCH_TARGET_SIZE,
@@ -73,4 +94,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     borderRadius: radii.input,
   },
+  actionLabel: { textDecorationLine: 'underline' },
 });

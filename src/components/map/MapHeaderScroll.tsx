@@ -21,7 +21,7 @@ const TITLE_FADE_DISTANCE = 20;
 interface MapHeaderScrollProps {
   /** Its bottom `radii.sheet` points lie under the content. */
   map: ReactNode;
-  /** Fades in, on a bar behind the MapTopBar, as the content scrolls under it. */
+  /** Of the bar that fades in behind the floating controls as the content scrolls under them. */
   title?: string;
   /** Enables pull to refresh. On Android it would take the drags of an interactive map. */
   onRefresh?: () => unknown;
@@ -85,20 +85,18 @@ export function MapHeaderScroll({
           {children}
         </View>
       </Animated.ScrollView>
-      {title ? (
-        <Animated.View
-          aria-hidden
-          style={[
-            styles.titleBar,
-            { height: insets.top, paddingTop: safeAreaTop },
-            titleBarStyle,
-          ]}
-        >
-          <Text isStrong align="center" numberOfLines={1}>
-            {title}
-          </Text>
-        </Animated.View>
-      ) : null}
+      <Animated.View
+        aria-hidden
+        style={[
+          styles.titleBar,
+          { height: insets.top, paddingTop: safeAreaTop },
+          titleBarStyle,
+        ]}
+      >
+        <Text isStrong align="center" numberOfLines={1}>
+          {title}
+        </Text>
+      </Animated.View>
     </>
   );
 }
@@ -123,7 +121,7 @@ const useStyles = createThemedStyles((colors, colorScheme) => ({
     gap: spacing.lg,
     marginTop: -radii.sheet,
     paddingHorizontal: spacing.lg,
-    paddingTop: 20,
+    paddingTop: spacing.lg,
     backgroundColor: colors.background,
   },
 }));

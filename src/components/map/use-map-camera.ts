@@ -10,18 +10,26 @@ import {
   type MapCamera,
   type PixelSize,
 } from '@crewlight/client-core/map/camera';
+import { MIN_TOUCH_TARGET_SIZE } from '@crewlight/client-core/theme/tokens';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { BaseMapHandle } from './map-services';
 import { useMapAreaPoints } from './use-map-area-points';
 
-/** Keeps a marker at the edge of the fitted points fully visible. */
-const FIT_PADDING = 44;
+/** Half the width of a unit's name label. */
+const HORIZONTAL_PADDING = 60;
+/** Half the height of a marker. */
+const VERTICAL_PADDING = 28;
 const MOVE_DURATION_MS = 400;
 
-/** A short map gives at most a fifth of its length to padding. */
-function subtractPadding(length: number): number {
-  return Math.max(length - 2 * FIT_PADDING, length * 0.8, 1);
+/** Returns the part of `size` in which a marker is fully visible. */
+function subtractPadding({ width, height }: PixelSize): PixelSize {
+  // A tall map also has room for the label under a marker.
+  const verticalPadding = Math.max(VERTICAL_PADDING, height / 8);
+  return {
+    width: Math.max(width - 2 * HORIZONTAL_PADDING, 1),
+    height: Math.max(height - 2 * verticalPadding, 1),
+  };
 }
 
 function getFittingCamera(
@@ -29,11 +37,7 @@ function getFittingCamera(
   size: PixelSize,
 ): MapCamera | null {
   const bounds = getBounds(points);
-  const paddedSize = {
-    width: subtractPadding(size.width),
-    height: subtractPadding(size.height),
-  };
-  return bounds && fitCamera(bounds, paddedSize, STREET_ZOOM);
+  return bounds && fitCamera(bounds, subtractPadding(size), STREET_ZOOM);
 }
 
 /** Holds the camera of a BaseMap. Pass `baseMapRef` as its ref and `setCamera` as its onCameraChange. */
@@ -76,8 +80,8 @@ export function useMapCamera(
     const uncoveredBounds = getCameraBounds(
       shiftCameraDown(camera, -coveredHeight / 2),
       {
-        width: visibleSize.width - FIT_PADDING,
-        height: visibleSize.height - coveredHeight - FIT_PADDING,
+        width: visibleSize.width - MIN_TOUCH_TARGET_SIZE,
+        height: visibleSize.height - coveredHeight - MIN_TOUCH_TARGET_SIZE,
       },
     );
     if (!isInsideBounds(point, uncoveredBounds)) {

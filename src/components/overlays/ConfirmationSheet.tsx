@@ -3,7 +3,7 @@ import { spacing } from '@crewlight/client-core/theme/tokens';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../buttons/Button';
+import { Button, type ButtonVariant } from '../buttons/Button';
 import { Text } from '../display/Text';
 import { ErrorLine } from '../feedback/ErrorLine';
 import { Sheet } from './Sheet';
@@ -12,6 +12,8 @@ interface ConfirmationActionsProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Of an action that is not destructive. */
+  confirmVariant?: ButtonVariant;
   /** The sheet closes when this resolves. When it rejects, the sheet stays open and shows the failure. */
   onConfirm: () => unknown;
   onClose: () => void;
@@ -28,6 +30,7 @@ function ConfirmationActions({
   confirmLabel,
   cancelLabel,
   isDestructive = false,
+  confirmVariant = 'primary',
   onConfirm,
   onClose,
 }: ConfirmationActionsProps) {
@@ -52,7 +55,7 @@ function ConfirmationActions({
       <ErrorLine message={failureMessage} />
       <Button
         label={confirmLabel}
-        variant={isDestructive ? 'danger' : 'primary'}
+        variant={isDestructive ? 'danger' : confirmVariant}
         isLoading={isPending}
         onPress={handleConfirm}
       />

@@ -1,6 +1,8 @@
-import { radii, spacing } from '@crewlight/client-core/theme/tokens';
+import { radii } from '@crewlight/client-core/theme/tokens';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../themes/theme';
+
+export const PANEL_HANDLE_HEIGHT = 20;
 
 /** The grip at the top of a panel that can be dragged. */
 export function PanelHandle() {
@@ -13,7 +15,11 @@ export function PanelHandle() {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  handle: { alignItems: 'center', paddingVertical: spacing.sm },
+  handle: {
+    height: PANEL_HANDLE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   indicator: {
     width: 36,
     height: 4,

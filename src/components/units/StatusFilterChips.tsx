@@ -6,7 +6,6 @@ import {
 import { UNIT_STATUSES } from '@crewlight/client-core/units/unit-status';
 import { useStatusCounts } from '@crewlight/client-core/units/use-units';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Chip } from '../buttons/Chip';
 import { ChipRow } from '../buttons/ChipRow';
 import { StatusBadge } from './StatusBadge';
@@ -32,6 +31,7 @@ export function StatusFilterChips({
       <TeamFilterChip
         value={filter.teamId}
         onChange={teamId => onFilterChange({ ...filter, teamId })}
+        isCompact
         isFloating={isFloating}
       />
       {UNIT_STATUSES.map(status => (
@@ -41,11 +41,7 @@ export function StatusFilterChips({
             status: t(`units.status.${status}`),
             total: formatInteger(counts[status]),
           })}
-          leading={
-            <View style={styles.badge}>
-              <StatusBadge status={status} size={17} />
-            </View>
-          }
+          leading={<StatusBadge status={status} size={17} />}
           isSelected={filter.statuses.includes(status)}
           isFloating={isFloating}
           onPress={() => onFilterChange(toggleStatus(filter, status))}
@@ -54,7 +50,3 @@ export function StatusFilterChips({
     </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  badge: { marginLeft: -3, marginRight: -2 },
-});

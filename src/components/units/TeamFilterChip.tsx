@@ -9,6 +9,8 @@ interface TeamFilterChipProps {
   /** A team id, or null for every unit. */
   value: string | null;
   onChange: (teamId: string | null) => void;
+  /** Shows only the icon until a team is selected. */
+  isCompact?: boolean;
   isFloating?: boolean;
 }
 
@@ -16,6 +18,7 @@ interface TeamFilterChipProps {
 export function TeamFilterChip({
   value,
   onChange,
+  isCompact = false,
   isFloating,
 }: TeamFilterChipProps) {
   const { t } = useTranslation();
@@ -32,6 +35,7 @@ export function TeamFilterChip({
         label={selectedLabel}
         icon={UsersRound}
         hasOptions
+        isIconOnly={isCompact && value === null}
         isSelected={value !== null}
         isFloating={isFloating}
         onPress={() => setIsOpen(true)}

@@ -7,6 +7,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/display/Row';
 import { RowGroup } from '../../components/display/RowGroup';
+import { CardSkeleton } from '../../components/feedback/CardSkeleton';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { Switch } from '../../components/inputs/Switch';
 import { Screen } from '../../components/layout/Screen';
@@ -47,7 +48,7 @@ export function AlertSettingsScreen() {
   return (
     <Screen>
       <ScreenHeader title={t('alerts.settings.title')} />
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<CardSkeleton />}>
         {settings => (
           <ScrollContent>
             <RowGroup

@@ -119,7 +119,7 @@ export function ConversationScreen({
       {peer ? (
         <ConversationHeader peer={peer} />
       ) : (
-        <ScreenHeader title={t('chat.newConversation')} />
+        <ScreenHeader title={t('chat.conversation.messages')} />
       )}
       <Divider />
       <ConversationContent conversation={conversation} />

@@ -1,9 +1,8 @@
 import type { GeofenceTarget } from '@crewlight/client-core/geofences/use-geofence-targets';
-import { spacing } from '@crewlight/client-core/theme/tokens';
 import Building2 from 'lucide-react-native/icons/building-2';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../components/buttons/Chip';
+import { ChipRow } from '../../components/buttons/ChipRow';
 import { Icon } from '../../components/display/Icon';
 import type { PickedPoint } from '../../components/map/PointPicker';
 
@@ -18,14 +17,7 @@ export function GeofenceTargetChips({
 }: GeofenceTargetChipsProps) {
   const { t } = useTranslation();
   return (
-    <ScrollView
-      horizontal
-      aria-label={t('geofences.title')}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipRow aria-label={t('geofences.title')} isInForm>
       {targets.map(({ id, name, formattedAddress, lat, lon }) => (
         <Chip
           key={id}
@@ -34,12 +26,6 @@ export function GeofenceTargetChips({
           onPress={() => onSelect({ lat, lon, address: formattedAddress })}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  // Extends through the form's padding to the edges of the screen.
-  scroller: { marginHorizontal: -spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

@@ -1,4 +1,4 @@
-import { spacing } from '@crewlight/client-core/theme/tokens';
+import { MIN_TOUCH_TARGET_SIZE } from '@crewlight/client-core/theme/tokens';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,14 +12,17 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Touchable } from '../../components/buttons/Touchable';
-import { PanelHandle } from '../../components/overlays/PanelHandle';
+import {
+  PANEL_HANDLE_HEIGHT,
+  PanelHandle,
+} from '../../components/overlays/PanelHandle';
 import { useAndroidBack } from '../../hooks/use-android-back';
 import { getPanelStyle } from '../../themes/surfaces';
 import { createThemedStyles } from '../../themes/theme';
 
 const DRAG_THRESHOLD = 8;
-/** Extends the 20 pt handle to a full touch target, over the map. */
-const HANDLE_HIT_SLOP = { top: spacing.xl };
+/** Extends the handle to a full touch target, over the map. */
+const HANDLE_HIT_SLOP = { top: MIN_TOUCH_TARGET_SIZE - PANEL_HANDLE_HEIGHT };
 
 interface ExpandablePanelProps {
   collapsedHeight: number;

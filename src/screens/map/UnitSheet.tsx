@@ -3,13 +3,16 @@ import { BottomSheetFlatList, BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Text } from '../../components/display/Text';
-import { PanelHandle } from '../../components/overlays/PanelHandle';
+import {
+  PANEL_HANDLE_HEIGHT,
+  PanelHandle,
+} from '../../components/overlays/PanelHandle';
 import { useAndroidBack } from '../../hooks/use-android-back';
 import { getPanelStyle } from '../../themes/surfaces';
 import { createThemedStyles } from '../../themes/theme';
@@ -18,23 +21,21 @@ import { UnitActionRow } from './UnitActionRow';
 
 /** The sheet opens at most this tall, so that the map stays visible. */
 export const SHEET_HEIGHT_FRACTION = 0.5;
-
-/** At the default text size. Taller content scrolls. */
-const HEADER_HEIGHT = 80;
-const ROW_HEIGHT = 85;
+const ESTIMATED_HEADER_HEIGHT = 60;
+const ESTIMATED_ROW_HEIGHT = 85;
 
 /** Returns the height of the content, or two heights when it does not fit the first. */
-function useSnapPoints(rowCount: number): number[] {
-  const { height, fontScale } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const contentHeight =
-    (HEADER_HEIGHT + rowCount * ROW_HEIGHT) * fontScale + insets.bottom;
-  return useMemo(() => {
-    const collapsedHeight = height * SHEET_HEIGHT_FRACTION;
-    return contentHeight <= collapsedHeight
-      ? [contentHeight]
-      : [collapsedHeight, Math.min(contentHeight, height - insets.top)];
-  }, [contentHeight, height, insets.top]);
+function useSnapPoints(contentHeight: number): number[] {
+  const { height } = useWindowDimensions();
+  const fullHeight = Math.min(contentHeight, height - useSafeAreaInsets().top);
+  const collapsedHeight = height * SHEET_HEIGHT_FRACTION;
+  return useMemo(
+    () =>
+      fullHeight <= collapsedHeight
+        ? [fullHeight]
+        : [collapsedHeight, fullHeight],
+    [fullHeight, collapsedHeight],
+  );
 }
 
 interface UnitSheetProps {
@@ -59,7 +60,13 @@ export function UnitSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const snapPoints = useSnapPoints(unitIds.length);
+  const [headerHeight, setHeaderHeight] = useState(ESTIMATED_HEADER_HEIGHT);
+  const [listHeight, setListHeight] = useState(
+    unitIds.length * ESTIMATED_ROW_HEIGHT + insets.bottom,
+  );
+  const snapPoints = useSnapPoints(
+    PANEL_HANDLE_HEIGHT + headerHeight + listHeight,
+  );
   const modalRef = useRef<BottomSheetModal>(null);
   // The sheet is drawn above every screen, so it hides while another one covers the map.
   const isFocused = useIsFocused();
@@ -90,7 +97,12 @@ export function UnitSheet({
       backgroundStyle={styles.background}
       handleComponent={PanelHandle}
     >
-      <View style={styles.header}>
+      <View
+        onLayout={({ nativeEvent }) =>
+          setHeaderHeight(nativeEvent.layout.height)
+        }
+        style={styles.header}
+      >
         <View style={styles.titles}>
           <Text role="heading" variant="title">
             {title}
@@ -121,6 +133,9 @@ export function UnitSheet({
           <UnitActionRow unitId={item} />
         )}
 
+        onContentSizeChange={(_width: number, height: number) =>
+          setListHeight(height)
+        }
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       />
     </BottomSheetModal>

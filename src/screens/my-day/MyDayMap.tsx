@@ -61,11 +61,8 @@ export function MyDayMap({ nextTask }: { nextTask: Task | undefined }) {
     <MapCanvas
       initialPoints={cameraPoints}
       fitKey={cameraPoints.map(({ lat, lon }) => `${lat},${lon}`).join(';')}
-      insets={{
-        ...insets,
-        top: insets.top + spacing.md,
-        bottom: insets.bottom + spacing.lg,
-      }}
+      // The pin rises above its point by more than the fit's padding.
+      insets={{ ...insets, top: insets.top + spacing.lg }}
       isInteractive={false}
     >
       <MapLine points={readings} color={colors.accent} width={4} />

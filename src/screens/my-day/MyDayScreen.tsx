@@ -25,7 +25,7 @@ export function MyDayScreen() {
 
   return (
     <Screen isEdgeToEdge>
-      <View style={[styles.header, { top: insets.top + spacing.xs }]}>
+      <View style={[styles.header, { top: insets.top }]}>
         <MyDayHeader state={snapshot.state} nowMs={nowMs} />
       </View>
       <MapHeaderScroll

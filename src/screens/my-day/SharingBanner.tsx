@@ -29,7 +29,7 @@ export function getBannerVariant({
   return state === 'sharing' && isForegroundOnly ? 'foregroundOnly' : state;
 }
 
-/** Extends under the status bar, which also completes its touch target. */
+/** Extends under the status bar. */
 export function SharingBanner({ variant }: { variant: BannerVariant }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -46,7 +46,7 @@ export function SharingBanner({ variant }: { variant: BannerVariant }) {
       style={[
         styles.banner,
         {
-          paddingTop: insets.top + spacing.sm,
+          paddingTop: insets.top + spacing.md,
           backgroundColor: colors[background],
         },
       ]}
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.md,
   },
   text: { flexShrink: 1 },
 });

@@ -12,6 +12,7 @@ import { Divider } from '../../components/display/Divider';
 import { Text } from '../../components/display/Text';
 import { Switch } from '../../components/inputs/Switch';
 import { useIosAnnouncement } from '../../hooks/use-ios-announcement';
+import { useIsShortWindow } from '../../hooks/use-is-short-window';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useSharingSnapshot } from '../../hooks/use-sharing-snapshot';
 import { isSharingRequested } from '../../services/sharing/sharing-state';
@@ -38,6 +39,7 @@ export function SharingCard({ limit, nowMs }: SharingCardProps) {
   const { company } = useSession();
   const { sharing } = useRuntime();
   const { state, signalState, shifts } = useSharingSnapshot();
+  const isCompact = useIsShortWindow();
   const { requestStart } = useShiftStart();
   const otherPhoneShift = useOtherPhoneShift();
   const vehicleName = useGetOwnVehicleQuery().data?.assignment?.vehicleName;
@@ -69,7 +71,7 @@ export function SharingCard({ limit, nowMs }: SharingCardProps) {
   useIosAnnouncement(title);
 
   return (
-    <Card>
+    <Card isCompact={isCompact}>
       <View style={styles.statusRow}>
         <View style={[styles.mark, isSharing && styles.litMark]}>
           <CrewlightMark
@@ -99,7 +101,7 @@ export function SharingCard({ limit, nowMs }: SharingCardProps) {
       {otherPhoneShift && <OtherPhoneSection shift={otherPhoneShift} />}
       {(shift || vehicleName) && (
         <>
-          {!limit && !otherPhoneShift && <Divider />}
+          {!limit && !otherPhoneShift && !isCompact && <Divider />}
           <View style={styles.footnotes}>
             {shift && <UploadFootnote nowMs={nowMs} />}
             {vehicleName ? (
@@ -127,5 +129,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   litMark: { backgroundColor: colors.accent },
   texts: { flex: 1 },
-  footnotes: { gap: spacing.sm },
+  footnotes: { gap: spacing.xs },
 }));

@@ -2,9 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/buttons/Button';
-import { Text } from '../../components/display/Text';
-import { Sheet } from '../../components/overlays/Sheet';
+import { ConfirmationSheet } from '../../components/overlays/ConfirmationSheet';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useSharingSnapshot } from '../../hooks/use-sharing-snapshot';
 import { CenterTabButton } from '../../navigation/tab-bar/CenterTabButton';
@@ -18,7 +16,6 @@ export function ShiftButton() {
   const openShiftId = state === 'offShift' ? undefined : shifts.at(-1)?.id;
   // An id rather than a flag, so that the sheet closes when the shift ends by other means.
   const [stoppingShiftId, setStoppingShiftId] = useState<string | null>(null);
-  const closeSheet = () => setStoppingShiftId(null);
 
   return (
     <>
@@ -39,23 +36,16 @@ export function ShiftButton() {
           onPress={requestStart}
         />
       )}
-      <Sheet
+      <ConfirmationSheet
         isOpen={stoppingShiftId === openShiftId}
         title={t('sharing.stopSheet.title')}
-        onClose={closeSheet}
-      >
-        <Text color="textSecondary">{t('sharing.stopSheet.description')}</Text>
-        <Button
-          label={t('sharing.stopSheet.confirm')}
-          variant="inverse"
-          onPress={() => sharing.getSession().endShift()}
-        />
-        <Button
-          label={t('sharing.stopSheet.cancel')}
-          variant="neutral"
-          onPress={closeSheet}
-        />
-      </Sheet>
+        description={t('sharing.stopSheet.description')}
+        confirmLabel={t('sharing.stopSheet.confirm')}
+        cancelLabel={t('sharing.stopSheet.cancel')}
+        confirmVariant="inverse"
+        onConfirm={() => sharing.getSession().endShift()}
+        onClose={() => setStoppingShiftId(null)}
+      />
     </>
   );
 }

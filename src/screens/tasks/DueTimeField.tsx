@@ -13,6 +13,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '../../components/buttons/Chip';
+import { ChipRow } from '../../components/buttons/ChipRow';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Touchable } from '../../components/buttons/Touchable';
 import { Icon } from '../../components/display/Icon';
@@ -71,7 +72,7 @@ export function DueTimeField({
         )}
       </View>
       <ErrorLine message={errors.dueAt?.message} />
-      <View style={styles.presets}>
+      <ChipRow isInForm>
         {getDuePresets(nowMs, timeZone).map(preset => (
           <Chip
             key={preset.name}
@@ -82,7 +83,7 @@ export function DueTimeField({
             }
           />
         ))}
-      </View>
+      </ChipRow>
       {isPicking && (
         <DateTimePicker
           title={t('tasks.editor.dueLabel')}
@@ -117,10 +118,4 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.input,
   },
   value: { flex: 1 },
-  presets: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 6,
-    marginVertical: -spacing.xs,
-  },
 }));

@@ -29,11 +29,12 @@ export function MyTaskSection({ list, isOnShift }: MyTaskSectionProps) {
   const [nextTask, ...otherTasks] = list.tasks;
   return (
     <View style={styles.section}>
+      <StaleDataNotice query={list.query} />
       {cancelledTaskIds.map(taskId => (
         <CancellationNotice key={taskId} taskId={taskId} />
       ))}
       {nextTask && <NextTaskCard task={nextTask} isOnShift={isOnShift} />}
-      <StaleDataNotice query={list.query} />
+
       {waitingActionCount > 0 && (
         <Notice
           icon={CloudUpload}

@@ -12,6 +12,7 @@ import { Button } from '../../components/buttons/Button';
 import { Touchable } from '../../components/buttons/Touchable';
 import { Card } from '../../components/display/Card';
 import { Text } from '../../components/display/Text';
+import { useIsShortWindow } from '../../hooks/use-is-short-window';
 import { ArrivalFact } from './ArrivalFact';
 import { TaskActionButton } from './TaskActionButton';
 import { TaskFact } from './TaskFact';
@@ -28,9 +29,10 @@ export function NextTaskCard({ task, isOnShift }: NextTaskCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { dueCountdownText, isOverdue } = useTaskLabels(task);
+  const isCompact = useIsShortWindow();
   const openMapsApp = useOpenMapsApp(task);
   return (
-    <Card role="group" aria-label={task.title}>
+    <Card isCompact={isCompact} role="group" aria-label={task.title}>
       <Touchable
         accessibilityHint={t('tasks.detail.open')}
         hasRipple={false}
@@ -47,9 +49,15 @@ export function NextTaskCard({ task, isOnShift }: NextTaskCardProps) {
           </Text>
           <TaskStateBadge task={task} />
         </View>
-        <Text variant="title">{task.title}</Text>
+        <Text variant="title" numberOfLines={2}>
+          {task.title}
+        </Text>
         {task.note ? (
-          <Text variant="label" color="textSecondary" numberOfLines={2}>
+          <Text
+            variant="label"
+            color="textSecondary"
+            numberOfLines={isCompact ? 1 : 2}
+          >
             {task.note}
           </Text>
         ) : null}

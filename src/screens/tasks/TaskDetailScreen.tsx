@@ -5,19 +5,13 @@ import { getTargetPoint } from '@crewlight/client-core/tasks/task-target';
 import { useCurrentTask } from '@crewlight/client-core/tasks/use-current-task';
 import { useTaskQuery } from '@crewlight/client-core/tasks/use-task-query';
 import { spacing } from '@crewlight/client-core/theme/tokens';
-import { useNavigation } from '@react-navigation/native';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
-import { IconButton } from '../../components/buttons/IconButton';
-import { Avatar } from '../../components/display/Avatar';
 import { Card } from '../../components/display/Card';
 import { Divider } from '../../components/display/Divider';
 import { LinkedText } from '../../components/display/LinkedText';
-import { Row } from '../../components/display/Row';
-import { RowGroup } from '../../components/display/RowGroup';
 import { Text } from '../../components/display/Text';
 import { LoadingRegion } from '../../components/feedback/LoadingRegion';
 import { QueryContent } from '../../components/feedback/QueryContent';
@@ -32,39 +26,9 @@ import { CopyTaskRow } from './CopyTaskRow';
 import { TargetMap } from './TargetMap';
 import { TaskActionButton } from './TaskActionButton';
 import { TaskFacts } from './TaskFacts';
+import { TaskParticipants } from './TaskParticipants';
 import { TaskProgressLine } from './TaskProgressLine';
 import { useOpenMapsApp } from './use-open-maps-app';
-
-interface ParticipantRowProps {
-  userId: string;
-  name: string;
-  description: string;
-}
-
-function ParticipantRow({ userId, name, description }: ParticipantRowProps) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { user } = useSession();
-  return (
-    <Row
-      title={name}
-      subtitle={description}
-      leading={<Avatar name={name} size={40} />}
-      trailing={
-        userId !== user.id && (
-          <IconButton
-            icon={MessageCircle}
-            label={t('tasks.detail.openChat', { name })}
-            variant="filled"
-            onPress={() =>
-              navigation.navigate('Conversation', { userId }, { pop: true })
-            }
-          />
-        )
-      }
-    />
-  );
-}
 
 interface TaskDetailProps {
   task: Task;
@@ -107,22 +71,7 @@ function TaskDetail({ task: storedTask, onRefresh }: TaskDetailProps) {
           <Divider />
           <TaskProgressLine task={task} />
         </Card>
-        <RowGroup dividerInset={spacing.lg}>
-          {task.assigneeId !== user.id && (
-            <ParticipantRow
-              userId={task.assigneeId}
-              name={task.assigneeName}
-              description={t('tasks.detail.assignee')}
-            />
-          )}
-          {task.createdBy !== user.id && (
-            <ParticipantRow
-              userId={task.createdBy}
-              name={task.creatorName}
-              description={t('tasks.detail.creator')}
-            />
-          )}
-        </RowGroup>
+        <TaskParticipants task={task} />
         {user.role !== 'employee' && <CopyTaskRow task={task} />}
         <CancelTaskRow task={task} />
       </ScrollContent>

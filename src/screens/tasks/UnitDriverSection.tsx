@@ -36,23 +36,21 @@ function VehicleDriver({ unit: { id, name, driver } }: { unit: Unit }) {
         dividerInset={spacing.lg}
         footnote={t('tasks.driver.disclosure')}
       >
-        {driver ? (
+        {driver && (
           <Row
             title={driver.displayName}
             subtitle={currentPeriodLabel}
             leading={<Avatar name={driver.displayName} size={40} />}
-            value={t('tasks.driver.change')}
-            isLoading={isSaving}
-            onPress={() => setOpenOverlay('picker')}
-          />
-        ) : (
-          <Row
-            title={t('tasks.driver.assign')}
-            icon={UserPlus}
-            isLoading={isSaving}
-            onPress={() => setOpenOverlay('picker')}
           />
         )}
+        <Row
+          title={t(
+            driver ? 'tasks.editor.chooseOtherAssignee' : 'tasks.driver.assign',
+          )}
+          icon={UserPlus}
+          isLoading={isSaving}
+          onPress={() => setOpenOverlay('picker')}
+        />
         {endedAssignments.length > 0 && (
           <Row
             title={t('tasks.driver.previous')}

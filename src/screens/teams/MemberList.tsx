@@ -3,6 +3,7 @@ import {
   MIN_TOUCH_TARGET_SIZE,
   spacing,
 } from '@crewlight/client-core/theme/tokens';
+import { useUnitCountQuery } from '@crewlight/client-core/units/use-units';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode, Ref } from 'react';
@@ -11,6 +12,12 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/buttons/Chip';
 import { Text } from '../../components/display/Text';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { ErrorState } from '../../components/feedback/ErrorState';
+import { ListSkeleton } from '../../components/feedback/ListSkeleton';
+import {
+  StaleDataNotice,
+  type QueryStatus,
+} from '../../components/feedback/StaleDataNotice';
 import { SearchField } from '../../components/inputs/SearchField';
 import { MemberRow } from './MemberRow';
 
@@ -21,8 +28,17 @@ interface MemberListProps {
   header: ReactNode;
 }
 
+function UnitLoadStatus({ query }: { query: QueryStatus }) {
+  return query.error ? (
+    <ErrorState error={query.error} onRetry={query.refetch} />
+  ) : (
+    <ListSkeleton rowCount={4} />
+  );
+}
+
 export function MemberList({ ref, choices, header }: MemberListProps) {
   const { t } = useTranslation();
+  const query = useUnitCountQuery();
   return (
     <FlashList
       ref={ref}
@@ -31,6 +47,7 @@ export function MemberList({ ref, choices, header }: MemberListProps) {
       renderItem={({ item }) => <MemberRow unitId={item} choices={choices} />}
       ListHeaderComponent={
         <View style={styles.header}>
+          <StaleDataNotice query={query} style={styles.notice} />
           {header}
           <View style={styles.summary}>
             <Text isStrong>{choices.countLabel}</Text>
@@ -49,7 +66,11 @@ export function MemberList({ ref, choices, header }: MemberListProps) {
         </View>
       }
       ListEmptyComponent={
-        <EmptyState icon={SearchX} title={choices.emptyLabel} />
+        query.data === undefined ? (
+          <UnitLoadStatus query={query} />
+        ) : (
+          <EmptyState icon={SearchX} title={choices.emptyLabel} />
+        )
       }
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
@@ -64,6 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  notice: { marginBottom: spacing.md },
   summary: {
     minHeight: MIN_TOUCH_TARGET_SIZE,
     flexDirection: 'row',

@@ -1,11 +1,14 @@
 import { useTodayTrack } from '@crewlight/client-core/history/use-today-track';
 import { spacing } from '@crewlight/client-core/theme/tokens';
+import RouteOff from 'lucide-react-native/icons/route-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { IconCircle } from '../../components/display/IconCircle';
+import { Row } from '../../components/display/Row';
+import { RowGroup } from '../../components/display/RowGroup';
 import { SectionHeader } from '../../components/display/SectionHeader';
-import { Text } from '../../components/display/Text';
 import { LoadFailureNotice } from '../../components/feedback/LoadFailureNotice';
-import { Skeleton } from '../../components/feedback/Skeleton';
+import { TextCardSkeleton } from '../../components/feedback/TextCardSkeleton';
 import { TrackTotals } from '../history/TrackTotals';
 
 function TodayTotals({ unitId }: { unitId: string }) {
@@ -17,15 +20,18 @@ function TodayTotals({ unitId }: { unitId: string }) {
   }
   if (track === null) {
     return (
-      <Text variant="label" color="textSecondary">
-        {t('history.empty.title')}
-      </Text>
+      <RowGroup>
+        <Row
+          title={t('history.empty.title')}
+          leading={<IconCircle icon={RouteOff} size={40} />}
+        />
+      </RowGroup>
     );
   }
   return query.error ? (
     <LoadFailureNotice title={t('reports.todayLoadFailed')} query={query} />
   ) : (
-    <Skeleton height={66} />
+    <TextCardSkeleton height={66} lineCount={1} />
   );
 }
 

@@ -8,6 +8,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/buttons/IconButton';
+import { CardSkeleton } from '../../components/feedback/CardSkeleton';
 import { QueryContent } from '../../components/feedback/QueryContent';
 import { StaleDataNotice } from '../../components/feedback/StaleDataNotice';
 import { Screen } from '../../components/layout/Screen';
@@ -62,7 +63,7 @@ export function UnitDetailScreen({
     <IconButton
       icon={Pencil}
       label={t(role === 'admin' ? 'common.edit' : 'admin.rename')}
-      variant="floating"
+      variant={unit.lastFix ? 'floating' : 'plain'}
       onPress={() => openUnitEditor(unit)}
     />
   );
@@ -71,9 +72,12 @@ export function UnitDetailScreen({
     return (
       <Screen>
         <ScreenHeader title={t('units.detailTitle')} trailing={editButton} />
-        <QueryContent query={query}>
+        <QueryContent query={query} skeleton={<CardSkeleton />}>
           {loadedUnit => (
-            <ScrollContent contentContainerStyle={styles.sections}>
+            <ScrollContent
+              onRefresh={query.refetch}
+              contentContainerStyle={styles.sections}
+            >
               <UnitSections unit={loadedUnit} />
             </ScrollContent>
           )}

@@ -85,27 +85,31 @@ function ReadingTiles({ unit, description }: SectionProps) {
   const unknown = t('units.reading.unknown');
   return (
     <View style={styles.tiles}>
-      <StatTile
-        icon={Gauge}
-        label={t('units.reading.speed')}
-        value={description.speedLabel ?? unknown}
-      />
-      <StatTile
-        icon={BATTERY_ICONS[description.batteryState]}
-        label={t('units.reading.battery')}
-        value={description.batteryLabel ?? unknown}
-        valueColor={description.isBatteryLow ? 'danger' : undefined}
-      />
-      <StatTile
-        icon={Crosshair}
-        label={t('units.reading.accuracy')}
-        value={description.accuracyLabel ?? unknown}
-      />
-      <StatTile
-        icon={SOURCE_ICONS[unit.source]}
-        label={t('units.reading.source')}
-        value={description.sourceLabel}
-      />
+      <View style={styles.tilePair}>
+        <StatTile
+          icon={Gauge}
+          label={t('units.reading.speed')}
+          value={description.speedLabel ?? unknown}
+        />
+        <StatTile
+          icon={BATTERY_ICONS[description.batteryState]}
+          label={t('units.reading.battery')}
+          value={description.batteryLabel ?? unknown}
+          valueColor={description.isBatteryLow ? 'danger' : undefined}
+        />
+      </View>
+      <View style={styles.tilePair}>
+        <StatTile
+          icon={Crosshair}
+          label={t('units.reading.accuracy')}
+          value={description.accuracyLabel ?? unknown}
+        />
+        <StatTile
+          icon={SOURCE_ICONS[unit.source]}
+          label={t('units.reading.source')}
+          value={description.sourceLabel}
+        />
+      </View>
     </View>
   );
 }
@@ -135,4 +139,11 @@ const styles = StyleSheet.create({
   },
   addressSkeleton: { marginVertical: spacing.xs },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // With large text, the four tiles wrap two by two.
+  tilePair: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    gap: spacing.sm,
+  },
 });

@@ -5,7 +5,7 @@ import {
 import { useRetentionChange } from '@crewlight/client-core/admin/use-retention-change';
 import { useFormatters } from '@crewlight/client-core/format/formatters';
 import { spacing } from '@crewlight/client-core/theme/tokens';
-import Archive from 'lucide-react-native/icons/archive';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -31,7 +31,7 @@ export function RetentionRow({
   return (
     <>
       <Row
-        icon={Archive}
+        icon={CalendarClock}
         title={t('admin.company.retention.title')}
         value={formatRetention(t, retentionDays)}
         isLoading={isLoading}

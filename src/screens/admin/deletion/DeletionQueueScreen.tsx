@@ -1,6 +1,7 @@
 import { useListDeletionRequestsQuery } from '@crewlight/client-core/api/generated-api';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useTranslation } from 'react-i18next';
+import { CardSkeleton } from '../../../components/feedback/CardSkeleton';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryContent } from '../../../components/feedback/QueryContent';
 import { Screen } from '../../../components/layout/Screen';
@@ -14,7 +15,7 @@ export function DeletionQueueScreen() {
   return (
     <Screen>
       <ScreenHeader title={t('admin.deletion.title')} />
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<CardSkeleton />}>
         {requests => (
           <ScrollContent onRefresh={query.refetch}>
             {requests.length === 0 ? (

@@ -1,24 +1,21 @@
 import { randomInt } from 'node:crypto';
 import { phoneClientWithoutMap } from './support/phone-client';
-import { scrollToEnd, typeText } from './support/phone-steps';
+import { typeText } from './support/phone-steps';
 import { defineScenes } from './support/scenes';
-import { toStaticScenes } from './support/static-scenes';
+import { toScrolledScenes, toStaticScenes } from './support/phone-scenes';
 
 const ADMIN = ['Settings', 'Users, units and privacy'];
+const manageUnit = name => [
+  ...ADMIN,
+  'Units',
+  typeText('Name, ID or number', name),
+  name,
+];
+
 const DELETION_QUEUE = [...ADMIN, 'Deletion requests'];
 const INVITATION = [...ADMIN, 'Invite a person'];
-const MANAGE_UNIT = [
-  ...ADMIN,
-  'Units',
-  typeText('Name, ID or number', 'Oskar'),
-  'Oskar Lund',
-];
-const MANAGE_VEHICLE = [
-  ...ADMIN,
-  'Units',
-  typeText('Name, ID or number', 'Van 05'),
-  'Van 05',
-];
+const MANAGE_UNIT = manageUnit('Oskar Lund');
+const MANAGE_VEHICLE = manageUnit('Van 05');
 const MANAGE_USER = [...ADMIN, 'Users', 'Amira Haddad'];
 const TEAM = [...ADMIN, 'Teams', 'Warehouse'];
 
@@ -37,14 +34,14 @@ defineScenes(phoneClientWithoutMap, 'ines.vogel', [
   { name: 'team-editor', steps: TEAM },
   { name: 'deletion-queue', steps: DELETION_QUEUE, emptyPath: /deletion/ },
   { name: 'audit-log', steps: [...ADMIN, 'Audit log'], emptyPath: /audit/ },
+  ...toScrolledScenes({ 'settings-end': ['Settings'], 'admin-end': ADMIN }),
   ...toStaticScenes({
     settings: ['Settings'],
-    'settings-end': ['Settings', scrollToEnd],
     'change-password': ['Settings', 'Change password'],
     'theme-sheet': ['Settings', 'Theme'],
     'language-sheet': ['Settings', 'Language'],
+    'distance-unit-sheet': ['Settings', 'Distances'],
     'sign-out-sheet': ['Settings', 'Sign out'],
-    'admin-end': [...ADMIN, scrollToEnd],
     'invite-user': INVITATION,
     'invite-user-refused': [
       ...INVITATION,
@@ -67,8 +64,9 @@ defineScenes(phoneClientWithoutMap, 'ines.vogel', [
     'add-unit': [...ADMIN, 'Units', 'Add a unit'],
     'add-tracker': [...ADMIN, 'Add a tracker'],
     'add-basic-phone': [...ADMIN, 'Add a basic phone'],
+    'manage-unit-consent-pending': manageUnit('Yusuf Aydin'),
     'manage-vehicle': MANAGE_VEHICLE,
-    'driver-picker': [...MANAGE_VEHICLE, /^(Change|Assign a driver)$/],
+    'driver-picker': [...MANAGE_VEHICLE, 'Choose someone else'],
     rename: [...MANAGE_UNIT, 'Rename'],
     'remove-unit-sheet': [...MANAGE_UNIT, 'Remove unit'],
     'new-team': [...ADMIN, 'Teams', 'New team'],

@@ -3,7 +3,7 @@ import { phoneClient, phoneClientWithoutMap } from './support/phone-client';
 import { simulateShift, startShift } from './support/phone-shift-steps';
 import { createSessionApi, openTask } from './support/phone-steps';
 import { defineScenes } from './support/scenes';
-import { toStaticScenes } from './support/static-scenes';
+import { toStaticScenes } from './support/phone-scenes';
 
 async function viewAsManager(page) {
   const { user } = await (await createSessionApi(page)).get('/auth/session');

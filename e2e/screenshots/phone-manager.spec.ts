@@ -3,14 +3,9 @@ import {
   phoneClientWithoutMap,
   reloadMessaging,
 } from './support/phone-client';
-import {
-  openTask,
-  scrollToEnd,
-  typeAddress,
-  typeText,
-} from './support/phone-steps';
+import { openTask, typeAddress, typeText } from './support/phone-steps';
 import { defineScenes } from './support/scenes';
-import { toStaticScenes } from './support/static-scenes';
+import { toScrolledScenes, toStaticScenes } from './support/phone-scenes';
 
 /** Exempts the alerts from the intercepted requests, so that one can open a unit that is not cached. */
 async function reloadAlerts(page) {
@@ -54,6 +49,7 @@ defineScenes(phoneClientWithoutMap, 'marta.roth', [
     steps: ['Chats', 'New message', 'Group message'],
     emptyPath: /units/,
   },
+  ...toScrolledScenes({ 'task-editor-end': ['New task', 'In 2 hours'] }),
   ...toStaticScenes({
     'conversation-empty': ['Chats', 'New message', 'Nora Klein'],
     'conversation-too-long': [
@@ -71,7 +67,6 @@ defineScenes(phoneClientWithoutMap, 'marta.roth', [
     'task-detail-cancelled': ['Tasks', 'Done', 'Cancelled'],
     'cancel-task-sheet': [openTask('Inspect heat pump'), 'Cancel task'],
     'task-editor': ['New task'],
-    'task-editor-end': ['New task', 'In 2 hours', scrollToEnd],
     'task-editor-invalid': ['New task', 'Send task'],
     'task-editor-suggestions': ['New task', typeAddress('Place')],
     'address-search': [

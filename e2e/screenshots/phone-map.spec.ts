@@ -6,7 +6,7 @@ import {
   typeText,
 } from './support/phone-steps';
 import { defineScenes } from './support/scenes';
-import { toStaticScenes } from './support/static-scenes';
+import { toScrolledScenes, toStaticScenes } from './support/phone-scenes';
 
 const openUnit = name => [
   'Units',
@@ -24,6 +24,7 @@ const HISTORY = [...UNIT_DETAIL, 'History'];
 
 defineScenes(phoneClient, 'marta.roth', [
   { name: 'map', emptyPath: /^\/units$/ },
+  ...toScrolledScenes({ 'unit-detail-vehicle': openUnit('Van 05') }),
   ...toStaticScenes({
     'map-sheet': [openCluster],
     'map-unmapped-sheet': [/^Not on map/],
@@ -53,7 +54,6 @@ defineScenes(phoneClient, 'marta.roth', [
     refetchSteps: ['Back', openTask('Replace boiler valve')],
   },
   ...toStaticScenes({
-    'unit-detail-vehicle': [...openUnit('Van 05'), scrollToEnd],
     'unit-detail-basic-phone': openUnit('Oskar Lund'),
     'unit-detail-no-fix': openUnit('Nora Klein'),
     route: [...UNIT_DETAIL, 'Route'],

@@ -5,9 +5,8 @@ import {
   simulateShift,
   startShift,
 } from './support/phone-shift-steps';
-import { scrollToEnd } from './support/phone-steps';
 import { defineScenes } from './support/scenes';
-import { toStaticScenes } from './support/static-scenes';
+import { toScrolledScenes, toStaticScenes } from './support/phone-scenes';
 
 defineScenes(phoneClient, 'jonas.weber', [
   { name: 'my-day', emptyPath: /tasks/ },
@@ -16,9 +15,7 @@ defineScenes(phoneClient, 'jonas.weber', [
     'my-day-location-off': [setPermissions({ location: 'denied' })],
   }),
   { name: 'my-day-sharing', steps: [startShift], states: ['offline', 'long'] },
-  ...toStaticScenes({
-    'my-day-end': [simulateShift({}), scrollToEnd],
-  }),
+  ...toScrolledScenes({ 'my-day-end': [simulateShift({})] }),
 ]);
 
 defineScenes(

@@ -1,7 +1,7 @@
 import { submitSignInForm } from '../support/user-actions';
 import { phoneClient } from './support/phone-client';
 import { defineScenes } from './support/scenes';
-import { toStaticScenes } from './support/static-scenes';
+import { toStaticScenes } from './support/phone-scenes';
 
 const signInToSuspendedCompany = page =>
   submitSignInForm(page, {

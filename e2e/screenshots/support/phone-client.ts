@@ -14,9 +14,15 @@ const SMALL_LAYOUT = {
   textScale: 1,
 };
 
+export const LARGE_TEXT_LAYOUT = {
+  ...SMALL_LAYOUT,
+  name: 'dark-360-large-text',
+  textScale: 1.3,
+};
+
 /** Together they show each state in both themes, at both widths and at both text sizes. */
 const LAYOUTS = [
-  { ...SMALL_LAYOUT, name: 'dark-360-large-text', textScale: 1.3 },
+  LARGE_TEXT_LAYOUT,
   { name: 'light-430', theme: 'light', viewport: LARGE_VIEWPORT, textScale: 1 },
 ];
 

@@ -56,6 +56,7 @@ export const simulateShift =
   ({ ageHours = 2.7, automaticEndReason = null, ...snapshotChanges }) =>
   async page => {
     await startShift(page);
+    await page.getByText('All positions uploaded').waitFor();
     const shiftChanges = {
       startedAt: moment().subtract(ageHours, 'hours').toISOString(),
       endedAt: automaticEndReason && moment().toISOString(),

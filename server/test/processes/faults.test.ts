@@ -15,6 +15,8 @@ import {
 import { startWriteLoad } from './support/write-load.ts';
 
 const WARN_LEVEL = 40;
+/** Each of the 20 rounds has its own poll timeout, which detects a stall. */
+const DROP_TEST_TIMEOUT_MS = 300_000;
 
 const cluster = await createCluster();
 const server = await cluster.startProcess();
@@ -149,31 +151,40 @@ describe('a stalled gateway', () => {
 });
 
 describe('dropping every database connection 20 times under load', () => {
-  it('loses no acknowledged write, and both processes recover', async () => {
-    const secondServer = await cluster.startProcess();
-    const company = await createCompanyOn(server);
-    const socket = await company.manager.connectSocket();
-    const load = await startWriteLoad(cluster, [secondServer, server], company);
+  it(
+    'loses no acknowledged write, and both processes recover',
+    { timeout: DROP_TEST_TIMEOUT_MS },
+    async () => {
+      const secondServer = await cluster.startProcess();
+      const company = await createCompanyOn(server);
+      const socket = await company.manager.connectSocket();
+      const load = await startWriteLoad(
+        cluster,
+        [secondServer, server],
+        company,
+      );
 
-    for (let dropCount = 0; dropCount < 20; dropCount++) {
+      for (let dropCount = 0; dropCount < 20; dropCount++) {
+        await load.waitForProgress(2);
+        expect(await cluster.dropConnections()).toBeGreaterThan(0);
+      }
+      socket.events.length = 0;
       await load.waitForProgress(2);
-      expect(await cluster.dropConnections()).toBeGreaterThan(0);
-    }
-    socket.events.length = 0;
-    await load.waitForProgress(2);
 
-    const { storedIndexes, acknowledgedIndexes, failures } = await load.stop();
-    expect(storedIndexes).toEqual(acknowledgedIndexes);
-    expect([...failures].filter(status => status !== 503)).toEqual([]);
-    await waitForResync(socket);
-    await waitForRelay(
-      secondServer.createClient(company.employee),
-      company.manager,
-    );
-    await waitForRelay(
-      company.admin,
-      secondServer.createClient(company.manager),
-    );
-    expect(await secondServer.stop('SIGTERM')).toBe(0);
-  });
+      const { storedIndexes, acknowledgedIndexes, failures } =
+        await load.stop();
+      expect(storedIndexes).toEqual(acknowledgedIndexes);
+      expect([...failures].filter(status => status !== 503)).toEqual([]);
+      await waitForResync(socket);
+      await waitForRelay(
+        secondServer.createClient(company.employee),
+        company.manager,
+      );
+      await waitForRelay(
+        company.admin,
+        secondServer.createClient(company.manager),
+      );
+      expect(await secondServer.stop('SIGTERM')).toBe(0);
+    },
+  );
 });

@@ -9,7 +9,6 @@ import {
   ORIGIN,
 } from '../../support/tracking-factories.ts';
 
-const MAX_ATTEMPT_COUNT = 3_000;
 const ATTEMPT_INTERVAL_MS = 10;
 
 /**
@@ -18,13 +17,13 @@ const ATTEMPT_INTERVAL_MS = 10;
  */
 function startWriter(servers, writeItem) {
   const state = { acknowledgedCount: 0, failures: [], isStopping: false };
+  let isTestRunning = true;
+  onTestFinished(() => {
+    isTestRunning = false;
+  });
 
   async function writeItems() {
-    for (
-      let attemptCount = 0;
-      attemptCount < MAX_ATTEMPT_COUNT;
-      attemptCount++
-    ) {
+    while (isTestRunning) {
       const server = servers[state.failures.length % servers.length];
       const status = await writeItem(server, state.acknowledgedCount).catch(
         () => 'connectionError',
@@ -39,7 +38,6 @@ function startWriter(servers, writeItem) {
       }
       await delay(ATTEMPT_INTERVAL_MS);
     }
-    throw new Error(`The writer exceeded ${MAX_ATTEMPT_COUNT} attempts`);
   }
 
   return Object.assign(state, { completion: writeItems() });

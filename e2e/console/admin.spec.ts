@@ -11,7 +11,10 @@ import {
   getRail,
   signInToConsole,
 } from '../support/console-app';
-import { addEmployeeWithFix, countFixes } from '../support/employee-factories';
+import {
+  addEmployeeWithFix,
+  listRecentFixes,
+} from '../support/employee-factories';
 import { expect, getConsoleUrl, test } from '../support/fixtures';
 import { openPhoneApp } from '../support/phone-app';
 import { reportPositions } from '../support/tracker-factories';
@@ -114,12 +117,12 @@ test("acceptance check 11: completing an employee's deletion request removes the
   await submitDialog(employeePage, 'Send request');
   const row = page.getByRole('row', { name: 'Jonas Weber' });
   await expect(row).toContainText(/Pending.*30 days left/);
-  expect(await countFixes(company, employee)).toBe(1);
+  expect(await listRecentFixes(company.admin, employee)).toHaveLength(1);
 
   await clickButton(row, 'Delete data');
   await submitDialog(page, 'Delete permanently');
 
-  expect(await countFixes(company, employee)).toBe(0);
+  expect(await listRecentFixes(company.admin, employee)).toHaveLength(0);
   await expect(employeePage.getByText('Your data was deleted')).toBeVisible();
   await employeePage.close();
 });

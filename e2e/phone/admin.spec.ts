@@ -1,5 +1,8 @@
 import { createCompany, generateLogin } from '../support/accounts';
-import { addEmployeeWithFix, countFixes } from '../support/employee-factories';
+import {
+  addEmployeeWithFix,
+  listRecentFixes,
+} from '../support/employee-factories';
 import { expect, test } from '../support/fixtures';
 import { openPhoneApp, signInOnPhone } from '../support/phone-app';
 import { clickButton, submitActivationForm } from '../support/user-actions';
@@ -62,11 +65,11 @@ test("acceptance check 11: a completed deletion request removes the employee's f
   await clickButton(page, /^Deletion requests/);
   const pendingItem = page.getByRole('group', { name: 'Jonas Weber' });
   await expect(pendingItem).toContainText('30 days left');
-  expect(await countFixes(company, employee)).toBe(1);
+  expect(await listRecentFixes(company.admin, employee)).toHaveLength(1);
 
   await clickButton(pendingItem, 'Delete data');
   await clickButton(page, 'Delete permanently');
 
   await expect(employeePage.getByText('Your data was deleted')).toBeVisible();
-  expect(await countFixes(company, employee)).toBe(0);
+  expect(await listRecentFixes(company.admin, employee)).toHaveLength(0);
 });

@@ -1,15 +1,9 @@
 import { createCompany } from '../support/accounts';
+import { listRecentFixes } from '../support/employee-factories';
 import { expect, test } from '../support/fixtures';
 import { setPhoneOnline, signInOnPhone } from '../support/phone-app';
 
 const MINUTE_MS = 60_000;
-
-function getRecentRange() {
-  return {
-    from: new Date(Date.now() - 60 * MINUTE_MS).toISOString(),
-    to: new Date(Date.now() + 60 * MINUTE_MS).toISOString(),
-  };
-}
 
 test('acceptance check 6: a 10-minute walk on an offline shift reaches the manager in order', async ({
   page,
@@ -42,10 +36,7 @@ test('acceptance check 6: a 10-minute walk on an offline shift reaches the manag
   await expect(page.getByText('All positions uploaded')).toBeVisible();
 
   // The walk leads north, so latitude gives the order of recording.
-  const { fixes } = await manager.api.get(
-    `/units/${employee.user.unitId}/fixes`,
-    getRecentRange(),
-  );
+  const fixes = await listRecentFixes(manager, employee);
   const latitudes = fixes.map(fix => fix.lat);
   expect(new Set(latitudes).size).toBe(11);
   expect(latitudes).toEqual(

@@ -1,6 +1,6 @@
 const MINUTES_PER_DAY = 24 * 60;
 
-const getPastTime = minuteCount =>
+const getTimeMinutesAgo = minuteCount =>
   new Date(Date.now() - minuteCount * 60_000).toISOString();
 
 export async function addEmployeeWithFix(
@@ -10,8 +10,8 @@ export async function addEmployeeWithFix(
   const employee = await company.addEmployee('Jonas Weber');
   const ageMinutes = ageDays * MINUTES_PER_DAY;
   await employee.api.put(`/shifts/${crypto.randomUUID()}`, {
-    startedAt: getPastTime(ageMinutes + 30),
-    endedAt: getPastTime(ageMinutes + 10),
+    startedAt: getTimeMinutesAgo(ageMinutes + 30),
+    endedAt: getTimeMinutesAgo(ageMinutes + 10),
   });
   await employee.api.post('/fixes', {
     fixes: [
@@ -19,18 +19,18 @@ export async function addEmployeeWithFix(
         lat: 52.05,
         lon: 7.35,
         accuracyM,
-        recordedAt: getPastTime(ageMinutes + 20),
+        recordedAt: getTimeMinutesAgo(ageMinutes + 20),
       },
     ],
   });
   return employee;
 }
 
-/** Counts the employee's fixes of the last hour. */
-export async function countFixes(company, employee) {
-  const { fixes } = await company.admin.api.get(
+/** Returns the employee's fixes within an hour of now, as `viewer` receives them. */
+export async function listRecentFixes(viewer, employee) {
+  const { fixes } = await viewer.api.get(
     `/units/${employee.user.unitId}/fixes`,
-    { from: getPastTime(60), to: getPastTime(0) },
+    { from: getTimeMinutesAgo(60), to: getTimeMinutesAgo(-60) },
   );
-  return fixes.length;
+  return fixes;
 }

@@ -26,6 +26,8 @@ const sharedOptions = {
 module.exports = {
   // The first test of a file also pays for transforming lazily loaded modules.
   testTimeout: 60_000,
+  // On two cores, the default would leave one idle.
+  maxWorkers: 2,
   projects: [
     {
       ...sharedOptions,

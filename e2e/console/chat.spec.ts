@@ -1,6 +1,10 @@
 import { createCompany } from '../support/accounts';
 import { startChatClient } from '../support/chat-client';
-import { getRail, signInToConsole } from '../support/console-app';
+import {
+  chooseAccountMenuItem,
+  getRail,
+  signInToConsole,
+} from '../support/console-app';
 import { expect, test } from '../support/fixtures';
 import { clickButton, submitDialog } from '../support/user-actions';
 
@@ -119,4 +123,14 @@ test('sends a group message to each chosen person', async ({ page }) => {
   await expect(
     page.getByRole('option', { name: 'The depot closes at four' }),
   ).toHaveCount(2);
+});
+
+test('signs out with a draft only after a confirmation', async ({ page }) => {
+  await signInToConsole(page, company.admin, conversationPath);
+  await getComposer(page).fill('Call the office');
+
+  await chooseAccountMenuItem(page, 'Sign out');
+  await submitDialog(page, 'Sign out');
+
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { draftChanged } from '@crewlight/client-core/chat/outbox-slice';
 import { screen } from '@testing-library/react-native';
 import { openSettings } from '../support/open-settings';
 import { PASSWORD } from '../support/test-api';
@@ -113,4 +114,15 @@ it('warns of queued fixes before signing out', async () => {
   expect(
     await screen.findByText('1 position is not uploaded yet'),
   ).toBeOnTheScreen();
+});
+
+it('warns of a chat draft before signing out', async () => {
+  const { phone } = await openSettings('employee');
+  phone.runtime.store.dispatch(
+    draftChanged({ recipientId: 'manager', text: 'Running late' }),
+  );
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/unsent message or draft/)).toBeOnTheScreen();
 });

@@ -73,3 +73,10 @@ export function selectConversationWithPeer(
     ({ peer }) => peer.userId === peerId,
   );
 }
+
+export function selectHasUnsentText({ outbox }: SharedState): boolean {
+  return (
+    outbox.messages.length > 0 ||
+    Object.values(outbox.drafts).some(draft => draft.trim() !== '')
+  );
+}

@@ -1,6 +1,8 @@
+import { selectHasUnsentText } from '@crewlight/client-core/chat/conversation-selectors';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
+import MessageCircleWarning from 'lucide-react-native/icons/message-circle-warning';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/display/RowGroup';
 import { Notice } from '../../components/feedback/Notice';
@@ -15,6 +17,7 @@ export function SignOutGroup() {
   const { sessionService } = useRuntime();
   const { state, queuedFixCount } = useSharingSnapshot();
   const isRememberEnabled = useAppSelector(selectIsRememberEnabled);
+  const hasUnsentText = useAppSelector(selectHasUnsentText);
   return (
     <RowGroup>
       <ConfirmedRow
@@ -35,6 +38,13 @@ export function SignOutGroup() {
             tone="warning"
             title={t('settings.signOut.queuedFixes', { count: queuedFixCount })}
             message={t('settings.signOut.queuedFixesHint')}
+          />
+        )}
+        {hasUnsentText && (
+          <Notice
+            icon={MessageCircleWarning}
+            tone="warning"
+            message={t('settings.signOut.unsentText')}
           />
         )}
         {isRememberEnabled && (

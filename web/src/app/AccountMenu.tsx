@@ -4,6 +4,7 @@ import { preferencesChanged } from '@crewlight/client-core/settings/preferences-
 import { ActionIcon, Box, Menu, Text } from '@mantine/core';
 import { LogOut, Moon, Sun } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
+import { SignOutDialog } from '../auth/SignOutDialog';
 import { useSignOut } from '../auth/use-sign-out';
 import { Avatar } from '../components/Avatar';
 import { useConsoleDispatch } from '../store/hooks';
@@ -44,10 +45,14 @@ export function AccountMenu() {
         >
           {t(`webConsole.account.switchTheme.${otherTheme}`)}
         </Menu.Item>
-        <Menu.Item leftSection={<LogOut size={16} />} onClick={signOut}>
+        <Menu.Item
+          leftSection={<LogOut size={16} />}
+          onClick={signOut.requestSignOut}
+        >
           {t('settings.signOut.action')}
         </Menu.Item>
       </Menu.Dropdown>
+      {signOut.isDialogOpen && <SignOutDialog onClose={signOut.closeDialog} />}
     </Menu>
   );
 }

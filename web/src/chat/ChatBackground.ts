@@ -1,15 +1,8 @@
 import { startChatSync } from '@crewlight/client-core/chat/chat-sync';
+import { selectHasUnsentText } from '@crewlight/client-core/chat/conversation-selectors';
 import { useWindowEvent } from '@mantine/hooks';
 import { useEffect } from 'react';
 import { useConsoleDispatch, useConsoleSelector } from '../store/hooks';
-import type { ConsoleState } from '../store/root-reducer';
-
-function selectHasUnsentText({ outbox }: ConsoleState): boolean {
-  return (
-    outbox.messages.length > 0 ||
-    Object.values(outbox.drafts).some(draft => draft.trim() !== '')
-  );
-}
 
 /** Keeps the conversations current on every page. */
 export function ChatBackground() {

@@ -3,6 +3,7 @@ import { useSession } from '@crewlight/client-core/session/session-context';
 import { Button } from '@mantine/core';
 import { LockKeyhole, LogOut, UserRound } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
+import { SignOutDialog } from '../auth/SignOutDialog';
 import { useSignOut } from '../auth/use-sign-out';
 import { SettingsRow, SettingsSection } from '../components/SettingsSection';
 import { useUrlDialog } from '../hooks/use-url-dialog';
@@ -26,7 +27,7 @@ export function GeneralPage() {
           <Button
             variant="default"
             leftSection={<LogOut size={16} />}
-            onClick={signOut}
+            onClick={signOut.requestSignOut}
           >
             {t('settings.signOut.action')}
           </Button>
@@ -44,6 +45,7 @@ export function GeneralPage() {
       </SettingsSection>
       <AppearanceSection />
       {dialogName === 'password' && <PasswordDialog onClose={closeDialog} />}
+      {signOut.isDialogOpen && <SignOutDialog onClose={signOut.closeDialog} />}
     </>
   );
 }

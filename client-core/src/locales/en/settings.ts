@@ -28,6 +28,7 @@ export const settings = {
       'Your shift will end and location sharing will stop. Company data saved on this phone will be removed.',
     credentialsKept:
       'Your login and password stay saved. On a shared phone, turn off Remember me first.',
+    unsentText: 'You have an unsent message or draft. Signing out deletes it.',
     queuedFixes_one: '{{count, number}} position is not uploaded yet',
     queuedFixes_other: '{{count, number}} positions are not uploaded yet',
     queuedFixesHint:

@@ -22,6 +22,8 @@ export const settings = {
       'Tu turno terminará y dejarás de compartir tu ubicación. Se borrarán los datos de la empresa guardados en este teléfono.',
     credentialsKept:
       'Tu usuario y tu contraseña seguirán guardados. Si el teléfono es compartido, desactiva antes «Recordarme».',
+    unsentText:
+      'Tienes un mensaje sin enviar o un borrador. Se eliminará al cerrar sesión.',
     queuedFixes_one: 'Falta enviar {{count, number}} posición',
     queuedFixes_many: 'Falta enviar {{count, number}} de posiciones',
     queuedFixes_other: 'Falta enviar {{count, number}} posiciones',

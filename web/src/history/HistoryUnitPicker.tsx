@@ -16,7 +16,8 @@ export function HistoryUnitPicker({
   const { t } = useTranslation();
   const unit = useSelectedUnit(unitId);
   const listQuery = useUnitCountQuery();
-  if (listQuery.data === undefined && listQuery.isFetching) {
+  // UnitPicker repeats a failed request when it mounts, so it stays mounted after an error.
+  if (listQuery.data === undefined && !listQuery.error) {
     return <Skeleton height={56} />;
   }
   return (

@@ -1,4 +1,5 @@
 import {
+  getSpeedAxisMaxKmh,
   getSpeedPath,
   getTimeTicks,
 } from '../src/history/playback/chart-geometry';
@@ -35,3 +36,15 @@ it('draws each speed of a leg in the middle of its interval', () => {
     'M0.000 100.0L10.000 50.0L30.000 0.0L40.000 100.0',
   );
 });
+
+it.each([
+  ['kilometers', 60],
+  ['miles', 64.37],
+])(
+  'rounds a peak of 50 km/h up to a step of 20 %s per hour',
+  (distanceUnit, expectedKmh) => {
+    const track = { periods: [{ type: 'leg', speedsKmh: [30, 50] }] };
+
+    expect(getSpeedAxisMaxKmh(track, distanceUnit)).toBeCloseTo(expectedKmh);
+  },
+);

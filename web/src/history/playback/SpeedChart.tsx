@@ -8,6 +8,7 @@ import { useSession } from '@crewlight/client-core/session/session-context';
 import { useElementSize } from '@mantine/hooks';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePreferences } from '../../store/hooks';
 import { getColorVariable } from '../../theme/css-variables';
 import {
   getSpeedAxisMaxKmh,
@@ -67,7 +68,8 @@ export const SpeedChart = memo(function SpeedChart({
   const { formatTime, formatShortDate, getSpeedQuantity } = useFormatters();
   const { timeZone } = useSession().company;
   const { ref, width } = useElementSize();
-  const maxSpeedKmh = getSpeedAxisMaxKmh(track);
+  const { distanceUnit } = usePreferences();
+  const maxSpeedKmh = getSpeedAxisMaxKmh(track, distanceUnit);
   const speedPath = getSpeedPath(track, maxSpeedKmh);
   const ticks = getTimeTicks(track, width / MIN_TICK_SPACING_PX, timeZone);
 

@@ -1,11 +1,19 @@
 import { MINUTE_MS } from '@crewlight/client-core/format/durations';
+import {
+  METERS_PER_MILE,
+  type DistanceUnit,
+} from '@crewlight/client-core/format/quantity-formatters';
 import type {
   DecodedTrack,
   LegPeriod,
 } from '@crewlight/client-core/history/decoded-track';
 import moment from 'moment-timezone';
 
-const SPEED_AXIS_STEP_KMH = 20;
+/** 20 km/h or 20 mph, so that the axis has round labels. */
+const SPEED_AXIS_STEPS_KMH: Record<DistanceUnit, number> = {
+  kilometers: 20,
+  miles: (20 * METERS_PER_MILE) / 1_000,
+};
 const DAY_MINUTES = 24 * 60;
 const MAX_TICK_STEP_MINUTES = 14 * DAY_MINUTES;
 const TICK_STEPS_MINUTES = [
@@ -40,11 +48,15 @@ function getLegs(track: DecodedTrack): LegPeriod[] {
   return track.periods.filter(period => period.type === 'leg');
 }
 
-export function getSpeedAxisMaxKmh(track: DecodedTrack): number {
+export function getSpeedAxisMaxKmh(
+  track: DecodedTrack,
+  distanceUnit: DistanceUnit,
+): number {
+  const stepKmh = SPEED_AXIS_STEPS_KMH[distanceUnit];
   const peakKmh = getLegs(track)
     .flatMap(leg => leg.speedsKmh)
     .reduce((first, second) => Math.max(first, second), 1);
-  return Math.ceil(peakKmh / SPEED_AXIS_STEP_KMH) * SPEED_AXIS_STEP_KMH;
+  return Math.ceil(peakKmh / stepKmh) * stepKmh;
 }
 
 /** Returns an SVG path in a 100 by 100 box, with one subpath per leg that starts and ends at speed 0. */

@@ -14,7 +14,7 @@ import { QueryView } from '../components/QueryView';
 import { SearchInput } from '../components/SearchInput';
 import { VirtualListbox } from '../components/VirtualListbox';
 import { useUrlDialog } from '../hooks/use-url-dialog';
-import { useUrlText } from '../hooks/use-url-text';
+import { useUrlSearch } from '../hooks/use-url-search';
 import { getConversationPath, type ChatDialogName } from './chat-route';
 import { ConversationRow } from './ConversationRow';
 import { NoPeopleState } from './NoPeopleState';
@@ -31,7 +31,7 @@ export function ConversationListPanel({
   const navigate = useNavigate();
   const { search } = useLocation();
   const { openDialog } = useUrlDialog<ChatDialogName>();
-  const [searchText, setSearchText] = useUrlText('search');
+  const [searchText, setSearchText] = useUrlSearch();
   const query = useConversations(searchText);
   const unreadTotal = useUnreadTotal();
   const unreadText =

@@ -14,7 +14,7 @@ import { ListPanel } from '../components/ListPanel';
 import { QueryView } from '../components/QueryView';
 import { SearchInput } from '../components/SearchInput';
 import { VirtualListbox } from '../components/VirtualListbox';
-import { useUrlText } from '../hooks/use-url-text';
+import { useUrlSearch } from '../hooks/use-url-search';
 import { GeofenceRow } from './GeofenceRow';
 import { useGeofenceParams } from './use-geofence-params';
 
@@ -60,7 +60,7 @@ export function GeofenceListPanel() {
   const { t } = useTranslation();
   const { company } = useSession();
   const { openEditor } = useGeofenceParams();
-  const [searchText, setSearchText] = useUrlText('search');
+  const [searchText, setSearchText] = useUrlSearch();
   const query = useListGeofencesQuery();
   const count = query.data?.length;
 

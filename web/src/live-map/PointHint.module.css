@@ -1,6 +1,6 @@
 .hint {
   position: absolute;
-  bottom: 44px;
+  bottom: 34px;
   left: var(--mantine-spacing-lg);
   padding: 3px 10px;
   border-radius: 999px;

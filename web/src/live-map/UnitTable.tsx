@@ -3,29 +3,43 @@ import { formatCoordinates } from '@crewlight/client-core/format/text';
 import type { UnitFilter } from '@crewlight/client-core/units/unit-filter';
 import { selectFilteredUnits } from '@crewlight/client-core/units/unit-selectors';
 import { useUnitAddress } from '@crewlight/client-core/units/use-unit-description';
-import { Stack } from '@mantine/core';
+import { Box, Group, Stack, Text } from '@mantine/core';
 import { MapPinOff } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../components/Notice';
+import { createActionColumn } from '../components/table/action-column';
 import { SortableTable } from '../components/table/SortableTable';
 import type { TableColumn } from '../components/table/table-columns';
-import { TwoLineText } from '../components/TwoLineText';
 import { useConsoleSelector } from '../store/hooks';
-import { UnitSummary } from '../units/UnitSummary';
+import { UnitAvatar } from '../units/UnitAvatar';
 import { UnitShortcuts } from './UnitShortcuts';
+
+/** The unit list beside the table has the status, and a tablet has no room for the avatar. */
+function UnitCell({ unit }: { unit: Unit }) {
+  return (
+    <Group gap="lg" wrap="nowrap" miw="5rem">
+      <Box visibleFrom="md">
+        <UnitAvatar unit={unit} size={36} />
+      </Box>
+      <Text inherit fw={600} style={{ overflowWrap: 'anywhere' }}>
+        {unit.name}
+      </Text>
+    </Group>
+  );
+}
 
 function PositionCell({ unit }: { unit: Unit }) {
   const { t } = useTranslation();
   const address = useUnitAddress(unit);
   return (
-    <TwoLineText
-      title={address}
-      subtitle={
-        unit.lastFix
+    <>
+      {address}
+      <Text size="xs" c="dimmed">
+        {unit.lastFix
           ? formatCoordinates(unit.lastFix)
-          : t('units.noPosition.title')
-      }
-    />
+          : t('units.noPosition.title')}
+      </Text>
+    </>
   );
 }
 
@@ -38,26 +52,22 @@ interface UnitTableProps {
 export function UnitTable({ filter, onRetry }: UnitTableProps) {
   const { t } = useTranslation();
   const units = useConsoleSelector(state => selectFilteredUnits(state, filter));
-  const headers = t('webConsole.liveMap.column', { returnObjects: true });
+
   const columns: TableColumn<Unit>[] = [
     {
       id: 'name',
-      header: headers.name,
-      renderCell: unit => <UnitSummary unit={unit} />,
+      header: t('admin.name'),
+      width: '34%',
+      renderCell: unit => <UnitCell unit={unit} />,
       getSortValue: unit => unit.name,
     },
     {
       id: 'position',
-      header: headers.position,
+      header: t('webConsole.liveMap.lastPosition'),
       renderCell: unit => <PositionCell unit={unit} />,
       getSortValue: unit => unit.lastFix && Date.parse(unit.lastFix.recordedAt),
     },
-    {
-      id: 'actions',
-      header: headers.actions,
-      isHeaderHidden: true,
-      renderCell: unit => <UnitShortcuts unit={unit} />,
-    },
+    createActionColumn(t, unit => <UnitShortcuts unit={unit} />),
   ];
 
   return (

@@ -2,11 +2,11 @@ import type { UnitFilter } from '@crewlight/client-core/units/unit-filter';
 import { UNIT_STATUSES } from '@crewlight/client-core/units/unit-status';
 import { useMemo } from 'react';
 import { useUrlParams } from '../hooks/use-url-params';
-import { useUrlText } from '../hooks/use-url-text';
+import { useUrlSearch } from '../hooks/use-url-search';
 
 export function useUrlUnitFilter() {
   const [params, updateParams] = useUrlParams();
-  const [query, setQuery] = useUrlText('search');
+  const [query, setQuery] = useUrlSearch();
   const statusParam = params.get('status') ?? '';
   const teamId = params.get('team') || null;
   const filter = useMemo<UnitFilter>(

@@ -63,7 +63,7 @@ function ReportFrame({ reportName }: { reportName: ReportName }) {
             onChange={params.setRange}
           />
         </Box>
-        <Group gap="sm" flex="1 1 26rem" wrap="nowrap">
+        <Group gap="sm" flex="1 1 26rem" miw={0} wrap="nowrap">
           <TeamPicker value={params.teamId} onChange={params.setTeamId} />
           <UnitFilterSelect
             flex={1}

@@ -13,14 +13,14 @@ import { NoMatchesState } from '../components/table/NoMatchesState';
 import { SearchToolbar } from '../components/table/SearchToolbar';
 import { TableSkeleton } from '../components/table/TableSkeleton';
 import { useUrlDialog } from '../hooks/use-url-dialog';
-import { useUrlText } from '../hooks/use-url-text';
+import { useUrlSearch } from '../hooks/use-url-search';
 import { DeleteTeamDialog } from './DeleteTeamDialog';
 import { TeamDialog } from './TeamDialog';
 import { TeamTable } from './TeamTable';
 
 export function TeamsPage() {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useUrlText('search');
+  const [searchText, setSearchText] = useUrlSearch();
   const { dialogName, recordId, openDialog, closeDialog } = useUrlDialog<
     'newTeam' | 'editTeam' | 'deleteTeam'
   >();

@@ -1,6 +1,6 @@
 export const reports = {
   title: 'Reports',
-  timeZone: '{{timeZone}} time',
+  timeZone: 'Time zone: {{timeZone}}',
   total: 'Total',
   view: { label: 'Group rows', unitTotals: 'By unit' },
   openHistory: 'Open history',

@@ -5,6 +5,7 @@ export const webConsole = {
   offline: 'Connection lost, reconnecting. Last update: {{time}}',
   rail: { label: 'Sections', map: 'Map', history: 'History', admin: 'Admin' },
   adminTab: { deletion: 'Deletion requests', audit: 'Audit log' },
+  removedUnitsFilter: 'Removed',
   account: {
     label: 'Account: {{name}}',
     switchTheme: { dark: 'Use dark theme', light: 'Use light theme' },
@@ -67,7 +68,7 @@ export const webConsole = {
     pointHint: 'Right-click a place to send a task',
     pointTouchHint: 'Hold a place to send a task',
     mapFailed: 'The map is unavailable, so your units are shown as a table.',
-    column: { name: 'Name', position: 'Last position', actions: 'Actions' },
+    lastPosition: 'Last position',
   },
   history: {
     ownTitle: 'My history',

@@ -1,6 +1,6 @@
 export const reports = {
   title: 'Informes',
-  timeZone: 'Hora de {{timeZone}}',
+  timeZone: 'Zona horaria: {{timeZone}}',
   total: 'Total',
   view: { label: 'Agrupar filas', unitTotals: 'Por unidad' },
   openHistory: 'Abrir historial',

@@ -11,6 +11,7 @@ export const webConsole = {
     admin: 'Admin',
   },
   adminTab: { deletion: 'Eliminación', audit: 'Auditoría' },
+  removedUnitsFilter: 'Retiradas',
   account: {
     label: 'Cuenta: {{name}}',
     switchTheme: { dark: 'Usar tema oscuro', light: 'Usar tema claro' },
@@ -79,11 +80,7 @@ export const webConsole = {
     pointTouchHint: 'Mantén pulsado un lugar para enviar una tarea',
     mapFailed:
       'El mapa no está disponible; tus unidades se muestran en una tabla.',
-    column: {
-      name: 'Nombre',
-      position: 'Última posición',
-      actions: 'Acciones',
-    },
+    lastPosition: 'Última posición',
   },
   history: {
     ownTitle: 'Mi historial',

@@ -5,6 +5,7 @@ export const webConsole = {
   offline: 'Связь потеряна, подключаемся. Последнее обновление: {{time}}',
   rail: { label: 'Разделы', map: 'Карта', history: 'История', admin: 'Админ' },
   adminTab: { deletion: 'Удаление', audit: 'Журнал' },
+  removedUnitsFilter: 'В архиве',
   account: {
     label: 'Аккаунт: {{name}}',
     switchTheme: { dark: 'Тёмная тема', light: 'Светлая тема' },
@@ -73,11 +74,7 @@ export const webConsole = {
     pointHint: 'Правый щелчок — задача в этой точке',
     pointTouchHint: 'Удерживайте точку, чтобы отправить задачу',
     mapFailed: 'Карта недоступна, поэтому объекты показаны в таблице.',
-    column: {
-      name: 'Объект',
-      position: 'Последняя точка',
-      actions: 'Действия',
-    },
+    lastPosition: 'Последняя точка',
   },
   history: {
     ownTitle: 'Моя история',

@@ -16,13 +16,13 @@ import { SortableTable } from '../../components/table/SortableTable';
 import type { TableColumn } from '../../components/table/table-columns';
 import { TableSkeleton } from '../../components/table/TableSkeleton';
 import { useUrlDialog } from '../../hooks/use-url-dialog';
-import { useUrlText } from '../../hooks/use-url-text';
+import { useUrlSearch } from '../../hooks/use-url-search';
 import { AddButton } from '../units/AddButton';
 import { DriverDialog } from './DriverDialog';
 
 export function DriversPage() {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useUrlText('search');
+  const [searchText, setSearchText] = useUrlSearch();
   const { dialogName, recordId, openDialog, closeDialog } =
     useUrlDialog<'driver'>();
   const query = useListUnitsQuery();

@@ -15,7 +15,7 @@ import { SearchToolbar } from '../../components/table/SearchToolbar';
 import { SortableTable } from '../../components/table/SortableTable';
 import type { TableColumn } from '../../components/table/table-columns';
 import { TableSkeleton } from '../../components/table/TableSkeleton';
-import { useUrlText } from '../../hooks/use-url-text';
+import { useUrlSearch } from '../../hooks/use-url-search';
 import { AddButton } from '../units/AddButton';
 import { UserDialogs } from './UserDialogs';
 import { UserMenu } from './UserMenu';
@@ -36,7 +36,7 @@ function StateCell({ user: { state } }: { user: User }) {
 export function UsersPage() {
   const { t } = useTranslation();
   const ownUserId = useSession().user.id;
-  const [searchText, setSearchText] = useUrlText('search');
+  const [searchText, setSearchText] = useUrlSearch();
   const query = useListUsersQuery();
   const users = searchUsers(query.data ?? [], searchText);
   const getRoleLabel = ({ role }: User) => t(`common.role.${role}`);

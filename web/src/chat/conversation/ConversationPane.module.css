@@ -26,12 +26,6 @@
   color: var(--color-text-primary);
 }
 
-.composerInput::placeholder {
-  overflow: hidden;
-  text-overflow: ellipsis;
-  white-space: nowrap;
-}
-
 .taskPanel {
   flex: none;
   width: 20rem;

@@ -58,7 +58,7 @@ export function SortableTable<Row>({
       >
         <Table
           aria-label={label}
-          miw={640}
+
           highlightOnHover
           highlightOnHoverColor="var(--color-surface)"
         >

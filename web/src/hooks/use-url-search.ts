@@ -5,15 +5,15 @@ import { useUrlParams } from './use-url-params';
 const URL_WRITE_DELAY_MS = 250;
 
 /**
- * Keeps an input's text in the query parameter `name`. The text changes at once
+ * Keeps a search box's text in the `search` query parameter. The text changes at once
  * and the URL follows, because navigation is asynchronous and rate-limited.
  */
-export function useUrlText(name: string) {
+export function useUrlSearch() {
   const [params, updateParams] = useUrlParams();
-  const urlText = params.get(name) ?? '';
+  const urlText = params.get('search') ?? '';
   const [draft, setDraft] = useState<string | null>(null);
   const writeUrl = useDebouncedCallback(
-    (text: string) => updateParams({ [name]: text }),
+    (search: string) => updateParams({ search, page: null }),
     URL_WRITE_DELAY_MS,
   );
 

@@ -66,7 +66,7 @@ defineScenes(phoneClientWithoutMap, 'ines.vogel', [
     'add-basic-phone': [...ADMIN, 'Add a basic phone'],
     'manage-unit-consent-pending': manageUnit('Yusuf Aydin'),
     'manage-vehicle': MANAGE_VEHICLE,
-    'driver-picker': [...MANAGE_VEHICLE, 'Choose someone else'],
+    'driver-picker': [...MANAGE_VEHICLE, 'Change driver'],
     rename: [...MANAGE_UNIT, 'Rename'],
     'remove-unit-sheet': [...MANAGE_UNIT, 'Remove unit'],
     'new-team': [...ADMIN, 'Teams', 'New team'],

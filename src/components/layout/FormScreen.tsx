@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Button } from '../buttons/Button';
-import { Divider } from '../display/Divider';
 import { ErrorLine } from '../feedback/ErrorLine';
 import { DiscardGuard } from '../overlays/DiscardGuard';
 import { Screen } from './Screen';
@@ -38,7 +37,6 @@ export function FormScreen<Values extends FieldValues>({
       <ScrollContent contentContainerStyle={styles.fields}>
         {children}
       </ScrollContent>
-      <Divider />
       <ScreenFooter>
         <ErrorLine message={errors.root?.message} />
         <Button

@@ -90,7 +90,7 @@ export function PointPicker({
           {mapContent}
           {value && <PinMarker point={value} label={t('map.picker.pin')} />}
         </MapCanvas>
-        <ScreenFooter style={styles.panel}>
+        <ScreenFooter hasDivider={false} style={styles.panel}>
           <Text role="heading" variant="title" numberOfLines={1}>
             {title}
           </Text>

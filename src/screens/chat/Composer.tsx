@@ -33,7 +33,7 @@ export function Composer({ recipientId, placeholder }: ComposerProps) {
   const isDisabled = disabledReason !== null;
   const isReady = text.trim() !== '' && !errorMessage && !isDisabled;
   return (
-    <ScreenFooter style={styles.footer}>
+    <ScreenFooter hasDivider={false} style={styles.footer}>
       {disabledMessage ? (
         <Notice
           icon={disabledReason === 'disconnected' ? CloudOff : UserX}

@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { Chip } from '../../components/buttons/Chip';
 import { ChipRow } from '../../components/buttons/ChipRow';
-import { Divider } from '../../components/display/Divider';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ErrorLine } from '../../components/feedback/ErrorLine';
 import { FormTextField } from '../../components/inputs/FormTextField';
@@ -86,7 +85,6 @@ export function GroupMessageScreen({
           )}
         </ChipRow>
       </UnitChoiceList>
-      <Divider />
       <ScreenFooter>
         <FormTextField
           control={form.control}

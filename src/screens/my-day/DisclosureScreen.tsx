@@ -10,7 +10,6 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { Card } from '../../components/display/Card';
 import { CrewlightMark } from '../../components/display/CrewlightMark';
-import { Divider } from '../../components/display/Divider';
 import { IconCircle } from '../../components/display/IconCircle';
 import { Text } from '../../components/display/Text';
 import { Screen } from '../../components/layout/Screen';
@@ -74,7 +73,6 @@ export function DisclosureScreen() {
         ))}
         {!isNoticeUpdate && noticeCard}
       </ScrollContent>
-      <Divider />
       <ScreenFooter style={styles.footer}>
         {permissions?.location === 'undetermined' && (
           <Text variant="caption" color="textSecondary" align="center">

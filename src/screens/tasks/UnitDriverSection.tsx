@@ -44,9 +44,7 @@ function VehicleDriver({ unit: { id, name, driver } }: { unit: Unit }) {
           />
         )}
         <Row
-          title={t(
-            driver ? 'tasks.editor.chooseOtherAssignee' : 'tasks.driver.assign',
-          )}
+          title={t(driver ? 'tasks.driver.replace' : 'tasks.driver.assign')}
           icon={UserPlus}
           isLoading={isSaving}
           onPress={() => setOpenOverlay('picker')}

@@ -11,7 +11,6 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
-import { Divider } from '../../components/display/Divider';
 import { ErrorLine } from '../../components/feedback/ErrorLine';
 import { FormTextField } from '../../components/inputs/FormTextField';
 import { Screen } from '../../components/layout/Screen';
@@ -82,7 +81,6 @@ export function TeamEditorScreen({
           />
         }
       />
-      <Divider />
       <ScreenFooter>
         <ErrorLine message={errors.root?.message} />
         <Button

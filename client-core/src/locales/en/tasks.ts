@@ -121,6 +121,7 @@ export const tasks = {
     assign: 'Assign a driver',
     change: 'Change',
     choose: 'Choose a driver',
+    replace: 'Change driver',
     unassign: 'Unassign driver',
     since: 'Driver {{since}}',
     period: '{{start}} – {{end}}',

@@ -126,6 +126,7 @@ export const tasks = {
     assign: 'Asignar conductor',
     change: 'Cambiar',
     choose: 'Elige un conductor',
+    replace: 'Cambiar conductor',
     unassign: 'Quitar conductor',
     since: 'Lo conduce {{since}}',
     period: '{{start}} – {{end}}',

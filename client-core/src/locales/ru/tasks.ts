@@ -128,6 +128,7 @@ export const tasks = {
     assign: 'Назначить водителя',
     change: 'Сменить',
     choose: 'Выберите водителя',
+    replace: 'Сменить водителя',
     unassign: 'Снять водителя',
     since: 'Водитель {{since}}',
     period: '{{start}} – {{end}}',

@@ -8,7 +8,6 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
-import { Divider } from '../../../components/display/Divider';
 import { IconCircle } from '../../../components/display/IconCircle';
 import { Row } from '../../../components/display/Row';
 import { RowGroup } from '../../../components/display/RowGroup';
@@ -64,7 +63,6 @@ export function InvitationCodeScreen({
           />
         </RowGroup>
       </ScrollContent>
-      <Divider />
       <ScreenFooter style={styles.footer}>
         <Button
           label={t('admin.code.share')}

@@ -26,9 +26,9 @@ defineScenes(phoneClient, 'marta.roth', [
   { name: 'map', emptyPath: /^\/units$/ },
   ...toScrolledScenes({ 'unit-detail-vehicle': openUnit('Van 05') }),
   ...toStaticScenes({
-    'map-sheet': [openCluster],
-    'map-unmapped-sheet': [/^Not on map/],
-    'map-no-matches': [typeText('Search by name', 'Zebedee')],
+    'map-sheet': ['Map', openCluster],
+    'map-unmapped-sheet': ['Map', /^Not on map/],
+    'map-no-matches': ['Map', typeText('Search by name', 'Zebedee')],
   }),
   {
     name: 'unit-detail',

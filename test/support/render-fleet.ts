@@ -1,4 +1,8 @@
-import type { Role, Unit } from '@crewlight/client-core/api/generated-api';
+import {
+  api as queryApi,
+  type Role,
+  type Unit,
+} from '@crewlight/client-core/api/generated-api';
 import { selectSocketState } from '@crewlight/client-core/realtime/connection-slice';
 import { selectUnitListQuery } from '@crewlight/client-core/units/unit-selectors';
 import { waitFor } from '@testing-library/react-native';
@@ -28,9 +32,14 @@ export async function renderFleet(
   await phone.signIn(addUser(api, role));
   await phone.render();
   await waitFor(() => {
-    const state = phone.runtime.store.getState();
+    const { store } = phone.runtime;
+    const state = store.getState();
     expect(selectSocketState(state)).toBe('connected');
     expect(selectUnitListQuery(state).isLoading).toBe(false);
+    // Connecting refetches the units, but only once every other query has settled.
+    expect(store.dispatch(queryApi.util.getRunningQueriesThunk())).toHaveLength(
+      0,
+    );
   });
   return {
     api,

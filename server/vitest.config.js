@@ -5,7 +5,7 @@ export default defineConfig({
     include: ['test/**/*.test.ts'],
     globalSetup: 'test/support/global-setup.ts',
     // Enough to keep two cores busy, and few enough for PostgreSQL's default of 100 connections.
-    maxWorkers: 3,
+    maxWorkers: 4,
     // Each file has its own database and server, so workers can reuse loaded modules.
     isolate: false,
     testTimeout: 60_000,

@@ -136,3 +136,13 @@ describe('states', () => {
     await expectUnitMarkers(['Van 04, Stopped']);
   });
 });
+
+it('closes the sheet of a point when the search changes', async () => {
+  await renderFleet([buildLocatedUnit({ name: 'Van 04' })]);
+  await pressButton('Van 04, Stopped');
+  await screen.findByText('1 unit here');
+
+  await fillField('Search by name', 'Crane');
+
+  expect(screen.queryByText('1 unit here')).toBeNull();
+});

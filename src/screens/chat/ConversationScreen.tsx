@@ -55,10 +55,11 @@ function ConversationHeader({ peer }: { peer: Contact }) {
   return (
     <ScreenHeader
       title={peer.displayName}
-      subtitle={joinDetails(
-        t(`common.role.${peer.role}`),
-        unit ? describeRecipient(t, unit) : company.name,
-      )}
+      subtitle={
+        unit
+          ? describeRecipient(t, unit)
+          : joinDetails(t(`common.role.${peer.role}`), company.name)
+      }
       leading={<Avatar name={peer.displayName} size={40} />}
       trailing={unitActions}
     />

@@ -7,7 +7,10 @@ import {
   getUnitPoints,
 } from '@crewlight/client-core/map/unit-clusters';
 import { useSharedSelector } from '@crewlight/client-core/store/shared-store';
-import { EMPTY_UNIT_FILTER } from '@crewlight/client-core/units/unit-filter';
+import {
+  EMPTY_UNIT_FILTER,
+  type UnitFilter,
+} from '@crewlight/client-core/units/unit-filter';
 import { selectHasMappedUnits } from '@crewlight/client-core/units/unit-selectors';
 import {
   useFilteredUnitsReader,
@@ -73,6 +76,14 @@ export function MapScreen() {
     [filter, viewport, readUnits, sheetOverlap],
   );
 
+  function handleFilterChange(nextFilter: UnitFilter) {
+    setFilter(nextFilter);
+    // The units near a point were found with the previous filter.
+    if (sheetContent?.type === 'nearPoint') {
+      setSheetContent(null);
+    }
+  }
+
   function fitUnits(units: Unit[], coveredHeight?: number) {
     mapRef.current?.fitPoints(getUnitPoints(units), coveredHeight);
   }
@@ -133,7 +144,7 @@ export function MapScreen() {
       <MapSearchBar
         filter={filter}
         hasUnits={hasUnits}
-        onFilterChange={setFilter}
+        onFilterChange={handleFilterChange}
       />
       {sheetContent && (
         <MapSheet

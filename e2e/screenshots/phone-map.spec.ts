@@ -13,6 +13,7 @@ const openUnit = name => [
   typeText('Search people and vehicles', name),
   name,
 ];
+const openMapTab = page => page.getByRole('tab', { name: 'Map' }).click();
 const openCluster = page =>
   page
     .getByLabel(/^\d+ units$/)
@@ -26,9 +27,9 @@ defineScenes(phoneClient, 'marta.roth', [
   { name: 'map', emptyPath: /^\/units$/ },
   ...toScrolledScenes({ 'unit-detail-vehicle': openUnit('Van 05') }),
   ...toStaticScenes({
-    'map-sheet': ['Map', openCluster],
-    'map-unmapped-sheet': ['Map', /^Not on map/],
-    'map-no-matches': ['Map', typeText('Search by name', 'Zebedee')],
+    'map-sheet': [openMapTab, openCluster],
+    'map-unmapped-sheet': [openMapTab, /^Not on map/],
+    'map-no-matches': [openMapTab, typeText('Search by name', 'Zebedee')],
   }),
   {
     name: 'unit-detail',

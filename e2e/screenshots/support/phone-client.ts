@@ -1,8 +1,8 @@
+import { disableWebGl } from '../../support/browser-features';
 import { PHONE_PAGE_OPTIONS } from '../../support/browser-options';
 import { openPhoneApp, setPhoneOnline } from '../../support/phone-app';
 import { submitSignInForm } from '../../support/user-actions';
 import { waitUntilIdle } from './capture';
-import { disableWebGl } from './map-drawing';
 
 const SMALL_VIEWPORT = { width: 360, height: 740 };
 const LARGE_VIEWPORT = { width: 430, height: 932 };

@@ -17,6 +17,12 @@ defineScenes(consoleClient, 'marta.roth', [
     steps: [clickMap('left')],
     isStatic: true,
   },
+  {
+    name: 'task-due-time',
+    path: '/tasks?task=new',
+    steps: ['Date and time (optional)'],
+    isStatic: true,
+  },
   { name: 'chats', path: '/chats', emptyPath: /conversations/ },
   { name: 'conversation', path: '/chats', steps: ['Jonas Weber'] },
   {
@@ -44,5 +50,17 @@ defineScenes(consoleClient, 'marta.roth', [
     isStatic: true,
   },
   { name: 'report-visits', path: '/reports/visits', emptyPath: /reports/ },
+  {
+    name: 'report-visits-end',
+    path: '/reports/visits',
+    steps: [page => page.getByLabel('Next page').scrollIntoViewIfNeeded()],
+    isStatic: true,
+  },
+  {
+    name: 'report-export',
+    path: '/reports/tasks?view=unitTotals',
+    steps: ['Export'],
+    isStatic: true,
+  },
   { name: 'report-tasks', path: '/reports/tasks', emptyPath: /reports/ },
 ]);

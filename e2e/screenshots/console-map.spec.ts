@@ -39,6 +39,12 @@ defineScenes(consoleClient, 'marta.roth', [
     isStatic: true,
   },
   {
+    name: 'map-unmapped-units',
+    path: '/map',
+    steps: [/^Not on map/],
+    isStatic: true,
+  },
+  {
     name: 'map-vehicle',
     path: '/map?search=Van',
     steps: [selectOption('Van 02')],

@@ -7,6 +7,9 @@ const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const IDLE_DURATION_MS = 150;
 /** MapLibre parses tiles in workers, and the page cannot observe when they finish. */
 const MAP_IDLE_DURATION_MS = 900;
+/** Removing a map terminates its worker, whose requests then never report an end. */
+const MAP_WORKER_URL = /\/geo\/tiles\/|maplibre-gl-worker/;
+const MAP_WORKER_TIMEOUT_MS = 15_000;
 
 /** Per page: the requests in flight, and when one last started or ended. */
 const networkStates = new WeakMap();
@@ -35,6 +38,12 @@ export async function createPage(browser, pageOptions) {
       network.pendingRequests.clear();
     }
     network.pendingRequests.add(request);
+    if (MAP_WORKER_URL.test(request.url())) {
+      setTimeout(
+        () => network.pendingRequests.delete(request),
+        MAP_WORKER_TIMEOUT_MS,
+      ).unref();
+    }
   });
   page.on('requestfinished', request => untrackRequest(page, request));
   page.on('requestfailed', request => untrackRequest(page, request));

@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
+import { disableWebGl } from '../../support/browser-features';
 import { CONSOLE_PAGE_OPTIONS } from '../../support/browser-options';
 import { signInToConsole } from '../../support/console-app';
 import { getConsoleUrl } from '../../support/fixtures';
 import { waitUntilIdle } from './capture';
-import { disableWebGl } from './map-drawing';
 
 const createLayout = (theme, width) => ({
   name: `${theme}-${width}`,

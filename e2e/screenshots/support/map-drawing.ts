@@ -27,9 +27,3 @@ export function drawMaps(page) {
     }
   });
 }
-
-export function disableWebGl(page) {
-  return page.addInitScript(() => {
-    HTMLCanvasElement.prototype.getContext = () => null;
-  });
-}

@@ -1,6 +1,12 @@
 import which from 'which';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first, because it draws no browser window and so runs faster. */
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 const DISABLED_FEATURES = [
   // Each of these starts a renderer process that no test uses, in every context.

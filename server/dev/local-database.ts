@@ -66,7 +66,7 @@ export async function createDatabaseIfMissing(
 export async function createTemporaryDatabase(
   templateName?: string,
 ): Promise<TemporaryDatabase> {
-  const name = `crewlight_temporary_${randomBytes(6).toString('hex')}`;
+  const name = `${templateName ?? 'crewlight_temporary'}_${randomBytes(6).toString('hex')}`;
   const url = getDatabaseUrl(name);
   await createDatabaseIfMissing(url, templateName);
   const connection = await connectDatabase(url, silentLogger);
@@ -86,4 +86,18 @@ export async function createTemporaryDatabase(
       );
     },
   };
+}
+
+/** Drops the remaining copies that `createTemporaryDatabase` made of `templateName`. */
+export function dropDatabaseCopies(templateName: string): Promise<void> {
+  return withMaintenanceDatabase(async database => {
+    const { rows } = await sql<{ datname: string }>`
+      SELECT datname FROM pg_database WHERE starts_with(datname, ${`${templateName}_`})
+    `.execute(database);
+    for (const { datname } of rows) {
+      await sql`DROP DATABASE ${sql.id(datname)} WITH (FORCE)`.execute(
+        database,
+      );
+    }
+  });
 }

@@ -1,4 +1,7 @@
-import { createTemporaryDatabase } from '../../dev/local-database.ts';
+import {
+  createTemporaryDatabase,
+  dropDatabaseCopies,
+} from '../../dev/local-database.ts';
 import { compileEntryPoints } from './entry-points.ts';
 
 /** Migrates one database and compiles the programs for all test files. Returns the teardown. */
@@ -14,6 +17,8 @@ export default async function setUpTestRun(project) {
 
   return async () => {
     await entryPoints.removeFiles();
+    // A file whose tests are all skipped runs no afterAll hook, so its copy remains.
+    await dropDatabaseCopies(template.name);
     await template.drop();
   };
 }

@@ -6,6 +6,7 @@ import {
   selectOption,
   selectRowAction,
 } from './support/console-steps';
+import { corruptAuditLog } from './support/response-states';
 import { defineScenes } from './support/scenes';
 
 /** Answers in place of the server, because a real import would change the other scenes. */
@@ -208,6 +209,12 @@ defineScenes(consoleClient, 'ines.vogel', [
     name: 'account-menu',
     path: '/settings',
     steps: [/^Account:/],
+    isStatic: true,
+  },
+  {
+    name: 'page-error',
+    path: '/admin/users',
+    steps: [corruptAuditLog, 'Audit log'],
     isStatic: true,
   },
   { name: 'not-found', path: '/missing', isStatic: true },

@@ -1,8 +1,19 @@
 import { randomInt } from 'node:crypto';
+import moment from 'moment';
 import { phoneClientWithoutMap } from './support/phone-client';
 import { typeText } from './support/phone-steps';
+import { corruptAuditLog, replaceResponse } from './support/response-states';
 import { defineScenes } from './support/scenes';
 import { toScrolledScenes, toStaticScenes } from './support/phone-scenes';
+
+const addEarlierDriver = replaceResponse('/driver-assignments', [
+  {
+    id: 'earlier-assignment',
+    driverName: 'Lena Hoffmann',
+    startedAt: moment().subtract(40, 'days').toISOString(),
+    endedAt: moment().subtract(9, 'days').toISOString(),
+  },
+]);
 
 const ADMIN = ['Settings', 'Users, units and privacy'];
 const manageUnit = name => [
@@ -67,6 +78,11 @@ defineScenes(phoneClientWithoutMap, 'ines.vogel', [
     'manage-unit-consent-pending': manageUnit('Yusuf Aydin'),
     'manage-vehicle': MANAGE_VEHICLE,
     'driver-picker': [...MANAGE_VEHICLE, 'Change driver'],
+    'earlier-drivers-sheet': [
+      addEarlierDriver,
+      ...MANAGE_VEHICLE,
+      'Earlier drivers',
+    ],
     rename: [...MANAGE_UNIT, 'Rename'],
     'remove-unit-sheet': [...MANAGE_UNIT, 'Remove unit'],
     'new-team': [...ADMIN, 'Teams', 'New team'],
@@ -84,4 +100,10 @@ defineScenes(phoneClientWithoutMap, 'ines.vogel', [
     'retention-sheet': [...ADMIN, 'Keep history'],
     'shorten-retention-sheet': [...ADMIN, 'Keep history', '30 days'],
   }),
+  {
+    name: 'crash',
+    steps: [corruptAuditLog, ...ADMIN, 'Audit log'],
+    isStatic: true,
+    hasPageError: true,
+  },
 ]);

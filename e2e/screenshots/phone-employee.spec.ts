@@ -1,5 +1,9 @@
 import { createApiClient } from '../support/api-client';
-import { phoneClient, phoneClientWithoutMap } from './support/phone-client';
+import {
+  dispatchAction,
+  phoneClient,
+  phoneClientWithoutMap,
+} from './support/phone-client';
 import { simulateShift, startShift } from './support/phone-shift-steps';
 import { createSessionApi, openTask } from './support/phone-steps';
 import { defineScenes } from './support/scenes';
@@ -12,6 +16,18 @@ async function viewAsManager(page) {
     password: process.env.E2E_DEMO_PASSWORD,
   });
   await createApiClient(token).get(`/units/${user.unitId}`);
+}
+
+async function simulateRefusedMessage(page) {
+  const contacts = await (await createSessionApi(page)).get('/contacts');
+  await dispatchAction(page, 'outbox/messageQueued', {
+    id: crypto.randomUUID(),
+    recipientId: contacts.find(contact => contact.displayName === 'Marta Roth')
+      .userId,
+    text: 'I need the key for the boiler room.',
+    queuedAt: new Date().toISOString(),
+    failure: { status: 409, code: 'recipientDeactivated' },
+  });
 }
 
 const DATA_DELETION = ['Settings', 'Delete my data'];
@@ -40,6 +56,16 @@ defineScenes(phoneClientWithoutMap, 'jonas.weber', [
     'employee-settings': ['Settings'],
     'sign-out-on-shift-sheet': [
       simulateShift({ queuedFixCount: 1_240 }),
+      'Settings',
+      'Sign out',
+    ],
+    'conversation-refused-message': [
+      simulateRefusedMessage,
+      'Chats',
+      'Marta Roth',
+    ],
+    'sign-out-unsent-message-sheet': [
+      simulateRefusedMessage,
       'Settings',
       'Sign out',
     ],

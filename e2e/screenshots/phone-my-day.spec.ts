@@ -1,12 +1,29 @@
-import { phoneClient, phoneClientWithoutMap } from './support/phone-client';
+import {
+  dispatchAction,
+  phoneClient,
+  phoneClientWithoutMap,
+} from './support/phone-client';
 import {
   setPermissions,
   simulateEndedShift,
   simulateShift,
   startShift,
 } from './support/phone-shift-steps';
+import { findOpenTask } from './support/phone-steps';
+import { replaceResponse } from './support/response-states';
 import { defineScenes } from './support/scenes';
 import { toScrolledScenes, toStaticScenes } from './support/phone-scenes';
+
+const changeNotice = replaceResponse('/company/tracking-notice', {
+  text: 'From next month, we also use your arrival times to update customers.',
+  version: 99,
+  isAcknowledged: false,
+});
+
+async function simulateCancellation(page) {
+  const { id } = await findOpenTask(page, 'Replace boiler valve');
+  await dispatchAction(page, 'tasks/cancellationReceived', id);
+}
 
 defineScenes(phoneClient, 'jonas.weber', [
   { name: 'my-day', emptyPath: /tasks/ },
@@ -59,6 +76,17 @@ defineScenes(
     'my-day-ended-by-server': [simulateEndedShift('endedByServer')],
     'my-day-clock-changed': [simulateEndedShift('clockChanged')],
     'stop-shift-sheet': [startShift, 'Stop shift'],
+    'disclosure-changed': [
+      startShift,
+      phoneClient.cleanUp,
+      changeNotice,
+      'Start shift',
+    ],
+    'start-refused-toast': [
+      setPermissions({ location: 'denied' }),
+      'Start shift',
+    ],
+    'my-day-task-cancelled': [startShift, simulateCancellation],
   }),
 );
 

@@ -26,7 +26,7 @@ const LAYOUTS = [
   { name: 'light-430', theme: 'light', viewport: LARGE_VIEWPORT, textScale: 1 },
 ];
 
-function dispatchAction(page, type, payload?) {
+export function dispatchAction(page, type, payload?) {
   return page.evaluate(
     action => void window.previewRuntime.store.dispatch(action),
     { type, payload },
@@ -92,7 +92,7 @@ export const phoneClient = {
     await changePreferences(page, { language: 'en' });
     await clearApiCache(page);
     const exitButtons = page.getByRole('button', {
-      name: /^(Back|Clear|Close|Discard|Not now)$/,
+      name: /^(Back|Clear|Close|Discard|Not now|Restart)$/,
     });
     await waitUntilIdle(page);
     while ((await exitButtons.count()) > 0) {

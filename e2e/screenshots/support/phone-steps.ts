@@ -8,7 +8,7 @@ export async function createSessionApi(page) {
   );
 }
 
-async function findOpenTask(page, title) {
+export async function findOpenTask(page, title) {
   const api = await createSessionApi(page);
   const { tasks } = await api.get('/tasks', { filter: 'open' });
   return tasks.find(task => task.title === title);

@@ -68,6 +68,19 @@ export async function interceptReads(page, stateName, scene) {
   );
 }
 
+/** Returns a step that answers the requests for `path` with `json`, until the scene ends. */
+export const replaceResponse = (path, json) => page =>
+  page.route(
+    ({ pathname }) => pathname.endsWith(path),
+    route => route.fulfill({ json }),
+  );
+
+/** No screen can render this event. */
+export const corruptAuditLog = replaceResponse('/audit-events', {
+  events: [null],
+  nextCursor: null,
+});
+
 export function restoreReads(page) {
   return page.unrouteAll({ behavior: 'ignoreErrors' });
 }

@@ -22,6 +22,8 @@ interface Scene {
   isStatic?: boolean;
   /** For a scene that has only some of the states. */
   states?: DataState[];
+  /** True when the steps cause one page error on purpose. */
+  hasPageError?: boolean;
   /** Replaces the client's layouts. */
   layouts?: object[];
 }
@@ -97,11 +99,16 @@ function defineScene(client, login, scene: Scene) {
     await client.applyLayout(page, layouts[0]);
     await client.open(page, scene.path);
     await runSteps(page, scene.steps);
+    if (scene.hasPageError) {
+      await expect.poll(() => pageErrors).toHaveLength(1);
+      pageErrors.pop();
+    }
   });
   test.beforeEach(() => client.applyLayout(page, layouts[0]));
   test.afterEach(() => expect(pageErrors.splice(0)).toEqual([]));
   test.afterAll(async () => {
     page.off('pageerror', recordPageError);
+    await restoreReads(page);
     await client.cleanUp?.(page);
   });
 

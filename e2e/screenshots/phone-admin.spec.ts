@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import moment from 'moment';
-import { phoneClientWithoutMap } from './support/phone-client';
+import { clearApiCache, phoneClientWithoutMap } from './support/phone-client';
 import { typeText } from './support/phone-steps';
 import { corruptAuditLog, replaceResponse } from './support/response-states';
 import { defineScenes } from './support/scenes';
@@ -80,6 +80,7 @@ defineScenes(phoneClientWithoutMap, 'ines.vogel', [
     'driver-picker': [...MANAGE_VEHICLE, 'Change driver'],
     'earlier-drivers-sheet': [
       addEarlierDriver,
+      clearApiCache,
       ...MANAGE_VEHICLE,
       'Earlier drivers',
     ],

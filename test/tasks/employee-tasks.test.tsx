@@ -1,6 +1,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { openConversation, startChatBackend } from '../support/chat-backend';
+import { waitForPendingRequests } from '../support/pending-requests';
 import { addUser } from '../support/test-api';
 import { pressButton, pressControl } from '../support/user-actions';
 
@@ -73,6 +74,31 @@ describe("an employee's task", () => {
     addTask({ title: 'Inspect heat pump' });
 
     await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    expect(await screen.findByText('Inspect heat pump')).toBeOnTheScreen();
+  });
+
+  it('appears after a pull that overlaps an earlier request', async () => {
+    const { api, addTask, phone } = await renderMyDay();
+    await waitForPendingRequests();
+    const { listTasks } = api.handlers;
+    let sendStaleResponse;
+    api.handlers.listTasks = (...parameters) => {
+      api.handlers.listTasks = listTasks;
+      const stalePage = structuredClone(listTasks(...parameters));
+      return new Promise(
+        resolve => (sendStaleResponse = () => resolve(stalePage)),
+      );
+    };
+    phone.runtime.store.dispatch({
+      type: 'api/invalidateTags',
+      payload: ['Tasks'],
+    });
+    await waitFor(() => expect(sendStaleResponse).toBeDefined());
+    addTask({ title: 'Inspect heat pump' });
+
+    screen.UNSAFE_getByType(RefreshControl).props.onRefresh();
+    sendStaleResponse();
 
     expect(await screen.findByText('Inspect heat pump')).toBeOnTheScreen();
   });

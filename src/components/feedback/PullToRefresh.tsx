@@ -1,4 +1,6 @@
-import { useState } from 'react';
+import { api } from '@crewlight/client-core/api/generated-api';
+import { useSharedDispatch } from '@crewlight/client-core/store/shared-store';
+import { useEffect, useRef, useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useTheme } from '../../themes/theme';
 
@@ -17,11 +19,23 @@ export function PullToRefresh({
 }: PullToRefreshProps) {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const dispatch = useSharedDispatch();
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   async function handleRefresh() {
     setIsRefreshing(true);
     try {
-      await onRefresh();
+      // RTK Query ignores a refetch while the query runs, and throws on one after an unmount.
+      await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+      if (isMountedRef.current) {
+        await onRefresh();
+      }
     } finally {
       setIsRefreshing(false);
     }

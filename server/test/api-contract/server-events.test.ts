@@ -16,6 +16,8 @@ const otherCompany = await createFixture(server, 'admin');
 
 /** Returns the events that each of `clients` receives while `runActions` runs. */
 async function recordEvents(clients, runActions) {
+  // The fixtures' own unit updates can still be pending.
+  await waitForBackgroundTasks(server.context);
   const sockets = await Promise.all(clients.map(client => client.openSocket()));
   await runActions();
   await waitForBackgroundTasks(server.context);

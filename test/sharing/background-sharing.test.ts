@@ -103,6 +103,54 @@ it('replaces the notice with an alert when the permission is withdrawn', async (
   });
 });
 
+it('records no fix in the background once the notice is blocked', async () => {
+  const phone = await createLockedPhone();
+
+  phone.services.permissions.setStatus({ canShowSharingNotice: false });
+  phone.emitPosition();
+  await phone.advanceTime();
+
+  expect(phone.server.fixes).toEqual([]);
+  expect(phone.getSnapshot().queuedFixCount).toBe(0);
+});
+
+describe('the check of the notice before a background fix', () => {
+  it('records nothing when it fails', async () => {
+    const phone = await createLockedPhone();
+    const failure = new Error('Settings unavailable');
+    jest
+      .spyOn(phone.services.permissions, 'getStatus')
+      .mockRejectedValueOnce(failure);
+
+    phone.emitPosition();
+    await phone.advanceTime();
+
+    expect(phone.server.fixes).toEqual([]);
+    expect(phone.takeReportedErrors()).toEqual([failure]);
+  });
+
+  it('records nothing when sharing is paused before it ends', async () => {
+    const phone = await createLockedPhone();
+    phone.setNetwork('offline');
+
+    phone.emitPosition();
+    phone.getSession().setPaused(true);
+    await phone.advanceTime();
+
+    expect(phone.getSnapshot().queuedFixCount).toBe(0);
+  });
+
+  it('records one fix when a second position arrives before it ends', async () => {
+    const phone = await createLockedPhone();
+
+    phone.emitPosition(0);
+    phone.emitPosition(5);
+    await phone.advanceTime();
+
+    expect(phone.server.fixes).toHaveLength(1);
+  });
+});
+
 describe('when location services are turned off', () => {
   let phone;
 

@@ -17,6 +17,16 @@ import {
   STOP_ACTION_ID,
 } from './sharing-notice';
 
+/** The two BLOCKED events also report an unblock, after which Android does not post the notice again. */
+function shouldRestoreNotice({ type, detail }: Event): boolean {
+  return (
+    type === EventType.APP_BLOCKED ||
+    type === EventType.CHANNEL_BLOCKED ||
+    (type === EventType.DISMISSED &&
+      detail.notification?.id === SHARING_NOTICE_ID)
+  );
+}
+
 /** Must run while the bundle loads, because Android delivers an event by starting a headless task. */
 export function createNotificationService(): NotificationService {
   const alertPresses = createBufferedEventEmitter<AlertTarget>();
@@ -38,10 +48,7 @@ export function createNotificationService(): NotificationService {
       detail.pressAction?.id === STOP_ACTION_ID
     ) {
       stopPresses.emit();
-    } else if (
-      type === EventType.DISMISSED &&
-      detail.notification?.id === SHARING_NOTICE_ID
-    ) {
+    } else if (shouldRestoreNotice({ type, detail })) {
       await restoreNotice();
     }
   }

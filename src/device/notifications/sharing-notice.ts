@@ -101,7 +101,7 @@ export function createSharingNotice() {
     await notifee.cancelNotification(SHARING_NOTICE_ID);
   }
 
-  /** Android 14 lets the user dismiss the notification while its service continues. */
+  /** The service continues when the user blocks its notification or, from Android 14, dismisses it. */
   async function restoreNotice(): Promise<void> {
     if (isAndroid && currentNotice) {
       await displayAndroidNotice(currentNotice);

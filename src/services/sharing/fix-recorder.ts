@@ -2,15 +2,28 @@ import { createPositionWatch } from './position-watch';
 import type { RecordedFix } from './records/fix-queue';
 import type { UserRecords } from './records/user-records';
 import { isFixDue } from './sampler';
-import type { DevicePosition, SharingServices } from './sharing-services';
+import type { SharingDependencies } from './sharing-dependencies';
+import type { DevicePosition } from './sharing-services';
 
 const MAX_RECENT_FIX_COUNT = 120;
 
-/** Queues the positions that are due. Calls `onActivity` after a fix, a watch error or the shift's expiry. */
+interface FixRecorderCallbacks {
+  /** Reads the system settings again, and applies them with `setRecording` before it resolves. */
+  refreshPermissions: () => Promise<void>;
+  /** Called after a fix, a watch error or the shift's expiry. */
+  onActivity: () => void;
+}
+
+/** Queues the positions that are due. */
 export function createFixRecorder(
-  { location, battery }: SharingServices,
+  {
+    location,
+    battery,
+    appState,
+    crashReporter,
+  }: SharingDependencies['services'],
   { clock, shiftLog, fixQueue, lastFixAtMs }: UserRecords,
-  onActivity: () => void,
+  { refreshPermissions, onActivity }: FixRecorderCallbacks,
 ) {
   let recentFixes: RecordedFix[] = [];
 
@@ -27,15 +40,30 @@ export function createFixRecorder(
     recentFixes = [...recentFixes, fix].slice(-MAX_RECENT_FIX_COUNT);
   }
 
+  function isPositionDue(position: DevicePosition): boolean {
+    return isFixDue(recentFixes.at(-1), position, clock.getTimeMs());
+  }
+
+  function recordFixIfDue(position: DevicePosition): void {
+    const shift = shiftLog.getOpenShift();
+    if (shift && watch.isWatching() && isPositionDue(position)) {
+      recordFix(shift.id, position);
+      onActivity();
+    }
+  }
+
   function handlePosition(position: DevicePosition): void {
     // In the background this callback can be the only code that runs.
     shiftLog.endExpiredShift();
-    const shift = shiftLog.getOpenShift();
-    if (!shift) {
+    if (!shiftLog.getOpenShift()) {
       onActivity();
-    } else if (isFixDue(recentFixes.at(-1), position, clock.getTimeMs())) {
-      recordFix(shift.id, position);
-      onActivity();
+    } else if (appState.isForeground()) {
+      recordFixIfDue(position);
+    } else if (isPositionDue(position)) {
+      // The user can block the notice without opening the app. The refresh then stops the watch.
+      refreshPermissions()
+        .then(() => recordFixIfDue(position))
+        .catch(crashReporter.recordError);
     }
   }
 

@@ -74,5 +74,10 @@ export function createPositionWatch({
     return lastPositionAtMs === null ? 'searching' : 'receiving';
   }
 
-  return { ensureWatching, stopWatching, getSignalState };
+  return {
+    ensureWatching,
+    stopWatching,
+    getSignalState,
+    isWatching: () => clearWatch !== null,
+  };
 }

@@ -53,7 +53,11 @@ export function startSharingSession(
   const { appState, notifications, crashReporter } = services;
   const records = createUserRecords(services.keyValueStorage, userId);
   const { shiftLog, fixQueue } = records;
-  const recorder = createFixRecorder(services, records, handleChange);
+  const refreshPermissions = serializeTask(readPermissions);
+  const recorder = createFixRecorder(services, records, {
+    refreshPermissions,
+    onActivity: handleChange,
+  });
   const uploads = createUploadRunner(httpClient, records, reconcileDevice);
   const notice = createNoticeController(dependencies, reconcileDevice);
   const alerts = createShiftAlerts(dependencies, records);
@@ -126,10 +130,10 @@ export function startSharingSession(
     void syncScheduler.runTasks();
   }
 
-  const refreshPermissions = serializeTask(async () => {
+  async function readPermissions(): Promise<void> {
     permissions = await services.permissions.getStatus();
     reconcileDevice();
-  });
+  }
 
   /** Resolves to whether the phone grants access to location afterwards. */
   async function requestPermissions(): Promise<boolean> {

@@ -95,27 +95,20 @@ function getLetters(text: string): string {
 
 /** Normalization turns "ß" into "ss", but mistyping it is still one typo. */
 function countTypos(letters: string, target: string): number {
+  const allowedTypoCount = getAllowedTypoCount(letters.length);
   return Math.min(
-    getEditDistance(letters, target),
+    getEditDistance(letters, target, allowedTypoCount),
     getEditDistance(
       letters.replaceAll('ss', 'ß'),
       target.replaceAll('ss', 'ß'),
+      allowedTypoCount,
     ),
   );
 }
 
 /** Returns the typo count against the closest of `targets`, or Infinity when it is too high. */
 function getTypoPenalty(letters: string, targets: string[]): number {
-  const allowedTypoCount = getAllowedTypoCount(letters.length);
-  return Math.min(
-    ...targets
-      .filter(
-        target =>
-          Math.abs(target.length - letters.length) <= allowedTypoCount + 1,
-      )
-      .map(target => countTypos(letters, target))
-      .filter(typoCount => typoCount <= allowedTypoCount),
-  );
+  return Math.min(...targets.map(target => countTypos(letters, target)));
 }
 
 /** Returns Infinity when `text` does not match. Spaces are ignored, so "Haupt Strasse" equals "Hauptstrasse". */

@@ -61,7 +61,7 @@ export async function findSimilarToponyms(
   const { rows } = await sql<ToponymRow>`
     SELECT id, precision, name, settlement, search_name, search_settlement, lat, lon
     FROM map.toponyms
-    WHERE id IN (
+    WHERE id = ANY(ARRAY(
       (
         SELECT id FROM map.toponyms WHERE precision <> 'landmark'
         ORDER BY search_name <-> ${text}::text
@@ -75,7 +75,7 @@ export async function findSimilarToponyms(
         ORDER BY search_name <-> ${text}::text
         LIMIT ${CANDIDATES_PER_INDEX_SCAN}
       )
-    )
+    ))
     ORDER BY precision = 'settlement' DESC, house_count DESC, id
   `.execute(database);
   return rows;

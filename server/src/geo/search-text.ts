@@ -58,29 +58,43 @@ export function getSearchNumbers(houseNumber: string): string[] {
   return [...new Set([normalizedNumber, ...normalizedNumber.split(/[-/,;]/)])];
 }
 
-/** Counts the insertions, deletions, substitutions and adjacent transpositions from `source` to `target`. */
-export function getEditDistance(source: string, target: string): number {
-  const columnCount = target.length + 1;
-  const distances = new Uint16Array((source.length + 1) * columnCount);
-  const getDistance = (row: number, column: number) =>
-    row === 0 || column === 0
-      ? row + column
-      : (distances[row * columnCount + column] ?? 0);
-
-  for (let row = 1; row <= source.length; row++) {
-    for (let column = 1; column <= target.length; column++) {
-      const isEqual = source[row - 1] === target[column - 1];
-      const isTransposed =
-        row > 1 &&
-        source[row - 1] === target[column - 2] &&
-        source[row - 2] === target[column - 1];
-      distances[row * columnCount + column] = Math.min(
-        getDistance(row - 1, column) + 1,
-        getDistance(row, column - 1) + 1,
-        getDistance(row - 1, column - 1) + (isEqual ? 0 : 1),
-        isTransposed ? getDistance(row - 2, column - 2) + 1 : Infinity,
-      );
-    }
+/**
+ * Counts the insertions, deletions, substitutions and adjacent transpositions from `source` to `target`.
+ * Returns Infinity above `maxDistance`, which must be small: the time is exponential in it.
+ */
+export function getEditDistance(
+  source: string,
+  target: string,
+  maxDistance: number,
+): number {
+  if (source === target) {
+    return 0;
   }
-  return getDistance(source.length, target.length);
+  if (
+    maxDistance === 0 ||
+    Math.abs(source.length - target.length) > maxDistance
+  ) {
+    return Infinity;
+  }
+  let index = 0;
+  while (source[index] === target[index]) {
+    index++;
+  }
+  const getRemainingDistance = (sourceOffset: number, targetOffset: number) =>
+    getEditDistance(
+      source.slice(index + sourceOffset),
+      target.slice(index + targetOffset),
+      maxDistance - 1,
+    );
+  const isTransposed =
+    source[index] === target[index + 1] && source[index + 1] === target[index];
+  return (
+    1 +
+    Math.min(
+      getRemainingDistance(0, 1),
+      getRemainingDistance(1, 0),
+      getRemainingDistance(1, 1),
+      isTransposed ? getRemainingDistance(2, 2) : Infinity,
+    )
+  );
 }

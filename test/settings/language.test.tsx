@@ -32,6 +32,19 @@ it("clears the sign-in form's errors, which are in the previous language", async
   expect(screen.queryAllByText('Fill in this field.')).toEqual([]);
 });
 
+it("clears the activation form's errors, which are in the previous language", async () => {
+  const phone = await startPhone(await startTestApi());
+  await phone.render();
+  await pressButton('I have an invitation code');
+  await pressButton('Activate and sign in');
+  await screen.findAllByText('Fill in this field.');
+
+  await changeDeviceLanguage(phone, 'es-MX');
+
+  await screen.findByText('Activa tu cuenta');
+  expect(screen.queryAllByText('Fill in this field.')).toEqual([]);
+});
+
 it('keeps the language across a restart', async () => {
   const { phone } = await openSettings('manager');
   await pressButton('Language');

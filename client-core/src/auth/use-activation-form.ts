@@ -8,6 +8,7 @@ import {
 import { constraints } from '../api/generated-constraints';
 import { createTextRules } from '../forms/field-rules';
 import { createSubmitHandler } from '../forms/submit-handler';
+import { useLanguageErrorReset } from '../forms/use-language-error-reset';
 import type { SignInValues } from './use-sign-in-form';
 
 interface ActivationValues extends ActivationInput {
@@ -27,6 +28,7 @@ export function useActivationForm({ onActivated }: ActivationFormOptions) {
   const form = useForm<ActivationValues>({
     defaultValues: { activationCode: '', password: '', remember: true },
   });
+  useLanguageErrorReset(form);
   const { activationCode, password } = constraints.ActivationInput;
 
   const submit = createSubmitHandler(

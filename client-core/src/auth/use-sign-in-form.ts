@@ -4,6 +4,7 @@ import type { ConsoleCredentials } from '../api/generated-api';
 import { constraints } from '../api/generated-constraints';
 import { createTextRules } from '../forms/field-rules';
 import { createSubmitHandler } from '../forms/submit-handler';
+import { useLanguageErrorReset } from '../forms/use-language-error-reset';
 
 export type SignInValues = ConsoleCredentials;
 
@@ -23,6 +24,7 @@ export function useSignInForm({ defaultValues, onSubmit }: SignInFormOptions) {
       ...defaultValues,
     },
   });
+  useLanguageErrorReset(form);
   const rules = {
     login: createTextRules(t, constraints.Credentials.login),
     password: createTextRules(t, constraints.Credentials.password, {

@@ -2,13 +2,12 @@ import { useSignInForm } from '@crewlight/client-core/auth/use-sign-in-form';
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import User from 'lucide-react-native/icons/user';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { ErrorLine } from '../../components/feedback/ErrorLine';
 import { FormTextField } from '../../components/inputs/FormTextField';
-import { usePreferences } from '../../hooks/use-preferences';
 import { useRuntime } from '../../hooks/use-runtime';
 import {
   selectIsRememberEnabled,
@@ -34,7 +33,6 @@ function useSessionEndMessage(): string | null {
 export function SignInForm() {
   const { t } = useTranslation();
   const { sessionService } = useRuntime();
-  const { language } = usePreferences();
   const isRememberEnabled = useAppSelector(selectIsRememberEnabled);
   const sessionEndMessage = useSessionEndMessage();
   const savedCredentials = sessionService.getSavedCredentials();
@@ -48,10 +46,6 @@ export function SignInForm() {
       sessionService.signIn(credentials, remember),
   });
   const { errors, isSubmitted, isSubmitting } = form.formState;
-
-  const { clearErrors } = form;
-  // An error keeps the text of the language in which it was raised.
-  useEffect(() => clearErrors(), [clearErrors, language]);
 
   if (hasSavedPassword && form.watch('password') === '') {
     setHasSavedPassword(false);

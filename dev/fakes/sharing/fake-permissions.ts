@@ -9,6 +9,15 @@ import type {
   SettingsPage,
 } from '../../../src/services/sharing/sharing-services';
 
+export const GRANTED_PERMISSIONS: PermissionStatus = {
+  location: 'always',
+  isLocationPrecise: true,
+  isLocationServiceEnabled: true,
+  areNotificationsEnabled: true,
+  canShowSharingNotice: true,
+  isBatteryOptimized: false,
+};
+
 const STATUS_AFTER_GRANT: Record<PermissionName, Partial<PermissionStatus>> = {
   foregroundLocation: { location: 'whileInUse' },
   backgroundLocation: { location: 'always' },
@@ -32,14 +41,7 @@ export function createFakePermissions(): FakePermissions {
   const requestedNames: PermissionName[] = [];
   const openedPages: SettingsPage[] = [];
   let grantableNames = new Set<PermissionName>();
-  let status: PermissionStatus = {
-    location: 'always',
-    isLocationPrecise: true,
-    isLocationServiceEnabled: true,
-    areNotificationsEnabled: true,
-    canShowSharingNotice: true,
-    isBatteryOptimized: false,
-  };
+  let status = GRANTED_PERMISSIONS;
 
   function setStatus(statusChanges: Partial<PermissionStatus>): void {
     status = { ...status, ...statusChanges };

@@ -1,15 +1,7 @@
 import moment from 'moment';
+import { GRANTED_PERMISSIONS } from '../../../dev/fakes/sharing/fake-permissions';
 import { clickButton } from '../../support/user-actions';
 import { createSessionApi } from './phone-steps';
-
-const GRANTED_PERMISSIONS = {
-  location: 'always',
-  isLocationPrecise: true,
-  isLocationServiceEnabled: true,
-  areNotificationsEnabled: true,
-  canShowSharingNotice: true,
-  isBatteryOptimized: false,
-};
 
 /** Returns a step that changes the system settings, then returns to the app. */
 export const setPermissions = changes => async page => {

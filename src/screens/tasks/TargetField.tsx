@@ -1,11 +1,9 @@
 import { formatCoordinates } from '@crewlight/client-core/format/text';
-import { describeSearchResult } from '@crewlight/client-core/geo/address-text';
 import { useTargetSearch } from '@crewlight/client-core/tasks/use-target-search';
 import type { TaskForm } from '@crewlight/client-core/tasks/use-task-form';
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import Flag from 'lucide-react-native/icons/flag';
 import MapIcon from 'lucide-react-native/icons/map';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -13,10 +11,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Touchable } from '../../components/buttons/Touchable';
-import { Row } from '../../components/display/Row';
-import { RowGroup } from '../../components/display/RowGroup';
 import { Text } from '../../components/display/Text';
 import { TextField } from '../../components/inputs/TextField';
+import { AddressList } from '../../components/map/AddressList';
 import type { PickedPoint } from '../../components/map/PointPicker';
 import { PointPickerModal } from '../../components/map/PointPickerModal';
 import { GeofenceTargetChips } from '../geofences/GeofenceTargetChips';
@@ -83,22 +80,12 @@ export function TargetField({ taskForm }: { taskForm: TaskForm }) {
           onSelect={selectTarget}
         />
       )}
-      {results.length > 0 && (
-        <RowGroup>
-          {results.slice(0, MAX_RESULT_COUNT).map(result => (
-            <Row
-              key={`${result.name}:${result.lat}:${result.lon}`}
-              icon={MapPin}
-              title={result.name}
-              subtitle={describeSearchResult(t, result)}
-              hasChevron={false}
-              onPress={() =>
-                selectTarget({ ...result, address: result.formattedAddress })
-              }
-            />
-          ))}
-        </RowGroup>
-      )}
+      <AddressList
+        results={results.slice(0, MAX_RESULT_COUNT)}
+        onSelect={result =>
+          selectTarget({ ...result, address: result.formattedAddress })
+        }
+      />
       {isUnknownAddress && (
         <Text variant="caption" color="textSecondary" style={styles.hint}>
           {t('tasks.editor.addressOnly')}

@@ -1,4 +1,5 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { buildUnit } from '../../dev/api-stand-in/factories';
 import { StandInError } from '../../dev/api-stand-in/handler';
 import { startChatBackend } from '../support/chat-backend';
@@ -157,5 +158,31 @@ describe('the task editor', () => {
     expect(
       await screen.findByRole('radio', { name: /Van 04.*No driver/ }),
     ).toBeDisabled();
+  });
+});
+
+describe("Android's back button in the place picker", () => {
+  const pressAndroidBack = () =>
+    fireEventAsync(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+  beforeEach(async () => {
+    await renderEditor();
+    await pressButton('Pick on the map');
+  });
+
+  it('closes the picker', async () => {
+    await pressAndroidBack();
+
+    expect(screen.queryByLabelText('Search for an address')).toBeNull();
+  });
+
+  it('only clears the search while there is one', async () => {
+    await fillField('Search for an address', 'M');
+
+    await pressAndroidBack();
+
+    expect(screen.getByLabelText('Search for an address')).toHaveDisplayValue(
+      '',
+    );
   });
 });

@@ -4,7 +4,7 @@ import type { Point } from '@crewlight/client-core/geo/points';
 import { useAddress } from '@crewlight/client-core/geo/use-address';
 import { radii, spacing } from '@crewlight/client-core/theme/tokens';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useAndroidBack } from '../../hooks/use-android-back';
@@ -29,6 +29,9 @@ interface PointPickerProps {
   value: PickedPoint | null;
   /** A press on the map gives a point without an address. */
   onChange: (point: PickedPoint) => void;
+  /** The text of the address search. Its results cover the map. */
+  query: string;
+  onQueryChange: (query: string) => void;
   title: string;
   /** Shown until there is a value. */
   hint: string;
@@ -45,6 +48,8 @@ interface PointPickerProps {
 export function PointPicker({
   value,
   onChange,
+  query,
+  onQueryChange,
   title,
   hint,
   initialPoints,
@@ -57,11 +62,10 @@ export function PointPicker({
   const styles = useStyles();
   const insets = usePanelMapInsets();
   const mapRef = useRef<MapCanvasHandle>(null);
-  const [query, setQuery] = useState('');
   const { addressText } = useAddress(value?.address ? null : value);
 
   const isSearching = query !== '';
-  const clearSearch = () => setQuery('');
+  const clearSearch = () => onQueryChange('');
   useAndroidBack(isSearching, clearSearch);
 
   function handleResultSelect({ lat, lon, formattedAddress }: GeocodeResult) {
@@ -118,7 +122,7 @@ export function PointPicker({
         <MapTopBar onBack={isSearching ? clearSearch : onBack}>
           <SearchField
             value={query}
-            onChangeText={setQuery}
+            onChangeText={onQueryChange}
             placeholder={t('map.picker.searchPlaceholder')}
             isFloating
             style={styles.content}

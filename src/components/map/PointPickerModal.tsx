@@ -28,6 +28,7 @@ export function PointPickerModal({
   const { t } = useTranslation();
   const readUnits = useFilteredUnitsReader();
   const [point, setPoint] = useState(initialValue);
+  const [query, setQuery] = useState('');
   const { currentData: foundAddress, isFetching } = useReverseGeocodeQuery(
     point && point.address === null ? roundPoint(point) : skipToken,
   );
@@ -42,11 +43,22 @@ export function PointPickerModal({
     }
   }
 
+  // Android gives the back button to an open Modal, so PointPicker's own handler never runs.
+  function handleAndroidBack() {
+    if (query === '') {
+      onCancel();
+    } else {
+      setQuery('');
+    }
+  }
+
   return (
-    <FullScreenModal onBack={onCancel}>
+    <FullScreenModal onBack={handleAndroidBack}>
       <PointPicker
         value={point}
         onChange={setPoint}
+        query={query}
+        onQueryChange={setQuery}
         title={title}
         hint={t('map.picker.hint')}
         initialPoints={

@@ -79,6 +79,7 @@ export function RouteScreen({ route: { params } }: StackScreenProps<'Route'>) {
   const unit = useUnit(params.unitId);
   const origin = unit?.lastFix;
   const [destination, setDestination] = useState<PickedPoint | null>(null);
+  const [query, setQuery] = useState('');
   const lookup = useRoadRoute(origin, destination);
   const routePoints = lookup.route?.points;
 
@@ -86,6 +87,8 @@ export function RouteScreen({ route: { params } }: StackScreenProps<'Route'>) {
     <PointPicker
       value={destination}
       onChange={setDestination}
+      query={query}
+      onQueryChange={setQuery}
       title={
         unit
           ? t('units.route.title', { name: unit.name })

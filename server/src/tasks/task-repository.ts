@@ -3,6 +3,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../database/connection.ts';
 import type { Tasks } from '../database/generated-tables.ts';
 import { createNotFoundError } from '../http/api-error.ts';
+import { IS_TASK_OPEN } from './task-list-repository.ts';
 import type { Task, TaskTransition } from './task-schemas.ts';
 
 /** Returns the tasks in the order of `taskIds`. */
@@ -138,6 +139,28 @@ export async function updateTaskState(
     .where('companyId', '=', companyId)
     .where('id', '=', taskId)
     .execute();
+}
+
+/** Cancels the open tasks that nobody can close: the assignee is deactivated, and the creator is no longer an active manager. */
+export async function cancelOrphanedTasks(
+  transaction: Database,
+  companyId: string,
+  { userId, occurredAt }: Omit<TaskTransition, 'state'>,
+): Promise<void> {
+  await sql`
+    WITH cancelled_tasks AS (
+      UPDATE tasks SET state = 'cancelled', updated_at = ${occurredAt}, version = tasks.version + 1
+      FROM users AS assignee, users AS creator
+      WHERE tasks.company_id = ${companyId} AND ${IS_TASK_OPEN}
+        AND assignee.company_id = ${companyId} AND assignee.id = tasks.assignee_id
+        AND creator.company_id = ${companyId} AND creator.id = tasks.created_by
+        AND assignee.deactivated_at IS NOT NULL
+        AND (creator.deactivated_at IS NOT NULL OR creator.role = 'employee')
+      RETURNING tasks.id
+    )
+    INSERT INTO task_transitions (company_id, task_id, state, user_id, occurred_at)
+    SELECT ${companyId}, id, 'cancelled', ${userId}, ${occurredAt} FROM cancelled_tasks
+  `.execute(transaction);
 }
 
 /** Also deletes the tasks' transitions and cards. */

@@ -5,6 +5,7 @@ import {
   recordAuditEvents,
   type Actor,
 } from '../audit/audit-recorder.ts';
+import type { Caller } from '../auth/caller.ts';
 import { requestInitialConsent } from '../basic-phones/basic-phone-service.ts';
 import { lockCompany } from '../companies/company-repository.ts';
 import type { Database } from '../database/connection.ts';
@@ -132,21 +133,21 @@ async function renameDeviceUnit(
 /** An app unit has its user's name, so renaming it renames the user. */
 export async function renameUnit(
   context: AppContext,
-  actor: Actor,
+  caller: Caller,
   unitId: string,
   { name }: UnitChanges,
 ): Promise<Unit> {
   const { database, clock } = context;
-  const { companyId } = actor;
+  const { companyId } = caller;
   const unit = await getUnit(database, companyId, unitId, clock.now());
   if (unit.name === name) {
     return unit;
   }
   const user = await findUserByUnit(database, companyId, unitId);
   if (user) {
-    await changeUser(context, actor, user.id, { displayName: name });
+    await changeUser(context, caller, user.id, { displayName: name });
   } else {
-    await renameDeviceUnit(context, actor, unit, name);
+    await renameDeviceUnit(context, caller, unit, name);
   }
   return getUnit(database, companyId, unitId, clock.now());
 }

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../app-context.ts';
 import type { AuditAction } from '../audit/audit-actions.ts';
-import { recordAuditEvent, type Actor } from '../audit/audit-recorder.ts';
-import { isManager } from '../auth/caller.ts';
+import { recordAuditEvent } from '../audit/audit-recorder.ts';
+import { isManager, type Caller } from '../auth/caller.ts';
 import { deleteActivationCode } from '../auth/credential-repository.ts';
 import { deleteUserSessions } from '../auth/session-repository.ts';
 import { lockCompany } from '../companies/company-repository.ts';
@@ -18,6 +18,7 @@ import {
   getUserRoom,
 } from '../realtime/rooms.ts';
 import { endOpenShift } from '../shifts/shift-service.ts';
+import { cancelOrphanedTasks } from '../tasks/task-repository.ts';
 import {
   incrementUnitVersion,
   insertEmployeeUnits,
@@ -94,12 +95,12 @@ async function syncUserUnits(
 
 async function writeUserChanges(
   transaction: Database,
-  actor: Actor,
+  caller: Caller,
   userId: string,
   changes: UserChanges,
   now: Date,
 ): Promise<UserWrite> {
-  const { companyId } = actor;
+  const { companyId } = caller;
   await lockCompany(transaction, companyId);
   const previous = await getUser(transaction, companyId, userId);
   if (changes.isActive === false) {
@@ -121,30 +122,43 @@ async function writeUserChanges(
     await deleteUserSessions(transaction, companyId, userId);
   }
   for (const action of getAuditActions(previous, updated)) {
-    await recordAuditEvent(transaction, actor, {
+    await recordAuditEvent(transaction, caller, {
       action,
       occurredAt: now,
       subjectUserId: userId,
     });
   }
+  const changedUnitIds = await syncUserUnits(
+    transaction,
+    previous,
+    updated,
+    now,
+  );
+  if (changes.isActive === false || changes.role === 'employee') {
+    // A data deletion locks the unit before its tasks. The reverse order would deadlock.
+    await cancelOrphanedTasks(transaction, companyId, {
+      userId: caller.userId,
+      occurredAt: now,
+    });
+  }
   return {
-    changedUnitIds: await syncUserUnits(transaction, previous, updated, now),
+    changedUnitIds,
     isVisibleToEmployees: isManager(previous) || isManager(updated),
   };
 }
 
 export async function changeUser(
   context: AppContext,
-  actor: Actor,
+  caller: Caller,
   userId: string,
   changes: UserChanges,
 ): Promise<User> {
   const { database, clock, publisher } = context;
-  const { companyId } = actor;
+  const { companyId } = caller;
   const { changedUnitIds, isVisibleToEmployees } = await database
     .transaction()
     .execute(transaction =>
-      writeUserChanges(transaction, actor, userId, changes, clock.now()),
+      writeUserChanges(transaction, caller, userId, changes, clock.now()),
     );
   // On reconnecting, the user's clients join the rooms of the new role and refetch the session.
   await publisher.disconnectRoom(getUserRoom(userId));

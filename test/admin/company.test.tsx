@@ -72,6 +72,7 @@ it('filters the audit log by category', async () => {
     id: '1',
     occurredAt: new Date().toISOString(),
     actorName: 'Ines Vogel',
+    isActorSubject: false,
     subjectName: 'Van 04',
   };
   api.handlers.listAuditEvents = ({ category }) => ({

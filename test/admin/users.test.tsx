@@ -118,3 +118,15 @@ it("names an employee's open tasks before deactivation", async () => {
 
   expect(await screen.findByText(/still have 1 open task/)).toBeOnTheScreen();
 });
+
+it("says which of a manager's tasks a deactivation cancels", async () => {
+  await openAdmin(api => addUser(api, 'manager'));
+  await pressButton('Users');
+  await pressButton('Marta Roth');
+
+  await pressButton(/Deactivate account/);
+
+  expect(
+    await screen.findByText(/deactivated users are cancelled/),
+  ).toBeOnTheScreen();
+});

@@ -8,6 +8,7 @@ const HISTORY_VIEW = {
   action: 'historyViewed',
   occurredAt: new Date().toISOString(),
   actorName: 'Marta Roth',
+  isActorSubject: false,
   subjectName: 'Jonas Weber',
 };
 

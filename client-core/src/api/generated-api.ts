@@ -1358,6 +1358,8 @@ export type AuditEvent = {
   actorName: string | null;
   /** The unit or user acted on. Null for a company setting. */
   subjectName: string | null;
+  /** True when a user acted on their own account. */
+  isActorSubject: boolean;
 };
 export type AuditEventPage = {
   events: AuditEvent[];

@@ -507,6 +507,8 @@ export interface components {
       actorName: string | null;
       /** @description The unit or user acted on. Null for a company setting. */
       subjectName: string | null;
+      /** @description True when a user acted on their own account. */
+      isActorSubject: boolean;
     };
     /** @enum {string} */
     AuditAction:

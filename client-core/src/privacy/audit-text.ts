@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { AuditAction, AuditEvent } from '../api/generated-api';
+import { admin } from '../locales/en/admin';
 import { privacy } from '../locales/en/privacy';
 
 function isAccessAction(
@@ -8,14 +9,24 @@ function isAccessAction(
   return action in privacy.access.event;
 }
 
+function hasOwnEventText(
+  action: AuditAction,
+): action is keyof typeof admin.audit.ownEvent {
+  return action in admin.audit.ownEvent;
+}
+
 export function getActorName(t: TFunction, { actorName }: AuditEvent): string {
   return actorName ?? t('admin.audit.operator');
 }
 
 /** Returns a sentence for an admin, such as "Marta Roth viewed the history of Van 04". */
 export function describeAuditEvent(t: TFunction, event: AuditEvent): string {
+  const actor = getActorName(t, event);
+  if (event.isActorSubject && hasOwnEventText(event.action)) {
+    return t(`admin.audit.ownEvent.${event.action}`, { actor });
+  }
   return t(`admin.audit.event.${event.action}`, {
-    actor: getActorName(t, event),
+    actor,
     subject: event.subjectName ?? '',
   });
 }

@@ -79,6 +79,9 @@ function selectEvents(database: Database, companyId: string) {
       fn
         .coalesce('subjectUnit.name', 'subjectUser.displayName')
         .as('subjectName'),
+      sql<boolean>`(event.actor_id = event.subject_user_id) IS TRUE`.as(
+        'isActorSubject',
+      ),
     ])
     .$narrowType<{ action: AuditAction }>()
     .where('event.companyId', '=', companyId);

@@ -13,6 +13,9 @@ const auditEventSchema = z
     subjectName: z.string().nullable().meta({
       description: 'The unit or user acted on. Null for a company setting.',
     }),
+    isActorSubject: z.boolean().meta({
+      description: 'True when a user acted on their own account.',
+    }),
   })
   .meta({ id: 'AuditEvent' });
 

@@ -110,6 +110,19 @@ describe('GET /audit-events', () => {
     });
   });
 
+  it('sets isActorSubject only for a user who acts on their own account', async () => {
+    const { admin, manager, employee } = await createCompany(server);
+    await employee.post('/deletion-requests', {});
+    await admin.post('/deletion-requests', { userId: manager.user.id });
+
+    const { body } = await admin.get('/audit-events');
+
+    expect(body.events.slice(0, 2)).toMatchObject([
+      { action: 'deletionRequested', isActorSubject: false },
+      { action: 'deletionRequested', isActorSubject: true },
+    ]);
+  });
+
   it('filters by category', async () => {
     const { admin, employee } = await createCompany(server);
     await viewUnit(admin, employee.user.unitId);

@@ -89,10 +89,12 @@ export const admin = {
       title: 'Deactivate {{name}}?',
       description:
         'They are signed out everywhere, leave the map and cannot sign in unless you reactivate them. Their history and messages stay.',
+      sentTasks:
+        'Open tasks that they sent to deactivated users are cancelled.',
       openTasks_one:
-        'They still have {{count}} open task. It stays in Tasks until its sender cancels it.',
+        'They still have {{count}} open task. It stays in Tasks until its sender cancels it or is deactivated too.',
       openTasks_other:
-        'They still have {{count}} open tasks. Each stays in Tasks until its sender cancels it.',
+        'They still have {{count}} open tasks. Each stays in Tasks until its sender cancels it or is deactivated too.',
     },
     reactivate: {
       action: 'Reactivate account',
@@ -239,6 +241,15 @@ export const admin = {
       timeZoneChanged: '{{actor}} changed the time zone',
       noticeChanged: '{{actor}} changed the tracking notice',
       retentionChanged: '{{actor}} changed how long history is kept',
+    },
+    ownEvent: {
+      userRenamed: '{{actor}} changed their own name',
+      roleChanged: '{{actor}} changed their own role',
+      userDeactivated: '{{actor}} deactivated their own account',
+      passwordReset: '{{actor}} reset their own password',
+      deletionRequested: '{{actor}} requested deletion of their own data',
+      deletionCompleted: '{{actor}} deleted their own data',
+      deletionRejected: '{{actor}} rejected deletion of their own data',
     },
   },
   company: {

@@ -99,12 +99,14 @@ export const admin = {
       title: '¿Desactivar la cuenta de {{name}}?',
       description:
         'Se cerrarán todas sus sesiones, saldrá del mapa y no podrá entrar hasta que reactives la cuenta. Su historial y sus mensajes se conservan.',
+      sentTasks:
+        'Se cancelarán las tareas abiertas que envió a personas con la cuenta desactivada.',
       openTasks_one:
-        'Aún tiene {{count}} tarea abierta. Seguirá en Tareas hasta que la cancele quien la envió.',
+        'Aún tiene {{count}} tarea abierta. Seguirá en Tareas hasta que quien la envió la cancele o también tenga la cuenta desactivada.',
       openTasks_many:
-        'Aún tiene {{count}} de tareas abiertas. Seguirán en Tareas hasta que las cancele quien las envió.',
+        'Aún tiene {{count}} de tareas abiertas. Seguirán en Tareas hasta que quien las envió las cancele o también tenga la cuenta desactivada.',
       openTasks_other:
-        'Aún tiene {{count}} tareas abiertas. Seguirán en Tareas hasta que las cancele quien las envió.',
+        'Aún tiene {{count}} tareas abiertas. Seguirán en Tareas hasta que quien las envió las cancele o también tenga la cuenta desactivada.',
     },
     reactivate: {
       action: 'Reactivar cuenta',
@@ -261,6 +263,15 @@ export const admin = {
       timeZoneChanged: '{{actor}} cambió la zona horaria',
       noticeChanged: '{{actor}} cambió el aviso de seguimiento',
       retentionChanged: '{{actor}} cambió cuánto se conserva el historial',
+    },
+    ownEvent: {
+      userRenamed: '{{actor}} cambió su propio nombre',
+      roleChanged: '{{actor}} cambió su propio rol',
+      userDeactivated: '{{actor}} desactivó su propia cuenta',
+      passwordReset: '{{actor}} restableció su propia contraseña',
+      deletionRequested: '{{actor}} solicitó eliminar sus propios datos',
+      deletionCompleted: '{{actor}} eliminó sus propios datos',
+      deletionRejected: '{{actor}} rechazó la eliminación de sus propios datos',
     },
   },
   company: {

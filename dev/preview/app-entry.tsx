@@ -11,6 +11,7 @@ import { createPreviewServices } from './services/preview-services';
 import { keepPositionOnMap } from './sharing/keep-position-on-map';
 import { SharingControls } from './sharing/SharingControls';
 import { SystemBars } from './SystemBars';
+import { setTextScale } from './text-scale';
 
 const services = createPreviewServices();
 const runtime = createAppRuntime(services);
@@ -20,12 +21,13 @@ keepPositionOnMap(runtime.store, services.movement);
 addEventListener('pagehide', () => void runtime.flushStore());
 
 // End-to-end tests and the screenshot run drive the app through these globals.
-Object.assign(window, { previewServices: services, previewRuntime: runtime });
+Object.assign(window, {
+  previewServices: services,
+  previewRuntime: runtime,
+  setPreviewTextScale: setTextScale,
+});
 
-document.documentElement.style.setProperty(
-  '--text-scale',
-  previewOptions.textScale,
-);
+setTextScale(Number(previewOptions.textScale));
 
 const rootElement = document.getElementById('root');
 if (!rootElement) {

@@ -104,11 +104,7 @@ export const phoneClient = {
   async applyLayout(page, { theme, viewport, textScale }) {
     await page.setViewportSize(viewport);
     await changePreferences(page, { theme });
-    await page.evaluate(
-      scale =>
-        document.documentElement.style.setProperty('--text-scale', scale),
-      textScale,
-    );
+    await page.evaluate(scale => window.setPreviewTextScale(scale), textScale);
   },
 
   /** Stays on the current screen. A translation keeps the data, and with it any open sheet. */

@@ -1,10 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import {
   buildLocatedUnit,
   getOffsetPoint,
 } from '../../client-core/test/support/unit-factories';
 import { buildUnit } from '../../dev/api-stand-in/factories';
 import { StandInError } from '../../dev/api-stand-in/handler';
+import { addCleanup } from '../support/cleanup';
 import { renderFleet } from '../support/render-fleet';
 import { fillField, pressButton, pressControl } from '../support/user-actions';
 
@@ -76,6 +78,20 @@ describe('sheet', () => {
     expect(
       await screen.findAllByRole('button', { name: /^History of/ }),
     ).toHaveLength(2);
+  });
+
+  it("opens a row's History in a narrow window", async () => {
+    const window = Dimensions.get('window');
+    Dimensions.set({ window: { ...window, width: 360, fontScale: 1.3 } });
+    addCleanup(() => Dimensions.set({ window }));
+    await renderFleet([stoppedVan, buildLocatedUnit({ name: 'Van 07' })]);
+
+    await pressButton('2 units');
+    await pressButton('History of Van 07');
+
+    expect(
+      await screen.findByRole('button', { name: 'Change unit, Van 07' }),
+    ).toBeOnTheScreen();
   });
 
   it('reaches the History of a unit that is not on the map', async () => {

@@ -48,7 +48,6 @@ export function UnitSummary({ unit, isCompact = false }: UnitSummaryProps) {
           <Text variant="label" color={statusColor}>
             {statusLabel}
           </Text>
-
           <Text variant="label" color="textSecondary">
             {ageLabel}
           </Text>

@@ -9,9 +9,11 @@ import HistoryIcon from 'lucide-react-native/icons/rotate-ccw-clock';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '../../components/buttons/Button';
 import { RoundAction } from '../../components/buttons/RoundAction';
 import { Touchable } from '../../components/buttons/Touchable';
 import { UnitSummary } from '../../components/units/UnitSummary';
+import { useIsNarrowWindow } from '../../hooks/use-is-narrow-window';
 import { createThemedStyles } from '../../themes/theme';
 import { useUnitContact } from '../chat/use-unit-contact';
 
@@ -21,45 +23,66 @@ function UnitRowContent({ unit }: { unit: Unit }) {
   const styles = useStyles();
   const { openConversation, callUnit, shortUnavailableReason } =
     useUnitContact(unit);
+  const isStacked = useIsNarrowWindow();
   const { id: unitId, name } = unit;
+
+  const historyAction = {
+    icon: HistoryIcon,
+    label: t('units.action.history'),
+    accessibilityLabel: t('units.action.historyOf', { name }),
+    onPress: () => navigation.navigate('History', { unitId }),
+  };
+  const contactAction = callUnit
+    ? {
+        icon: Phone,
+        label: t('units.action.call'),
+        accessibilityLabel: t('units.action.callTo', { name }),
+        onPress: callUnit,
+      }
+    : {
+        icon: MessageCircle,
+        label: shortUnavailableReason ?? t('units.action.message'),
+        accessibilityLabel: joinDetails(
+          t('units.action.messageTo', { name }),
+          shortUnavailableReason,
+        ),
+        isDisabled: shortUnavailableReason !== null,
+        onPress: openConversation,
+      };
+
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isStacked ? styles.stacked : styles.inline]}>
       <Touchable
         hasRipple={false}
         onPress={() => navigation.navigate('UnitDetail', { unitId })}
-        style={styles.summary}
+        style={!isStacked && styles.inlineSummary}
       >
         <UnitSummary unit={unit} isCompact />
       </Touchable>
-      <RoundAction
-        icon={HistoryIcon}
-        label={t('units.action.history')}
-        accessibilityLabel={t('units.action.historyOf', { name })}
-        size="small"
-        onPress={() => navigation.navigate('History', { unitId })}
-      />
-      {callUnit ? (
-        <RoundAction
-          icon={Phone}
-          label={t('units.action.call')}
-          accessibilityLabel={t('units.action.callTo', { name })}
-          size="small"
-          onPress={callUnit}
-          style={styles.contactAction}
-        />
+      {isStacked ? (
+        <View style={styles.buttons}>
+          <Button
+            {...historyAction}
+            variant="neutral"
+            size="small"
+            style={styles.button}
+          />
+          <Button
+            {...contactAction}
+            variant="neutral"
+            size="small"
+            style={styles.button}
+          />
+        </View>
       ) : (
-        <RoundAction
-          icon={MessageCircle}
-          label={shortUnavailableReason ?? t('units.action.message')}
-          accessibilityLabel={joinDetails(
-            t('units.action.messageTo', { name }),
-            shortUnavailableReason,
-          )}
-          size="small"
-          isDisabled={shortUnavailableReason !== null}
-          onPress={openConversation}
-          style={styles.contactAction}
-        />
+        <>
+          <RoundAction {...historyAction} size="small" />
+          <RoundAction
+            {...contactAction}
+            size="small"
+            style={styles.contactAction}
+          />
+        </>
       )}
     </View>
   );
@@ -77,14 +100,15 @@ export const UnitActionRow = memo(function UnitActionRow({
 
 const useStyles = createThemedStyles(colors => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
     marginHorizontal: spacing.lg,
     paddingVertical: 10,
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  summary: { flex: 1 },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  inlineSummary: { flex: 1 },
   contactAction: { minWidth: 52 },
+  stacked: { gap: spacing.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, minWidth: '45%' },
 }));

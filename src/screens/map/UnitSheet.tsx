@@ -132,7 +132,6 @@ export function UnitSheet({
         renderItem={({ item }: { item: string }) => (
           <UnitActionRow unitId={item} />
         )}
-
         onContentSizeChange={(_width: number, height: number) =>
           setListHeight(height)
         }

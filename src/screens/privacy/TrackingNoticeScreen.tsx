@@ -36,7 +36,6 @@ export function TrackingNoticeScreen() {
                 </Text>
               </View>
             </View>
-
             {user.role === 'employee' &&
               (isAcknowledged ? (
                 <Notice

@@ -1,5 +1,5 @@
 import { mapColors, radii, spacing } from '@crewlight/client-core/theme/tokens';
-import type { ReactNode } from 'react';
+import type { ReactNode, RefObject } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
   clamp,
@@ -14,6 +14,7 @@ import { Text } from '../display/Text';
 import { PullToRefresh } from '../feedback/PullToRefresh';
 import { useBottomInset } from '../layout/use-bottom-inset';
 import { usePanelMapInsets } from './MapTopBar';
+import { useMainActionScroll } from './use-main-action-scroll';
 
 const MAP_HEIGHT_FRACTION = 0.36;
 const TITLE_FADE_DISTANCE = 20;
@@ -25,6 +26,8 @@ interface MapHeaderScrollProps {
   title?: string;
   /** Enables pull to refresh. On Android it would take the drags of an interactive map. */
   onRefresh?: () => unknown;
+  /** A view among `children` that starts above the tab bar, if covering the map makes room for it. */
+  mainActionRef?: RefObject<View | null>;
   children: ReactNode;
 }
 
@@ -33,6 +36,7 @@ export function MapHeaderScroll({
   map,
   title,
   onRefresh,
+  mainActionRef,
   children,
 }: MapHeaderScrollProps) {
   const styles = useStyles();
@@ -51,8 +55,8 @@ export function MapHeaderScroll({
 
   const safeAreaTop = useSafeAreaInsets().top;
   const insets = usePanelMapInsets();
-  const fadeStartOffset =
-    mapHeight - insets.bottom - insets.top - TITLE_FADE_DISTANCE;
+  const visibleMapHeight = mapHeight - insets.bottom - insets.top;
+  const fadeStartOffset = visibleMapHeight - TITLE_FADE_DISTANCE;
   const titleBarStyle = useAnimatedStyle(() => ({
     opacity: clamp(
       (scrollOffset.get() - fadeStartOffset) / TITLE_FADE_DISTANCE,
@@ -61,9 +65,15 @@ export function MapHeaderScroll({
     ),
   }));
 
+  const { scrollProps, panelProps } = useMainActionScroll(
+    mainActionRef,
+    visibleMapHeight,
+  );
+
   return (
     <>
       <Animated.ScrollView
+        {...scrollProps}
         onScroll={handleScroll}
         refreshControl={
           onRefresh && (
@@ -80,6 +90,7 @@ export function MapHeaderScroll({
           {map}
         </Animated.View>
         <View
+          {...panelProps}
           style={[styles.content, { paddingBottom: bottomInset + spacing.lg }]}
         >
           {children}

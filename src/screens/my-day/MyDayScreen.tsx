@@ -2,6 +2,7 @@ import { SECOND_MS } from '@crewlight/client-core/format/durations';
 import { useServerTimeMs } from '@crewlight/client-core/hooks/use-server-time';
 import { useAssignedTasks } from '@crewlight/client-core/tasks/use-task-list';
 import { spacing } from '@crewlight/client-core/theme/tokens';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../components/layout/Screen';
@@ -20,6 +21,7 @@ export function MyDayScreen() {
   const nowMs = useServerTimeMs(15 * SECOND_MS);
   const snapshot = useSharingSnapshot();
   const taskList = useAssignedTasks();
+  const taskActionsRef = useRef<View>(null);
   const [mainLimit, ...otherLimits] = findSharingLimits(snapshot);
   const issues = [...otherLimits, ...findSharingAdvisories(snapshot, nowMs)];
 
@@ -31,6 +33,7 @@ export function MyDayScreen() {
       <MapHeaderScroll
         map={<MyDayMap nextTask={taskList.tasks[0]} />}
         onRefresh={taskList.query.refetch}
+        mainActionRef={taskActionsRef}
       >
         <View style={styles.cards}>
           <SharingCard limit={mainLimit} nowMs={nowMs} />
@@ -40,6 +43,7 @@ export function MyDayScreen() {
           <MyTaskSection
             list={taskList}
             isOnShift={snapshot.state !== 'offShift'}
+            nextTaskActionsRef={taskActionsRef}
           />
         </View>
       </MapHeaderScroll>

@@ -12,6 +12,7 @@ import { Divider } from '../../components/display/Divider';
 import { Text } from '../../components/display/Text';
 import { Switch } from '../../components/inputs/Switch';
 import { useIosAnnouncement } from '../../hooks/use-ios-announcement';
+import { useIsNarrowWindow } from '../../hooks/use-is-narrow-window';
 import { useIsShortWindow } from '../../hooks/use-is-short-window';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useSharingSnapshot } from '../../hooks/use-sharing-snapshot';
@@ -40,6 +41,7 @@ export function SharingCard({ limit, nowMs }: SharingCardProps) {
   const { sharing } = useRuntime();
   const { state, signalState, shifts } = useSharingSnapshot();
   const isCompact = useIsShortWindow();
+  const isNarrow = useIsNarrowWindow();
   const { requestStart } = useShiftStart();
   const otherPhoneShift = useOtherPhoneShift();
   const vehicleName = useGetOwnVehicleQuery().data?.assignment?.vehicleName;
@@ -69,32 +71,38 @@ export function SharingCard({ limit, nowMs }: SharingCardProps) {
   const status = getStatus();
   const title = t(`sharing.status.${status}.title`);
   useIosAnnouncement(title);
+  const description = (
+    <Text variant="label" color="textSecondary">
+      {t(`sharing.status.${status}.description`, {
+        time: formatTime(endedAt ?? nowMs),
+      })}
+    </Text>
+  );
 
   return (
     <Card isCompact={isCompact}>
-      <View style={styles.statusRow}>
-        <View style={[styles.mark, isSharing && styles.litMark]}>
-          <CrewlightMark
-            size={32}
-            isLit={isSharing}
-            color={isSharing ? 'onAccent' : 'textSecondary'}
+      <View>
+        <View style={styles.statusRow}>
+          <View style={[styles.mark, isSharing && styles.litMark]}>
+            <CrewlightMark
+              size={32}
+              isLit={isSharing}
+              color={isSharing ? 'onAccent' : 'textSecondary'}
+            />
+          </View>
+          <View aria-live="polite" style={styles.texts}>
+            <Text role="heading" isStrong>
+              {title}
+            </Text>
+            {!isNarrow && description}
+          </View>
+          <Switch
+            label={t('sharing.switchLabel')}
+            value={isSharingRequested(state)}
+            onValueChange={handleSwitchChange}
           />
         </View>
-        <View aria-live="polite" style={styles.texts}>
-          <Text role="heading" isStrong>
-            {title}
-          </Text>
-          <Text variant="label" color="textSecondary">
-            {t(`sharing.status.${status}.description`, {
-              time: formatTime(endedAt ?? nowMs),
-            })}
-          </Text>
-        </View>
-        <Switch
-          label={t('sharing.switchLabel')}
-          value={isSharingRequested(state)}
-          onValueChange={handleSwitchChange}
-        />
+        {isNarrow && description}
       </View>
       {shift && state !== 'offShift' && <ShiftTimer shift={shift} />}
       {limit && <LimitSection limit={limit} />}

@@ -3,6 +3,7 @@ import type { TaskListViewModel } from '@crewlight/client-core/tasks/use-task-li
 import { useWaitingActionCount } from '@crewlight/client-core/tasks/use-waiting-action-count';
 import { spacing } from '@crewlight/client-core/theme/tokens';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RowGroup } from '../../components/display/RowGroup';
@@ -17,10 +18,15 @@ import { TaskSectionStatus } from './TaskSectionStatus';
 interface MyTaskSectionProps {
   list: TaskListViewModel;
   isOnShift: boolean;
+  nextTaskActionsRef: Ref<View>;
 }
 
 /** The employee's open tasks on My Day. */
-export function MyTaskSection({ list, isOnShift }: MyTaskSectionProps) {
+export function MyTaskSection({
+  list,
+  isOnShift,
+  nextTaskActionsRef,
+}: MyTaskSectionProps) {
   const { t } = useTranslation();
   const cancelledTaskIds = useSharedSelector(
     state => state.tasks.cancelledTaskIds,
@@ -33,8 +39,13 @@ export function MyTaskSection({ list, isOnShift }: MyTaskSectionProps) {
       {cancelledTaskIds.map(taskId => (
         <CancellationNotice key={taskId} taskId={taskId} />
       ))}
-      {nextTask && <NextTaskCard task={nextTask} isOnShift={isOnShift} />}
-
+      {nextTask && (
+        <NextTaskCard
+          task={nextTask}
+          isOnShift={isOnShift}
+          actionsRef={nextTaskActionsRef}
+        />
+      )}
       {waitingActionCount > 0 && (
         <Notice
           icon={CloudUpload}

@@ -2,10 +2,14 @@ import { joinDetails } from '@crewlight/client-core/format/text';
 import type { CurrentTask } from '@crewlight/client-core/tasks/current-task';
 import { formatTarget } from '@crewlight/client-core/tasks/task-target';
 import { useTaskLabels } from '@crewlight/client-core/tasks/use-task-labels';
-import { spacing } from '@crewlight/client-core/theme/tokens';
+import {
+  MIN_TOUCH_TARGET_SIZE,
+  spacing,
+} from '@crewlight/client-core/theme/tokens';
 import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import Navigation from 'lucide-react-native/icons/navigation';
+import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
@@ -23,9 +27,15 @@ interface NextTaskCardProps {
   task: CurrentTask;
   /** Off shift, the screen's main action is Start shift, so the task's button is outlined. */
   isOnShift: boolean;
+  /** Receives the row of buttons. */
+  actionsRef: Ref<View>;
 }
 
-export function NextTaskCard({ task, isOnShift }: NextTaskCardProps) {
+export function NextTaskCard({
+  task,
+  isOnShift,
+  actionsRef,
+}: NextTaskCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { dueCountdownText, isOverdue } = useTaskLabels(task);
@@ -64,11 +74,14 @@ export function NextTaskCard({ task, isOnShift }: NextTaskCardProps) {
         <TaskFact icon={Flag} text={formatTarget(task)} />
         <ArrivalFact task={task} />
       </Touchable>
-      <View style={styles.actions}>
+      <View
+        ref={actionsRef}
+        style={[styles.actions, isCompact && styles.compactActions]}
+      >
         <TaskActionButton
           task={task}
           variant={isOnShift ? 'primary' : 'outline'}
-          style={styles.mainAction}
+          style={[styles.mainAction, isCompact && styles.compactMainAction]}
         />
         {openMapsApp && task.state !== 'arrived' && (
           <Button
@@ -95,6 +108,11 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingTop: spacing.xs,
   },
+  compactActions: { paddingTop: 0 },
   mainAction: { flexGrow: 8 },
+  compactMainAction: {
+    minHeight: MIN_TOUCH_TARGET_SIZE,
+    paddingHorizontal: spacing.lg,
+  },
   secondaryAction: { flexGrow: 1 },
 });

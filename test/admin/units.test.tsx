@@ -137,3 +137,16 @@ it('files a deletion request for a removed basic phone', async () => {
     { unitId: phone.id },
   ]);
 });
+
+it("groups the digits of a basic phone's number", async () => {
+  const basicPhone = buildUnit({
+    source: 'network',
+    deviceId: null,
+    phoneNumber: '+34612345678',
+  });
+  await openAdmin(api => api.data.units.push(basicPhone));
+
+  await pressButton('Units');
+
+  expect(await screen.findByText(/\+34 612 34 56 78$/)).toBeOnTheScreen();
+});

@@ -17,9 +17,12 @@ export function searchUnits<Item extends Unit | ArchivedUnit>(
   units: readonly Item[],
   query: string,
 ): Item[] {
-  return searchItems(units, query, unit => [
-    unit.name,
-    unit.deviceId,
-    unit.phoneNumber,
-  ]);
+  const textMatches = new Set(
+    searchItems(units, query, unit => [unit.name, unit.deviceId]),
+  );
+  // A phone number is shown in groups, but stored without spaces.
+  const compactQuery = query.replace(/\s/g, '');
+  return units.filter(
+    unit => textMatches.has(unit) || unit.phoneNumber?.includes(compactQuery),
+  );
 }

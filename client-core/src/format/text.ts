@@ -1,5 +1,7 @@
 import type { Point } from '../geo/points';
 
+export const NO_BREAK_SPACE = '\u00a0';
+
 const MAX_BADGE_COUNT = 99;
 
 /** Returns the first letters of the first and last word of `name`. */

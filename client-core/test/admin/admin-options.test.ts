@@ -18,7 +18,7 @@ it('lists deactivated users last', () => {
   expect(searchUsers(USERS, '')).toEqual([USERS[1], USERS[0]]);
 });
 
-it('finds a unit by part of its device id', () => {
+describe('searchUnits', () => {
   const tracker = { name: 'Van 04', deviceId: '356938035', phoneNumber: null };
   const basicPhone = {
     name: 'Otto Brandt',
@@ -26,7 +26,16 @@ it('finds a unit by part of its device id', () => {
     phoneNumber: '+4915123456789',
   };
 
-  expect(searchUnits([tracker, basicPhone], '938')).toEqual([tracker]);
+  it('finds a unit by part of its device id', () => {
+    expect(searchUnits([tracker, basicPhone], '938')).toEqual([tracker]);
+  });
+
+  it.each(['+4915123', '+49 1512 3', '+49\u00a01512\u00a03456789'])(
+    'finds a unit by the phone number "%s"',
+    query => {
+      expect(searchUnits([tracker, basicPhone], query)).toEqual([basicPhone]);
+    },
+  );
 });
 
 it('lists the current time zone first and only once', () => {

@@ -6,6 +6,7 @@ import {
 import { useFormatters } from '@crewlight/client-core/format/formatters';
 import { joinDetails } from '@crewlight/client-core/format/text';
 import { spacing } from '@crewlight/client-core/theme/tokens';
+import { formatUnitIdentifier } from '@crewlight/client-core/units/unit-identifier';
 import Archive from 'lucide-react-native/icons/archive';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,21 +35,14 @@ export function ArchivedUnitListScreen() {
     refetchOnMountOrArgChange: true,
   });
 
-  function renderUnit({
-    id,
-    name,
-    source,
-    deviceId,
-    phoneNumber,
-    archivedAt,
-  }: ArchivedUnit) {
+  function renderUnit(unit: ArchivedUnit) {
+    const { id, name, source, archivedAt } = unit;
     return (
       <Row
         leading={<IconCircle icon={SOURCE_ICONS[source]} />}
         title={name}
         subtitle={joinDetails(
-          deviceId,
-          phoneNumber,
+          formatUnitIdentifier(unit),
           t('admin.units.archived.since', {
             date: formatShortDate(archivedAt),
           }),

@@ -4,6 +4,7 @@ import {
   type Unit,
 } from '@crewlight/client-core/api/generated-api';
 import { joinDetails } from '@crewlight/client-core/format/text';
+import { formatUnitIdentifier } from '@crewlight/client-core/units/unit-identifier';
 import { useNavigation } from '@react-navigation/native';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Hash from 'lucide-react-native/icons/hash';
@@ -52,7 +53,7 @@ export function DeviceSettings({ unit, source }: DeviceSettingsProps) {
         <Row
           icon={Hash}
           title={t(`admin.units.${source}.identifier`)}
-          subtitle={joinDetails(unit.deviceId, unit.phoneNumber)}
+          subtitle={formatUnitIdentifier(unit) ?? undefined}
         />
         <Row
           icon={Pencil}

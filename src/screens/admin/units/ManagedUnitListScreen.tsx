@@ -4,6 +4,7 @@ import {
   type Unit,
 } from '@crewlight/client-core/api/generated-api';
 import { joinDetails } from '@crewlight/client-core/format/text';
+import { formatUnitIdentifier } from '@crewlight/client-core/units/unit-identifier';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -41,8 +42,7 @@ export function ManagedUnitListScreen({
         title={unit.name}
         subtitle={joinDetails(
           t(`admin.units.source.${unit.source}`),
-          unit.deviceId,
-          unit.phoneNumber,
+          formatUnitIdentifier(unit),
         )}
         onPress={() => navigation.navigate('ManageUnit', { unitId: unit.id })}
       />

@@ -3,6 +3,7 @@ import {
   type Unit,
 } from '@crewlight/client-core/api/generated-api';
 import { searchItems } from '@crewlight/client-core/format/search-items';
+import { formatUnitIdentifier } from '@crewlight/client-core/units/unit-identifier';
 import { Button, Text } from '@mantine/core';
 import { Van } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
@@ -33,8 +34,12 @@ export function DriversPage() {
     {
       id: 'vehicle',
       header: t('units.kind.vehicle'),
-      renderCell: ({ name, deviceId, phoneNumber }) => (
-        <NameCell name={name} detail={deviceId ?? phoneNumber} icon={Van} />
+      renderCell: vehicle => (
+        <NameCell
+          name={vehicle.name}
+          detail={formatUnitIdentifier(vehicle)}
+          icon={Van}
+        />
       ),
       getSortValue: vehicle => vehicle.name,
     },

@@ -2,6 +2,7 @@ import type {
   ArchivedUnit,
   Unit,
 } from '@crewlight/client-core/api/generated-api';
+import { formatUnitIdentifier } from '@crewlight/client-core/units/unit-identifier';
 import { Text } from '@mantine/core';
 import type { TFunction } from 'i18next';
 import { NameCell } from '../../components/table/NameCell';
@@ -35,7 +36,7 @@ export function createUnitColumns(t: TFunction): TableColumn<UnitRow>[] {
         <>
           {getSourceLabel(unit)}
           <Text size="xs" c="dimmed">
-            {unit.deviceId ?? unit.phoneNumber}
+            {formatUnitIdentifier(unit)}
           </Text>
         </>
       ),

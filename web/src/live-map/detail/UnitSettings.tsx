@@ -2,6 +2,7 @@ import {
   useListTeamsQuery,
   type Unit,
 } from '@crewlight/client-core/api/generated-api';
+import { formatPhoneNumber } from '@crewlight/client-core/units/unit-identifier';
 import { Anchor, Group, Stack } from '@mantine/core';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -87,7 +88,7 @@ export function UnitSettings({ unit }: { unit: Unit }) {
       {phoneNumber && (
         <SettingRow
           label={t('admin.units.network.identifier')}
-          value={phoneNumber}
+          value={formatPhoneNumber(phoneNumber)}
         />
       )}
       {dialogName === 'rename' && (

@@ -3,7 +3,7 @@ import {
   selectSystemTheme,
 } from '../support/accessibility';
 import { createCompany } from '../support/accounts';
-import { signInToConsole } from '../support/console-app';
+import { getUnitDetails, signInToConsole } from '../support/console-app';
 import { expect, getConsoleUrl, test } from '../support/fixtures';
 import {
   addLocatedTracker,
@@ -48,6 +48,14 @@ async function createViews() {
   return { admin, views };
 }
 
+/** Navigates as the browser's Back button does, without loading the console and axe again. */
+function navigateInPage(page, path) {
+  return page.evaluate(url => {
+    history.replaceState(history.state, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, getConsoleUrl(path));
+}
+
 test('sign-in has no serious axe violation', async ({ page }) => {
   await page.goto(getConsoleUrl());
   await page.getByLabel('Login').waitFor();
@@ -55,20 +63,28 @@ test('sign-in has no serious axe violation', async ({ page }) => {
   expect(await findSeriousViolationsByTheme(page)).toEqual(NO_VIOLATIONS);
 });
 
-test('the map and History have no serious axe violation', async ({ page }) => {
+test('the live map has no serious axe violation', async ({ page }) => {
   const company = await createCompany();
   const van = await addTrackerWithTrip(company, 'Van 01');
   await addLocatedTracker(company, 'Van 02');
   await addLocatedTracker(company, 'Van 03', { ageS: 3_600 });
   await company.addTracker('Van 04');
   await signInToConsole(page, company.admin, `/map?unit=${van.id}`);
+  await getUnitDetails(page).getByText('Last stop').waitFor();
 
   await page.getByRole('button', { name: '2 units here' }).click();
   await page.getByRole('dialog').waitFor();
-  expect(await findSeriousViolationsByTheme(page)).toEqual(NO_VIOLATIONS);
 
-  await page.getByRole('link', { name: 'Open history' }).click();
+  expect(await findSeriousViolationsByTheme(page)).toEqual(NO_VIOLATIONS);
+});
+
+test('History has no serious axe violation', async ({ page }) => {
+  const company = await createCompany();
+  const van = await addTrackerWithTrip(company, 'Van 01');
+  await signInToConsole(page, company.admin, `/history?unit=${van.id}`);
+
   await page.getByRole('option', { name: '1.0 km' }).click();
+
   expect(await findSeriousViolationsByTheme(page)).toEqual(NO_VIOLATIONS);
 });
 
@@ -80,7 +96,11 @@ test('Tasks, Chats, Admin and Settings have no serious axe violation', async ({
   await signInToConsole(page, admin, '/settings');
 
   for (const [path, loadedText] of Object.entries(views)) {
-    await page.goto(getConsoleUrl(path));
+    // Unmounts the previous view, whose text could match `loadedText`.
+    await navigateInPage(page, '/missing');
+    await expect(page.getByRole('main')).toContainText('Page not found');
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await navigateInPage(page, path);
     await expect(page.locator('body')).toContainText(loadedText);
     expect
       .soft(await findSeriousViolationsByTheme(page), path)

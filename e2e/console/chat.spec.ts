@@ -90,26 +90,39 @@ test('loads earlier messages when the conversation is scrolled to the top', asyn
   await expect(log).toContainText('Update 1.');
 });
 
-test('disables the composer and keeps its draft while the socket is down', async ({
-  page,
-}) => {
-  let isSocketBlocked = false;
-  let closeSocket;
-  await page.routeWebSocket(/socket\.io/, async socket => {
-    closeSocket = () => socket.close();
-    await (isSocketBlocked ? socket.close() : socket.connectToServer());
+test.describe('when the socket drops', () => {
+  let isSocketBlocked;
+
+  test.beforeEach(async ({ page }) => {
+    let latestSocket;
+    isSocketBlocked = false;
+    await page.routeWebSocket(/socket\.io/, async socket => {
+      latestSocket = socket;
+      await (isSocketBlocked ? socket.close() : socket.connectToServer());
+    });
+    await signInToConsole(page, company.admin, conversationPath);
+    await getComposer(page).fill('Call the office');
+    // The composer accepts text before the first socket opens.
+    await expect.poll(() => latestSocket).toBeDefined();
+
+    isSocketBlocked = true;
+    await latestSocket.close();
+    await expect(
+      page.getByText('Messages unavailable, retrying'),
+    ).toBeVisible();
   });
-  await signInToConsole(page, company.admin, conversationPath);
-  await getComposer(page).fill('Call the office');
 
-  isSocketBlocked = true;
-  await closeSocket();
-  await expect(page.getByText('Messages unavailable, retrying')).toBeVisible();
-  await expect(getComposer(page)).toBeDisabled();
-  isSocketBlocked = false;
-  await clickButton(page, 'Send');
+  test('disables the composer', async ({ page }) => {
+    await expect(getComposer(page)).toBeDisabled();
+  });
 
-  await expect.poll(employeeClient.getTexts).toEqual(['Call the office']);
+  test('keeps the draft for sending after the reconnect', async ({ page }) => {
+    isSocketBlocked = false;
+
+    await clickButton(page, 'Send');
+
+    await expect.poll(employeeClient.getTexts).toEqual(['Call the office']);
+  });
 });
 
 test('sends a group message to each chosen person', async ({ page }) => {

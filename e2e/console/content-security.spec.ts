@@ -3,7 +3,7 @@ import { expect, getConsoleUrl, test } from '../support/fixtures';
 import { addTrackerWithTrip } from '../support/tracker-factories';
 import { submitSignInForm } from '../support/user-actions';
 
-test('runs under the content security policy and requests only its own host', async ({
+test('stays within a content security policy that allows only its own host', async ({
   page,
   context,
 }) => {
@@ -13,13 +13,10 @@ test('runs under the content security policy and requests only its own host', as
   const recordHost = request => requestedHosts.add(new URL(request.url()).host);
   context.on('request', recordHost);
   page.on('websocket', recordHost);
-  const violatedDirectives = [];
-  await page.exposeFunction('recordViolation', directive =>
-    violatedDirectives.push(directive),
-  );
   await page.addInitScript(() => {
+    window.violatedDirectives = [];
     document.addEventListener('securitypolicyviolation', event =>
-      globalThis.recordViolation(event.violatedDirective),
+      window.violatedDirectives.push(event.violatedDirective),
     );
   });
 
@@ -29,6 +26,6 @@ test('runs under the content security policy and requests only its own host', as
   await page.getByRole('link', { name: 'Open history' }).click();
   await page.getByRole('button', { name: 'Stop 1' }).click();
 
-  expect(violatedDirectives).toEqual([]);
+  expect(await page.evaluate(() => window.violatedDirectives)).toEqual([]);
   expect([...requestedHosts]).toEqual([new URL(getConsoleUrl()).host]);
 });

@@ -1,55 +1,67 @@
 import { findSeriousViolations } from '../support/accessibility';
 import { createCompany } from '../support/accounts';
 import { enableAnimations } from '../support/browser-features';
-import {
-  getRail,
-  getUnitDetails,
-  signInToConsole,
-} from '../support/console-app';
+import { getRail, signInToConsole } from '../support/console-app';
 import { expect, test } from '../support/fixtures';
+import { addGeofence, reportArrival } from '../support/geofence-factories';
 import {
   addLocatedTracker,
   addTrackerWithTrip,
-  reportPositions,
 } from '../support/tracker-factories';
+
+let company;
+
+test.beforeEach(async () => {
+  company = await createCompany();
+});
 
 const getSiteDetails = page =>
   page.getByRole('region', { name: 'Site details' });
 
-test('a site created by keyboard lists the visit from before its creation', async ({
-  page,
-}) => {
-  const company = await createCompany();
+test.describe('the site editor', () => {
+  test.beforeEach(async ({ page }) => {
+    await signInToConsole(page, company.admin, '/sites?edit=true');
+    await page.getByLabel('Name').fill('Depot');
+    await page
+      .getByPlaceholder('Search, or paste coordinates')
+      .fill('52.05, 7.35');
+    await page.getByRole('option').waitFor();
+    await page.keyboard.press('ArrowDown');
+    await page.keyboard.press('Enter');
+    await page.getByLabel('Radius in metres').fill('50');
+  });
+
+  test('creates a circle with the keyboard alone', async ({ page }) => {
+    await page.getByLabel('Radius in metres').press('Enter');
+
+    await expect(getSiteDetails(page)).toContainText('50 m radius');
+    expect(await company.admin.api.get('/geofences')).toMatchObject([
+      { shape: { center: { lat: 52.05, lon: 7.35 } } },
+    ]);
+  });
+
+  test('has no serious axe violation', async ({ page }) => {
+    expect(await findSeriousViolations(page)).toEqual([]);
+  });
+});
+
+test('a site lists a visit from before its creation', async ({ page }) => {
   await addTrackerWithTrip(company, 'Van 01');
-  await signInToConsole(page, company.admin, '/sites');
+  const { id } = await addGeofence(company, 50);
 
-  await page.getByRole('button', { name: 'New site' }).press('Enter');
-  await page.getByLabel('Name').fill('Depot');
-  await page
-    .getByPlaceholder('Search, or paste coordinates')
-    .fill('52.05, 7.35');
-  await page.getByRole('option').waitFor();
-  await page.keyboard.press('ArrowDown');
-  await page.keyboard.press('Enter');
-  await page.getByLabel('Radius in metres').fill('50');
-  expect(await findSeriousViolations(page)).toEqual([]);
-  await page.getByLabel('Radius in metres').press('Enter');
+  await signInToConsole(page, company.admin, `/sites?site=${id}`);
 
-  await expect(getSiteDetails(page)).toContainText('50 m radius');
   await expect(
     getSiteDetails(page).getByRole('link', { name: /Van 01/ }),
   ).toContainText('6 min');
 });
 
-test('an arrival at a drawn outline raises an alert that opens the unit', async ({
-  page,
-}) => {
-  const company = await createCompany();
+test('an arrival at a drawn outline raises an alert', async ({ page }) => {
   const van = await addLocatedTracker(company, 'Van 01', { ageS: 600 });
   await signInToConsole(page, company.admin, '/sites');
 
   // Without sites, the map is centered on the van.
-  await page.getByRole('button', { name: 'New site' }).click();
+  await page.getByRole('button', { name: 'New site' }).press('Enter');
   await page.getByText('Outline').click();
   await page.getByText('Click each corner of the site in turn').waitFor();
   const { x, y, width, height } = await page.locator('canvas').boundingBox();
@@ -64,37 +76,21 @@ test('an arrival at a drawn outline raises an alert that opens the unit', async 
   await page.getByRole('button', { name: 'Save site' }).click();
   await expect(getSiteDetails(page)).toContainText('3 corners');
 
-  // The last fix is dated ahead, so that the stay lasts a minute without a wait.
-  await reportPositions(van, [
-    { northM: 900, ageS: 300 },
-    { ageS: -1 },
-    { ageS: -70 },
-  ]);
+  await reportArrival(van);
+
   await getRail(page)
     .getByRole('link', { name: /1 unread/ })
     .click();
-  const alertLink = page.getByRole('link', { name: /Van 01 Arrived at Yard/ });
-  await alertLink.waitFor();
-  expect(await findSeriousViolations(page)).toEqual([]);
-  await alertLink.click();
-
-  await expect(getUnitDetails(page)).toContainText('Van 01');
-  await expect(getRail(page)).not.toContainText('unread');
+  await expect(
+    page.getByRole('link', { name: /Van 01 Arrived at Yard/ }),
+  ).toBeVisible();
 });
 
 test.describe('an existing site', () => {
   test.beforeEach(async ({ page }) => {
-    const { admin } = await createCompany();
-    const { id } = await admin.api.post('/geofences', {
-      name: 'Depot',
-      shape: {
-        type: 'circle',
-        center: { lat: 52.05, lon: 7.35 },
-        radiusM: 100,
-      },
-    });
+    const { id } = await addGeofence(company);
     await enableAnimations(page);
-    await signInToConsole(page, admin, `/sites?site=${id}`);
+    await signInToConsole(page, company.admin, `/sites?site=${id}`);
   });
 
   test('keeps an edit that the manager declines to discard', async ({

@@ -36,7 +36,10 @@ test('restores the range and the playback position after a reload', async ({
   page,
 }) => {
   await page.getByText('7 days').click();
-  await page.waitForURL(/from=/);
+  // The URL changes before the previous range's slider is unmounted.
+  await page
+    .getByRole('radio', { name: '7 days', checked: true })
+    .waitFor({ state: 'attached' });
   await page.getByRole('slider').press('End');
   await page.waitForURL(/time=/);
 

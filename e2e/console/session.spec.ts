@@ -50,7 +50,7 @@ test('opens the requested URL after sign-in', async ({ page }) => {
 
 test('reopens on the map with Remember me on', async ({ page }) => {
   const company = await createCompany();
-  await page.goto(getConsoleUrl());
+  await page.goto(getConsoleUrl('/settings'));
   await submitSignInForm(page, company.admin);
   await getRail(page).waitFor();
 
@@ -63,7 +63,7 @@ test('reopens on the map with Remember me on', async ({ page }) => {
 
 test('reopens on a blank form with Remember me off', async ({ page }) => {
   const company = await createCompany();
-  await page.goto(getConsoleUrl());
+  await page.goto(getConsoleUrl('/settings'));
   await page.getByRole('switch', { name: 'Remember me' }).press('Space');
   await submitSignInForm(page, company.admin);
   await getRail(page).waitFor();

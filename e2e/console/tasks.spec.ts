@@ -148,9 +148,7 @@ test('keeps the typed task when sending fails', async ({ page }) => {
   await expect(page.getByLabel('Title')).toHaveValue(TITLE);
 });
 
-test('shows only overdue tasks under the Overdue filter, also after a reload', async ({
-  page,
-}) => {
+test('restores the Overdue filter after a reload', async ({ page }) => {
   await createTask({ title: 'Read the meter' });
   await createTask({ dueAt: new Date(Date.now() - 600_000).toISOString() });
   await signInToConsole(page, company.admin, '/tasks');
@@ -164,14 +162,20 @@ test('shows only overdue tasks under the Overdue filter, also after a reload', a
   ]);
 });
 
-test('cancels a task from its detail, which a reload keeps open', async ({
-  page,
-}) => {
+test("restores a task's open detail after a reload", async ({ page }) => {
   await createTask();
   await signInToConsole(page, company.admin, '/tasks');
   await page.getByRole('link', { name: TITLE }).press('Enter');
   await page.getByRole('dialog').waitFor();
+
   await page.reload();
+
+  await expect(page.getByRole('dialog')).toContainText(TITLE);
+});
+
+test('cancels a task from its detail', async ({ page }) => {
+  const task = await createTask();
+  await signInToConsole(page, company.admin, `/tasks?task=${task.id}`);
 
   await clickButton(page, 'Cancel task');
   await submitDialog(page, 'Yes, cancel it');

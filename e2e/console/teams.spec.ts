@@ -1,29 +1,46 @@
 import { findSeriousViolations } from '../support/accessibility';
 import { createCompany } from '../support/accounts';
 import { signInToConsole } from '../support/console-app';
-import { expect, getConsoleUrl, test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 
-test('filters the live map by a new team, and keeps the filter in the URL', async ({
-  page,
-}) => {
+async function fillTeamForm(page) {
   const company = await createCompany();
   await company.addTracker('Van 01');
   await company.addTracker('Van 02');
-  await signInToConsole(page, company.admin, '/admin/teams');
-
-  await page.getByRole('button', { name: 'New team' }).click();
+  await signInToConsole(page, company.admin, '/admin/teams?dialog=newTeam');
   await page.getByLabel('Team name').fill('North');
   await page.getByRole('checkbox', { name: 'Van 02' }).check();
+  return company;
+}
+
+test('the team form has no serious axe violation', async ({ page }) => {
+  await fillTeamForm(page);
+
   expect(await findSeriousViolations(page)).toEqual([]);
+});
+
+test('creates a team of the chosen units', async ({ page }) => {
+  const { admin } = await fillTeamForm(page);
+
   await page.getByRole('button', { name: 'Create team' }).click();
+
   await expect(page.getByRole('row', { name: 'North' })).toContainText(
     '1 vehicle',
   );
+  const units = await admin.api.get('/units');
+  expect(units.filter(unit => unit.teamId)).toMatchObject([{ name: 'Van 02' }]);
+});
 
-  await page.goto(getConsoleUrl('/map'));
+test("restores the live map's team filter after a reload", async ({ page }) => {
+  const company = await createCompany();
+  await company.addTracker('Van 01');
+  const van = await company.addTracker('Van 02');
+  await company.admin.api.post('/teams', { name: 'North', unitIds: [van.id] });
+  await signInToConsole(page, company.admin, '/map');
   await page.getByRole('button', { name: 'Team: All teams' }).click();
   await page.getByRole('menuitem', { name: 'North' }).click();
   await expect(page).toHaveURL(/team=/);
+
   await page.reload();
 
   await expect(page.getByRole('button', { name: 'Team: North' })).toBeVisible();

@@ -52,7 +52,7 @@ test('dragging the scrubber shows the fix recorded at that time', async ({
     steps: 5,
   });
 
-  await expect(page.getByText(/· 23 km\/h$/)).toBeVisible();
+  await expect(page.getByText(/· 23\skm\/h$/)).toBeVisible();
 });
 
 test.describe('recorded tracks', () => {
@@ -109,9 +109,7 @@ test.describe('recorded tracks', () => {
     'stationary-low-jitter',
     'phone-day-gaps',
   ]) {
-    test(`${name} appears on the Map, and History shows its expected totals`, async ({
-      page,
-    }) => {
+    test(`History shows the expected totals of ${name}`, async ({ page }) => {
       const company = await createCompany();
       await uploadRecording(
         await company.addEmployee('Jonas Weber'),

@@ -3,33 +3,54 @@ import { PHONE_PAGE_OPTIONS } from './browser-options';
 
 export { expect };
 
+/** Chromium logs these itself. */
+const EXPECTED_MESSAGES = [
+  // Tests abort requests and open the console without a session.
+  /^Failed to load resource: (net::ERR_FAILED|.* status of 40[13] )/,
+  // Without a GPU, the compositor reads each WebGL frame back.
+  /GPU stall due to ReadPixels/,
+];
+
 export const getPreviewUrl = () => process.env.E2E_PREVIEW_URL;
 
 export const getConsoleUrl = (path = '/') =>
   `${process.env.E2E_API_URL}/console${path}`;
 
 export const test = base.extend({
-  /** Fails the test when a page throws an uncaught error. */
-  pageErrors: async ({ browserName }, use) => {
-    const pageErrors = [];
-    await use(pageErrors);
-    expect(pageErrors, `uncaught errors in ${browserName}`).toEqual([]);
+  /** Makes the test fail when a page of the given context throws, or logs an error or a warning. */
+  watchContext: async ({ browserName }, use) => {
+    const messages = [];
+    await use(context => {
+      context.on('weberror', webError => messages.push(webError.error()));
+      context.on('console', message => {
+        if (
+          ['error', 'warning'].includes(message.type()) &&
+          !EXPECTED_MESSAGES.some(pattern => pattern.test(message.text()))
+        ) {
+          messages.push(`${message.text()} (${message.location().url})`);
+        }
+      });
+    });
+    expect(messages, `errors and warnings in ${browserName}`).toEqual([]);
   },
 
-  context: async ({ context, pageErrors }, use) => {
-    context.on('weberror', webError => pageErrors.push(webError.error()));
+  context: async ({ context, watchContext }, use) => {
+    watchContext(context);
     await use(context);
   },
 
-  /** Opens a blank phone-sized page with its own storage, for a second device. */
-  createPhonePage: async ({ browser, pageErrors }, use) => {
+  /** Opens a blank page with its own storage, for a second device. */
+  createPage: async ({ browser, watchContext }, use) => {
     const pages = [];
-    await use(async () => {
-      const page = await browser.newPage(PHONE_PAGE_OPTIONS);
-      page.on('pageerror', error => pageErrors.push(error));
+    await use(async options => {
+      const page = await browser.newPage(options);
+      watchContext(page.context());
       pages.push(page);
       return page;
     });
     await Promise.all(pages.map(page => page.close()));
   },
+
+  createPhonePage: ({ createPage }, use) =>
+    use(() => createPage(PHONE_PAGE_OPTIONS)),
 });

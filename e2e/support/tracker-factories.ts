@@ -1,6 +1,6 @@
 import { createGatewayClient } from './api-client';
 
-const ORIGIN = { lat: 52.05, lon: 7.35 };
+export const ORIGIN = { lat: 52.05, lon: 7.35 };
 const METERS_PER_LAT_DEGREE = 111_195;
 
 /** Uploads each `{ northM, ageS, speedKmh }` as a record of the tracker `unit`. */

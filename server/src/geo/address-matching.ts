@@ -1,3 +1,4 @@
+import type { Address } from './geo-schemas.ts';
 import {
   getEditDistance,
   normalizeHouseNumber,
@@ -14,6 +15,7 @@ const MAX_QUERY_PART_COUNT = 6;
 /** Penalties are in typos: a name that is still being typed ranks above a mistyped one. */
 const NAME_PREFIX_PENALTY = 0.7;
 const LATER_WORD_PENALTY = 0.8;
+const WORD_ORDER_PENALTY = 0.9;
 const MAX_PENALTY_SPREAD = 1;
 
 /** One way to read a query. A number can be a house number, a postcode or part of a name. */
@@ -23,7 +25,7 @@ interface QueryInterpretation {
 }
 
 /** The normalized names of a street, settlement or landmark. */
-export interface SearchNames {
+export interface SearchNames extends Pick<Address, 'precision'> {
   searchName: string;
   searchSettlement: string;
 }
@@ -111,6 +113,16 @@ function getTypoPenalty(letters: string, targets: string[]): number {
   return Math.min(...targets.map(target => countTypos(letters, target)));
 }
 
+/** True when each word of `text`, apart from the settlement's, starts a word of the name. */
+function hasAllWords(text: string, names: SearchNames): boolean {
+  const settlementWords = names.searchSettlement.split(' ');
+  const words = text.split(' ').filter(word => !settlementWords.includes(word));
+  return (
+    words.length > 0 &&
+    words.every(word => ` ${names.searchName}`.includes(` ${word}`))
+  );
+}
+
 /** Returns Infinity when `text` does not match. Spaces are ignored, so "Haupt Strasse" equals "Hauptstrasse". */
 function getPenalty(text: string, names: SearchNames): number {
   const letters = getLetters(text);
@@ -124,6 +136,7 @@ function getPenalty(text: string, names: SearchNames): number {
     getTypoPenalty(letters, [name, name + settlement, settlement + name]),
     getTypoPenalty(letters, [namePrefix]) + NAME_PREFIX_PENALTY,
     getTypoPenalty(letters, laterWordPrefixes) + LATER_WORD_PENALTY,
+    hasAllWords(text, names) ? WORD_ORDER_PENALTY : Infinity,
   );
 }
 
@@ -134,11 +147,14 @@ export function matchNames<Candidate extends SearchNames>(
 ): NameMatch<Candidate>[] {
   const matches = interpretQuery(query)
     .flatMap(({ text, houseNumber }) =>
-      candidates.map(candidate => ({
-        candidate,
-        houseNumber,
-        penalty: getPenalty(text, candidate),
-      })),
+      candidates
+        // A landmark has no house numbers.
+        .filter(({ precision }) => precision !== 'landmark' || !houseNumber)
+        .map(candidate => ({
+          candidate,
+          houseNumber,
+          penalty: getPenalty(text, candidate),
+        })),
     )
     .filter(match => Number.isFinite(match.penalty))
     .sort((first, second) => first.penalty - second.penalty);

@@ -7,6 +7,7 @@ import { selectPoints } from './map-repository.ts';
 
 const MAX_HOUSE_DISTANCE_M = 75;
 const MAX_STREET_DISTANCE_M = 500;
+const MAX_LANDMARK_DISTANCE_M = 2_000;
 const CANDIDATES_PER_INDEX_SCAN = 30;
 
 export type AddressRow = Omit<Address, 'formattedAddress'>;
@@ -14,6 +15,11 @@ export type AddressRow = Omit<Address, 'formattedAddress'>;
 /** A street, a settlement, or one name of a landmark. */
 export interface ToponymRow extends AddressRow, Coordinates, SearchNames {
   id: number;
+}
+
+export interface LandmarkRow extends ToponymRow {
+  /** True when the landmark's address has the requested street or settlement. */
+  isAtLocation: boolean;
 }
 
 export interface HouseRow extends Coordinates {
@@ -77,6 +83,31 @@ export async function findSimilarToponyms(
       )
     ))
     ORDER BY precision = 'settlement' DESC, house_count DESC, id
+  `.execute(database);
+  return rows;
+}
+
+/** Returns the landmarks with `text` in a name: first those whose address has `location`, then others near it, each nearest first. */
+export async function findLandmarksNear(
+  database: Database,
+  text: string,
+  location: ToponymRow,
+): Promise<LandmarkRow[]> {
+  const isAtLocation =
+    location.precision === 'settlement'
+      ? sql`settlement = ${location.name}`
+      : sql`strpos(name, ' ' || ${location.name}) > 0 AND search_settlement = ${location.searchSettlement}`;
+  const { rows } = await sql<LandmarkRow>`
+    SELECT id, precision, name, settlement, search_name, search_settlement, lat, lon, is_at_location
+    FROM map.toponyms, ${selectPoints([location])} AS point,
+    LATERAL (
+      SELECT (${isAtLocation}) IS TRUE AS is_at_location,
+        ST_Distance(map.project_point(lon, lat), point.geom) / point.units_per_meter AS distance_m
+    ) AS proximity
+    WHERE precision = 'landmark' AND search_name %> ${text}::text
+      AND (is_at_location OR distance_m <= ${MAX_LANDMARK_DISTANCE_M})
+    ORDER BY is_at_location DESC, distance_m
+    LIMIT ${CANDIDATES_PER_INDEX_SCAN}
   `.execute(database);
   return rows;
 }

@@ -22,12 +22,15 @@ import type {
   GeocodeResult,
   ReverseGeocodeResult,
 } from './geo-schemas.ts';
+import { findQualifiedLandmarks } from './landmark-search.ts';
 import { withMap } from './map-repository.ts';
 import { normalizeSearchText } from './search-text.ts';
 
 const MAX_RESULT_COUNT = 8;
 /** Below one typo, so the street that was typed outranks a similar street that has the number. */
 const MISSING_HOUSE_PENALTY = 0.5;
+/** Two typos can also be a short name, as in "BP Mill Lane". */
+const MIN_INCONCLUSIVE_PENALTY = 2;
 
 type Context = Pick<AppContext, 'database'>;
 
@@ -82,21 +85,34 @@ export async function reverseGeocode(
   };
 }
 
-async function findToponymMatches(database: Database, query: string) {
+/** Returns the matches of the first variant of `query` that has any. */
+async function findNameMatches(database: Database, query: string) {
   for (const text of listQueryVariants(query)) {
     const toponyms = await findSimilarToponyms(
       database,
       normalizeSearchText(text),
     );
-    const matches = matchNames(text, toponyms).filter(
-      // A landmark has no house numbers.
-      match => match.candidate.precision !== 'landmark' || !match.houseNumber,
-    );
+    const matches = matchNames(text, toponyms);
     if (matches.length > 0) {
-      return matches;
+      return { matches, isWholeQuery: text === query };
     }
   }
-  return [];
+  return { matches: [], isWholeQuery: false };
+}
+
+async function findToponymMatches(database: Database, query: string) {
+  const { matches, isWholeQuery } = await findNameMatches(database, query);
+  const [bestMatch] = matches;
+  // The part that a variant omits can be the street, as in "Aldi, Mill Lane".
+  const isConclusive =
+    bestMatch &&
+    bestMatch.penalty < MIN_INCONCLUSIVE_PENALTY &&
+    (isWholeQuery || bestMatch.candidate.precision !== 'landmark');
+  if (isConclusive) {
+    return matches;
+  }
+  const landmarkMatches = await findQualifiedLandmarks(database, query);
+  return landmarkMatches.length > 0 ? landmarkMatches : matches;
 }
 
 function resolveMatch(

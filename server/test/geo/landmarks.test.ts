@@ -25,6 +25,10 @@ function createTown() {
   osm.addHouse('Mill Lane', '5', [200, 20], shopTags);
   osm.addHouse('Dock Road', '9', [2_000, 20], shopTags);
   osm.addNode([300, 20], { amenity: 'cafe', name: 'Mill Lane Café' });
+  osm.addNode([400, 20], { tourism: 'hotel', name: 'Aurora Lakeside' });
+  osm.addHouse('Quarry Road', '1', [3_500, 20]);
+  osm.addHouse('Ferry Road', '1', [3_500, 220]);
+  osm.addHouse('Summit Road', '1', [9_000, 20]);
   return osm;
 }
 
@@ -69,6 +73,60 @@ describe.skipIf(!server.hasMapExtensions)('landmark search', () => {
       'Freshco, Dock Road 9',
       'Freshco, Mill Lane 5',
     ]);
+  });
+
+  it.each([
+    ['a category before its name', 'Hotel Aurora'],
+    ['a category after its name', 'Aurora Hotel'],
+    ['its words in another order', 'Lakeside Aurora'],
+    ['a part of its name and its settlement', 'Aurora Lindau'],
+  ])('finds a landmark by %s', async (_, query) => {
+    expect(await getResultNames(query)).toEqual(['Aurora Lakeside, Mill Lane']);
+  });
+
+  it.each([
+    'Freshco Dock Road',
+    'Freshco, Dock Road',
+    'Dock Road Freshco',
+    'Freshco Dock',
+    'Supermarket Freshco on Dokc Road',
+  ])(
+    'selects the branch on the street, then the street, for "%s"',
+    async query => {
+      expect(await getResultNames(query)).toEqual([
+        'Freshco, Dock Road 9',
+        'Dock Road',
+      ]);
+    },
+  );
+
+  it('lists the branches within 2 km of a street that has none', async () => {
+    expect(await getResultNames('Freshco Quarry Road')).toEqual([
+      'Freshco, Dock Road 9',
+      'Quarry Road',
+    ]);
+  });
+
+  it('orders the branches by their distance from another landmark', async () => {
+    const [firstName] = await getResultNames('Freshco Central Station');
+
+    expect(firstName).toBe('Freshco, Mill Lane 5');
+  });
+
+  it('ranks the house first when a landmark has a street and number', async () => {
+    const [firstName] = await getResultNames('Freshco Quarry Road 1');
+
+    expect(firstName).toBe('Quarry Road 1');
+  });
+
+  it.each([
+    ['an unknown name with a category', 'Hotel Zeppelin'],
+    ['an unknown name with a street', 'Zeppelin Dock Road'],
+    ["an unknown street with a landmark's name", 'Freshco Road'],
+    ['a street that is far from every branch', 'Freshco Summit Road'],
+    ['a street before a landmark that is elsewhere', 'Quarry Road Freshco'],
+  ])('finds nothing for %s', async (_, query) => {
+    expect(await getResultNames(query)).toEqual([]);
   });
 
   it('ranks a street above a landmark that is named after it', async () => {

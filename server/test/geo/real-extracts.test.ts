@@ -60,6 +60,19 @@ describe.skipIf(isSkipped)('Aachen in TEST_DATA_DIRECTORY', () => {
     const address = await server.getAddress({ lat, lon });
     expect(address.formattedAddress).toBe(expectedText);
   });
+
+  it.each([
+    ['Hotel Ibis', /^Ibis /],
+    ['Rewe Lütticher Straße', /^Rewe City, Lütticher Straße 19$/],
+    // The extract has no branch on this street.
+    ['Rewe Vaalser Straße', /^Rewe /],
+    ['dm Adalbertstraße', /^dm, Adalbertstraße$/],
+    ['Apotheke am Markt', /^Markt-Apotheke, /],
+  ])('finds the landmark "%s"', async (query, expectedName) => {
+    const [result] = await server.searchAddress(query);
+
+    expect(result.name).toMatch(expectedName);
+  });
 });
 
 describe.skipIf(isSkipped)('Monaco in TEST_DATA_DIRECTORY', () => {

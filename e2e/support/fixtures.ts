@@ -3,10 +3,11 @@ import { PHONE_PAGE_OPTIONS } from './browser-options';
 
 export { expect };
 
-/** Chromium logs these itself. */
+/** Chromium logs these itself, also when the app handles their cause. */
 const EXPECTED_MESSAGES = [
-  // Tests abort requests and open the console without a session.
-  /^Failed to load resource: (net::ERR_FAILED|.* status of 40[13] )/,
+  // Tests abort requests, cause refusals and go offline. A 5xx status still fails the test.
+  /^Failed to load resource: (net::ERR_FAILED|.* status of 4\d\d )/,
+  /^WebSocket (connection to .* failed|is already in CLOSING or CLOSED state)/,
   // Without a GPU, the compositor reads each WebGL frame back.
   /GPU stall due to ReadPixels/,
 ];

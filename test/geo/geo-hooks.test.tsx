@@ -136,7 +136,7 @@ describe('useRoadRoute', () => {
 
     expect(result.current).toMatchObject({
       route: { points: [FROM, TO] },
-      summary: '1.5 km by road · about 4 min',
+      summary: '1.5\u00a0km by road · about 4\u00a0min',
     });
   });
 

@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { NO_BREAK_SPACE } from './text';
 
 export const METERS_PER_MILE = 1_609.344;
 export const METERS_PER_FOOT = 0.3048;
@@ -11,8 +12,11 @@ export interface Quantity {
   unit: string;
 }
 
+/** A line can break between two quantities, but not between a number and its unit. */
 export function joinQuantities(...quantities: Quantity[]): string {
-  return quantities.map(({ value, unit }) => `${value} ${unit}`).join(' ');
+  return quantities
+    .map(({ value, unit }) => value + NO_BREAK_SPACE + unit)
+    .join(' ');
 }
 
 export function createQuantityFormatters(

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Task } from '../api/generated-api';
 import { HOUR_MS, SECOND_MS } from '../format/durations';
 import { useFormatters } from '../format/formatters';
+import { NO_BREAK_SPACE } from '../format/text';
 import { useServerTimeMs } from '../hooks/use-server-time';
 import { isTaskOpen, isTaskOverdue } from './task-states';
 
@@ -35,7 +36,8 @@ export function useTaskLabels(task: Task) {
 
   return {
     /** `Due 11:00`, which does not break across lines. */
-    dueText: task.dueAt && formatDueTime(task.dueAt).replace(/ /g, '\u00a0'),
+    dueText:
+      task.dueAt && formatDueTime(task.dueAt).replace(/ /g, NO_BREAK_SPACE),
     /** `Due 11:00, in 18 min` */
     dueCountdownText: task.dueAt && formatDueCountdown(task.dueAt),
     isOverdue,

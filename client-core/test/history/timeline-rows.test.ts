@@ -21,10 +21,10 @@ function buildRows(overrides = {}, isOngoing = false) {
 it('lists the periods between the first and the last position', () => {
   expect(buildRows().map(({ title }) => title)).toEqual([
     '52.05000, 7.35000',
-    '1.0 km · 2 min',
+    '1.0\u00a0km · 2\u00a0min',
     'Markt 5',
-    'No data for 20 min',
-    '500 m · 1 min',
+    'No data for 20\u00a0min',
+    '500\u00a0m · 1\u00a0min',
     '52.08148, 7.35000',
   ]);
 });
@@ -62,7 +62,7 @@ it('describes a pause differently from missing data', () => {
     timeline: [{ type: 'break', reason: 'paused', ...buildPeriod(0, 43) }],
   });
 
-  expect(rows[1].title).toBe('Paused for 43 min');
+  expect(rows[1].title).toBe('Paused for 43\u00a0min');
 });
 
 it('labels the first row of each day in a track of several days', () => {

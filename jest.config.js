@@ -17,6 +17,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedOptions = {
+  setupFilesAfterEnv: ['<rootDir>/test/support/fail-on-console.ts'],
   transform: { '\\.(js|mjs|ts|tsx)$': '<rootDir>/test/support/transformer.js' },
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
@@ -51,7 +52,10 @@ module.exports = {
         '@shopify/flash-list/jestSetup',
         'react-native-gesture-handler/jestSetup',
       ],
-      setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+      setupFilesAfterEnv: [
+        '<rootDir>/test/support/setup.ts',
+        ...sharedOptions.setupFilesAfterEnv,
+      ],
     },
   ],
 };

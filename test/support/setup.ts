@@ -22,6 +22,7 @@ performance.now = Date.now;
 
 beforeEach(() => {
   // Responses and socket events arrive over real connections, at times that no act() scope can cover.
+  // This turns off only React's warning about such updates.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 

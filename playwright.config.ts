@@ -5,6 +5,14 @@ import {
   PHONE_PAGE_OPTIONS,
 } from './e2e/support/browser-options';
 
+/** A test's page lives for seconds, too short to repay optimized code or a small heap. */
+const V8_FLAGS = [
+  '--disable-optimizing-compilers',
+  '--min-semi-space-size=64',
+  // Otherwise, a function is parsed again when it first appears in a stack trace.
+  '--no-enable-lazy-source-positions',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/global-setup.ts',
@@ -15,16 +23,22 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 30_000 },
   use: {
-    launchOptions: BROWSER_OPTIONS,
+    launchOptions: {
+      ...BROWSER_OPTIONS,
+      args: [...BROWSER_OPTIONS.args, `--js-flags=${V8_FLAGS.join(' ')}`],
+    },
+    // The layout is the same, and the CPU draws a quarter of the pixels.
+    deviceScaleFactor: 0.5,
     // Each test starts with an empty cache, so the servers would compress the same 4 MB for each.
     extraHTTPHeaders: { 'accept-encoding': 'identity' },
     reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
   },
   projects: [
+    // First, so that its long test runs beside the builds.
+    { name: 'protocol', testDir: 'e2e/protocol' },
     { name: 'build-preview', testMatch: 'e2e/support/build-preview.ts' },
     { name: 'build-console', testMatch: 'e2e/support/build-console.ts' },
-    { name: 'protocol', testDir: 'e2e/protocol' },
     {
       name: 'phone',
       testDir: 'e2e/phone',

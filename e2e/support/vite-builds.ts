@@ -11,7 +11,14 @@ export const PREVIEW_CONFIG_PATH = path.join(
 function runViteBuild(cwd, outputDirectory, extraArguments = []) {
   return promisify(execFile)(
     path.join(ROOT_DIRECTORY, 'node_modules/.bin/vite'),
-    ['build', '--outDir', outputDirectory, '--emptyOutDir', ...extraArguments],
+    [
+      'build',
+      '--outDir',
+      outputDirectory,
+      '--emptyOutDir',
+      '--logLevel=warn',
+      ...extraArguments,
+    ],
     { cwd },
   );
 }

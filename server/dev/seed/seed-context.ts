@@ -46,7 +46,15 @@ export async function getDemoCaller(
   const user = await database
     .selectFrom('users')
     .innerJoin('companies', 'companies.id', 'users.companyId')
-    .select(['companyId', 'users.id as userId', 'role', 'unitId', 'timeZone'])
+    .leftJoin('units', 'units.id', 'users.unitId')
+    .select([
+      'users.companyId',
+      'users.id as userId',
+      'role',
+      'unitId',
+      'units.version as unitVersion',
+      'timeZone',
+    ])
     .where('login', '=', getDemoLogin(displayName))
     .executeTakeFirst();
   assert(user, `Demo user ${displayName} is missing`);

@@ -32,6 +32,13 @@ function createInvalidTokenError(): ApiError {
   );
 }
 
+/** Omits the token hash and the other columns of a stored session. */
+function toCaller(session: Caller): Caller {
+  const { sessionId, companyId, userId, role, unitId, unitVersion, timeZone } =
+    session;
+  return { sessionId, companyId, userId, role, unitId, unitVersion, timeZone };
+}
+
 export function assertToken(
   token: string | undefined,
   expectedToken: string,
@@ -63,16 +70,16 @@ export function createAuthenticator({
         throw createInvalidTokenError();
       }
       const now = clock.now();
-      const idleTimeMs = now.getTime() - session.lastUsedAt.getTime();
+      const idleTimeMs = now.getTime() - session.lastUsedMs;
       if (idleTimeMs > SESSION_IDLE_TIMEOUT_MS) {
         throw createInvalidTokenError();
       }
       assertServiceActive(session);
-      const { sessionId, companyId, userId, role, unitId, timeZone } = session;
       if (idleTimeMs > SESSION_RENEWAL_INTERVAL_MS) {
+        const { companyId, sessionId } = session;
         await updateSessionLastUse(database, companyId, sessionId, now);
       }
-      return { sessionId, companyId, userId, role, unitId, timeZone };
+      return toCaller(session);
     },
 
     authenticateGateway: token => assertToken(token, gatewayToken),

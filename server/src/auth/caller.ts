@@ -18,6 +18,8 @@ export interface Caller {
   role: Role;
   /** The employee's own unit. Null for managers and admins. */
   unitId: string | null;
+  /** That unit's version when the caller was authenticated. */
+  unitVersion: number | null;
   /** The company's IANA time zone. */
   timeZone: string;
 }

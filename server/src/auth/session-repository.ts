@@ -7,7 +7,7 @@ import type { Caller } from './caller.ts';
 
 interface StoredSession extends Caller {
   tokenHash: string;
-  lastUsedAt: Date;
+  lastUsedMs: number;
   serviceStatus: ServiceStatus;
 }
 
@@ -18,15 +18,18 @@ const querySessions = definePreparedQuery(
       { tokenHash: sql`${tokenHashes}::text[]` },
       sql<StoredSession>`
         SELECT sessions.id AS session_id, sessions.company_id, sessions.user_id,
-          sessions.token_hash, sessions.last_used_at, users.role,
-          CASE WHEN users.role = 'employee' THEN users.unit_id END AS unit_id,
+          sessions.token_hash, round(date_part('epoch', sessions.last_used_at) * 1000) AS last_used_ms,
+          users.role, units.id AS unit_id, units.version AS unit_version,
           companies.time_zone, companies.service_status
         FROM sessions
         JOIN companies ON companies.id = sessions.company_id,
-        -- Without statistics, the plan for a plain join reads all of the company's users.
+        -- Without statistics, the plan for a plain join reads all of the company's users and units.
         LATERAL (
           SELECT * FROM users WHERE company_id = sessions.company_id AND id = sessions.user_id LIMIT 1
         ) AS users
+        LEFT JOIN LATERAL (
+          SELECT * FROM units WHERE company_id = users.company_id AND id = users.unit_id LIMIT 1
+        ) AS units ON users.role = 'employee'
         WHERE sessions.token_hash = keys.token_hash AND users.deactivated_at IS NULL`,
     ),
 );

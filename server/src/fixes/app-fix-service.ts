@@ -1,56 +1,38 @@
 import type { AppContext } from '../app-context.ts';
 import type { Caller } from '../auth/caller.ts';
-import { groupBy } from '../collections.ts';
-import {
-  findSharingPeriod,
-  getSharingPeriods,
-  type SharingPeriod,
-} from '../shifts/sharing-periods.ts';
-import { listShiftsOfUploads } from '../shifts/shift-repository.ts';
+import { getPeriodsAtTimes } from '../shifts/sharing-period-cache.ts';
+import { findSharingPeriod } from '../shifts/sharing-periods.ts';
 import { getOwnUnitId } from '../units/unit-service.ts';
 import type { FixBatch } from './fix-schemas.ts';
 import type { IngestResult } from './ingest-schemas.ts';
 import { defineIngest, findRejectionCode } from './ingest-service.ts';
 import {
-  groupFixesByUnit,
   isRejected,
   omitRejected,
   type IngestItem,
+  type NewFix,
 } from './new-fix.ts';
 
-async function rejectUnsharedFixes(
-  context: AppContext,
-  items: IngestItem[],
-): Promise<IngestItem[]> {
-  const ranges = groupFixesByUnit(omitRejected(items));
-  const shifts = await listShiftsOfUploads(context, ranges);
-  const periodsByUnitId = new Map<string, SharingPeriod[]>();
-  for (const [unitId, unitShifts] of groupBy(shifts, shift => shift.unitId)) {
-    periodsByUnitId.set(unitId, unitShifts.flatMap(getSharingPeriods));
-  }
-  return items.map(item => {
-    if (isRejected(item)) {
-      return item;
-    }
-    const periods = periodsByUnitId.get(item.unitId) ?? [];
-    if (findSharingPeriod(periods, item.recordedAt.getTime())) {
-      return item;
-    }
-    // A wrong time is outside every shift too, and is the more useful reason.
-    return findRejectionCode(item, context.clock.now()) ?? 'sharingOff';
-  });
-}
+const ingestItems = defineIngest<NewFix>((_context, items) => items);
 
-const ingestSharedFixes = defineIngest(rejectUnsharedFixes);
-
-export function ingestAppFixes(
+/** Rejects the fixes that were recorded off shift or during a pause, and stores the rest. */
+export async function ingestAppFixes(
   context: AppContext,
   caller: Caller,
   { fixes }: FixBatch,
 ): Promise<IngestResult> {
   const unit = { companyId: caller.companyId, unitId: getOwnUnitId(caller) };
-  return ingestSharedFixes(
-    context,
-    fixes.map(fix => (isRejected(fix) ? fix : Object.assign(fix, unit))),
-  );
+  const timesMs = omitRejected(fixes).map(fix => fix.recordedAt.getTime());
+  const periods = await getPeriodsAtTimes(context, caller, timesMs);
+  const items = fixes.map((fix): IngestItem => {
+    if (isRejected(fix)) {
+      return fix;
+    }
+    if (findSharingPeriod(periods, fix.recordedAt.getTime())) {
+      return Object.assign(fix, unit);
+    }
+    // A wrong time is outside every shift too, and is the more useful reason.
+    return findRejectionCode(fix, context.clock.now()) ?? 'sharingOff';
+  });
+  return ingestItems(context, items);
 }

@@ -3,6 +3,7 @@ import { createBatchLoader } from '../database/batch-loader.ts';
 import { getMetrics } from '../metrics/metrics.ts';
 import { scheduleUnitUpdate } from '../units/unit-updates.ts';
 import { isInFuture, isTooOld } from './fix-rules.ts';
+import type { FixInput } from './fix-schemas.ts';
 import { insertFixes } from './ingest-repository.ts';
 import type { IngestResult, RejectionCode } from './ingest-schemas.ts';
 import {
@@ -10,7 +11,6 @@ import {
   omitRejected,
   type IngestItem,
   type IngestOutcome,
-  type NewFix,
 } from './new-fix.ts';
 import { fillMissingSpeeds } from './speed-derivation.ts';
 
@@ -18,11 +18,11 @@ import { fillMissingSpeeds } from './speed-derivation.ts';
 type RecordConverter<SourceRecord> = (
   context: AppContext,
   records: (SourceRecord | RejectionCode)[],
-) => Promise<IngestItem[]>;
+) => IngestItem[] | Promise<IngestItem[]>;
 
 /** Applies the rules that need no stored data. */
 export function findRejectionCode(
-  fix: NewFix,
+  fix: FixInput,
   now: Date,
 ): RejectionCode | undefined {
   // A receiver without a position reports 0,0.

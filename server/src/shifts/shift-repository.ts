@@ -1,8 +1,7 @@
 import { sql, type InferResult } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import type { Database, DatabaseConnection } from '../database/connection.ts';
+import type { Database } from '../database/connection.ts';
 import { selectByKeys } from '../database/key-lookup.ts';
-import { definePreparedQuery } from '../database/prepared-query.ts';
 import { createNotFoundError } from '../http/api-error.ts';
 import type { UnitRange } from '../tracks/time-range.ts';
 import type { UnitKey } from '../units/unit-schemas.ts';
@@ -118,25 +117,17 @@ export async function listShifts(
   return rows.map(toShift);
 }
 
-function toRangeColumns(ranges: UnitRange[]): unknown[] {
-  return [
-    ranges.map(range => range.companyId),
-    ranges.map(range => range.unitId),
-    ranges.map(range => getExpiryCutoff(range.from)),
-    ranges.map(range => range.to),
-  ];
-}
-
-function selectShiftsInRanges(
+/** Returns the shifts that can overlap each range, oldest first. A shift in two ranges is returned twice. */
+export async function listShiftsInRanges(
   database: Database,
-  [companyIds, unitIds, minStartTimes, maxStartTimes]: unknown[],
-) {
-  return selectByKeys(
+  ranges: UnitRange[],
+): Promise<Shift[]> {
+  const { rows } = await selectByKeys(
     {
-      companyId: sql`${companyIds}::uuid[]`,
-      unitId: sql`${unitIds}::uuid[]`,
-      minStart: sql`${minStartTimes}::timestamptz[]`,
-      maxStart: sql`${maxStartTimes}::timestamptz[]`,
+      companyId: sql`${ranges.map(range => range.companyId)}::uuid[]`,
+      unitId: sql`${ranges.map(range => range.unitId)}::uuid[]`,
+      minStart: sql`${ranges.map(range => getExpiryCutoff(range.from))}::timestamptz[]`,
+      maxStart: sql`${ranges.map(range => range.to)}::timestamptz[]`,
     },
     selectShifts(database)
       .where(
@@ -144,32 +135,7 @@ function selectShiftsInRanges(
           AND shifts.started_at BETWEEN keys.min_start AND keys.max_start`,
       )
       .orderBy('startedAt'),
-  );
-}
-
-/** Returns the shifts that can overlap each range, each unit's oldest first. `ranges` has at most one range per unit. */
-export async function listShiftsInRanges(
-  database: Database,
-  ranges: UnitRange[],
-): Promise<Shift[]> {
-  const { rows } = await selectShiftsInRanges(
-    database,
-    toRangeColumns(ranges),
   ).execute(database);
-  return rows.map(toShift);
-}
-
-const queryShiftsInRanges = definePreparedQuery(
-  'list-shifts-in-ranges',
-  selectShiftsInRanges,
-);
-
-/** `listShiftsInRanges` as a prepared statement, because it runs for every upload. */
-export async function listShiftsOfUploads(
-  connection: DatabaseConnection,
-  ranges: UnitRange[],
-): Promise<Shift[]> {
-  const rows = await queryShiftsInRanges(connection, toRangeColumns(ranges));
   return rows.map(toShift);
 }
 

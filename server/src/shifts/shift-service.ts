@@ -65,6 +65,7 @@ function publishShiftChange(
   context.publisher.invalidateTags([getUnitRoom(unitId)], ['Shifts']);
 }
 
+/** The new version also invalidates the unit's cached sharing periods in every process. */
 async function recordShiftChange(
   transaction: Database,
   companyId: string,

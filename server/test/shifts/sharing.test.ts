@@ -5,6 +5,7 @@ import { buildPeriod, toTimestamp } from '../support/test-times.ts';
 import {
   buildFix,
   createShift,
+  getTimeMinutesAgo,
   uploadFixes,
 } from '../support/tracking-factories.ts';
 import { fetchUnit } from '../support/tracking-queries.ts';
@@ -67,6 +68,47 @@ describe('fixes while sharing is off', () => {
     server.clock.setTime(toTimestamp('17:30'));
 
     expect(await getUnsharedTimes(['16:59', '17:01'])).toEqual(['17:01']);
+  });
+});
+
+describe('a shift change after an accepted fix', () => {
+  let shift;
+
+  beforeEach(async () => {
+    shift = await addShift(buildPeriod('08:00'));
+    await uploadFixes(server, employee, [buildFix('08:30')]);
+  });
+
+  const updateShift = changes =>
+    employee
+      .put(`/shifts/${shift.id}`, { startedAt: shift.startedAt, ...changes })
+      .expect(200);
+
+  it('rejects a fix inside a new pause', async () => {
+    await updateShift({ pauses: [buildPeriod('09:00')] });
+
+    expect(await getUnsharedTimes(['09:15'])).toEqual(['09:15']);
+  });
+
+  it("rejects a fix after the shift's end", async () => {
+    await updateShift({ endedAt: toTimestamp('09:00') });
+
+    expect(await getUnsharedTimes(['09:15'])).toEqual(['09:15']);
+  });
+});
+
+describe('a late fix', () => {
+  it('is accepted for an earlier shift than that of the last upload', async () => {
+    const startedAt = getTimeMinutesAgo(server, 48 * 60);
+    await addShift({ startedAt, endedAt: getTimeMinutesAgo(server, 47 * 60) });
+    await addShift(buildPeriod('08:00'));
+    await uploadFixes(server, employee, [buildFix('08:30')]);
+
+    const result = await uploadFixes(server, employee, [
+      { recordedAt: startedAt },
+    ]);
+
+    expect(result.acceptedCount).toBe(1);
   });
 });
 

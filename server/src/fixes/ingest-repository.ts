@@ -1,7 +1,10 @@
 import { sql } from 'kysely';
 import type { Pool } from 'pg';
+import {
+  encodeFloatArray,
+  generateUuidArray,
+} from '../database/binary-arrays.ts';
 import type { DatabaseConnection } from '../database/connection.ts';
-import { encodeFloatArray } from '../database/float-array.ts';
 import { selectByKeys } from '../database/key-lookup.ts';
 import { definePreparedQuery } from '../database/prepared-query.ts';
 import type { UnitRange } from '../tracks/time-range.ts';
@@ -71,9 +74,9 @@ const INSERT_FIXES_SQL = `
     SELECT generate_subscripts($3::float8[], 1) AS ordinal, unnest($3) AS unit_number,
       unnest($4::float8[]) AS time_ms, unnest($5::float8[]) AS lat, unnest($6::float8[]) AS lon,
       unnest($7::float8[]) AS accuracy_m, unnest($8::float8[]) AS speed_kmh,
-      unnest($9::float8[]) AS heading_deg, unnest($10::float8[]) AS battery_pct
+      unnest($9::float8[]) AS heading_deg, unnest($10::float8[]) AS battery_pct, unnest($11::uuid[]) AS id
   ), checked AS (
-    SELECT input.*, company_id, unit_id, source, recorded_at, gen_random_uuid() AS id,
+    SELECT input.*, company_id, unit_id, source, recorded_at,
       CASE
         WHEN archived_at IS NOT NULL THEN 'unitRemoved'
         WHEN consent_state <> 'granted' THEN 'consentMissing'
@@ -85,7 +88,7 @@ const INSERT_FIXES_SQL = `
   ), inserted AS (
     INSERT INTO fixes (company_id, unit_id, recorded_at, id, received_at, lat, lon,
       accuracy_m, speed_kmh, heading_deg, battery_pct, source)
-    SELECT company_id, unit_id, recorded_at, id, $11, lat, lon,
+    SELECT company_id, unit_id, recorded_at, id, $12, lat, lon,
       accuracy_m, speed_kmh, heading_deg, battery_pct, source
     FROM checked
     WHERE rejection_code IS NULL
@@ -146,6 +149,8 @@ export async function insertFixes(
       encodeFloatArray(fixes.map(fix => fix.speedKmh)),
       encodeFloatArray(fixes.map(fix => fix.headingDeg)),
       encodeFloatArray(fixes.map(fix => fix.batteryPct)),
+      // gen_random_uuid() would take a sixth of the statement's time.
+      generateUuidArray(fixes.length),
       receivedAt,
     ],
   });

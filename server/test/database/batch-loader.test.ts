@@ -48,13 +48,35 @@ it('processes a call while an earlier batch is blocked', async () => {
   expect(await loadValues([2])).toEqual([-2]);
 });
 
-it('processes a large call on its own', async () => {
+it('starts a new batch once one has 300 inputs', async () => {
   const copyValues = vi.fn(async values => [...values]);
   const loadValues = createBatchLoader(copyValues);
 
-  await Promise.all([loadValues(Array(100).fill(1)), loadValues([2])]);
+  await Promise.all([200, 100, 1].map(size => loadValues(Array(size).fill(1))));
 
   expect(copyValues.mock.calls.map(([values]) => values.length)).toEqual([
-    100, 1,
+    300, 1,
   ]);
+});
+
+it('processes a large call without waiting for the running batch', async () => {
+  vi.useFakeTimers({ toFake: ['setTimeout'] });
+  onTestFinished(() => vi.useRealTimers());
+  const copyValues = vi
+    .fn(async values => [...values])
+    .mockReturnValueOnce(new Promise(() => {}));
+  const loadValues = createBatchLoader(copyValues);
+  loadValues(Array(300).fill(1));
+
+  expect(await loadValues(Array(100).fill(2))).toHaveLength(100);
+});
+
+it('processes the next batch after one has failed', async () => {
+  const copyValues = vi
+    .fn(async values => [...values])
+    .mockRejectedValueOnce(new Error('connection lost'));
+  const loadValues = createBatchLoader(copyValues);
+  await expect(loadValues([1])).rejects.toThrow('connection lost');
+
+  expect(await loadValues([2])).toEqual([2]);
 });

@@ -12,10 +12,14 @@ export function hashToken(token: string): string {
   return hash('sha256', token, 'base64url');
 }
 
+/** Its duration reveals neither a matching prefix nor a matching length. */
 export function isSameToken(token: string, expectedToken: string): boolean {
-  return timingSafeEqual(
-    Buffer.from(hashToken(token)),
-    Buffer.from(hashToken(expectedToken)),
+  const bytes = Buffer.from(token);
+  const expectedBytes = Buffer.from(expectedToken);
+  const isSameLength = bytes.length === expectedBytes.length;
+  // timingSafeEqual requires equal lengths.
+  return (
+    timingSafeEqual(bytes, isSameLength ? expectedBytes : bytes) && isSameLength
   );
 }
 

@@ -32,12 +32,13 @@ export async function sendJson(
   response: Response,
   body: unknown,
 ): Promise<void> {
+  // response.json would look up and parse this type for every response.
+  response.setHeader('Content-Type', 'application/json; charset=utf-8');
   if (!isAsyncIterable(body)) {
-    response.json(body);
+    response.end(JSON.stringify(body));
     return;
   }
   const chunks = await encodeArray(body);
-  response.type('json');
   chunks.forEach(chunk => response.write(chunk));
   response.end();
 }

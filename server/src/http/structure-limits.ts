@@ -23,7 +23,12 @@ export function assertStructureLimits(value: unknown, depth = 1): void {
       `An array has ${value.length} elements, which exceeds the limit of ${MAX_ARRAY_LENGTH}`,
     );
   }
-  for (const child of Object.values(value)) {
-    assertStructureLimits(child, depth + 1);
+  if (Array.isArray(value)) {
+    value.forEach(element => assertStructureLimits(element, depth + 1));
+    return;
+  }
+  // Unlike Object.values, for-in allocates no array for each record.
+  for (const key in value) {
+    assertStructureLimits((value as Record<string, unknown>)[key], depth + 1);
   }
 }

@@ -1,4 +1,5 @@
 import type { IncomingMessage } from 'node:http';
+import type { Socket } from 'node:net';
 import { TLSSocket } from 'node:tls';
 import proxyAddress from 'proxy-addr';
 import { ApiError } from './api-error.ts';
@@ -11,14 +12,24 @@ export interface TransportPolicy {
 
 function createProxyMatcher(
   trustProxy: TransportPolicy['trustProxy'],
-): (address: string) => boolean {
+): (socket: Socket) => boolean {
   if (typeof trustProxy !== 'string') {
     return () => trustProxy !== undefined;
   }
   const isTrusted = proxyAddress.compile(
     trustProxy.split(',').map(subnet => subnet.trim()),
   );
-  return address => isTrusted(address, 0);
+  // Parses a connection's address once, instead of for each of its requests.
+  const trustedSockets = new WeakSet<Socket>();
+  return socket => {
+    if (
+      !trustedSockets.has(socket) &&
+      isTrusted(socket.remoteAddress ?? '', 0)
+    ) {
+      trustedSockets.add(socket);
+    }
+    return trustedSockets.has(socket);
+  };
 }
 
 /** Returns the TLS check for HTTP requests and for WebSocket upgrades, which bypass Express. */
@@ -29,7 +40,7 @@ export function createTlsGuard({
   const isTrustedProxy = createProxyMatcher(trustProxy);
   const isEncrypted = ({ socket, headers }: IncomingMessage) =>
     socket instanceof TLSSocket ||
-    (isTrustedProxy(socket.remoteAddress ?? '') &&
+    (isTrustedProxy(socket) &&
       String(headers['x-forwarded-proto']).split(',')[0] === 'https');
 
   return request => {

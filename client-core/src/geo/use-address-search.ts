@@ -16,6 +16,8 @@ interface AddressSearch {
   isSearching: boolean;
   /** Tells the user why a finished search has no results. */
   message: string | null;
+  /** True when `message` describes a failed request. */
+  isError?: boolean;
 }
 
 /** Searches for an address or pasted coordinates once `text` stops changing. */
@@ -44,5 +46,6 @@ export function useAddressSearch(text: string): AddressSearch {
     results,
     isSearching: false,
     message: results.length === 0 ? emptyMessage : null,
+    isError: error !== undefined,
   };
 }

@@ -1,6 +1,7 @@
 import { SessionContext } from '@crewlight/client-core/session/session-context';
 import { Flex } from '@mantine/core';
 import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Navigate, useLocation } from 'react-router';
 import { SplashScreen } from '../app/SplashScreen';
 import { ErrorState } from '../components/ErrorState';
@@ -8,6 +9,7 @@ import { getSignInPath } from './return-path';
 import { useSessionQuery } from './use-session-query';
 
 export function SessionGuard({ children }: PropsWithChildren) {
+  const { t } = useTranslation();
   const { pathname, search } = useLocation();
   const { status, session, error, refetch } = useSessionQuery();
 
@@ -26,7 +28,11 @@ export function SessionGuard({ children }: PropsWithChildren) {
   if (error) {
     return (
       <Flex component="main" h="100dvh">
-        <ErrorState error={error} onRetry={refetch} />
+        <ErrorState
+          title={t('webConsole.startupFailed')}
+          error={error}
+          onRetry={refetch}
+        />
       </Flex>
     );
   }

@@ -16,7 +16,9 @@ export function useSignOut() {
     if (hasUnsentText) {
       setIsDialogOpen(true);
     } else {
-      dispatch(signOut()).catch((error: unknown) => showFailureToast(t, error));
+      dispatch(signOut()).catch((error: unknown) =>
+        showFailureToast(t, error, t('webConsole.account.signOutFailed')),
+      );
     }
   }
 

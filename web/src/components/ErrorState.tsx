@@ -5,18 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
+  title?: string;
   error: unknown;
   onRetry: () => unknown;
 }
 
-export function ErrorState({ error, onRetry }: ErrorStateProps) {
+export function ErrorState({ title, error, onRetry }: ErrorStateProps) {
   const { t } = useTranslation();
   return (
     <Flex flex={1} role="alert">
       <EmptyState
         icon={TriangleAlert}
         color="danger"
-        title={t('common.loadFailed')}
+        title={title ?? t('common.loadFailed')}
         description={getFailureMessage(t, error)}
         action={
           <Button

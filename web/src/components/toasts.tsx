@@ -13,8 +13,13 @@ export function showSuccessToast(message: string): void {
   });
 }
 
-export function showFailureToast(t: TFunction, error: unknown): void {
+export function showFailureToast(
+  t: TFunction,
+  error: unknown,
+  title?: string,
+): void {
   notifications.show({
+    title,
     message: getFailureMessage(t, error),
     color: 'danger',
     icon: <TriangleAlert size={16} color={getColorVariable('background')} />,

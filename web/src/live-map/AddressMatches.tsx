@@ -1,12 +1,13 @@
 import type { GeocodeResult } from '@crewlight/client-core/api/generated-api';
 import { describeSearchResult } from '@crewlight/client-core/geo/address-text';
 import { useAddressSearch } from '@crewlight/client-core/geo/use-address-search';
-import { Group } from '@mantine/core';
-import { MapPin } from 'lucide-react';
+import { Box, Group } from '@mantine/core';
+import { MapPin, MapPinOff } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../components/Avatar';
 import { ListSkeleton } from '../components/ListSkeleton';
+import { Notice } from '../components/Notice';
 import { TwoLineText } from '../components/TwoLineText';
 import { VirtualListbox } from '../components/VirtualListbox';
 
@@ -25,7 +26,17 @@ export function AddressMatches({
   onSelect,
 }: AddressMatchesProps) {
   const { t } = useTranslation();
-  const { results, isSearching } = useAddressSearch(query);
+  const { results, isSearching, isError, message } = useAddressSearch(query);
+  if (isError && message) {
+    return (
+      <>
+        <Box px="lg">
+          <Notice icon={MapPinOff} color="warning" message={message} />
+        </Box>
+        {emptyState}
+      </>
+    );
+  }
   if (results.length === 0) {
     return isSearching ? <ListSkeleton /> : emptyState;
   }

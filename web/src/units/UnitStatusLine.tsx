@@ -2,7 +2,7 @@ import type { Unit } from '@crewlight/client-core/api/generated-api';
 import { useUnitDescription } from '@crewlight/client-core/units/use-unit-description';
 import { getColorVariable } from '../theme/css-variables';
 
-/** "Employee · Moving · Just now", or "Off shift · Offline · 2 h ago". */
+/** "Employee · Moving · Just now", "Off shift · Offline · 2 h ago" or "Vehicle · No fix". */
 export function UnitStatusLine({ unit }: { unit: Unit }) {
   const { kindLabel, inactivityLabel, statusLabel, statusColor, ageLabel } =
     useUnitDescription(unit);
@@ -13,8 +13,7 @@ export function UnitStatusLine({ unit }: { unit: Unit }) {
       <span style={{ color: getColorVariable(statusColor), fontWeight: 500 }}>
         {statusLabel}
       </span>
-      {' · '}
-      {ageLabel}
+      {unit.lastFix && ` · ${ageLabel}`}
     </>
   );
 }

@@ -9,7 +9,9 @@ export const webConsole = {
   account: {
     label: 'Account: {{name}}',
     switchTheme: { dark: 'Use dark theme', light: 'Use light theme' },
+    signOutFailed: 'You are still signed in',
   },
+  startupFailed: 'Could not open the console',
   forbidden: {
     title: 'This page is not open to your role',
     description: 'Ask your admin if you need it for your work.',

@@ -15,7 +15,9 @@ export const webConsole = {
   account: {
     label: 'Cuenta: {{name}}',
     switchTheme: { dark: 'Usar tema oscuro', light: 'Usar tema claro' },
+    signOutFailed: 'Tu sesión sigue abierta',
   },
+  startupFailed: 'No se pudo abrir la consola',
   forbidden: {
     title: 'Tu rol no tiene acceso a esta página',
     description: 'Habla con tu administrador si la necesitas para tu trabajo.',

@@ -9,7 +9,9 @@ export const webConsole = {
   account: {
     label: 'Аккаунт: {{name}}',
     switchTheme: { dark: 'Тёмная тема', light: 'Светлая тема' },
+    signOutFailed: 'Выйти не удалось',
   },
+  startupFailed: 'Не удалось открыть консоль',
   forbidden: {
     title: 'Эта страница недоступна для вашей роли',
     description: 'Если она нужна для работы, обратитесь к администратору.',

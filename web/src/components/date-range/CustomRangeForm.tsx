@@ -37,7 +37,6 @@ export function CustomRangeForm({
         {...calendarProps}
         type="range"
         allowSingleDateInRange
-
         defaultDate={fields.firstDate}
         maxDate={toDateField(controls.getPresetRange('today').from, timeZone)}
         value={[fields.firstDate, fields.lastDate]}

@@ -58,7 +58,6 @@ export function SortableTable<Row>({
       >
         <Table
           aria-label={label}
-
           highlightOnHover
           highlightOnHoverColor="var(--color-surface)"
         >

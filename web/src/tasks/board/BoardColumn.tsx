@@ -53,13 +53,13 @@ function BoardCard({ task }: { task: CurrentTask }) {
 interface BoardColumnProps extends PropsWithChildren {
   state: keyof typeof COLUMN_ICONS;
   tasks: CurrentTask[];
-  hasMoreTasks?: boolean;
+  hasMoreTasks: boolean;
 }
 
 export function BoardColumn({
   state,
   tasks,
-  hasMoreTasks = false,
+  hasMoreTasks,
   children,
 }: BoardColumnProps) {
   const { t } = useTranslation();

@@ -62,6 +62,7 @@ export function TaskBoardPage() {
             key={state}
             state={state}
             tasks={openList.tasks.filter(task => task.state === state)}
+            hasMoreTasks={openList.query.hasNextPage}
           />
         ))}
         {isClosedColumnShown && <ClosedColumn list={closedList} />}

@@ -46,7 +46,6 @@ export function DueTimeField({
         minDate={toDateField(nowMs, timeZone)}
         // The picker would show this default instead of the chosen time.
         defaultTimeValue={dueAt ? undefined : '12:00'}
-
         clearable
         clearButtonProps={{ 'aria-label': t('tasks.editor.clearDueTime') }}
         submitButtonProps={{ 'aria-label': t('common.done') }}

@@ -1,6 +1,7 @@
 import { Shield } from 'lucide-react';
 import { redirect } from 'react-router';
 import type { ConsoleFeature } from '../app/feature';
+import { createLazyRoute } from '../app/lazy-route';
 import { ADMIN_TABS } from './admin-tabs';
 import { PendingDeletionBadge } from './deletion/PendingDeletionBadge';
 
@@ -9,12 +10,12 @@ export const adminFeature: ConsoleFeature = {
   routes: [
     { path: '/admin', element: null, loader: () => redirect('/admin/users') },
     {
-      lazy: {
-        Component: async () => (await import('./AdminLayout')).AdminLayout,
-      },
+      lazy: createLazyRoute(
+        async () => (await import('./AdminLayout')).AdminLayout,
+      ),
       children: ADMIN_TABS.map(({ path, loadPage }) => ({
         path,
-        lazy: { Component: loadPage },
+        lazy: createLazyRoute(loadPage),
       })),
     },
   ],

@@ -1,5 +1,6 @@
 import { Bell } from 'lucide-react';
 import { MANAGER_ROLES, type ConsoleFeature } from '../app/feature';
+import { createLazyRoute } from '../app/lazy-route';
 import { UnreadAlertBadge } from './UnreadAlertBadge';
 
 export const alertsFeature: ConsoleFeature = {
@@ -7,9 +8,9 @@ export const alertsFeature: ConsoleFeature = {
   routes: [
     {
       path: '/alerts',
-      lazy: {
-        Component: async () => (await import('./AlertsPage')).AlertsPage,
-      },
+      lazy: createLazyRoute(
+        async () => (await import('./AlertsPage')).AlertsPage,
+      ),
     },
   ],
   railItem: {

@@ -21,7 +21,7 @@ export interface RailItem {
 export interface ConsoleFeature {
   /** Other roles get neither the routes, the rail item nor `Background`. */
   roles: Role[];
-  /** Load pages with `lazy`, so that each gets its own chunk. */
+  /** Load pages with `createLazyRoute`, so that each gets its own chunk. */
   routes: RouteObject[];
   railItem?: RailItem;
   /** Mounted on every page while signed in, for subscriptions and shared dialogs. */

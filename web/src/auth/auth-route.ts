@@ -1,20 +1,20 @@
 import type { RouteObject } from 'react-router';
+import { createLazyRoute } from '../app/lazy-route';
 
 export const authRoute: RouteObject = {
-  lazy: { Component: async () => (await import('./AuthLayout')).AuthLayout },
+  lazy: createLazyRoute(async () => (await import('./AuthLayout')).AuthLayout),
   children: [
     {
       path: '/sign-in',
-      lazy: {
-        Component: async () => (await import('./SignInPage')).SignInPage,
-      },
+      lazy: createLazyRoute(
+        async () => (await import('./SignInPage')).SignInPage,
+      ),
     },
     {
       path: '/activate',
-      lazy: {
-        Component: async () =>
-          (await import('./ActivationPage')).ActivationPage,
-      },
+      lazy: createLazyRoute(
+        async () => (await import('./ActivationPage')).ActivationPage,
+      ),
     },
   ],
 };

@@ -1,5 +1,6 @@
 import { MessageCircle } from 'lucide-react';
 import { MANAGER_ROLES, type ConsoleFeature } from '../app/feature';
+import { createLazyRoute } from '../app/lazy-route';
 import { ChatBackground } from './ChatBackground';
 import { UnreadTotalBadge } from './UnreadTotalBadge';
 
@@ -8,9 +9,9 @@ export const chatFeature: ConsoleFeature = {
   routes: [
     {
       path: '/chats/:userId?',
-      lazy: {
-        Component: async () => (await import('./ChatsPage')).ChatsPage,
-      },
+      lazy: createLazyRoute(
+        async () => (await import('./ChatsPage')).ChatsPage,
+      ),
     },
   ],
   railItem: {

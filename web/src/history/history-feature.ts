@@ -1,14 +1,15 @@
 import { History } from 'lucide-react';
 import { ALL_ROLES, type ConsoleFeature } from '../app/feature';
+import { createLazyRoute } from '../app/lazy-route';
 
 export const historyFeature: ConsoleFeature = {
   roles: ALL_ROLES,
   routes: [
     {
       path: '/history',
-      lazy: {
-        Component: async () => (await import('./HistoryPage')).HistoryPage,
-      },
+      lazy: createLazyRoute(
+        async () => (await import('./HistoryPage')).HistoryPage,
+      ),
     },
   ],
   railItem: {

@@ -1,6 +1,7 @@
 import { ChartColumn } from 'lucide-react';
 import { redirect } from 'react-router';
 import { MANAGER_ROLES, type ConsoleFeature } from '../app/feature';
+import { createLazyRoute } from '../app/lazy-route';
 
 export const reportsFeature: ConsoleFeature = {
   roles: MANAGER_ROLES,
@@ -12,16 +13,15 @@ export const reportsFeature: ConsoleFeature = {
     },
     {
       path: '/reports/presence',
-      lazy: {
-        Component: async () =>
-          (await import('./presence/PresencePage')).PresencePage,
-      },
+      lazy: createLazyRoute(
+        async () => (await import('./presence/PresencePage')).PresencePage,
+      ),
     },
     {
       path: '/reports/:reportName',
-      lazy: {
-        Component: async () => (await import('./ReportsPage')).ReportsPage,
-      },
+      lazy: createLazyRoute(
+        async () => (await import('./ReportsPage')).ReportsPage,
+      ),
     },
   ],
   railItem: {

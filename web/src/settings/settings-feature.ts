@@ -1,43 +1,43 @@
 import { Settings } from 'lucide-react';
 import { ALL_ROLES, type ConsoleFeature } from '../app/feature';
+import { createLazyRoute } from '../app/lazy-route';
 
 export const settingsFeature: ConsoleFeature = {
   roles: ALL_ROLES,
   routes: [
     {
       path: '/settings',
-      lazy: {
-        Component: async () =>
-          (await import('./SettingsLayout')).SettingsLayout,
-      },
+      lazy: createLazyRoute(
+        async () => (await import('./SettingsLayout')).SettingsLayout,
+      ),
       children: [
         {
           index: true,
-          lazy: {
-            Component: async () => (await import('./GeneralPage')).GeneralPage,
-          },
+          lazy: createLazyRoute(
+            async () => (await import('./GeneralPage')).GeneralPage,
+          ),
         },
         {
           path: 'tracking-notice',
-          lazy: {
-            Component: async () =>
+          lazy: createLazyRoute(
+            async () =>
               (await import('../privacy/TrackingNoticePage'))
                 .TrackingNoticePage,
-          },
+          ),
         },
         {
           path: 'access-log',
-          lazy: {
-            Component: async () =>
+          lazy: createLazyRoute(
+            async () =>
               (await import('../privacy/AccessLogPage')).AccessLogPage,
-          },
+          ),
         },
         {
           path: 'my-data',
-          lazy: {
-            Component: async () =>
+          lazy: createLazyRoute(
+            async () =>
               (await import('../privacy/PersonalDataPage')).PersonalDataPage,
-          },
+          ),
         },
       ],
     },

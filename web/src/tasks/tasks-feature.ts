@@ -1,5 +1,6 @@
 import { ClipboardList } from 'lucide-react';
 import { MANAGER_ROLES, type ConsoleFeature } from '../app/feature';
+import { createLazyRoute } from '../app/lazy-route';
 import { TaskBackground } from './TaskBackground';
 
 export const tasksFeature: ConsoleFeature = {
@@ -7,10 +8,9 @@ export const tasksFeature: ConsoleFeature = {
   routes: [
     {
       path: '/tasks',
-      lazy: {
-        Component: async () =>
-          (await import('./board/TaskBoardPage')).TaskBoardPage,
-      },
+      lazy: createLazyRoute(
+        async () => (await import('./board/TaskBoardPage')).TaskBoardPage,
+      ),
     },
   ],
   railItem: {

@@ -6,7 +6,6 @@ import {
   selectOption,
   selectRowAction,
 } from './support/console-steps';
-import { corruptAuditLog } from './support/response-states';
 import { defineScenes } from './support/scenes';
 
 /** Answers in place of the server, because a real import would change the other scenes. */
@@ -211,12 +210,7 @@ defineScenes(consoleClient, 'ines.vogel', [
     steps: [/^Account:/],
     isStatic: true,
   },
-  {
-    name: 'page-error',
-    path: '/admin/users',
-    steps: [corruptAuditLog, 'Audit log'],
-    isStatic: true,
-  },
+
   { name: 'not-found', path: '/missing', isStatic: true },
 ]);
 

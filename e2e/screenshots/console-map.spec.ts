@@ -2,7 +2,13 @@ import {
   consoleClient,
   consoleClientWithoutMap,
 } from './support/console-client';
-import { clickMap, selectOption } from './support/console-steps';
+import {
+  clickMap,
+  fillInput,
+  selectOption,
+  waitForText,
+} from './support/console-steps';
+import { interceptRequests } from './support/response-states';
 import { defineScenes } from './support/scenes';
 
 const selectUnit = selectOption('Amira Haddad');
@@ -51,6 +57,16 @@ defineScenes(consoleClient, 'marta.roth', [
     isStatic: true,
   },
   { name: 'map-address-search', path: '/map?search=Salt+Road', isStatic: true },
+  {
+    name: 'map-address-search-failed',
+    path: '/map',
+    steps: [
+      interceptRequests('/geo/geocode', 'error'),
+      fillInput('Search units or places', 'Salt Road'),
+      waitForText('Crewlight is unavailable'),
+    ],
+    isStatic: true,
+  },
   { name: 'history-start', path: '/history', isStatic: true },
   {
     name: 'history-unit-picker',

@@ -30,3 +30,5 @@ export const chooseImportSample = fileName => page =>
     .setInputFiles(
       path.join(ROOT_DIRECTORY, 'server/dev/import-samples', fileName),
     );
+
+export const waitForText = text => page => page.getByText(text).waitFor();

@@ -75,6 +75,13 @@ export const replaceResponse = (path, json) => page =>
     route => route.fulfill({ json }),
   );
 
+/** Returns a step that applies `stateName` to the requests for `path`, until the scene ends. */
+export const interceptRequests = (path, stateName) => page =>
+  page.route(
+    ({ pathname }) => pathname.endsWith(path),
+    route => ROUTE_HANDLERS[stateName](route, page),
+  );
+
 /** No screen can render this event. */
 export const corruptAuditLog = replaceResponse('/audit-events', {
   events: [null],

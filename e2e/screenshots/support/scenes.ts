@@ -22,6 +22,8 @@ interface Scene {
   isStatic?: boolean;
   /** For a scene that has only some of the states. */
   states?: DataState[];
+  /** True when a change of language leaves the scene's text as it is. */
+  isEnglishOnly?: boolean;
   /** True when the steps cause one page error on purpose. */
   hasPageError?: boolean;
   /** Replaces the client's layouts. */
@@ -128,7 +130,7 @@ function defineScene(client, login, scene: Scene) {
     });
   }
 
-  for (const language of TRANSLATED_LANGUAGES) {
+  for (const language of scene.isEnglishOnly ? [] : TRANSLATED_LANGUAGES) {
     test(language, async () => {
       await client.reloadData(page, language);
       await captureLayouts(language, client.translatedLayouts);

@@ -17,6 +17,19 @@ export function getDistanceM(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+/** Equals `getDistanceM(from, to) <= limitM`, but needs no trigonometry for points well inside the limit. */
+export function isWithinDistance(
+  from: Coordinates,
+  to: Coordinates,
+  limitM: number,
+): boolean {
+  // A path along a meridian and then a parallel is never shorter than the direct one.
+  const upperBoundM =
+    (Math.abs(to.lat - from.lat) + Math.abs(to.lon - from.lon)) *
+    METERS_PER_DEGREE;
+  return upperBoundM < limitM || getDistanceM(from, to) <= limitM;
+}
+
 export function getSpeedKmh(distanceM: number, durationMs: number): number {
   return distanceM / 1_000 / (durationMs / HOUR_MS);
 }

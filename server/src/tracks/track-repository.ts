@@ -10,8 +10,11 @@ const CHUNK_FIX_COUNT = 5_000;
 /** Covers the last minutes of a unit that reports every second. */
 const PREFETCHED_FIX_COUNT = 250;
 
-/** Five big-endian doubles, in the order of `selectChunk`. */
+/** A 64-bit time and four doubles, big-endian, in the order of `selectChunk`. */
 const PACKED_FIX_SIZE_BYTES = 40;
+
+/** PostgreSQL's binary times count microseconds from this date. */
+const POSTGRES_EPOCH_MS = Date.UTC(2000, 0);
 
 const RANGE_COLUMNS = {
   companyId: sql`ranges.company_id`,
@@ -22,7 +25,8 @@ const RANGE_COLUMNS = {
 
 /**
  * Reads only columns that the primary key includes. It packs a chunk into one
- * value, because parsing rows as text takes longer than analyzing them.
+ * value, because parsing rows as text takes longer than analyzing them. The aggregate
+ * keeps the order of its subquery, as long as nothing is joined to it.
  */
 function selectChunk(
   { companyId, unitId, from, to }: UnitRange | typeof RANGE_COLUMNS,
@@ -30,9 +34,9 @@ function selectChunk(
 ) {
   return sql<Buffer>`(
     SELECT coalesce(string_agg(
-      float8send(round(date_part('epoch', recorded_at) * 1000)) || float8send(lat) || float8send(lon)
+      timestamptz_send(recorded_at) || float8send(lat) || float8send(lon)
         || float8send(accuracy_m) || float8send(coalesce(speed_kmh, 'NaN')),
-      '' ORDER BY recorded_at
+      ''
     ), '')
     FROM (
       SELECT recorded_at, lat, lon, accuracy_m, speed_kmh
@@ -48,9 +52,10 @@ function unpackFixes(chunk: Buffer): TrackFix[] {
   const view = new DataView(chunk.buffer, chunk.byteOffset, chunk.length);
   const fixes: TrackFix[] = [];
   for (let offset = 0; offset < chunk.length; offset += PACKED_FIX_SIZE_BYTES) {
+    const timeUs = view.getInt32(offset) * 2 ** 32 + view.getUint32(offset + 4);
     const speedKmh = view.getFloat64(offset + 32);
     fixes.push({
-      timeMs: view.getFloat64(offset),
+      timeMs: POSTGRES_EPOCH_MS + timeUs / 1_000,
       lat: view.getFloat64(offset + 8),
       lon: view.getFloat64(offset + 16),
       accuracyM: view.getFloat64(offset + 24),

@@ -1,7 +1,7 @@
 import polylineCodec from '@googlemaps/polyline-codec';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { getDistanceM } from '../../src/geometry/distance.ts';
+import { getDistanceM, isWithinDistance } from '../../src/geometry/distance.ts';
 import { getMedian } from '../../src/geometry/median.ts';
 import { SimplifiedLine } from '../../src/geometry/simplified-line.ts';
 
@@ -19,6 +19,29 @@ describe('getDistanceM', () => {
     const distanceM = getDistanceM({ lat: 8, lon: 0 }, { lat: -8, lon: 180 });
 
     expect(Math.round(distanceM / 1_000)).toBe(20_015);
+  });
+});
+
+describe('isWithinDistance', () => {
+  it('agrees with getDistanceM', () => {
+    const points = fc.record({
+      lat: fc.double({ min: -90, max: 90, noNaN: true }),
+      lon: fc.double({ min: -180, max: 180, noNaN: true }),
+    });
+
+    fc.assert(
+      fc.property(
+        points,
+        points,
+        fc.constantFrom(-1, 1),
+        (from, to, marginM) => {
+          const limitM = getDistanceM(from, to) + marginM;
+
+          expect(isWithinDistance(from, to, limitM)).toBe(marginM > 0);
+        },
+      ),
+      { seed: 1 },
+    );
   });
 });
 

@@ -41,9 +41,13 @@ export async function analyzeDays(
       endMs: day.endedAt.getTime(),
       analyzer: new TrackAnalyzer(scope.periods),
     }));
-    await readTrackFixes(database, scope, fix =>
-      analyses.find(({ endMs }) => fix.timeMs < endMs)?.analyzer.addFix(fix),
-    );
+    let analysis = analyses[0];
+    await readTrackFixes(database, scope, fix => {
+      if (analysis && fix.timeMs >= analysis.endMs) {
+        analysis = analyses.find(({ endMs }) => fix.timeMs < endMs);
+      }
+      analysis?.analyzer.addFix(fix);
+    });
     for (const { day, analyzer } of analyses) {
       const { summary, firstWaypoint } = analyzer.finishAnalysis();
       results.push({

@@ -1,8 +1,9 @@
+import { HOUR_MS } from '../../clock.ts';
 import {
   isApproximate,
   MAX_PLAUSIBLE_SPEED_KMH,
 } from '../../fixes/fix-rules.ts';
-import { getDistanceM, getSpeedKmh } from '../../geometry/distance.ts';
+import { isWithinDistance } from '../../geometry/distance.ts';
 import {
   findSharingPeriod,
   isInPeriod,
@@ -13,10 +14,9 @@ import type { TrackFix } from './track-types.ts';
 type DrawnFixListener = (fix: TrackFix, period: SharingPeriod) => void;
 
 function isJump(from: TrackFix, to: TrackFix): boolean {
-  return (
-    getSpeedKmh(getDistanceM(from, to), to.timeMs - from.timeMs) >
-    MAX_PLAUSIBLE_SPEED_KMH
-  );
+  const durationH = (to.timeMs - from.timeMs) / HOUR_MS;
+  const maxDistanceM = MAX_PLAUSIBLE_SPEED_KMH * durationH * 1_000;
+  return !isWithinDistance(from, to, maxDistanceM);
 }
 
 function isOutlier(previous: TrackFix, fix: TrackFix, next: TrackFix): boolean {

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../clock.ts';
-import { getDistanceM } from '../../geometry/distance.ts';
+import { isWithinDistance } from '../../geometry/distance.ts';
 import { StopBuilder } from './stop-builder.ts';
 import type { TrackFix } from './track-types.ts';
 
@@ -12,7 +12,7 @@ export interface StopListener {
 }
 
 function isInRadius(firstFix: TrackFix, fix: TrackFix): boolean {
-  return firstFix === fix || getDistanceM(firstFix, fix) <= STOP_RADIUS_M;
+  return isWithinDistance(firstFix, fix, STOP_RADIUS_M);
 }
 
 /** Splits fixes into moving fixes and stops: sequences within STOP_RADIUS_M of their first fix that span MIN_STOP_DURATION_MS. */

@@ -147,3 +147,25 @@ describe('the Chats tab', () => {
     expect(api.getRequestInputs('listMessages')).toHaveLength(1);
   });
 });
+
+describe('a screen reader', () => {
+  const hasAccessibleAncestor = ({ parent }) =>
+    parent !== null &&
+    (parent.props.accessible === true || hasAccessibleAncestor(parent));
+
+  it('gets a message and its time as one element', async () => {
+    await renderConversation();
+
+    expect(hasAccessibleAncestor(screen.getByText('Line 1'))).toBe(true);
+  });
+
+  it('can reach a link in a message', async () => {
+    const { conversation, manager, socketServer } = await renderConversation();
+
+    socketServer.replayEvents(
+      conversation.addMessage(manager, 'Call +49 241 123456'),
+    );
+
+    expect(hasAccessibleAncestor(await screen.findByRole('link'))).toBe(false);
+  });
+});

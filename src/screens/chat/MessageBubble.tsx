@@ -3,6 +3,7 @@ import type { TextRow } from '@crewlight/client-core/chat/message-rows';
 import { messageDiscarded } from '@crewlight/client-core/chat/outbox-slice';
 import { useFormatters } from '@crewlight/client-core/format/formatters';
 import { joinDetails } from '@crewlight/client-core/format/text';
+import { splitLinks } from '@crewlight/client-core/format/text-links';
 import { useSharedDispatch } from '@crewlight/client-core/store/shared-store';
 import { radii, spacing } from '@crewlight/client-core/theme/tokens';
 import { useTranslation } from 'react-i18next';
@@ -40,10 +41,12 @@ export function MessageBubble({ row }: { row: TextRow }) {
   const { formatTime } = useFormatters();
   const isOwn = row.status !== null;
   const detailColor = isOwn ? 'onAccent' : 'textSecondary';
+  const hasLink = splitLinks(row.text).some(({ url }) => url !== null);
   return (
     <View>
       <View
-        accessible
+        // A screen reader cannot reach a link inside an accessible view.
+        accessible={!hasLink}
         style={[styles.bubble, isOwn ? styles.own : styles.received]}
       >
         <LinkedText

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, renderHookAsync } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { makeMutable } from 'react-native-reanimated';
 import { useMainActionScroll } from '../../src/components/map/use-main-action-scroll';
 
 const MAX_OFFSET = 135;
@@ -9,8 +10,9 @@ const ACTION_HEIGHT = 50;
 
 async function renderMainActionScroll() {
   const actionRef = { current: null };
+  const scrollOffset = makeMutable(0);
   const { result } = await renderHookAsync(
-    () => useMainActionScroll(actionRef, MAX_OFFSET),
+    () => useMainActionScroll(actionRef, scrollOffset, MAX_OFFSET),
     { wrapper: NavigationContainer },
   );
   const { scrollProps, panelProps } = result.current;
@@ -33,6 +35,7 @@ async function renderMainActionScroll() {
   return {
     layOutAction,
     beginDrag: scrollProps.onScrollBeginDrag,
+    scrollOffset,
     scrollTo,
     getScrollOffset: () => scrollTo.mock.lastCall?.[0].y ?? 0,
   };
@@ -68,4 +71,14 @@ it('does not scroll once the user has dragged', async () => {
   await layOutAction(30);
 
   expect(getScrollOffset()).toBe(0);
+});
+
+it('does not undo a scroll that had no drag', async () => {
+  const { layOutAction, scrollOffset, scrollTo } =
+    await renderMainActionScroll();
+  scrollOffset.set(200);
+
+  await layOutAction(30);
+
+  expect(scrollTo).not.toHaveBeenCalled();
 });

@@ -14,7 +14,7 @@ export function toStaticScenes(stepsByName) {
 export function toScrolledScenes(stepsByName) {
   return toStaticScenes(stepsByName).map(scene => ({
     ...scene,
-    steps: [...scene.steps, scrollToEnd],
+    captureSteps: [scrollToEnd],
     layouts: [LARGE_TEXT_LAYOUT],
   }));
 }

@@ -16,6 +16,8 @@ interface Scene {
   steps?: Step[];
   /** Run once the responses are intercepted, on a screen that would keep showing its previous data. */
   refetchSteps?: Step[];
+  /** Run before each screenshot, once its layout and language apply. */
+  captureSteps?: Step[];
   /** Matches the API paths whose lists are cleared for the empty state. */
   emptyPath?: RegExp;
   /** True when the scene has no loading, error, offline or long-content state of its own. */
@@ -87,6 +89,7 @@ function defineScene(client, login, scene: Scene) {
   async function captureLayouts(stateName, stateLayouts = layouts) {
     for (const layout of stateLayouts) {
       await client.applyLayout(page, layout);
+      await runSteps(page, scene.captureSteps);
       await saveScreenshot(
         page,
         `${client.name}/${scene.name}.${stateName}.${layout.name}`,

@@ -67,6 +67,7 @@ export function MapHeaderScroll({
 
   const { scrollProps, panelProps } = useMainActionScroll(
     mainActionRef,
+    scrollOffset,
     visibleMapHeight,
   );
 

@@ -7,7 +7,7 @@ import {
   type ScrollView,
   type View,
 } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion, type SharedValue } from 'react-native-reanimated';
 import { useBottomInset } from '../layout/use-bottom-inset';
 
 function getScrollOffset(coveredHeight: number, maxOffset: number): number {
@@ -17,15 +17,17 @@ function getScrollOffset(coveredHeight: number, maxOffset: number): number {
 
 /**
  * Returns the props, for a full-window ScrollView and its panel, that keep `actionRef`
- * above the tab bar. They apply until the first drag. At `maxOffset` the panel covers the map.
+ * above the tab bar. They apply until the user scrolls. At `maxOffset` the panel covers the map.
  */
 export function useMainActionScroll(
   actionRef: RefObject<View | null> | undefined,
+  scrollOffset: SharedValue<number>,
   maxOffset: number,
 ) {
   const scrollRef = useRef<ScrollView>(null);
   const panelRef = useRef<View>(null);
   const hasDraggedRef = useRef(false);
+  const targetOffsetRef = useRef(0);
   // On another screen, the sharing banner changes the insets that `maxOffset` derives from.
   const isEnabled = useIsFocused() && actionRef !== undefined;
   const isMotionReduced = useReducedMotion();
@@ -34,13 +36,17 @@ export function useMainActionScroll(
   const coveredHeight = Math.max(actionBottom + spacing.xs - visibleHeight, 0);
 
   useEffect(() => {
-    if (isEnabled && !hasDraggedRef.current) {
+    // A screen reader or a mouse wheel scrolls without a drag.
+    const isPastTarget =
+      Math.floor(scrollOffset.get()) > Math.ceil(targetOffsetRef.current);
+    if (isEnabled && !hasDraggedRef.current && !isPastTarget) {
+      targetOffsetRef.current = getScrollOffset(coveredHeight, maxOffset);
       scrollRef.current?.scrollTo({
-        y: getScrollOffset(coveredHeight, maxOffset),
+        y: targetOffsetRef.current,
         animated: !isMotionReduced,
       });
     }
-  }, [isEnabled, coveredHeight, maxOffset, isMotionReduced]);
+  }, [isEnabled, coveredHeight, scrollOffset, maxOffset, isMotionReduced]);
 
   function handlePanelLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (actionRef?.current && panelRef.current) {

@@ -7,6 +7,7 @@ import {
   createBasicPhone,
   createShift,
   createTracker,
+  getTimeMinutesAgo,
   ORIGIN,
   reportConsent,
   uploadFixes,
@@ -112,6 +113,21 @@ describe('two processes on one database', () => {
         .toEqual(new Set([employee.user.unitId]));
     },
   );
+
+  it('reject a fix after a pause that the other process stored', async () => {
+    const { employee } = await createCompanyOn(firstServer);
+    const { id, startedAt } = await createShift(firstServer, employee);
+    await uploadFixes(firstServer, employee, [{ recordedAt: startedAt }]);
+    const pauses = [{ startedAt: getTimeMinutesAgo(firstServer, 5) }];
+    await secondServer
+      .createClient(employee)
+      .put(`/shifts/${id}`, { startedAt, pauses })
+      .expect(200);
+
+    const { rejected } = await uploadFixes(firstServer, employee);
+
+    expect(rejected).toEqual([{ index: 0, code: 'sharingOff' }]);
+  });
 
   it('deliver an event that is too large for NOTIFY', async () => {
     const { admin } = await createCompanyOn(firstServer);

@@ -5,14 +5,6 @@ import {
   PHONE_PAGE_OPTIONS,
 } from './e2e/support/browser-options';
 
-/** A test's page lives for seconds, too short to repay optimized code or a small heap. */
-const V8_FLAGS = [
-  '--disable-optimizing-compilers',
-  '--min-semi-space-size=64',
-  // Otherwise, a function is parsed again when it first appears in a stack trace.
-  '--no-enable-lazy-source-positions',
-];
-
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/global-setup.ts',
@@ -23,10 +15,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 30_000 },
   use: {
-    launchOptions: {
-      ...BROWSER_OPTIONS,
-      args: [...BROWSER_OPTIONS.args, `--js-flags=${V8_FLAGS.join(' ')}`],
-    },
+    launchOptions: BROWSER_OPTIONS,
     // The layout is the same, and the CPU draws a quarter of the pixels.
     deviceScaleFactor: 0.5,
     // Each test starts with an empty cache, so the servers would compress the same 4 MB for each.

@@ -46,14 +46,15 @@ export function encodeFloatArray(values: (number | null)[]): Buffer {
     hasNulls: values.includes(null),
   });
   let offset = HEADER_SIZE_BYTES;
-  values.forEach(value => {
+  for (let index = 0; index < values.length; index += 1) {
+    const value = values[index] ?? null;
     view.setInt32(offset, value === null ? NULL_LENGTH : FLOAT_SIZE_BYTES);
     offset += LENGTH_SIZE_BYTES;
     if (value !== null) {
       view.setFloat64(offset, value);
       offset += FLOAT_SIZE_BYTES;
     }
-  });
+  }
   return Buffer.from(view.buffer, view.byteOffset, offset);
 }
 

@@ -29,6 +29,7 @@ module.exports = {
   testTimeout: 60_000,
   // On two cores, the default would leave one idle.
   maxWorkers: 2,
+  testSequencer: '<rootDir>/test/support/sequencer.js',
   projects: [
     {
       ...sharedOptions,

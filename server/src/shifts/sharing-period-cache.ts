@@ -29,13 +29,27 @@ const getCache = defineSingleton(
     }),
 );
 
+function mergeRanges(first: UnitRange, second: UnitRange): UnitRange {
+  return {
+    ...first,
+    from: first.from < second.from ? first.from : second.from,
+    to: first.to > second.to ? first.to : second.to,
+  };
+}
+
+/** A unit's concurrent uploads share one range, so its shifts are read once. */
 const getPeriodLoader = defineSingleton(({ database }) =>
   createBatchLoader(async (ranges: UnitRange[]) => {
-    const shifts = await listShiftsInRanges(database, ranges);
-    const shiftsByUnitId = groupBy(shifts, shift => shift.unitId);
-    return ranges.map(({ unitId }) =>
-      shiftsByUnitId.get(unitId)?.flatMap(getSharingPeriods),
+    const rangesByUnitId = groupBy(ranges, range => range.unitId);
+    const shifts = await listShiftsInRanges(
+      database,
+      [...rangesByUnitId.values()].map(group => group.reduce(mergeRanges)),
     );
+    const periodsByUnitId = new Map<string, SharingPeriod[]>();
+    for (const [unitId, unitShifts] of groupBy(shifts, shift => shift.unitId)) {
+      periodsByUnitId.set(unitId, unitShifts.flatMap(getSharingPeriods));
+    }
+    return ranges.map(({ unitId }) => periodsByUnitId.get(unitId));
   }),
 );
 

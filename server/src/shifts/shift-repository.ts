@@ -117,7 +117,7 @@ export async function listShifts(
   return rows.map(toShift);
 }
 
-/** Returns the shifts that can overlap each range, oldest first. A shift in two ranges is returned twice. */
+/** Returns the shifts that can overlap each range, each unit's oldest first. `ranges` has at most one range per unit. */
 export async function listShiftsInRanges(
   database: Database,
   ranges: UnitRange[],

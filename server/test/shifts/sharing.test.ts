@@ -1,4 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { ingestAppFixes } from '../../src/fixes/app-fix-service.ts';
+import { fixBatchSchema } from '../../src/fixes/fix-schemas.ts';
 import { createCompany, createUser } from '../support/account-factories.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { buildPeriod, toTimestamp } from '../support/test-times.ts';
@@ -6,6 +8,7 @@ import {
   buildFix,
   createShift,
   getTimeMinutesAgo,
+  ORIGIN,
   uploadFixes,
 } from '../support/tracking-factories.ts';
 import { fetchUnit } from '../support/tracking-queries.ts';
@@ -97,18 +100,41 @@ describe('a shift change after an accepted fix', () => {
   });
 });
 
-describe('a late fix', () => {
-  it('is accepted for an earlier shift than that of the last upload', async () => {
-    const startedAt = getTimeMinutesAgo(server, 48 * 60);
-    await addShift({ startedAt, endedAt: getTimeMinutesAgo(server, 47 * 60) });
-    await addShift(buildPeriod('08:00'));
-    await uploadFixes(server, employee, [buildFix('08:30')]);
+describe('fixes of two shifts', () => {
+  let startTimes;
+
+  beforeEach(async () => {
+    startTimes = [getTimeMinutesAgo(server, 48 * 60), toTimestamp('08:00')];
+    for (const startedAt of startTimes) {
+      await addShift({ startedAt });
+    }
+  });
+
+  it('are accepted when the later one arrives first', async () => {
+    const [earlierTime, laterTime] = startTimes;
+    await uploadFixes(server, employee, [{ recordedAt: laterTime }]);
 
     const result = await uploadFixes(server, employee, [
-      { recordedAt: startedAt },
+      { recordedAt: earlierTime },
     ]);
 
     expect(result.acceptedCount).toBe(1);
+  });
+
+  it('are accepted when their uploads share a query', async () => {
+    const { context } = server;
+    const caller = await context.authenticator.authenticateUser(employee.token);
+    const batches = startTimes.map(recordedAt =>
+      fixBatchSchema.parse({
+        fixes: [{ ...ORIGIN, accuracyM: 10, recordedAt }],
+      }),
+    );
+
+    const results = await Promise.all(
+      batches.map(batch => ingestAppFixes(context, caller, batch)),
+    );
+
+    expect(results.map(result => result.acceptedCount)).toEqual([1, 1]);
   });
 });
 

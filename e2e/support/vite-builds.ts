@@ -19,7 +19,8 @@ function runViteBuild(cwd, outputDirectory, extraArguments = []) {
       '--logLevel=warn',
       ...extraArguments,
     ],
-    { cwd },
+    // Playwright sets FORCE_COLOR, and Node warns if NO_COLOR is set too.
+    { cwd, env: { ...process.env, FORCE_COLOR: undefined } },
   );
 }
 

@@ -10,6 +10,8 @@ export default defineConfig({
     // In kB. MapLibre is one module of about 1 MB, loaded only by pages with a map.
     chunkSizeWarningLimit: 1_200,
     rolldownOptions: {
+      // A build warning fails the tests, and this one depends on the machine's speed.
+      checks: { bundlerTimings: false },
       output: {
         // Both are large and rarely change, so browsers keep them across releases.
         codeSplitting: {

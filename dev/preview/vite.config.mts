@@ -74,6 +74,8 @@ export default defineConfig(({ mode }) => {
     build: {
       chunkSizeWarningLimit: Infinity,
       rolldownOptions: {
+        // A build warning fails the tests, and this one depends on the machine's speed.
+        checks: { bundlerTimings: false },
         input: ['index.html', 'app.html'].map(page =>
           path.join(import.meta.dirname, page),
         ),

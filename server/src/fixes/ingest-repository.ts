@@ -7,7 +7,6 @@ import {
 import type { DatabaseConnection } from '../database/connection.ts';
 import { selectByKeys } from '../database/key-lookup.ts';
 import { definePreparedQuery } from '../database/prepared-query.ts';
-import type { UnitRange } from '../tracks/time-range.ts';
 import type { UnitKey } from '../units/unit-schemas.ts';
 import { MAX_DRAWN_ACCURACY_M } from './fix-rules.ts';
 import type { IngestOutcome, NewFix } from './new-fix.ts';
@@ -40,15 +39,15 @@ const queryPrecedingFixes = definePreparedQuery(
     ),
 );
 
-/** Returns, by unit id, the newest stored fix before each range. */
+/** Returns, by unit id, the newest stored fix before each of `firstFixes`, which has one fix per unit. */
 export async function findPrecedingFixes(
   connection: DatabaseConnection,
-  ranges: UnitRange[],
+  firstFixes: NewFix[],
 ): Promise<Map<string, PrecedingFix>> {
   const fixes = await queryPrecedingFixes(connection, [
-    ranges.map(range => range.companyId),
-    ranges.map(range => range.unitId),
-    ranges.map(range => range.from),
+    firstFixes.map(fix => fix.companyId),
+    firstFixes.map(fix => fix.unitId),
+    firstFixes.map(fix => fix.recordedAt),
   ]);
   return new Map(fixes.map(fix => [fix.unitId, fix]));
 }

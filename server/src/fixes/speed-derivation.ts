@@ -1,8 +1,9 @@
+import { groupBy } from '../collections.ts';
 import type { DatabaseConnection } from '../database/connection.ts';
 import { getDistanceM, getSpeedKmh } from '../geometry/distance.ts';
 import { MAX_PLAUSIBLE_SPEED_KMH } from './fix-rules.ts';
 import { findPrecedingFixes, type PrecedingFix } from './ingest-repository.ts';
-import { groupFixesByUnit, type NewFix } from './new-fix.ts';
+import type { NewFix } from './new-fix.ts';
 
 function deriveSpeedKmh(previousFix: PrecedingFix, fix: NewFix): number | null {
   const distanceM = getDistanceM(previousFix, fix);
@@ -28,11 +29,20 @@ export async function fillMissingSpeeds(
   if (unitIds.size === 0) {
     return;
   }
-  const groups = groupFixesByUnit(fixes.filter(fix => unitIds.has(fix.unitId)));
-  const precedingFixes = await findPrecedingFixes(connection, groups);
-  for (const group of groups) {
-    let previousFix = precedingFixes.get(group.unitId);
-    for (const fix of group.fixes) {
+  const sortedFixes = fixes
+    .filter(fix => unitIds.has(fix.unitId))
+    .sort(
+      (first, second) =>
+        first.recordedAt.getTime() - second.recordedAt.getTime(),
+    );
+  const fixesByUnitId = groupBy(sortedFixes, fix => fix.unitId);
+  const firstFixes = [...fixesByUnitId.values()].flatMap(unitFixes =>
+    unitFixes.slice(0, 1),
+  );
+  const precedingFixes = await findPrecedingFixes(connection, firstFixes);
+  for (const [unitId, unitFixes] of fixesByUnitId) {
+    let previousFix = precedingFixes.get(unitId);
+    for (const fix of unitFixes) {
       if (previousFix) {
         fix.speedKmh ??= deriveSpeedKmh(previousFix, fix);
       }

@@ -1,6 +1,15 @@
+import { selectSystemTheme } from '../support/accessibility';
 import { createCompany } from '../support/accounts';
-import { disableWebGl, enableAnimations } from '../support/browser-features';
-import { getUnitDetails, signInToConsole } from '../support/console-app';
+import {
+  disableWebGl,
+  enableAnimations,
+  suspendMapStyleLoad,
+} from '../support/browser-features';
+import {
+  expectTheme,
+  getUnitDetails,
+  signInToConsole,
+} from '../support/console-app';
 import { addEmployeeWithFix } from '../support/employee-factories';
 import { expect, test } from '../support/fixtures';
 import {
@@ -159,4 +168,17 @@ test('shows a table of units in a browser without WebGL', async ({ page }) => {
   await expect(page.getByRole('row', { name: 'Van 01' })).toContainText(
     '52.05000, 7.35000',
   );
+});
+
+test('changes the theme without a warning while the map style loads', async ({
+  page,
+}) => {
+  await selectSystemTheme(page);
+  await suspendMapStyleLoad(page);
+  await signInToConsole(page, company.admin);
+  await expect(page.locator('canvas')).toBeAttached();
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+
+  await expectTheme(page, 'dark');
 });

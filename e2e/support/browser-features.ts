@@ -8,3 +8,14 @@ export function disableWebGl(page) {
     HTMLCanvasElement.prototype.getContext = () => null;
   });
 }
+
+/** MapLibre loads its style in the animation frame after it creates its WebGL context. That frame never comes. */
+export function suspendMapStyleLoad(page) {
+  return page.addInitScript(() => {
+    const { getContext } = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.getContext = function (...parameters) {
+      window.requestAnimationFrame = () => 0;
+      return getContext.apply(this, parameters);
+    };
+  });
+}

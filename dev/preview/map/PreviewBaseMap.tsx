@@ -44,7 +44,7 @@ export function PreviewBaseMap({
   children,
 }: BaseMapProps) {
   const { sessionService } = useRuntime();
-  const mapStyle = useMapStyle(colorScheme, location.origin);
+  const styleProps = useMapStyle(colorScheme, location.origin);
   const attribution = useGetMapStatusQuery().data?.map?.attribution;
   const colors = themeColors[colorScheme];
   // The map is created asynchronously, so a camera request waits in state until it exists.
@@ -73,7 +73,7 @@ export function PreviewBaseMap({
       ref={setMap}
       mapLib={maplibre}
       style={MAP_STYLE}
-      mapStyle={mapStyle}
+      {...styleProps}
       initialViewState={{
         latitude: initialCamera.center.lat,
         longitude: initialCamera.center.lon,
@@ -94,7 +94,10 @@ export function PreviewBaseMap({
       onClick={({ lngLat }) =>
         onPress?.({ lat: lngLat.lat, lon: lngLat.wrap().lng })
       }
-      onStyleData={onLoad}
+      onStyleData={() => {
+        styleProps.onStyleData();
+        onLoad();
+      }}
       onError={({ target }) => {
         // An error has no target when the map could not be created, as without WebGL.
         if (!target) {

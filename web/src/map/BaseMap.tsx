@@ -59,7 +59,7 @@ export function BaseMap({
   children,
 }: BaseMapProps) {
   const { t } = useTranslation();
-  const mapStyle = useMapStyle(useColorScheme(), window.location.origin);
+  const styleProps = useMapStyle(useColorScheme(), window.location.origin);
   const { data: mapStatus, isError } = useGetMapStatusQuery();
   const failure = useMapFailure();
   const [initialView, setInitialView] =
@@ -87,7 +87,7 @@ export function BaseMap({
     <div className={classes.container}>
       <MapView
         style={{ position: 'absolute' }}
-        mapStyle={mapStyle}
+        {...styleProps}
         initialViewState={initialView}
         maxZoom={MAX_ZOOM}
         maxPitch={0}

@@ -25,15 +25,16 @@ export type RootState = ReturnType<ReturnType<typeof combineAppReducers>>;
 
 /**
  * Returns the slices that `sessionEnded` does not reset. `taskActions` is an
- * upload queue, keyed by user. `api` is cleared by its own reset action.
+ * upload queue, keyed by user. `api` and `outbox` have their own reset actions.
  */
 function getRetainedState({
   api,
+  outbox,
   preferences,
   session,
   taskActions,
 }: RootState): Partial<RootState> {
-  return { api, preferences, session, taskActions };
+  return { api, outbox, preferences, session, taskActions };
 }
 
 export function createRootReducer(

@@ -8,12 +8,15 @@ interface SessionState {
   current: Session | null;
   /** Null when the previous session ended with the process. */
   endReason: SessionEndReason | null;
+  /** The user of the last session that ended. */
+  previousUserId: string | null;
   isRememberEnabled: boolean;
 }
 
 const initialState: SessionState = {
   current: null,
   endReason: null,
+  previousUserId: null,
   isRememberEnabled: true,
 };
 
@@ -26,6 +29,7 @@ export const sessionSlice = createSlice({
       state.endReason = null;
     },
     sessionEnded(state, action: PayloadAction<SessionEndReason | null>) {
+      state.previousUserId = state.current?.user.id ?? state.previousUserId;
       state.current = null;
       state.endReason = action.payload;
     },
@@ -47,6 +51,7 @@ export const sessionSlice = createSlice({
   selectors: {
     selectSession: state => state.current,
     selectSessionEndReason: state => state.endReason,
+    selectPreviousUserId: state => state.previousUserId,
     selectIsRememberEnabled: state => state.isRememberEnabled,
   },
 });
@@ -56,5 +61,6 @@ export const { sessionStarted, sessionEnded, rememberChanged } =
 export const {
   selectSession,
   selectSessionEndReason,
+  selectPreviousUserId,
   selectIsRememberEnabled,
 } = sessionSlice.selectors;

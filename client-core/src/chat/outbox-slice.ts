@@ -63,6 +63,7 @@ export const outboxSlice = createSlice({
     messageDiscarded(state, { payload: messageId }: PayloadAction<string>) {
       removeMessage(state, messageId);
     },
+    outboxCleared: () => initialState,
     readMarkQueued(state, { payload }: PayloadAction<ReadMark>) {
       state.readMarks = state.readMarks
         .filter(
@@ -95,6 +96,7 @@ export const {
   messageQueued,
   messageRefused,
   messageDiscarded,
+  outboxCleared,
   readMarkQueued,
   readMarkSent,
 } = outboxSlice.actions;

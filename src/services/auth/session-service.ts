@@ -8,9 +8,11 @@ import {
   type Credentials,
   type Session,
 } from '@crewlight/client-core/api/generated-api';
+import { outboxCleared } from '@crewlight/client-core/chat/outbox-slice';
 import {
   rememberChanged,
   selectIsRememberEnabled,
+  selectPreviousUserId,
   selectSession,
   sessionEnded,
   sessionStarted,
@@ -88,6 +90,10 @@ export function createSessionService({
   function wipeSessionState(reason: SessionEndReason | null): void {
     store.dispatch(sessionEnded(reason));
     store.dispatch(api.util.resetApiState());
+    // Only a sign-out asks the user before it deletes their unsent text.
+    if (reason === 'signOut') {
+      store.dispatch(outboxCleared());
+    }
   }
 
   function notifyStarted(session: Session): void {
@@ -199,6 +205,9 @@ export function createSessionService({
         serverUrl,
         input,
       );
+      if (session.user.id !== selectPreviousUserId(store.getState())) {
+        store.dispatch(outboxCleared());
+      }
       token = newToken;
       credentials = { login: session.user.login, password: input.password };
       store.dispatch(rememberChanged(isRememberEnabled));

@@ -48,9 +48,11 @@ function getRetainedState(
   state: Partial<ConsoleState>,
   action: UnknownAction,
 ): Partial<ConsoleState> {
-  const { preferences, connection } = state;
+  const { preferences, connection, outbox } = state;
   if (sessionEnded.match(action)) {
-    return { preferences };
+    return action.payload.status === 'refused'
+      ? { preferences, outbox }
+      : { preferences };
   }
   // The new user's socket invalidates every cached response when it connects.
   return isUserChange(state, action)

@@ -9,6 +9,8 @@ export interface SessionState {
   status: 'open' | 'refused' | 'signedOut';
   /** The reason that the sign-in page shows. */
   failure: ApiFailure | null;
+  /** The user of a `refused` session, who gets its outbox back at their next sign-in. */
+  previousUserId?: string;
 }
 
 const initialState: SessionState = { status: 'open', failure: null };

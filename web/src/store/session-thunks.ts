@@ -3,6 +3,7 @@ import {
   api,
   type ConsoleCredentials,
 } from '@crewlight/client-core/api/generated-api';
+import { outboxCleared } from '@crewlight/client-core/chat/outbox-slice';
 import type { ConsoleThunk } from './root-reducer';
 import {
   sessionEnded,
@@ -26,7 +27,11 @@ export function handleSessionFailure(failure: ApiFailure): ConsoleThunk<void> {
     const { data: session } = api.endpoints.getSession.select()(getState());
     const isFirstVisit = !session && failure.status === 401;
     dispatch(
-      endSession({ status: 'refused', failure: isFirstVisit ? null : failure }),
+      endSession({
+        status: 'refused',
+        failure: isFirstVisit ? null : failure,
+        previousUserId: session?.user.id,
+      }),
     );
   };
 }
@@ -35,10 +40,13 @@ export function handleSessionFailure(failure: ApiFailure): ConsoleThunk<void> {
 export function signIn(
   credentials: ConsoleCredentials,
 ): ConsoleThunk<Promise<void>> {
-  return async dispatch => {
+  return async (dispatch, getState) => {
     const session = await dispatch(
       api.endpoints.signInToConsole.initiate(credentials),
     ).unwrap();
+    if (session.user.id !== getState().session.previousUserId) {
+      dispatch(outboxCleared());
+    }
     dispatch(
       api.util.upsertQueryEntries([
         { endpointName: 'getSession', arg: undefined, value: session },

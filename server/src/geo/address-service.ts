@@ -85,14 +85,29 @@ export async function reverseGeocode(
   };
 }
 
+async function matchToponyms(database: Database, query: string) {
+  const text = normalizeSearchText(query);
+  const toponyms = await findSimilarToponyms(database, text);
+  const matches = matchNames(query, toponyms);
+  const isAddress = matches[0] && matches[0].candidate.precision !== 'landmark';
+  const settlement = toponyms
+    .map(toponym => toponym.searchSettlement)
+    .find(name => text.endsWith(` ${name}`));
+  if (isAddress || !settlement) {
+    return matches;
+  }
+  // For "Ibis Aachen", the many landmarks with "Aachen" in their name displace some with "Ibis".
+  const displacedToponyms = await findSimilarToponyms(
+    database,
+    text.slice(0, -settlement.length),
+  );
+  return matchNames(query, [...toponyms, ...displacedToponyms]);
+}
+
 /** Returns the matches of the first variant of `query` that has any. */
 async function findNameMatches(database: Database, query: string) {
   for (const text of listQueryVariants(query)) {
-    const toponyms = await findSimilarToponyms(
-      database,
-      normalizeSearchText(text),
-    );
-    const matches = matchNames(text, toponyms);
+    const matches = await matchToponyms(database, text);
     if (matches.length > 0) {
       return { matches, isWholeQuery: text === query };
     }

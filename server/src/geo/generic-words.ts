@@ -3,12 +3,13 @@ import { normalizeSearchText } from './search-text.ts';
 /** Categories and prepositions that people add to a landmark's name, in English, German, French, Spanish and Russian. */
 const GENERIC_WORDS = new Set(
   normalizeSearchText(`
-    bakery bank bar cafe church cinema clinic hospital hotel museum pharmacy pub restaurant
-    school shop station store supermarket at in near on the
-    apotheke bäckerei firma kino kirche krankenhaus praxis schule supermarkt tankstelle am an auf bei der im
-    boulangerie école église hôpital musée pharmacie supermarché à au
-    banco cafetería colegio farmacia iglesia museo panadería restaurante supermercado en
-    аптека банк больница гостиница кафе магазин музей отель ресторан супермаркет школа в на у
+    bakery bank bar cafe cemetery church cinema clinic garage hospital hotel library museum pharmacy pool
+    pub restaurant school shop stadium station store supermarket theatre at in near on the
+    apotheke autohaus bäckerei baumarkt bibliothek firma friedhof kindergarten kino kirche kita klinik krankenhaus
+    praxis schule schwimmbad stadion supermarkt tankstelle theater werkstatt am an auf bei der im
+    bibliothèque boulangerie école église hôpital musée pharmacie piscine supermarché à au
+    banco biblioteca cafetería colegio farmacia gasolinera iglesia museo panadería piscina restaurante supermercado en
+    аптека банк бассейн библиотека больница гостиница кафе магазин музей отель ресторан супермаркет школа в на у
   `).split(' '),
 );
 

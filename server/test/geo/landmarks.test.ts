@@ -29,6 +29,13 @@ function createTown() {
   osm.addHouse('Quarry Road', '1', [3_500, 20]);
   osm.addHouse('Ferry Road', '1', [3_500, 220]);
   osm.addHouse('Summit Road', '1', [9_000, 20]);
+
+  osm.addNode([500, 20], { tourism: 'hotel', name: 'Ria Lindau City' });
+  osm.addNode([600, 20], { tourism: 'hotel', name: 'Ria Harbourside' });
+  // As many names as one index scan returns.
+  for (let index = 0; index < 30; index++) {
+    osm.addNode([700 + index, 20], { office: 'yes', name: `X${index} Lindau` });
+  }
   return osm;
 }
 
@@ -72,6 +79,13 @@ describe.skipIf(!server.hasMapExtensions)('landmark search', () => {
     expect(names.sort()).toEqual([
       'Freshco, Dock Road 9',
       'Freshco, Mill Lane 5',
+    ]);
+  });
+
+  it('lists each branch in a settlement that many names contain', async () => {
+    expect(await getResultNames('Ria Lindau')).toEqual([
+      'Ria Lindau City, Mill Lane',
+      'Ria Harbourside, Mill Lane',
     ]);
   });
 

@@ -67,6 +67,7 @@ describe.skipIf(isSkipped)('Aachen in TEST_DATA_DIRECTORY', () => {
     // The extract has no branch on this street.
     ['Rewe Vaalser Straße', /^Rewe /],
     ['dm Adalbertstraße', /^dm, Adalbertstraße$/],
+    ['Schwimmbad Hangeweiher', /Hangeweiher/],
     ['Apotheke am Markt', /^Markt-Apotheke, /],
   ])('finds the landmark "%s"', async (query, expectedName) => {
     const [result] = await server.searchAddress(query);

@@ -6,6 +6,7 @@ import {
   selectOption,
   selectRowAction,
 } from './support/console-steps';
+import { logFleetReport } from './support/response-states';
 import { defineScenes } from './support/scenes';
 
 /** Answers in place of the server, because a real import would change the other scenes. */
@@ -174,6 +175,12 @@ defineScenes(consoleClient, 'ines.vogel', [
     isStatic: true,
   },
   { name: 'audit-log', path: '/admin/audit-log', emptyPath: /audit/ },
+  {
+    name: 'audit-log-fleet-report',
+    path: '/admin/users',
+    steps: [logFleetReport, 'Audit log'],
+    isStatic: true,
+  },
   { name: 'company', path: '/admin/company' },
   {
     name: 'notice-editor',

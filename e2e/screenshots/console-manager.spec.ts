@@ -1,9 +1,16 @@
 import { consoleClient } from './support/console-client';
 import { clickMap } from './support/console-steps';
+import { addNextPage } from './support/response-states';
 import { defineScenes } from './support/scenes';
 
 defineScenes(consoleClient, 'marta.roth', [
   { name: 'tasks', path: '/tasks', emptyPath: /tasks/ },
+  {
+    name: 'tasks-partly-loaded',
+    path: '/chats',
+    steps: [addNextPage('/tasks'), page => page.reload(), 'Tasks'],
+    isStatic: true,
+  },
   { name: 'task-detail', path: '/tasks', steps: ['Replace boiler valve'] },
   {
     name: 'cancel-task',

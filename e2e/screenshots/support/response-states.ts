@@ -82,6 +82,28 @@ export const interceptRequests = (path, stateName) => page =>
     route => ROUTE_HANDLERS[stateName](route, page),
   );
 
+/** Returns a step after which each page of `path` has a next page, until the scene ends. */
+export const addNextPage = path => page =>
+  page.route(
+    ({ pathname }) => pathname === path,
+    route =>
+      transformResponse(route, (key, value) =>
+        key === 'nextCursor' ? 'next' : value,
+      ),
+  );
+
+/** One report on 80 units. */
+export const logFleetReport = replaceResponse('/audit-events', {
+  events: Array.from({ length: 80 }, (_, index) => ({
+    id: String(index),
+    action: 'reportViewed',
+    actorName: 'Marta Roth',
+    subjectName: `Van ${80 - index}`,
+    occurredAt: '2026-03-02T09:00:00.000Z',
+  })),
+  nextCursor: null,
+});
+
 /** No screen can render this event. */
 export const corruptAuditLog = replaceResponse('/audit-events', {
   events: [null],

@@ -3,12 +3,15 @@ import {
   useListAuditPagesInfiniteQuery,
 } from '@crewlight/client-core/privacy/audit-pages-api';
 import { describeAuditEvent } from '@crewlight/client-core/privacy/audit-text';
-import { SegmentedControl } from '@mantine/core';
+import { SegmentedControl, Spoiler } from '@mantine/core';
 import { ScrollText } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/EmptyState';
 import { useUrlParams } from '../hooks/use-url-params';
 import { AuditEventTable } from '../privacy/AuditEventTable';
+
+/** Two lines. The event of one report or import can name hundreds of units. */
+const COLLAPSED_EVENT_HEIGHT = 42;
 
 export function AuditLogPage() {
   const { t } = useTranslation();
@@ -33,7 +36,16 @@ export function AuditLogPage() {
       <AuditEventTable
         label={t('admin.audit.title')}
         query={query}
-        renderEvent={event => describeAuditEvent(t, event)}
+        renderEvent={event => (
+          <Spoiler
+            maxHeight={COLLAPSED_EVENT_HEIGHT}
+            showLabel={t('common.showMore')}
+            hideLabel={t('common.showLess')}
+            styles={{ control: { font: 'inherit' } }}
+          >
+            {describeAuditEvent(t, event)}
+          </Spoiler>
+        )}
         emptyState={
           <EmptyState
             icon={ScrollText}

@@ -13,6 +13,7 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   showMore: 'Show more',
+  showLess: 'Show less',
   loadFailed: 'Could not load this',
   offline: 'Offline',
   cachedData: 'Showing saved data · {{age}}',

@@ -13,6 +13,7 @@ export const common = {
   retry: 'Reintentar',
   save: 'Guardar',
   showMore: 'Ver más',
+  showLess: 'Ver menos',
   loadFailed: 'No se pudo cargar',
   offline: 'Sin conexión',
   cachedData: 'Datos guardados · {{age}}',

@@ -13,6 +13,7 @@ export const common = {
   retry: 'Повторить',
   save: 'Сохранить',
   showMore: 'Показать ещё',
+  showLess: 'Свернуть',
   loadFailed: 'Не удалось загрузить',
   offline: 'Нет сети',
   cachedData: 'Сохранённые данные · {{age}}',

@@ -48,9 +48,12 @@ export function MapHeaderScroll({
   const handleScroll = useAnimatedScrollHandler(event =>
     scrollOffset.set(event.contentOffset.y),
   );
-  // The map is inside the scroll view, where it receives touches, and is translated to stay still.
-  const pinnedStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: scrollOffset.get() }],
+  // The map is inside the scroll view, where it receives touches. It scrolls at half speed, which
+  // keeps its center in the uncovered part, and stays still during a pull to refresh.
+  const parallaxStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: Math.min(scrollOffset.get(), scrollOffset.get() / 2) },
+    ],
   }));
 
   const safeAreaTop = useSafeAreaInsets().top;
@@ -87,7 +90,7 @@ export function MapHeaderScroll({
         }
         contentContainerStyle={styles.container}
       >
-        <Animated.View style={[{ height: mapHeight }, pinnedStyle]}>
+        <Animated.View style={[{ height: mapHeight }, parallaxStyle]}>
           {map}
         </Animated.View>
         <View

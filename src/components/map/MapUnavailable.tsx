@@ -24,8 +24,8 @@ export function MapUnavailable({ insets, onRetry }: MapUnavailableProps) {
         { paddingTop: insets.top, paddingBottom: insets.bottom },
       ]}
     >
-      <Icon icon={MapIcon} size={28} color="textSecondary" />
-      <Text variant="label" color="textSecondary">
+      <Icon icon={MapIcon} size={20} color="textSecondary" />
+      <Text variant="label" color="textSecondary" style={styles.title}>
         {t('map.unavailable.title')}
       </Text>
       {onRetry && (
@@ -43,9 +43,12 @@ export function MapUnavailable({ insets, onRetry }: MapUnavailableProps) {
 const useStyles = createThemedStyles((_colors, colorScheme) => ({
   area: {
     flex: 1,
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
     backgroundColor: mapColors[colorScheme].land,
   },
+  title: { flexShrink: 1 },
 }));

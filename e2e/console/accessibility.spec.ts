@@ -12,30 +12,10 @@ import {
 
 const NO_VIOLATIONS = { dark: [], light: [] };
 
-/** Each path has a text that shows once its view has loaded the data of `createViewData`. */
-const LOADED_TEXT_BY_PATH = {
-  '/tasks': 'Gate 4',
-  '/tasks?task=:taskId': 'Cancel task',
-  '/tasks?task=new': 'Send task',
-  '/chats/:userId': 'Today',
-  '/chats?dialog=new': 'Employee',
-  '/chats?dialog=group': 'Off shift',
-  '/admin/users': 'Jonas Weber',
-  '/admin/users?dialog=app': 'Create invitation',
-  '/admin/units': 'Van 04',
-  '/admin/drivers': 'No driver',
-  '/admin/deletion-requests': '30 days left',
-  '/admin/audit-log': 'invited Jonas Weber',
-  '/admin/company': 'Keep history',
-  '/settings': 'Appearance',
-  '/settings/tracking-notice': 'Version 1',
-  '/settings/access-log': 'Nothing so far',
-  '/settings/my-data': 'What gets deleted',
-};
-
 test.beforeEach(({ page }) => selectSystemTheme(page));
 
-async function createViewData() {
+/** Returns the admin, and each view's path with a text that shows once it has loaded. */
+async function createViews() {
   const { admin, addEmployee, addTracker } = await createCompany();
   const { user, api } = await addEmployee('Jonas Weber');
   await addTracker('Van 04');
@@ -46,7 +26,34 @@ async function createViewData() {
     dueAt: new Date(Date.now() - 600_000).toISOString(),
   });
   await api.post('/deletion-requests', {});
-  return { admin, taskId: task.id, userId: user.id };
+  const views = {
+    '/tasks': 'Gate 4',
+    [`/tasks?task=${task.id}`]: 'Cancel task',
+    '/tasks?task=new': 'Send task',
+    [`/chats/${user.id}`]: 'Today',
+    '/chats?dialog=new': 'Employee',
+    '/chats?dialog=group': 'Off shift',
+    '/admin/users': 'Jonas Weber',
+    '/admin/users?dialog=app': 'Create invitation',
+    '/admin/units': 'Van 04',
+    '/admin/drivers': 'No driver',
+    '/admin/deletion-requests': '30 days left',
+    '/admin/audit-log': 'invited Jonas Weber',
+    '/admin/company': 'Keep history',
+    '/settings': 'Appearance',
+    '/settings/tracking-notice': 'Version 1',
+    '/settings/access-log': 'Nothing so far',
+    '/settings/my-data': 'What gets deleted',
+  };
+  return { admin, views };
+}
+
+/** Navigates as the browser's Back button does, without loading the console and axe again. */
+function navigateInPage(page, path) {
+  return page.evaluate(url => {
+    history.replaceState(history.state, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, getConsoleUrl(path));
 }
 
 test('sign-in has no serious axe violation', async ({ page }) => {
@@ -81,17 +88,23 @@ test('History has no serious axe violation', async ({ page }) => {
   expect(await findSeriousViolationsByTheme(page)).toEqual(NO_VIOLATIONS);
 });
 
-for (const [path, loadedText] of Object.entries(LOADED_TEXT_BY_PATH)) {
-  test(`${path} has no serious axe violation`, async ({ page }) => {
-    const { admin, taskId, userId } = await createViewData();
+// The views share one page, because a test for each takes about three times as long.
+test('Tasks, Chats, Admin and Settings have no serious axe violation', async ({
+  page,
+}) => {
+  test.slow();
+  const { admin, views } = await createViews();
+  await signInToConsole(page, admin, '/settings');
 
-    await signInToConsole(
-      page,
-      admin,
-      path.replace(':taskId', taskId).replace(':userId', userId),
-    );
+  for (const [path, loadedText] of Object.entries(views)) {
+    // Unmounts the previous view, whose text could match `loadedText`.
+    await navigateInPage(page, '/missing');
+    await expect(page.getByRole('main')).toContainText('Page not found');
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await navigateInPage(page, path);
     await expect(page.locator('body')).toContainText(loadedText);
-
-    expect(await findSeriousViolationsByTheme(page)).toEqual(NO_VIOLATIONS);
-  });
-}
+    expect
+      .soft(await findSeriousViolationsByTheme(page), path)
+      .toEqual(NO_VIOLATIONS);
+  }
+});

@@ -67,12 +67,19 @@ describe.skipIf(isSkipped)('Aachen in TEST_DATA_DIRECTORY', () => {
     // The extract has no branch on this street.
     ['Rewe Vaalser Straße', /^Rewe /],
     ['dm Adalbertstraße', /^dm, Adalbertstraße$/],
-    ['Schwimmbad Hangeweiher', /Hangeweiher/],
     ['Apotheke am Markt', /^Markt-Apotheke, /],
   ])('finds the landmark "%s"', async (query, expectedName) => {
     const [result] = await server.searchAddress(query);
 
     expect(result.name).toMatch(expectedName);
+  });
+
+  it('lists a landmark whose name has another word for its category', async () => {
+    const results = await server.searchAddress('Schwimmbad Hangeweiher');
+
+    expect(results.map(result => result.name)).toContain(
+      'Freibad Hangeweiher, Am Hangeweiher 32',
+    );
   });
 });
 

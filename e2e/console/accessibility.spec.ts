@@ -1,9 +1,10 @@
-import {
-  findSeriousViolationsByTheme,
-  selectSystemTheme,
-} from '../support/accessibility';
+import { findSeriousViolationsByTheme } from '../support/accessibility';
 import { createCompany } from '../support/accounts';
-import { getUnitDetails, signInToConsole } from '../support/console-app';
+import {
+  getUnitDetails,
+  selectSystemTheme,
+  signInToConsole,
+} from '../support/console-app';
 import { expect, getConsoleUrl, test } from '../support/fixtures';
 import {
   addLocatedTracker,

@@ -1,4 +1,3 @@
-import { selectSystemTheme } from '../support/accessibility';
 import { createCompany } from '../support/accounts';
 import {
   disableWebGl,
@@ -8,6 +7,7 @@ import {
 import {
   expectTheme,
   getUnitDetails,
+  selectSystemTheme,
   signInToConsole,
 } from '../support/console-app';
 import { addEmployeeWithFix } from '../support/employee-factories';

@@ -26,13 +26,6 @@ export async function findSeriousViolations(page) {
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`));
 }
 
-/** Makes the console follow the browser's color scheme from its next load. */
-export function selectSystemTheme(page) {
-  return page.addInitScript(() =>
-    localStorage.setItem('crewlight.preferences', '{"theme":"system"}'),
-  );
-}
-
 /** Checks the current view in both themes. Requires `selectSystemTheme`. */
 export async function findSeriousViolationsByTheme(page) {
   const violationsByTheme = {};

@@ -32,6 +32,13 @@ export async function chooseRowAction(page, rowName, actionName) {
   await page.getByRole('menuitem', { name: actionName }).click();
 }
 
+/** Makes the console follow the browser's color scheme from its next load. */
+export function selectSystemTheme(page) {
+  return page.addInitScript(() =>
+    localStorage.setItem('crewlight.preferences', '{"theme":"system"}'),
+  );
+}
+
 export const expectTheme = (page, theme) =>
   expect(page.locator('html')).toHaveAttribute(
     'data-mantine-color-scheme',

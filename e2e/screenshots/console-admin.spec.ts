@@ -181,6 +181,12 @@ defineScenes(consoleClient, 'ines.vogel', [
     steps: [logFleetReport, 'Audit log'],
     isStatic: true,
   },
+  {
+    name: 'audit-log-expanded',
+    path: '/admin/users',
+    steps: [logFleetReport, 'Audit log', 'Show more'],
+    isStatic: true,
+  },
   { name: 'company', path: '/admin/company' },
   {
     name: 'notice-editor',

@@ -63,6 +63,13 @@ defineScenes(phoneClientWithoutMap, 'marta.roth', [
       typeText('Search people and vehicles', 'Zebedee'),
     ],
     'team-filter-sheet': ['Units', 'All teams'],
+    'history-map-unavailable': [
+      'Units',
+      typeText('Search people and vehicles', 'Amira'),
+      'Amira Haddad',
+      'History',
+    ],
+    'place-picker-map-unavailable': ['New task', 'Pick on the map'],
     'tasks-done': ['Tasks', 'Done'],
     'task-detail-cancelled': ['Tasks', 'Done', 'Cancelled'],
     'cancel-task-sheet': [openTask('Inspect heat pump'), 'Cancel task'],
